@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+export const refusalCodeSchema = z.enum([
+  'not_a_picture',
+  'picture_cut_short',
+  'picture_too_large',
+  'no_garment',
+  'no_person',
+  'unsafe_picture',
+  'garment_undrawable',
+  'render_distorted',
+  'render_unchanged',
+  'render_uncovered',
+]);
+export type RefusalCode = z.infer<typeof refusalCodeSchema>;
+
+/** An expected "no" with a cause the user can act on. The app words it from the code. */
+export class Refusal extends Error {
+  override readonly name = 'Refusal';
+
+  constructor(
+    readonly code: RefusalCode,
+    message: string,
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
+  }
+}

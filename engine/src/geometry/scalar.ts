@@ -1,0 +1,13 @@
+export function clamp(value: number, min: number, max: number): number {
+  return value < min ? min : value > max ? max : value;
+}
+
+export function mix(from: number, to: number, share: number): number {
+  return from + (to - from) * share;
+}
+
+/** Eases from 0 at `start` to 1 at `end`, which may come in either order. */
+export function smoothstep(start: number, end: number, value: number): number {
+  const share = clamp((value - start) / (end - start), 0, 1);
+  return share * share * (3 - 2 * share);
+}

@@ -1,0 +1,41 @@
+import { clamp } from '../geometry';
+import { blankMask, blankPicture, INSIDE } from './raster';
+import type { Box, Mask, Picture, Size } from './raster';
+
+/** The smallest box around the inside of a mask, or null for an empty one. */
+export function boundsOf({ width, height, data }: Mask): Box | null {
+  let [left, right, top, bottom] = [width, -1, height, -1];
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      if (data[y * width + x] < INSIDE) continue;
+      if (x < left) left = x;
+      if (x > right) right = x;
+      if (y < top) top = y;
+      bottom = y;
+    }
+  }
+  return right < 0 ? null : { left, top, width: right - left + 1, height: bottom - top + 1 };
+}
+
+/** Grows a box on every side, to whole pixels that stay within the frame. */
+export function padBox(box: Box, padding: number, frame: Size): Box {
+  const left = clamp(Math.floor(box.left - padding), 0, frame.width - 1);
+  const top = clamp(Math.floor(box.top - padding), 0, frame.height - 1);
+  const right = clamp(Math.ceil(box.left + box.width + padding), left + 1, frame.width);
+  const bottom = clamp(Math.ceil(box.top + box.height + padding), top + 1, frame.height);
+  return { left, top, width: right - left, height: bottom - top };
+}
+
+function copyRows<T extends Mask | Picture>(source: T, box: Box, target: T, channels: number): T {
+  for (let y = 0; y < box.height; y++) {
+    const start = ((box.top + y) * source.width + box.left) * channels;
+    const row = source.data.subarray(start, start + box.width * channels);
+    target.data.set(row, y * box.width * channels);
+  }
+  return target;
+}
+
+export const cropPicture = (picture: Picture, box: Box): Picture =>
+  copyRows(picture, box, blankPicture(box), 4);
+
+export const cropMask = (mask: Mask, box: Box): Mask => copyRows(mask, box, blankMask(box), 1);

@@ -1,0 +1,2 @@
+export { MODELS_FOLDER, modelPath } from './paths';
+export { inferenceMs } from './timing';

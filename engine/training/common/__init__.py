@@ -1,0 +1,1 @@
+"""What the person parser and the garment parts network share."""

@@ -11,3 +11,5 @@ export function smoothstep(start: number, end: number, value: number): number {
   const share = clamp((value - start) / (end - start), 0, 1);
   return share * share * (3 - 2 * share);
 }
+
+export const sigmoid = (logit: number): number => 1 / (1 + Math.exp(-logit));

@@ -1,0 +1,4 @@
+export { compilePoseNetworks } from './compile';
+export { findPeople, type People } from './findPeople';
+export type { PoseNetworks } from './networks';
+export type { Joint, Pose } from './pose';

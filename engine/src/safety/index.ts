@@ -1,0 +1,1 @@
+export { assertSafe } from './assertSafe';

@@ -11,6 +11,17 @@ export const refusalCodeSchema = z.enum([
   'render_distorted',
   'render_unchanged',
   'render_uncovered',
+  'render_failed',
+  'render_timed_out',
+  'no_credits',
+  'consent_needed',
+  'garment_changed',
+  'wardrobe_full',
+  'upload_missing',
+  'not_found',
+  'too_many_requests',
+  'invalid_request',
+  'signed_out',
 ]);
 export type RefusalCode = z.infer<typeof refusalCodeSchema>;
 

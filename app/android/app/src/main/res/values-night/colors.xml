@@ -1,0 +1,3 @@
+<resources>
+  <color name="splashscreen_background">#151413</color>
+</resources>

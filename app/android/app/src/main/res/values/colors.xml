@@ -1,0 +1,5 @@
+<resources>
+  <color name="splashscreen_background">#FFFFFF</color>
+  <color name="iconBackground">#EEE6DF</color>
+  <color name="colorPrimary">#023c69</color>
+</resources>

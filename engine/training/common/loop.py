@@ -66,9 +66,7 @@ def train[Truth](
     losses: list[float] = []
     for step in range(1, recipe.steps + 1):
         inputs, truth = next(batches)
-        with torch.autocast("cpu", torch.bfloat16):
-            outputs = network(inputs.contiguous(memory_format=torch.channels_last))
-        loss = loss_of(outputs.float(), truth)
+        loss = loss_of(network(inputs.contiguous(memory_format=torch.channels_last)), truth)
         optimiser.zero_grad()
         torch.autograd.backward(loss)
         optimiser.step()

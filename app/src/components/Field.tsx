@@ -1,0 +1,92 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { radius, size, space, themedStyles, type, useColours } from '@/theme';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+
+export interface FieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  testID: string;
+  hint?: string;
+  error?: string;
+  /** A unit or a button, inside the right edge. */
+  trailing?: ReactNode;
+  /** In a table, which shows the label and any error itself. */
+  cell?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function Field(props: FieldProps) {
+  const { label, hint, error, trailing, cell, onFocus, onBlur, ...input } = props;
+  const styles = useStyles();
+  const colours = useColours();
+  const [focused, setFocused] = useState(false);
+  const invalid = error !== undefined;
+
+  return (
+    <Stack gap="xs">
+      {!cell && <Text preset="label">{label}</Text>}
+      <Row style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colours.muted}
+          style={[styles.input, cell && styles.cell]}
+          onFocus={event => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          {...input}
+        />
+        {typeof trailing === 'string' ? (
+          <Text colour="muted" style={styles.unit}>
+            {trailing}
+          </Text>
+        ) : (
+          trailing
+        )}
+      </Row>
+      {!cell && invalid && <FieldError testID={`${input.testID}-error`} message={error} />}
+      {!invalid && hint !== undefined && (
+        <Text preset="caption" colour="muted">
+          {hint}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+export function FieldError({ message, testID }: { message: string; testID: string }) {
+  return (
+    <Text role="alert" preset="tag" colour="danger" testID={testID}>
+      {message}
+    </Text>
+  );
+}
+
+const BORDER = 1.5;
+
+const useStyles = themedStyles(colours => ({
+  box: { borderWidth: BORDER, borderColor: colours.border, borderRadius: radius.md },
+  focused: { borderColor: colours.ink },
+  invalid: { borderColor: colours.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.field - 2 * BORDER,
+    paddingHorizontal: space.lg,
+    // A line height would push the text off centre on iOS.
+    fontFamily: type.body.fontFamily,
+    fontSize: type.body.fontSize,
+    color: colours.ink,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  cell: { minHeight: size.touch, paddingHorizontal: 0, textAlign: 'center' },
+  unit: { paddingRight: space.lg },
+}));

@@ -1,0 +1,28 @@
+export const common = {
+  appName: 'Hemline',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  save: 'Save',
+  retry: 'Try again',
+  loading: 'Loading',
+  needsConnection: 'Needs connection',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  credits_one: '{{count}} credit',
+  credits_other: '{{count}} credits',
+  unit: { label: 'Units', cm: 'cm', in: 'in' },
+  loadFailed: 'This didn’t load',
+  unsaved: {
+    title: 'Leave without saving?',
+    body: 'Your changes will be lost.',
+    leave: 'Leave',
+    stay: 'Keep editing',
+  },
+  crash: {
+    title: 'Something went wrong',
+    body: 'Your wardrobe and your looks are safe. Start again to carry on.',
+    restart: 'Start again',
+  },
+} as const;

@@ -1,0 +1,20 @@
+import 'intl-pluralrules';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import * as en from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof en;
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  defaultNS: 'common',
+  resources: { en: { ...en } },
+  initAsync: false,
+  // React never reads a string as markup.
+  interpolation: { escapeValue: false },
+});

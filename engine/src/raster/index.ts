@@ -2,6 +2,8 @@ export * from './blur';
 export * from './box';
 export * from './codec';
 export * from './distance';
+export * from './fill';
 export * from './islands';
 export * from './raster';
 export * from './sample';
+export * from './wash';

@@ -1,0 +1,149 @@
+import type { BodyMeasures } from '@hemline/domain';
+import { mean, median } from 'd3-array';
+import { add, clamp, direction, mix, OUTWARD, scale } from '../../geometry';
+import type { Point, Side } from '../../geometry';
+import { curveThrough, evenSteps, rolling, type Curve, type Knot } from '../../geometry';
+import { pointAt, smoothPath, type Path } from '../../geometry';
+import { Region, type PersonReading } from '../../person/reading';
+import { valueAt, type Mask } from '../../raster';
+import { probe } from './probe';
+import type { Stature } from './stature';
+import type { Flanks } from './trunk';
+
+/** Matching cross-sections from the shoulder or hip to the wrist or ankle; elbow or knee halfway. */
+export interface Limb {
+  outer: Path;
+  inner: Path;
+  /** The line that loose cloth hangs along. */
+  bone: Path;
+  /** Unit vectors from the bone toward the outer edge. */
+  outward: Path;
+  /** The `Region` seen on each cross-section. */
+  covering: number[];
+  /** How much wider the clothes are than the limb, as a ratio. */
+  bulk: number;
+}
+
+const STATIONS = evenSteps(0, 1, 33);
+
+// Half-widths in cm, seen from the front, of a body with a 95 cm chest and hips 35 cm wide.
+// prettier-ignore
+const ARM_RADIUS = curveThrough([
+  [0, 4.8], [0.12, 4.8], [0.26, 4.4], [0.44, 3.8], [0.5, 3.8], [0.62, 3.95], [0.8, 3.15], [1, 2.5],
+]);
+// prettier-ignore
+const LEG_RADIUS = curveThrough([
+  [0, 8.75], [0.1, 8.5], [0.25, 7.5], [0.42, 5.7], [0.5, 5.3], [0.56, 5.1], [0.68, 5.5], [0.8, 4.5],
+  [0.93, 3.1], [1, 3.1],
+]);
+
+export function fitArm(
+  { pose, regions }: PersonReading,
+  { pixelsPerCm }: Stature,
+  { chestCm }: BodyMeasures,
+  side: Side,
+): Limb {
+  const build = clamp(chestCm / 95, 0.6, 1.45);
+  const radius = (share: number) => ARM_RADIUS(share) * mix(build, 1, share / 2) * pixelsPerCm;
+  return fitLimb(regions, [pose.shoulder[side], pose.elbow[side], pose.wrist[side]], side, radius);
+}
+
+export function fitLeg(
+  { pose, regions }: PersonReading,
+  { pixelsPerCm }: Stature,
+  flanks: Flanks,
+  side: Side,
+): Limb {
+  const { y } = pose.hip[side];
+  const thigh = (flanks.right(y) - flanks.left(y)) / 4;
+  const root = { x: flanks[side](y) - OUTWARD[side] * thigh, y };
+  const build = thigh / pixelsPerCm / LEG_RADIUS(0);
+  const radius = (share: number) => LEG_RADIUS(share) * mix(build, 1, share / 2) * pixelsPerCm;
+  return fitLimb(regions, [root, pose.knee[side], pose.ankle[side]], side, radius);
+}
+
+/** A cross-section as the photo shows it, in multiples of the usual radius there. */
+interface Sighting {
+  shift: number;
+  thickness: number;
+  bulk: number;
+}
+
+function fitLimb(regions: Mask, joints: Path, side: Side, usualRadius: Curve): Limb {
+  const bone = smoothPath(
+    STATIONS.map(share => pointAt(joints, share)),
+    3,
+  );
+  const outward = STATIONS.map(share => {
+    const along = direction(pointAt(bone, share - 0.06), pointAt(bone, share + 0.06));
+    return scale({ x: along.y, y: -along.x }, OUTWARD[side]);
+  });
+  const sightings = STATIONS.map((share, i) =>
+    sight(regions, bone[i], outward[i], usualRadius(share)),
+  );
+  const shifts = steady(sightings, 'shift', 0);
+  const thicknesses = steady(sightings, 'thickness', 1);
+  const edge = (sign: number) =>
+    STATIONS.map((share, i) =>
+      add(bone[i], scale(outward[i], (shifts[i] + sign * thicknesses[i]) * usualRadius(share))),
+    );
+  return {
+    outer: edge(1),
+    inner: edge(-1),
+    bone: smoothPath(edge(0), 3),
+    outward,
+    covering: bone.map(({ x, y }) => valueAt(regions, x, y)),
+    bulk: median(sightings, sighting => sighting?.bulk ?? REACH) ?? 1,
+  };
+}
+
+/** Further than this many radii from the bone, an edge says nothing about the limb. */
+const REACH = 1.9;
+
+function sight(regions: Mask, centre: Point, outward: Point, radius: number): Sighting | null {
+  const covering = valueAt(regions, centre.x, centre.y);
+  if (covering === Region.background) return null;
+  const bare = covering === Region.skin;
+  const stops = (region: number) => (bare ? region !== Region.skin : region === Region.background);
+  const [outer, inner] = [1, -1].map(sign => {
+    const found = probe(regions, centre, scale(outward, sign), radius * REACH, stops);
+    return found === null ? null : found / radius;
+  });
+  const cloth = bare ? 0 : 0.08;
+
+  if (outer !== null && inner !== null) {
+    const bulk = (outer + inner) / 2;
+    // Hair or a strap across a bare limb.
+    if (bulk < 0.6) return null;
+    const thickness = clamp(bulk - cloth, 0.7, bare ? 1.4 : 1.04);
+    return { shift: (outer - inner) / 2, thickness, bulk };
+  }
+  const seen = outer ?? inner;
+  if (seen === null) return null;
+  const gap = seen - 1 - cloth;
+  // Cloth can stand away from the limb, but the limb is never outside the cloth.
+  const shift = bare || gap < 0 ? gap : gap * 0.35;
+  return { shift: outer === null ? -shift : shift, thickness: NaN, bulk: seen };
+}
+
+/** Carries what was seen over the hidden stretches, and smooths it. */
+function steady(sightings: (Sighting | null)[], measure: keyof Sighting, usual: number): number[] {
+  const knots = sightings.flatMap((sighting, i): Knot[] =>
+    sighting && !Number.isNaN(sighting[measure]) ? [[i, sighting[measure]]] : [],
+  );
+  if (knots.length < 3) return sightings.map(() => usual);
+  const seen = curveThrough(knots);
+  const values = sightings.map((_, i) => {
+    const gap = Math.min(...knots.map(([at]) => Math.abs(at - i)));
+    return mix(seen(i), usual, Math.min(1, gap / 14));
+  });
+  return rolling(rolling(values, 2, median), 2, mean);
+}
+
+/** The share of a limb's edge or bone where it first comes down to a y. */
+export function shareAtLevel(line: Path, y: number): number {
+  const below = line.findIndex(point => point.y >= y);
+  const i = below < 0 ? line.length - 1 : Math.max(1, below);
+  const past = (y - line[i - 1].y) / Math.max(0.5, line[i].y - line[i - 1].y);
+  return clamp((i - 1 + past) / (line.length - 1), 0, 1.1);
+}

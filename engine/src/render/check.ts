@@ -1,0 +1,48 @@
+import { Refusal } from '@hemline/domain';
+import { mean } from 'd3-array';
+import { evenSteps, mix } from '../geometry';
+import { areaOf, valueAt, type Mask } from '../raster';
+import type { Body } from './body/body';
+import type { Draped } from './drape/draped';
+import type { Canvas } from './paint/canvas';
+
+/** Beyond this, the garment was misread, or its chart is for something else. */
+const STRETCH = { min: 0.5, max: 1.6 };
+const LEAST_COVER = 0.7;
+const LEAST_VISIBLE_CM2 = 4;
+
+/** Refuses a garment that is pulled out of shape, or that leaves holes where it should cover. */
+export function checkDrape(
+  { stretch, cut, hem }: Draped,
+  { levels, flanks }: Body,
+  covered: Mask,
+): void {
+  if (!(stretch > STRETCH.min && stretch < STRETCH.max)) {
+    throw new Refusal(
+      'render_distorted',
+      'The garment came out stretched. Check its category, its outline points and its size chart.',
+    );
+  }
+  const [from, to] = [Math.max(cut.top, levels.chest), Math.min(hem, levels.crotch)];
+  const cover = evenSteps(0.2, 0.7, 8).flatMap(down => {
+    const y = mix(from, to, down);
+    return [0.12, 0.2, 0.28, 0.72, 0.8, 0.88].map(
+      across => valueAt(covered, mix(flanks.left(y), flanks.right(y), across), y) / 255,
+    );
+  });
+  if (to > from && (mean(cover) ?? 0) < LEAST_COVER) {
+    throw new Refusal(
+      'render_uncovered',
+      'Part of the garment is missing from its cut-out. Photograph it flat, on a plain surface of another colour.',
+    );
+  }
+}
+
+export function checkChanged({ cloth, zoom }: Canvas, { pixelsPerCm }: Body): void {
+  if (areaOf(cloth) < LEAST_VISIBLE_CM2 * (pixelsPerCm * zoom) ** 2) {
+    throw new Refusal(
+      'render_unchanged',
+      'The garment would not show on this photo. Retake it facing the camera, with your arms a little out.',
+    );
+  }
+}

@@ -1,0 +1,18 @@
+import { smoothstep } from '../../geometry';
+import { ripple } from '../noise';
+
+/** Spare cloth falls in long folds; cloth that is too small pulls into short lines across. */
+export function hangingFolds(across: number, dropCm: number, spareCm: number): number {
+  const loose = smoothstep(0, 22, spareCm) * smoothstep(4, 30, dropCm);
+  const tight = smoothstep(0, -9, spareCm);
+  const falling = ripple(across * 4.2 + 9 + 0.5 * ripple(across * 2, dropCm / 16), dropCm / 55);
+  const pulling = ripple(across * 1.3 + 5, dropCm / 1.5 + across * across * 1.4);
+  return 0.085 * loose * falling + 0.11 * tight * pulling * (0.45 + 0.55 * Math.abs(across));
+}
+
+/** Sleeves and legs crease at the elbow or knee, halfway along the limb, and bunch at its end. */
+export function jointCreases(across: number, share: number, seed: number): number {
+  const near = (place: number, reach: number) => smoothstep(reach, 0, Math.abs(share - place));
+  const crease = ripple(across * 1.1 + seed, share * 24 + across * 1.3);
+  return crease * (0.015 + 0.06 * near(0.5, 0.17) + 0.05 * near(0.95, 0.15));
+}

@@ -1,0 +1,64 @@
+import { mean, sum } from 'd3-array';
+import type { TorsoShape } from '../../garment/reading';
+import { distance, lengthOf, SIDES, spanOf } from '../../geometry';
+import type { Body } from '../body/body';
+import type { Clothing, Pattern } from './pattern';
+import { styleOf } from './styles';
+
+/** A width in a product photo over its circumference: 0.5 laid flat, 0.35 on a mannequin. */
+export const WIDTH_PER_GIRTH = 0.41;
+
+/** From the shoulder joint to the wrist, as a share of height. */
+export const ARM_LENGTH = 0.315;
+
+/** A length in the cut-out whose size in cm is roughly known, to within a relative spread. */
+interface Clue {
+  cm: number;
+  pixels: number;
+  spread: number;
+}
+
+/** A product photo has no ruler, so this weighs every clue to how large it is in the wearer's size. */
+export function likelyCmPerPixel(garment: Clothing, pattern: Pattern, body: Body): number {
+  const { shape, subtype, worn } = garment;
+  const { easeCm, length, lengthSpread } = styleOf(subtype);
+  const strapless = shape.kind === 'torso' && shape.hangsFrom === 'bust';
+  const girth = shape.kind === 'torso' ? body.measures.chestCm : body.measures.waistCm;
+  const clues: Clue[] = [
+    {
+      cm: (length - (strapless ? 0.1 : 0)) * body.heightCm,
+      pixels: pattern.hem - pattern.top,
+      spread: lengthSpread,
+    },
+    {
+      cm: (girth + easeCm) * (worn ? 0.34 : WIDTH_PER_GIRTH),
+      pixels: pattern.widthAt(pattern.seamTop),
+      spread: 0.13,
+    },
+  ];
+  if (worn) clues.push({ cm: body.heightCm / 175, pixels: worn.pixelsPerCm, spread: 0.04 });
+  if (shape.kind === 'torso') clues.push(...sleeveClues(shape, body));
+  if (shape.kind === 'trousers') {
+    clues.push({ cm: 0.16 * body.heightCm, pixels: shape.crotch.y - pattern.top, spread: 0.14 });
+  }
+  const usable = clues.filter(clue => clue.pixels > 0);
+  const weight = (clue: Clue) => clue.spread ** -2;
+  return Math.exp(
+    sum(usable, clue => weight(clue) * Math.log(clue.cm / clue.pixels)) / sum(usable, weight),
+  );
+}
+
+function sleeveClues({ neck, shoulder, cuffs }: TorsoShape, body: Body): Clue[] {
+  if (!cuffs) return [];
+  const shouldersCm = (spanOf(body.pose.shoulder) / body.pixelsPerCm) * 1.2;
+  const clues = [{ cm: shouldersCm, pixels: spanOf(shoulder), spread: 0.11 }];
+  const sleeve = mean(SIDES, side => distance(shoulder[side], cuffs[side].outer)) ?? 0;
+  if (sleeve > spanOf(shoulder) * 1.15) {
+    clues.push({
+      cm: lengthOf(body.shoulders.left) / body.pixelsPerCm + ARM_LENGTH * body.heightCm + 2,
+      pixels: distance(neck.left, shoulder.left) + sleeve,
+      spread: 0.06,
+    });
+  }
+  return clues;
+}

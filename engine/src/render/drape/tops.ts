@@ -1,0 +1,112 @@
+import type { SizeToDraw } from '@hemline/domain';
+import { mean } from 'd3-array';
+import type { GarmentReading, TorsoShape } from '../../garment/reading';
+import { clamp, curveThrough, distance, evenSteps, lengthOf, mix, pairOf } from '../../geometry';
+import { SIDES, splineThrough, type Curve } from '../../geometry';
+import type { Body } from '../body/body';
+import { shareAtLevel } from '../body/limbs';
+import { ARMPIT_SHARE, type Flanks } from '../body/trunk';
+import { OVER_ARMS } from '../mesh';
+import { cutToSize, type Cut } from './cut';
+import type { Draped } from './draped';
+import { readPattern, type Pattern } from './pattern';
+import { spaceRows } from './rows';
+import { ARM_LENGTH } from './scale';
+import { fallOutline, pinRows, sewTrunk, stretchOf, type Trunk } from './trunk';
+import { sewTube } from './tube';
+import { pinYoke } from './yoke';
+
+/** Hangs a top, dress or jacket. */
+export function drapeTop(
+  garment: GarmentReading<TorsoShape>,
+  size: SizeToDraw,
+  body: Body,
+  beneath: Flanks,
+): Draped {
+  const { shape, cutout, parts } = garment;
+  const { levels, pixelsPerCm } = body;
+  const pattern = readPattern(garment);
+  const top =
+    shape.hangsFrom === 'bust'
+      ? levels.armpit - pixelsPerCm
+      : (body.shoulders.left[0].y + body.shoulders.right[0].y) / 2;
+  const cut = cutToSize(garment, pattern, size, body, top);
+  const outline = fallOutline(cut, body, beneath, false);
+  const trunk: Trunk = { pattern, cut, outline, rowY: placeRows(garment, pattern, cut, body) };
+
+  const yoke = pinYoke(shape, trunk, body);
+  const rows = evenSteps(pattern.seamTop, pattern.hem, 12);
+  const warp = splineThrough([...pinRows(trunk, body, rows), ...yoke.pins]);
+  const sleeves = sleeveReach(shape, cut, body);
+  const edges = pairOf(side => {
+    const [shoulder, armpit] = [shape.shoulder[side], shape.armpit[side]];
+    const armhole = curveThrough([
+      [shoulder.y, shoulder.x],
+      [armpit.y, armpit.x],
+    ]);
+    return (row: number) => (row < armpit.y ? armhole(row) : pattern.seams[side](row));
+  });
+  const armsFrom = Math.max(ARMPIT_SHARE, Math.min(sleeves - 0.08, 0.5));
+  const panels = [sewTrunk(trunk, body, { cutout, warp, edges, end: cutout.height + 2, armsFrom })];
+
+  const stretch = stretchOf(trunk, pattern.seamTop, pattern.hem);
+  const { cuffs } = shape;
+  for (const side of SIDES) {
+    if (!cuffs) break;
+    const limb = body.arms[side];
+    const innerFrom = clamp(shareAtLevel(limb.inner, warp(shape.armpit[side]).y), 0.1, 0.4);
+    panels.push(
+      sewTube({
+        side,
+        parts,
+        warp,
+        limb,
+        pixelsPerCm,
+        seam: { outer: shape.shoulder[side], inner: shape.armpit[side] },
+        cuff: cuffs[side],
+        lead: yoke.leads[side],
+        reach: { outerFrom: 0, innerFrom, to: sleeves },
+        widthScale: cut.cmPerPixel * pixelsPerCm * cut.grade * clamp(stretch, 0.68, 0.95),
+        armsFrom: OVER_ARMS,
+      }),
+    );
+  }
+  return { panels, cut, outline, hem: trunk.rowY(pattern.hem), sleeves, stretch };
+}
+
+/** Spaces the rows by the cut, then eases the armholes to just under the wearer's arms. */
+function placeRows(
+  { cutout, shape }: GarmentReading<TorsoShape>,
+  pattern: Pattern,
+  cut: Cut,
+  { levels, pixelsPerCm }: Body,
+): Curve {
+  const dropCm = spaceRows(cutout, pattern, cut);
+  const free = (row: number) => cut.top + dropCm(row) * pixelsPerCm;
+  if (shape.hangsFrom === 'bust') return free;
+  const armhole = free(pattern.seamTop);
+  const lowest = Math.min(levels.armpit + 7 * pixelsPerCm, mix(armhole, free(pattern.hem), 0.5));
+  const easing = curveThrough([
+    [pattern.top, 0],
+    [pattern.seamTop, Math.min(Math.max(armhole, levels.armpit), lowest) - armhole],
+    [pattern.hem, 0],
+  ]);
+  return row => free(row) + easing(row);
+}
+
+/** The share of the arm that the sleeves cover. */
+function sleeveReach({ neck, shoulder, cuffs }: TorsoShape, cut: Cut, body: Body): number {
+  if (!cuffs) return 0;
+  const fromNape = (side: 'left' | 'right') =>
+    distance(neck.left, neck.right) / 2 +
+    distance(neck[side], shoulder[side]) +
+    distance(shoulder[side], cuffs[side].outer);
+  const { left, right } = body.shoulders;
+  const toArmCm =
+    (distance(left[0], right[0]) + lengthOf(left) + lengthOf(right)) / 2 / body.pixelsPerCm;
+  const sleeveCm = (mean(SIDES, fromNape) ?? 0) * cut.cmPerPixel;
+  const share = (sleeveCm - toArmCm) / (ARM_LENGTH * body.heightCm);
+  // A sleeve this long is meant to reach the wrist, and any more bunches there.
+  const intended = share > 0.8 ? 1 : Math.max(share, 0.06);
+  return Math.min(1.04, intended * cut.grade);
+}

@@ -1,0 +1,130 @@
+import { max, mean } from 'd3-array';
+import { Part } from '../../garment/reading';
+import { clamp, curveThrough, evenSteps, mix, OUTWARD, pairOf, rolling } from '../../geometry';
+import { SIDES, smoothstep } from '../../geometry';
+import type { Curve, Pair, Pin, Warp } from '../../geometry';
+import type { Size } from '../../raster';
+import type { Body } from '../body/body';
+import { middleAt, type Flanks } from '../body/trunk';
+import { meshOver, type Panel } from '../mesh';
+import type { Cut } from './cut';
+import { hangingFolds } from './folds';
+import type { Pattern } from './pattern';
+
+export const CLOTH_CM = 0.4;
+
+/** A garment's front and where it falls on the body. */
+export interface Trunk {
+  pattern: Pattern;
+  cut: Cut;
+  /** The y in the photo of a row of the cut-out. */
+  rowY: Curve;
+  outline: Flanks;
+}
+
+/** How much larger than the body the garment is at each y. */
+function spareOf(cut: Cut, { levels, measures }: Body): Curve {
+  const bodyGirth = curveThrough([
+    [levels.chest, measures.chestCm],
+    [levels.waist, measures.waistCm],
+    [levels.hip, measures.hipsCm],
+  ]);
+  return y => cut.girthAt(y) - bodyGirth(y);
+}
+
+/** The garment's edges: the body's, pushed out by spare cloth, and clear of what is beneath. */
+export function fallOutline(cut: Cut, body: Body, beneath: Flanks, held: boolean): Flanks {
+  const { levels, pixelsPerCm, flanks } = body;
+  const spare = spareOf(cut, body);
+  const rows = evenSteps(levels.armpit, levels.floor, 60);
+  const legs = legsOutline(body);
+  const sway = (y: number) => (middleAt(legs, y) - middleAt(legs, levels.hip)) * 0.7;
+
+  return pairOf(side => {
+    const out = OUTWARD[side];
+    const reaches = rows.map(y => {
+      // The arms press spare cloth to the front and back; below the hips it stands out all round.
+      const standsOut = mix(0.11, 0.16, smoothstep(levels.waist, levels.crotch, y));
+      const gathered = held ? mix(0.3, 1, smoothstep(0, 14 * pixelsPerCm, y - cut.top)) : 1;
+      const tapers = smoothstep(levels.hip, levels.midThigh, y);
+      const room = spare(y) * standsOut * (spare(y) > 0 ? gathered : tapers);
+      const hanging = out * (flanks[side](Math.min(y, levels.hip)) + sway(y)) + room * pixelsPerCm;
+      const covering = y > levels.hip ? out * legs[side](y) : -Infinity;
+      return Math.max(hanging, covering, out * beneath[side](y)) + CLOTH_CM * pixelsPerCm;
+    });
+    // Cloth bridges a hollow but never cuts a corner.
+    const bridged = rolling(reaches, 3, mean).map((reach, i) => Math.max(reach, reaches[i]));
+    return curveThrough(rolling(bridged, 1, mean).map((reach, i) => [rows[i], out * reach]));
+  });
+}
+
+/** The outermost edge of either leg, since they may cross. */
+function legsOutline({ legs }: Body): Flanks {
+  const edges = SIDES.flatMap(side => [legs[side].outer, legs[side].inner]).map(edge =>
+    curveThrough(edge.map(({ x, y }) => [y, x] as const).sort(([a], [b]) => a - b)),
+  );
+  return pairOf(side => y => OUTWARD[side] * (max(edges, edge => OUTWARD[side] * edge(y)) ?? 0));
+}
+
+/** Pins rows of the cloth round the body: true to scale at the front, foreshortened at the sides. */
+export function pinRows(trunk: Trunk, body: Body, rows: number[]): Pin[] {
+  const { pattern, cut, rowY, outline } = trunk;
+  return rows.flatMap(row => {
+    const y = rowY(row);
+    const half = (outline.right(y) - outline.left(y)) / 2;
+    const flatHalf = (pattern.widthAt(row) / 2) * cut.cmPerPixel * body.pixelsPerCm;
+    const atFront = clamp(flatHalf / half, 0.92, 1.25);
+    // Seen from above its level, a ring of cloth curves up at the sides.
+    const curl = 0.075 * half * smoothstep(body.levels.chest, body.levels.hip, y);
+    return evenSteps(-1, 1, 7).map(across => {
+      const wrapped = atFront * across + (1 - atFront) * across ** 3;
+      return {
+        from: { x: middleAt(pattern.seams, row) + (across * pattern.widthAt(row)) / 2, y: row },
+        to: { x: middleAt(outline, y) + wrapped * half, y: y - curl * wrapped ** 2 },
+      };
+    });
+  });
+}
+
+interface Sewing {
+  cutout: Size;
+  warp: Warp;
+  /** The x of the panel's edges on each row of the cut-out. */
+  edges: Pair<Curve>;
+  /** The last row that belongs to the panel. */
+  end: number;
+  armsFrom: number;
+}
+
+export function sewTrunk({ pattern, cut, outline }: Trunk, body: Body, sewing: Sewing): Panel {
+  const { cutout, warp, edges, end, armsFrom } = sewing;
+  const { pixelsPerCm, levels } = body;
+  const spare = spareOf(cut, body);
+  const rows = evenSteps(-2, end, Math.ceil(clamp((end * cut.cmPerPixel) / 0.8, 24, 110)));
+  const mesh = meshOver(rows, evenSteps(-2, cutout.width + 2, 48), (v, u) => {
+    const { x, y } = warp({ x: u, y: v });
+    const [left, right] = [outline.left(y), outline.right(y)];
+    const across = clamp((2 * x - left - right) / (right - left), -1, 1);
+    const belowYoke = smoothstep(levels.shoulder - 4 * pixelsPerCm, levels.chest, y);
+    const dropCm = (y - Math.max(cut.top, levels.armpit)) / pixelsPerCm;
+    const inside = Math.min(u - edges.left(v), edges.right(v) - u, pattern.hem - v);
+    return {
+      x,
+      y,
+      u,
+      v,
+      across: across * mix(0.55, 1, belowYoke),
+      inset: inside * cut.cmPerPixel * pixelsPerCm,
+      relief: belowYoke * hangingFolds(across, dropCm, spare(Math.min(y, levels.crotch))),
+      lift: 1,
+    };
+  });
+  return { part: Part.body, mesh, armsFrom };
+}
+
+/** How much wider than tall the cloth between two rows is drawn, against its photo. */
+export function stretchOf({ pattern, rowY, outline }: Trunk, from: number, to: number): number {
+  const widening = (row: number) =>
+    (outline.right(rowY(row)) - outline.left(rowY(row))) / pattern.widthAt(row);
+  return (mean(evenSteps(from, to, 8), widening) ?? 0) / ((rowY(to) - rowY(from)) / (to - from));
+}

@@ -1,0 +1,88 @@
+import { Part, type Cuff } from '../../garment/reading';
+import { add, between, clamp, distance, distanceToPath, evenSteps, lengthOf } from '../../geometry';
+import { mix, OUTWARD, pointAt, respace, scale, smoothPath, smoothstep } from '../../geometry';
+import { dot, subtract, type Path, type Point, type Side, type Warp } from '../../geometry';
+import type { Mask } from '../../raster';
+import type { Limb } from '../body/limbs';
+import { meshOver, type Panel } from '../mesh';
+import { jointCreases } from './folds';
+import { outlineOf } from './pattern';
+import { CLOTH_CM } from './trunk';
+
+/** A sleeve or trouser leg, and the limb that goes through it. */
+export interface Tube {
+  side: Side;
+  parts: Mask;
+  /** Where it is sewn to the trunk, and where it ends, in the cut-out. */
+  seam: Cuff;
+  cuff: Cuff;
+  /** The trunk's warp, which places the seam. */
+  warp: Warp;
+  limb: Limb;
+  /** The outline that the outer edge follows from the seam before it reaches the limb. */
+  lead: Path;
+  /** Shares of the limb where each edge starts, and where both end. */
+  reach: { outerFrom: number; innerFrom: number; to: number };
+  /** Photo pixels of drawn width to each pixel of width in the cut-out. */
+  widthScale: number;
+  pixelsPerCm: number;
+  armsFrom: number;
+}
+
+const STEPS = evenSteps(0, 1, 25);
+
+export function sewTube(tube: Tube): Panel {
+  const { side, seam, cuff, reach, warp, pixelsPerCm } = tube;
+  const part = side === 'left' ? Part.leftLimb : Part.rightLimb;
+  const trace = outlineOf(tube.parts, part);
+  const flat = { outer: trace(seam.outer, cuff.outer), inner: trace(seam.inner, cuff.inner) };
+  const widthAt = (along: number) =>
+    distanceToPath(pointAt(flat.inner, along), flat.outer) * tube.widthScale;
+  const outer = hangEdge(tube, 'outer', widthAt);
+  const inner = hangEdge(tube, 'inner', widthAt);
+  const lengthCm = lengthOf(outer) / pixelsPerCm;
+
+  // The grid overshoots the smoothed edges, so that their wrinkles are drawn too.
+  const rows = [-0.4 / lengthCm, ...evenSteps(0, 1, 49), 1 + 4 / lengthCm];
+  const mesh = meshOver(rows, [-0.2, ...evenSteps(0, 1, 13), 1.2], (along, inward) => {
+    const [from, to] = [pointAt(outer, along), pointAt(inner, along)];
+    const onSeam = warp(between(seam.outer, seam.inner, inward));
+    const bow = subtract(onSeam, between(outer[0], inner[0], inward));
+    const source = between(pointAt(flat.outer, along), pointAt(flat.inner, along), inward);
+    const across = OUTWARD[side] * clamp(1 - 2 * inward, -1, 1);
+    const free = smoothstep(0, 9, along * lengthCm);
+    return {
+      ...add(between(from, to, inward), scale(bow, 1 - free)),
+      u: source.x,
+      v: source.y,
+      // At the seam it turns from the light as the trunk beside it does.
+      across: mix(OUTWARD[side] * (tube.lead.length > 0 ? 0.7 : 1 - inward), across, free),
+      inset: along > 1 ? -pixelsPerCm * 9 : Math.min(inward, 1 - inward) * distance(from, to),
+      relief: free * jointCreases(across, mix(reach.outerFrom, reach.to, along), 3 * OUTWARD[side]),
+      lift: free,
+    };
+  });
+  return { part, mesh, armsFrom: tube.armsFrom };
+}
+
+/** Clings to the limb where the cloth is narrow, and hangs along the bone where it is wide. */
+function hangEdge(tube: Tube, edge: keyof Cuff, widthAt: (along: number) => number): Path {
+  const { limb, reach, pixelsPerCm } = tube;
+  const from = edge === 'outer' ? reach.outerFrom : reach.innerFrom;
+  const restsOnShoulder = edge === 'outer' && tube.lead.length > 0;
+  const hung = STEPS.map((along): Point => {
+    const share = mix(from, Math.max(from, reach.to), along);
+    const away = scale(pointAt(limb.outward, clamp(share, 0, 1)), edge === 'outer' ? 1 : -1);
+    const skin = pointAt(limb[edge], share);
+    const spare = widthAt(along) / 2 - dot(subtract(skin, pointAt(limb.bone, share)), away);
+    const standsOff = Math.max(0, spare) * (restsOnShoulder ? smoothstep(-0.1, 0.4, share) : 1);
+    return add(skin, scale(away, Math.hypot(CLOTH_CM * pixelsPerCm, standsOff)));
+  });
+  const path = smoothPath(
+    respace(restsOnShoulder ? [...tube.lead, ...hung] : hung, STEPS.length),
+    1,
+  );
+  const toSeam = subtract(tube.warp(tube.seam[edge]), path[0]);
+  const lengthCm = lengthOf(path) / pixelsPerCm;
+  return path.map((point, i) => add(point, scale(toSeam, smoothstep(24, 0, STEPS[i] * lengthCm))));
+}

@@ -1,0 +1,2 @@
+export { openFittingRoom } from './fittingRoom';
+export type { FittingRoom, KnownBody, Piece, Render } from './request';

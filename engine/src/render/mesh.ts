@@ -1,0 +1,39 @@
+import type { Part } from '../garment/reading';
+import type { Point } from '../geometry';
+
+/** A point of a surface, placed in the photo. */
+export interface Vertex extends Point {
+  /** The same point in the picture that the surface shows. */
+  u: number;
+  v: number;
+  /** How far round the body it is: −1 at the left edge, 0 facing the camera, 1 at the right. */
+  across: number;
+  /** Pixels inside the panel's seams; negative beyond them. */
+  inset: number;
+  /** Light caught (+) or lost (−) by a fold. */
+  relief: number;
+  /** From 0 where it is sewn to what lies beneath, to 1 where it casts a full shadow on it. */
+  lift: number;
+}
+
+/** A grid of vertices, row by row. */
+export type Mesh = Vertex[][];
+
+/** One piece of cloth. */
+export interface Panel {
+  part: Part;
+  mesh: Mesh;
+  /** From this share of their length on, the arms are in front of it. */
+  armsFrom: number;
+}
+
+export function meshOver(
+  rows: readonly number[],
+  columns: readonly number[],
+  vertexAt: (row: number, column: number) => Vertex,
+): Mesh {
+  return rows.map(row => columns.map(column => vertexAt(row, column)));
+}
+
+/** The `armsFrom` of a panel that nothing of the arm or hand hides. */
+export const OVER_ARMS = 2;

@@ -1,0 +1,87 @@
+import { extent } from 'd3-array';
+import { Part } from '../../garment/reading';
+import { clamp } from '../../geometry';
+import { blankMask, blankPicture, valueAt } from '../../raster';
+import type { Box, Mask, Picture, Size } from '../../raster';
+import { roundness, type Light } from '../light';
+import type { Panel } from '../mesh';
+import { speckle } from '../noise';
+import { rasterise } from '../rasterise';
+import { boxOnCanvas, type Canvas } from './canvas';
+import type { Fabric } from './fabric';
+import { sampleColour } from './sampleColour';
+
+/** One panel in the canvas's pixels, lit but not yet laid down. */
+export interface Layer {
+  panel: Panel;
+  box: Box;
+  picture: Picture;
+  /** How much of a shadow each pixel casts. */
+  casts: Mask;
+}
+
+const ROUNDNESS = 0.24;
+
+/** Black cloth shows its form by its sheen, which a plain gain would leave at nothing. */
+const SHEEN = 28;
+
+/** `margin` is the room left round the panel for its shadow, in the stage's pixels. */
+export function drawPanel(
+  panel: Panel,
+  fabric: Fabric,
+  light: Light,
+  canvas: Canvas,
+  margin: number,
+): Layer {
+  const { zoom, offset } = canvas;
+  const [left = 0, right = 0] = extent(panel.mesh.flat(), vertex => vertex.x);
+  const [top = 0, bottom = 0] = extent(panel.mesh.flat(), vertex => vertex.y);
+  const box = boxOnCanvas(canvas, { left, top, width: right - left, height: bottom - top }, margin);
+  const mesh = panel.mesh.map(row =>
+    row.map(vertex => ({
+      ...vertex,
+      x: vertex.x * zoom + offset.x - box.left,
+      y: vertex.y * zoom + offset.y - box.top,
+    })),
+  );
+  const picture = blankPicture(box);
+  const casts = blankMask(box);
+  const colour = new Float32Array(3);
+  const range = (light.white - light.black) / 255;
+
+  rasterise(mesh, box, (pixel, { x, y, u, v, across, inset, relief, lift }) => {
+    const part = valueAt(fabric.parts, u, v);
+    const owned = part === panel.part ? 1 : clamp(inset + (part === Part.none ? 4 : 1), 0, 1);
+    if (owned === 0) return;
+    const [column, row] = [(u + 0.5) * fabric.scale.x - 0.5, (v + 0.5) * fabric.scale.y - 0.5];
+    const alpha = 255 * owned * sampleColour(fabric.picture, column, row, colour);
+    if (alpha <= picture.data[pixel * 4 + 3]) return;
+
+    const gain = roundness(light, across, ROUNDNESS) + relief;
+    const floor = light.black + (gain - 1) * SHEEN + light.grain * speckle(x, y);
+    for (let channel = 0; channel < 3; channel++) {
+      picture.data[pixel * 4 + channel] = colour[channel] * range * gain + floor;
+    }
+    picture.data[pixel * 4 + 3] = alpha;
+    casts.data[pixel] = alpha * lift;
+  });
+  return { panel, box, picture, casts };
+}
+
+/** How fully the layers cover each pixel of the stage. */
+export function coverageOf(layers: Layer[], { zoom, offset }: Canvas, stage: Size): Mask {
+  const covered = blankMask(stage);
+  for (const { box, picture } of layers) {
+    for (let y = 0; y < stage.height; y++) {
+      const row = Math.round(y * zoom + offset.y) - box.top;
+      if (row < 0 || row >= box.height) continue;
+      for (let x = 0, pixel = y * stage.width; x < stage.width; x++, pixel++) {
+        const column = Math.round(x * zoom + offset.x) - box.left;
+        if (column < 0 || column >= box.width) continue;
+        const alpha = picture.data[(row * box.width + column) * 4 + 3];
+        if (alpha > covered.data[pixel]) covered.data[pixel] = alpha;
+      }
+    }
+  }
+  return covered;
+}

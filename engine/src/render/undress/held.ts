@@ -1,0 +1,28 @@
+import { distance, SIDES } from '../../geometry';
+import { Region } from '../../person/reading';
+import { blankMask, islandsOf, maskWhere, type Mask } from '../../raster';
+import type { Body } from '../body/body';
+import type { Stage } from '../stage';
+
+const LEAST_CM2 = 120;
+const GRIP_CM = 22;
+
+/** Bags and the like that hang from a hand, and so stay whatever is worn. */
+export function findHeld({ regions, pose }: Stage, { levels, pixelsPerCm }: Body): Mask {
+  const held = blankMask(regions);
+  const pointOf = (pixel: number) => ({
+    x: pixel % regions.width,
+    y: Math.floor(pixel / regions.width),
+  });
+  const inHand = (pixel: number) =>
+    SIDES.some(side => distance(pointOf(pixel), pose.knuckles[side]) < GRIP_CM * pixelsPerCm);
+
+  for (const island of islandsOf(
+    maskWhere(regions, pixel => regions.data[pixel] === Region.carried),
+  )) {
+    const slung = pointOf(island[0]).y < levels.chest;
+    if (slung || island.length < LEAST_CM2 * pixelsPerCm ** 2 || !island.some(inHand)) continue;
+    for (const pixel of island) held.data[pixel] = 255;
+  }
+  return held;
+}

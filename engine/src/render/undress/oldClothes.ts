@@ -1,0 +1,38 @@
+import { max, mean, median } from 'd3-array';
+import { curveThrough, evenSteps, OUTWARD, pairOf, rolling, SIDES } from '../../geometry';
+import { Region } from '../../person/reading';
+import { valueAt } from '../../raster';
+import type { Body } from '../body/body';
+import { middleAt, type Flanks } from '../body/trunk';
+import type { Stage } from '../stage';
+
+/** What the person wears in the photo. */
+export interface OldClothes {
+  /** The edges of their trousers or skirt at the hips, as far as a top would press them in. */
+  hips: Flanks;
+  /** The y where their trousers or skirt end. */
+  hem: number;
+}
+
+const MAX_BULK_CM = 2.5;
+
+export function readOldClothes({ regions }: Stage, body: Body): OldClothes {
+  const { levels, flanks, legs, pixelsPerCm } = body;
+  const rows = evenSteps(levels.waist, levels.midThigh, 20);
+  const hips = pairOf(side => {
+    const bulks = rows.map(y => {
+      const lowerAt = (cm: number) =>
+        valueAt(regions, flanks[side](y) + OUTWARD[side] * cm * pixelsPerCm, y) === Region.lower;
+      return evenSteps(MAX_BULK_CM, 0, 11).find(lowerAt) ?? 0;
+    });
+    const smooth = rolling(rolling([0, ...bulks.slice(1)], 1, median), 2, mean);
+    const bulk = curveThrough(rows.map((y, i) => [y, smooth[i] * pixelsPerCm]));
+    return (y: number) =>
+      y > levels.midThigh ? middleAt(flanks, y) : flanks[side](y) + OUTWARD[side] * bulk(y);
+  });
+  const lowest = max(SIDES, side => {
+    const { bone, covering } = legs[side];
+    return bone.findLast((_, i) => covering[i] === Region.lower)?.y;
+  });
+  return { hips, hem: lowest ?? levels.midThigh };
+}

@@ -1,0 +1,61 @@
+import { greatest, max } from 'd3-array';
+import { evenSteps, mix } from '../../geometry';
+import { INSIDE, valueAt, type Mask } from '../../raster';
+import type { Body } from '../body/body';
+import { middleAt } from '../body/trunk';
+import type { Draped } from '../drape/draped';
+import type { Worn } from '../outfit';
+import { solidPlacement } from '../solid/placement';
+
+/** What becomes of the clothes in the photo. */
+export interface Plan {
+  /** `under` keeps only what shows through an open front; `tucked` goes into new bottoms. */
+  top: 'off' | 'under' | 'tucked' | 'kept';
+  bottom: 'off' | 'kept';
+  shoes: 'off' | 'kept';
+  hat: 'off' | 'kept';
+  /** The longest new piece that hangs from the shoulders, and any that hangs from the waist. */
+  upper: Draped | undefined;
+  lower: Draped | undefined;
+  /** The share of the arms that new sleeves cover. */
+  sleeves: number;
+}
+
+export function planChange(outfit: Worn[], body: Body, covered: Mask): Plan {
+  const { levels, flanks } = body;
+  const garments = outfit.map(({ piece, draped }) => ({ ...piece.garment, draped }));
+  const torsos = garments.filter(({ shape }) => shape.kind === 'torso');
+  const upper = greatest(
+    torsos.flatMap(({ draped }) => draped ?? []),
+    ({ hem }) => hem,
+  );
+  const lower =
+    garments.find(({ shape, draped }) => draped && shape.kind !== 'torso')?.draped ?? undefined;
+
+  // Nobody is shown barer than the new clothes are meant to leave them.
+  const midriff = evenSteps(
+    mix(levels.chest, levels.waist, 0.2),
+    mix(levels.chest, levels.waist, 0.5),
+    4,
+  );
+  const hangsOpen =
+    (upper?.hem ?? 0) > levels.waist &&
+    midriff.every(y => valueAt(covered, middleAt(flanks, y), y) < INSIDE);
+  const replacesTop = !hangsOpen && torsos.some(({ category }) => category !== 'jacket');
+  const longDress = torsos.some(
+    ({ category, draped }) => category === 'dress' && (draped?.hem ?? 0) > levels.crotch,
+  );
+  const shod = garments.some(
+    garment => garment.category === 'shoes' && solidPlacement(garment) === 'onBody',
+  );
+
+  return {
+    top: replacesTop ? 'off' : upper ? 'under' : lower ? 'tucked' : 'kept',
+    bottom: lower || longDress ? 'off' : 'kept',
+    shoes: shod ? 'off' : 'kept',
+    hat: garments.some(({ subtype }) => subtype === 'hat') ? 'off' : 'kept',
+    upper,
+    lower,
+    sleeves: max(torsos, ({ draped }) => draped?.sleeves) ?? 0,
+  };
+}

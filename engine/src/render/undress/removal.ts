@@ -1,0 +1,105 @@
+import { middleOf, type Curve } from '../../geometry';
+import { Region } from '../../person/reading';
+import { blankMask, distanceTo, type Mask } from '../../raster';
+import type { Flanks } from '../body/trunk';
+import type { Wearer } from '../wearer';
+import type { Plan } from './plan';
+
+type Rule = (pixel: number, x: number, y: number) => boolean;
+
+const never: Rule = () => false;
+const always: Rule = () => true;
+
+/** Everything in the photo that must not show once the new clothes are on. */
+export function markRemoved(wearer: Wearer, plan: Plan, covered: Mask): Mask {
+  const { stage, body, figure, head, arms } = wearer;
+  const { regions } = stage;
+  const { levels, pixelsPerCm } = body;
+  const core = figure.core.inset.data;
+  const fromCloth = distanceTo(covered).data;
+  const hem = Math.max(plan.lower?.hem ?? 0, plan.upper?.hem ?? 0) - pixelsPerCm;
+  const top = topRule(wearer, plan);
+  const bottom = bottomRule(wearer, plan);
+  const brim = middleOf(body.pose.eye).y - 4 * pixelsPerCm;
+
+  const pokesOut: Rule = (pixel, _, y) => {
+    if (Math.max(core[pixel], figure.arms.inset.data[pixel]) > 0.3 * pixelsPerCm) return false;
+    if (arms.bare.data[pixel]) {
+      const along = figure.arms.along.data[pixel];
+      return along > 0 && along < Math.min(0.97, plan.sleeves - 0.03);
+    }
+    if (y > levels.armpit) return y < hem;
+    return plan.sleeves > 0 && y > body.shoulders.left[3].y && fromCloth[pixel] < 2 * pixelsPerCm;
+  };
+  const rules: Record<number, Rule> = {
+    [Region.background]: never,
+    [Region.hair]: plan.hat === 'off' ? (_, __, y) => y < brim : never,
+    [Region.skin]: pokesOut,
+    [Region.upper]: top,
+    [Region.lower]: (pixel, x, y) =>
+      (y < levels.waist - 6 * pixelsPerCm ? top : bottom)(pixel, x, y),
+    [Region.shoes]: (_, __, y) => plan.shoes === 'off' || y < Math.min(hem, levels.ankle),
+    [Region.hat]: (pixel, x, y) => (y > levels.chin ? top(pixel, x, y) : plan.hat === 'off'),
+    // Straps, scarves and belts go with the clothes they lie on; a bag in the hand stays.
+    [Region.carried]: (pixel, x, y) =>
+      !wearer.held.data[pixel] && (y < levels.waistband ? top : bottom)(pixel, x, y),
+  };
+
+  const removed = blankMask(regions);
+  for (let y = 0, pixel = 0; y < regions.height; y++) {
+    for (let x = 0; x < regions.width; x++, pixel++) {
+      const region = arms.bare.data[pixel] ? Region.skin : regions.data[pixel];
+      if (region === Region.background || head.face.data[pixel] > 0) continue;
+      if (rules[region](pixel, x, y)) removed.data[pixel] = 255;
+    }
+  }
+  return removed;
+}
+
+function topRule({ stage, body, figure, arms }: Wearer, plan: Plan): Rule {
+  const { upper, lower } = plan;
+  const { pixelsPerCm } = body;
+  if (plan.top === 'off') return always;
+  if (upper) {
+    const end =
+      Math.max(body.levels.waistband, lower?.cut.top ?? upper.hem - 4 * pixelsPerCm) + pixelsPerCm;
+    const neck = Math.min(body.shoulders.left[0].y, body.shoulders.right[0].y);
+    return (pixel, _, y) => {
+      if (arms.sleeves.data[pixel]) return plan.sleeves > 0;
+      if (y < body.levels.armpit && plan.sleeves === 0) return false;
+      return y > end || figure.core.inset.data[pixel] < (y < neck ? -pixelsPerCm : 0);
+    };
+  }
+  if (!lower) return never;
+  const waist = lower.cut.top;
+  const blouses: Curve = y =>
+    Math.sqrt(Math.max(0, waist - y) * pixelsPerCm) * 0.7 +
+    Math.max(0, waist - y) ** 2 / (40 * pixelsPerCm);
+  const outside = beyond(stage.regions.height, lower.outline, () => waist, blouses);
+  return (pixel, x, y) =>
+    !arms.sleeves.data[pixel] &&
+    (y > waist + 2 * pixelsPerCm || (y > body.levels.chest && outside(pixel, x, y)));
+}
+
+function bottomRule({ stage }: Wearer, { bottom, upper }: Plan): Rule {
+  if (bottom === 'off') return always;
+  if (!upper) return never;
+  // A full skirt is held in by the top over it, and spreads again below its hem.
+  const { outline, hem } = upper;
+  return beyond(
+    stage.regions.height,
+    outline,
+    y => Math.min(y, hem),
+    y => Math.max(0, y - hem) * 0.55 - 1,
+  );
+}
+
+/** True more than `slack` outside an outline, which for each y is read at `level`. */
+function beyond(height: number, outline: Flanks, level: Curve, slack: Curve): Rule {
+  const lefts = Float32Array.from({ length: height }, (_, y) => outline.left(level(y)) - slack(y));
+  const rights = Float32Array.from(
+    { length: height },
+    (_, y) => outline.right(level(y)) + slack(y),
+  );
+  return (_, x, y) => x < lefts[y] || x > rights[y];
+}

@@ -1,0 +1,3 @@
+export { estimateFromSilhouette, estimateMeasurements } from './estimate';
+export { measurePerson } from './measurePerson';
+export { standingScale } from './stance';

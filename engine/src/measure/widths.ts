@@ -1,0 +1,102 @@
+import { mean } from 'd3-array';
+import { mix, OUTWARD, SIDES, smoothstep, type Side } from '../geometry';
+import { Region } from '../person/reading';
+import { valueAt } from '../raster';
+import { ARM_RADIUS_CM, type Stance } from './stance';
+
+/** The body's width on one row. Both shares run from 0 to 1. */
+export interface Width {
+  cm: number;
+  clothed: number;
+  /** The share of its two edges that an arm hides, and that had to be guessed. */
+  hidden: number;
+}
+
+/** Null where the row says nothing about the body. */
+export type WidthReader = (stance: Stance, y: number) => Width | null;
+
+interface Edge {
+  x: number;
+  clothed: boolean;
+  hidden: boolean;
+}
+
+/** How much of the outline's width is trunk, where the arms rest against it. */
+const TRUNK_SHARE = { besideArm: 0.65, besideHand: 0.8 };
+
+const isCloth = (region: number) => region === Region.upper || region === Region.lower;
+const isOutside = (region: number) => region === Region.background;
+
+/** Walks outward from `from` to the last pixel before a region that `stops` it. */
+function edgeFrom({ regions }: Stance, from: number, y: number, side: Side, stops = isOutside) {
+  const step = OUTWARD[side];
+  let x = Math.round(from);
+  while (!stops(valueAt(regions, x + step, y))) x += step;
+  const region = valueAt(regions, x, y);
+  const beyond = valueAt(regions, x + step, y);
+  return { x: x + step / 2, clothed: isCloth(region), hidden: false, region, beyond };
+}
+
+function widthBetween({ pixelsPerCm }: Stance, [left, right]: (Edge | null)[]): Width | null {
+  if (!left || !right) return null;
+  return {
+    cm: (right.x - left.x) / pixelsPerCm,
+    clothed: (Number(left.clothed) + Number(right.clothed)) / 2,
+    hidden: (Number(left.hidden) + Number(right.hidden)) / 2,
+  };
+}
+
+function flank(stance: Stance, y: number, side: Side): Edge | null {
+  const spine = stance.spineAt(y);
+  const outline = edgeFrom(stance, spine, y, side);
+  if (isOutside(outline.region) || outline.region === Region.carried) return null;
+
+  const arm = stance.armAt(side, y);
+  const radius = ARM_RADIUS_CM * stance.pixelsPerCm * OUTWARD[side];
+  const radiiPastArm = arm === null ? -1 : (outline.x - arm) / radius;
+  // The arm hangs clear of the trunk, or lies wholly in front of it.
+  if (arm === null || radiiPastArm < 0 || radiiPastArm > 2.2) return outline;
+
+  const inside = arm - 2 * radius;
+  const cloth = edgeFrom(stance, inside, y, side, region => !isCloth(region));
+  const endsAtBareArm = cloth.clothed && cloth.beyond === Region.skin;
+  const towardHands = smoothstep(stance.rowAt(0.62), stance.rowAt(0.48), y);
+  const share = mix(TRUNK_SHARE.besideArm, TRUNK_SHARE.besideHand, towardHands);
+  const x = endsAtBareArm ? cloth.x : mix(spine, outline.x, share);
+  return { x, clothed: cloth.clothed, hidden: true };
+}
+
+/** Without the arms. */
+export const trunkWidth: WidthReader = (stance, y) =>
+  widthBetween(
+    stance,
+    SIDES.map(side => flank(stance, y, side)),
+  );
+
+export const wholeWidth: WidthReader = (stance, y) =>
+  widthBetween(
+    stance,
+    SIDES.map(side => edgeFrom(stance, stance.spineAt(y), y, side)),
+  );
+
+/** Only where skin meets the backdrop on both sides: hair, collars and trousers say too little. */
+function bareEdges(stance: Stance, from: number, y: number) {
+  return SIDES.map(side => {
+    const edge = edgeFrom(stance, from, y, side, region => region !== Region.skin);
+    return edge.region === Region.skin && isOutside(edge.beyond) ? edge : null;
+  });
+}
+
+export const neckWidth: WidthReader = (stance, y) =>
+  widthBetween(stance, bareEdges(stance, stance.spineAt(y), y));
+
+export const legWidth: WidthReader = (stance, y) => {
+  const middles = SIDES.flatMap(side => stance.legAt(side, y) ?? []);
+  const between = mean(middles) ?? 0;
+  const cm = mean(middles, middle => {
+    const [left, right] = bareEdges(stance, middle, y);
+    const spansBoth = left && right && left.x < between && right.x > between;
+    return spansBoth ? undefined : widthBetween(stance, [left, right])?.cm;
+  });
+  return cm === undefined ? null : { cm, clothed: 0, hidden: 0 };
+};

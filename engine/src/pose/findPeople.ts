@@ -1,7 +1,9 @@
+import { greatest } from 'd3-array';
 import type { Picture } from '../raster/raster';
 import { detectPeople, type Detection } from './detect';
 import { locateFigure, type BodyCircle, type Figure } from './locate';
 import type { PoseNetworks } from './networks';
+import { torsoLength } from './pose';
 
 export interface People {
   /** The most prominent person. */
@@ -35,4 +37,25 @@ export async function findFigure(
   if (first.confidence < MIN_CONFIDENCE) return null;
   const second = await locateFigure(picture, first.circle, networks);
   return second.confidence < MIN_CONFIDENCE ? null : second;
+}
+
+/** Where hips and crown lie, as shares of the height, when a photo runs from the neck down. */
+const HEADLESS_GUESSES = {
+  toFeet: { hips: 0.38, crown: -0.2 },
+  toThighs: { hips: 0.78, crown: -0.4 },
+};
+
+/** The detector needs a face, so a body whose head is above the picture is looked for blindly. */
+export async function findHeadlessFigure(
+  picture: Picture,
+  networks: PoseNetworks,
+  x = picture.width / 2,
+): Promise<Figure | null> {
+  const at = (share: number) => ({ x, y: share * picture.height });
+  const found: Figure[] = [];
+  for (const { hips, crown } of Object.values(HEADLESS_GUESSES)) {
+    const figure = await findFigure(picture, { hips: at(hips), crown: at(crown) }, networks);
+    if (figure && figure.pose.nose.y < 0.25 * torsoLength(figure.pose)) found.push(figure);
+  }
+  return greatest(found, figure => figure.confidence) ?? null;
 }

@@ -1,3 +1,4 @@
+export { CHECK_SIDE, checkPhoto } from './checks/checkPhoto';
 export { compilePoseNetworks } from './compile';
 export { findPeople, type People } from './findPeople';
 export type { PoseNetworks } from './networks';

@@ -1,6 +1,7 @@
 import { between, distance, sigmoid, type Pair, type Point } from '../geometry';
 import { fieldOf, type Field, type Picture } from '../raster/raster';
-import { frameAround, outOfFrame, viewThrough, type Frame } from './frame';
+import { valueAt } from '../raster/sample';
+import { frameAround, intoFrame, outOfFrame, viewThrough, type Frame } from './frame';
 import { LANDMARK_SIDE, type PoseNetworks } from './networks';
 import type { Joint, Pose } from './pose';
 
@@ -19,6 +20,11 @@ export interface Figure {
   frame: Frame;
   /** A better circle than the one the figure was looked for in. */
   circle: BodyCircle;
+}
+
+export function covers({ matte, frame }: Figure, point: Point): boolean {
+  const { x, y } = intoFrame(frame, point);
+  return valueAt(matte, x, y) > 0.5;
 }
 
 const VALUES_PER_LANDMARK = 5;

@@ -1,4 +1,4 @@
-import type { Pair, Point } from '../geometry';
+import { distance, middleOf, pairOf, type Pair, type Point } from '../geometry';
 
 export interface Joint extends Point {
   /** Depth in pixels, relative to the hips; smaller is nearer the camera. */
@@ -26,3 +26,17 @@ export interface Pose {
   heel: Pair<Joint>;
   toe: Pair<Joint>;
 }
+
+/** The same pose with every joint moved. Depths stay as they were. */
+export function movePose({ nose, ...pairs }: Pose, move: (point: Point) => Point): Pose {
+  const moved = (joint: Joint): Joint => ({ ...joint, ...move(joint) });
+  const pose = { nose: moved(nose), ...pairs };
+  for (const name of Object.keys(pairs) as (keyof typeof pairs)[]) {
+    pose[name] = pairOf(side => moved(pairs[name][side]));
+  }
+  return pose;
+}
+
+/** From the shoulders to the hips: about 50 cm on an adult, and the yardstick for all else. */
+export const torsoLength = ({ shoulder, hip }: Pose): number =>
+  distance(middleOf(shoulder), middleOf(hip));

@@ -1,0 +1,58 @@
+import { onnxNetwork } from '../models/onnx';
+import { frameAround, viewThrough, type Frame } from '../pose/frame';
+import { torsoLength } from '../pose/pose';
+import { resizePicture, type Picture } from '../raster';
+import { FEATURE_PLANES, featuresOf } from './features';
+import { Region } from './reading';
+import { extentOf, sceneOf, type Scene, type Sighting } from './scene';
+
+export const REGION_COUNT = Object.keys(Region).length;
+
+/** The parser's opinion, on a grid of cells that are a few of the photo's pixels wide. */
+export interface Parse extends Scene {
+  frame: Frame;
+  /** For each cell in turn, the chance of each region. */
+  chances: Float32Array;
+}
+
+/** The scales that the parser was trained at: a whole body, and the closest crop. */
+const BODY_CELLS = 364;
+const MAX_TORSO_CELLS = 150;
+const MARGIN_CELLS = { across: 32, down: 18 };
+const SIDE_MULTIPLE = 32;
+
+const parser = onnxNetwork('person-parser.onnx');
+
+export async function parsePerson(photo: Picture, sighting: Sighting): Promise<Parse> {
+  const extent = extentOf(sighting, photo);
+  const step = Math.max(
+    Math.max(extent.width, extent.height) / BODY_CELLS,
+    sighting.pose ? torsoLength(sighting.pose) / MAX_TORSO_CELLS : 0,
+  );
+  const side = (cells: number) => Math.ceil(cells / SIDE_MULTIPLE) * SIDE_MULTIPLE;
+  const width = side(extent.width / step + MARGIN_CELLS.across);
+  const height = side(extent.height / step + MARGIN_CELLS.down);
+  const centre = { x: extent.left + extent.width / 2, y: extent.top + extent.height / 2 };
+  const frame = frameAround(centre, { width, height }, step);
+  // Sampling at twice the size keeps fine stripes from turning into false edges.
+  const doubled = frameAround(centre, { width: 2 * width, height: 2 * height }, step / 2);
+  const scene = sceneOf(await resizePicture(viewThrough(photo, doubled), frame), frame, sighting);
+
+  const data = new Float32Array(featuresOf(scene));
+  for (let at = 0; at < data.length; at++) data[at] /= 255;
+  const logits = await parser({ data, dims: [1, FEATURE_PLANES, height, width] });
+  return { ...scene, frame, chances: chancesOf(logits.data) };
+}
+
+function chancesOf(logits: Float32Array): Float32Array {
+  const area = logits.length / REGION_COUNT;
+  const chances = new Float32Array(logits.length);
+  for (let cell = 0, at = 0; cell < area; cell++, at += REGION_COUNT) {
+    let sum = 0;
+    for (let region = 0; region < REGION_COUNT; region++) {
+      sum += chances[at + region] = Math.exp(logits[region * area + cell]);
+    }
+    for (let region = 0; region < REGION_COUNT; region++) chances[at + region] /= sum;
+  }
+  return chances;
+}

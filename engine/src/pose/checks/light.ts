@@ -4,7 +4,7 @@ import type { PhotoFailure } from '@hemline/domain';
 import { cross, mean, quantile } from 'd3-array';
 import { between, evenSteps, middleOf, SIDES, type Point } from '../../geometry';
 import { lumaAt, type Picture } from '../../raster/raster';
-import { pixelsAround } from '../face';
+import { faceColour, pixelsAround } from '../face';
 import { covers, type Figure } from '../locate';
 import { torsoLength, type Pose } from '../pose';
 

@@ -1,0 +1,1 @@
+"""Trains the network that finds the parts and key points of a garment."""

@@ -1,0 +1,99 @@
+import { rotate, type Warp } from '../../src/geometry';
+import { neckView, wholeView } from '../../src/garment/parts/views';
+import {
+  formOf,
+  FORMS,
+  HINTS,
+  LANDMARKS,
+  landmarksOf,
+  VIEW_SIDE,
+} from '../../src/garment/parts/vocabulary';
+import type { Box, Mask, Picture } from '../../src/raster';
+import {
+  drawGarment,
+  extentOf,
+  hang,
+  moveSketch,
+  paintLabels,
+  paintSketch,
+  type Dice,
+} from './drawing';
+import { DEGREE } from './drawing/lines';
+import { photograph } from './photograph';
+import { randomCut } from './randomCut';
+import { randomLook } from './randomLook';
+
+export interface Example {
+  view: Picture;
+  /** Each label's coverage, at half the view's size. */
+  labels: Mask[];
+  /** The hint, the form, then each landmark's x and y as shares of the view, or NaN. */
+  facts: Float32Array;
+}
+
+/** Cloth that doesn't lie straight, seen by a camera that isn't square to it. */
+function randomWarp(untidiness: number, dice: Dice): Warp {
+  const waves = [40, 22, 9, 4].map(length => ({
+    x: dice.around(3 / length),
+    y: dice.around(3 / length),
+    phase: dice.within(0, 7),
+    push: rotate({ x: untidiness * dice.within(0, 0.3) * length ** 0.65, y: 0 }, dice.within(0, 7)),
+  }));
+  const widening = 1 + dice.around(0.14);
+  const nearing = {
+    x: dice.around(0.002) * untidiness,
+    y: (dice.around(0.003) + 0.0005) * untidiness,
+  };
+  const tilt = dice.around(dice.chance(0.2) ? 45 : 8) * untidiness * DEGREE;
+
+  return point => {
+    let { x, y } = point;
+    for (const wave of waves) {
+      const swell = Math.sin(point.x * wave.x + point.y * wave.y + wave.phase);
+      x += wave.push.x * swell;
+      y += wave.push.y * swell;
+    }
+    const depth = 1 - nearing.x * x - nearing.y * Math.min(y, 100);
+    return rotate({ x: (x * widening) / depth, y }, tilt);
+  };
+}
+
+function jolted({ left, top, width, height }: Box, share: number, dice: Dice): Box {
+  const growth = dice.around(2 * share);
+  return {
+    left: left + width * (dice.around(share) - growth / 2),
+    top: top + height * (dice.around(share) - growth / 2),
+    width: width * (1 + growth),
+    height: height * (1 + growth),
+  };
+}
+
+export function randomExample(dice: Dice): Example {
+  const isAtHome = dice.chance(0.45);
+  const isHung = dice.chance(isAtHome ? 0.35 : 0.07);
+  const isFlat = dice.chance(isHung ? 0.3 : isAtHome ? 0.9 : 0.3);
+  const drawn = drawGarment(randomCut(isFlat, dice), dice);
+  const sketch = moveSketch(
+    isHung ? hang(drawn, dice) : drawn,
+    randomWarp(isAtHome ? 1 : dice.within(0, 0.5), dice),
+  );
+  const { shape } = sketch;
+
+  const isCloseUp = shape.kind === 'torso' && dice.chance(0.27);
+  const view = isCloseUp
+    ? jolted(neckView(shape), 0.1, dice)
+    : jolted(wholeView(extentOf(sketch)), 0.025, dice);
+  const frame = { view, size: { width: VIEW_SIDE, height: VIEW_SIDE } };
+  const hint = isCloseUp ? 'neck' : dice.chance(0.5) ? shape.kind : 'unknown';
+  const landmarks = landmarksOf(shape);
+  const places = LANDMARKS.flatMap(name => {
+    const { x, y } = landmarks[name] ?? { x: NaN, y: NaN };
+    return [(x - view.left) / view.width, (y - view.top) / view.height];
+  });
+
+  return {
+    view: photograph(paintSketch(sketch, randomLook(dice), frame), frame, isAtHome, dice),
+    labels: paintLabels(sketch, { view, size: { width: VIEW_SIDE / 2, height: VIEW_SIDE / 2 } }),
+    facts: Float32Array.of(HINTS.indexOf(hint), FORMS.indexOf(formOf(shape)), ...places),
+  };
+}

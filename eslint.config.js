@@ -4,7 +4,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const untyped = ['**/*.test.{ts,tsx}', 'test/**', 'app/jest/**', '**/*.{js,cjs,mjs}'];
+const untyped = ['**/*.test.{ts,tsx}', 'test/!(emulators)/**', 'app/jest/**', '**/*.{js,cjs,mjs}'];
 
 export default defineConfig(
   globalIgnores(['**/build/', '.hemline/', 'app/ios/', 'app/android/']),
@@ -24,6 +24,23 @@ export default defineConfig(
   },
   { files: ['{app,dev}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   { files: ['{app,domain,engine,functions}/src/**'], rules: { 'no-console': 'error' } },
+  {
+    files: ['functions/src/**'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['@hemline/engine/*'],
+              allowTypeImports: true,
+              message: 'Use import(), so that light functions start without the engine.',
+            },
+          ],
+        },
+      ],
+    },
+  },
   {
     files: untyped,
     extends: [typescript.configs.disableTypeChecked],

@@ -17,6 +17,7 @@ export * from './media/uploads';
 export * from './photo/calls';
 export * from './photo/checks';
 export * from './profile/profile';
+export * from './rates';
 export * from './refusal';
 export * from './size/advice';
 export * from './size/brandFit';

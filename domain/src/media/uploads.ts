@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineCollection, idSchema, instantSchema } from '../documents/collection';
 import { MAX_PICTURE_BYTES } from '../limits';
 import type { RefusalCode } from '../refusal';
+import { mediaPath } from './mediaStore';
 
 /** Small enough to send again over a poor connection, and far below a function's request limit. */
 export const UPLOAD_PART_BYTES = 4 * 1024 * 1024;
@@ -59,3 +60,16 @@ export type Upload = z.infer<typeof uploadSchema>;
 
 /** Server only. Written before the first byte is stored, so no file is unknown to the sweeper. */
 export const uploads = defineCollection('uploads', uploadSchema);
+
+export type UploadKey = Pick<Upload, 'profileId' | 'uploadId'>;
+
+export function uploadDocumentId({ profileId, uploadId }: UploadKey): string {
+  return `${profileId}_${uploadId}`;
+}
+
+export function uploadFolder({ profileId, uploadId }: UploadKey): string {
+  return mediaPath(profileId, 'uploads', uploadId);
+}
+
+/** `media` answers in bytes, so it names a refusal's code in this header. */
+export const REFUSAL_HEADER = 'Hemline-Refusal';

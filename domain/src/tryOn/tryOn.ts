@@ -12,6 +12,9 @@ export const MAX_TRY_ON_GARMENTS = 7;
 /** How long a result that is neither kept nor discarded stays. */
 export const UNDECIDED_DAYS = 30;
 
+/** How long a submitted try-on may wait and render before it fails and is refunded. */
+export const TRY_ON_DEADLINE_MINUTES = 10;
+
 /** In order. The first picture arrives after `draping`; the rest follow while it is on show. */
 export const tryOnStageSchema = z.enum([
   'waiting',
@@ -44,6 +47,8 @@ const tryOnSchema = z.object({
   pieces: z.array(z.object({ name: z.string(), category: categorySchema })),
   /** The phone's own name for the reference photo that this was made from. */
   photoId: photoIdSchema,
+  /** The server's copy of that photo, which is deleted when the work ends. */
+  uploadId: idSchema,
   status: z.enum(['queued', 'rendering', 'done', 'failed', 'kept', 'discarded']),
   /** Null once nothing more will arrive. */
   stage: tryOnStageSchema.nullable(),

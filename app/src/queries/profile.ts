@@ -1,0 +1,32 @@
+import { type Preferences, type Profile, profiles, setPhotoConsentCall } from '@hemline/domain';
+import { useMutation } from '@tanstack/react-query';
+import { call } from '../services/firebase/call';
+import { changeDocument } from '../services/firebase/documents';
+import { currentProfileId } from './cache/account';
+import { amendLive, liveDocument, useLive } from './cache/live';
+
+const liveProfile = liveDocument(profiles);
+
+export function useProfile() {
+  return useLive(liveProfile);
+}
+
+export function showProfile(profile: Profile): void {
+  amendLive(liveProfile, profile.id, () => profile);
+}
+
+export function useUpdateProfile() {
+  return useMutation({
+    mutationFn: (changes: Partial<Preferences>) =>
+      changeDocument(profiles, currentProfileId(), changes),
+  });
+}
+
+export function useSetPhotoConsent() {
+  return useMutation({
+    mutationFn: async (granted: boolean) => {
+      const consent = await call(setPhotoConsentCall, { granted });
+      amendLive(liveProfile, currentProfileId(), known => known && { ...known, ...consent });
+    },
+  });
+}

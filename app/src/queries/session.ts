@@ -1,0 +1,88 @@
+import { createProfileCall } from '@hemline/domain';
+import { useMutation } from '@tanstack/react-query';
+import { onAuthStateChanged, type User } from 'firebase/auth';
+import { getTimeZone, usesMetricSystem } from 'react-native-localize';
+import { requireOnline } from '../services/connection';
+import { call } from '../services/firebase/call';
+import { auth } from '../services/firebase/client';
+import {
+  createAccount,
+  type Credentials,
+  sendPasswordReset,
+  signInAsGuest,
+  signInWithEmail,
+} from '../services/firebase/signIn';
+import { type Session, useSessionStore } from './cache/account';
+import { eraseCache, openCache, rememberedAccount } from './cache/storage';
+import { showProfile } from './profile';
+
+const SIGNED_OUT: Session = { status: 'signedOut', account: null };
+
+export function useSession(): Session {
+  return useSessionStore();
+}
+
+/** Opens the last account's cache without waiting for Firebase, which first asks the network. */
+async function restore(): Promise<Session> {
+  const account = await rememberedAccount();
+  if (!account) return SIGNED_OUT;
+  await openCache(account);
+  return { status: 'signedIn', account };
+}
+
+function noticeLapse(user: User | null): void {
+  const { account } = useSessionStore.getState();
+  if (account && account.authId !== user?.uid) {
+    useSessionStore.setState({ status: 'lapsed', account });
+  }
+}
+
+export function resumeSession(): () => void {
+  const watching = restore()
+    .catch(() => SIGNED_OUT)
+    .then(session => {
+      useSessionStore.setState(session);
+      return onAuthStateChanged(auth, noticeLapse);
+    });
+  return () => void watching.then(stop => stop());
+}
+
+/** The session changes only once the profile exists, so a failure leaves everything as it was. */
+async function enter(signIn: () => Promise<User>): Promise<void> {
+  requireOnline();
+  const { uid, email } = await signIn();
+  const profile = await call(createProfileCall, {
+    timeZone: getTimeZone(),
+    units: usesMetricSystem() ? 'cm' : 'in',
+  });
+  const account = { authId: uid, profileId: profile.id, email };
+  await openCache(account);
+  showProfile(profile);
+  useSessionStore.setState({ status: 'signedIn', account });
+}
+
+async function leave(): Promise<void> {
+  const { account } = useSessionStore.getState();
+  useSessionStore.setState(SIGNED_OUT);
+  await Promise.all([account && eraseCache(account), auth.signOut()]);
+}
+
+export function useSignIn() {
+  return useMutation({ mutationFn: (given: Credentials) => enter(() => signInWithEmail(given)) });
+}
+
+export function useCreateAccount() {
+  return useMutation({ mutationFn: (given: Credentials) => enter(() => createAccount(given)) });
+}
+
+export function useGuestSignIn() {
+  return useMutation({ mutationFn: () => enter(signInAsGuest) });
+}
+
+export function usePasswordReset() {
+  return useMutation({ mutationFn: sendPasswordReset });
+}
+
+export function useSignOut() {
+  return useMutation({ mutationFn: leave });
+}

@@ -1,0 +1,79 @@
+import { Refusal, type RefusalCode, refusalCodeSchema } from '@hemline/domain';
+import { z } from 'zod';
+
+/** Everything that can go wrong between a screen and the server. The app words each one. */
+export type FailureKind =
+  | RefusalCode
+  | 'offline'
+  | 'unavailable'
+  | 'wrong_credentials'
+  | 'email_taken'
+  | 'invalid_email'
+  | 'weak_password'
+  | 'account_disabled'
+  | 'camera_denied'
+  | 'camera_unavailable'
+  | 'unknown';
+
+const TEMPORARY: readonly FailureKind[] = [
+  'offline',
+  'unavailable',
+  'too_many_requests',
+  'upload_missing',
+  'garment_changed',
+  'render_failed',
+  'render_timed_out',
+  'unknown',
+];
+
+export class Failure extends Error {
+  override readonly name = 'Failure';
+
+  /** True where trying the same thing again may work. */
+  readonly temporary: boolean;
+
+  constructor(
+    readonly kind: FailureKind,
+    options?: ErrorOptions,
+  ) {
+    super(kind, options);
+    this.temporary = TEMPORARY.includes(kind);
+  }
+}
+
+/** Firestore's codes have no prefix, and Functions uses the same ones behind its own. */
+const FIREBASE_CODES: Record<string, FailureKind> = {
+  'auth/email-already-in-use': 'email_taken',
+  'auth/invalid-credential': 'wrong_credentials',
+  'auth/invalid-email': 'invalid_email',
+  'auth/missing-email': 'invalid_email',
+  'auth/missing-password': 'wrong_credentials',
+  'auth/network-request-failed': 'unavailable',
+  'auth/password-does-not-meet-requirements': 'weak_password',
+  'auth/too-many-requests': 'too_many_requests',
+  'auth/user-disabled': 'account_disabled',
+  'auth/user-not-found': 'wrong_credentials',
+  'auth/user-token-expired': 'signed_out',
+  'auth/weak-password': 'weak_password',
+  'auth/wrong-password': 'wrong_credentials',
+  'deadline-exceeded': 'unavailable',
+  internal: 'unavailable',
+  'permission-denied': 'invalid_request',
+  'resource-exhausted': 'too_many_requests',
+  unauthenticated: 'signed_out',
+  unavailable: 'unavailable',
+};
+
+const refusedSchema = z.object({ details: z.object({ refusal: refusalCodeSchema }) });
+const codedSchema = z.object({ code: z.string() });
+
+export function failureOf(error: unknown): Failure {
+  return error instanceof Failure ? error : new Failure(kindOf(error), { cause: error });
+}
+
+function kindOf(error: unknown): FailureKind {
+  if (error instanceof Refusal) return error.code;
+  const refusal = refusedSchema.safeParse(error).data?.details.refusal;
+  const code = codedSchema.safeParse(error).data?.code.replace('functions/', '');
+  return refusal ?? FIREBASE_CODES[code ?? ''] ?? 'unknown';
+}

@@ -1,0 +1,76 @@
+import { execa, parseCommandString } from 'execa';
+import { ROOT } from '../stack/description';
+import { onStop, stopAll, stopOnInterrupt } from '../stack/interrupt';
+import { type Stage, STAGES } from './stages';
+
+type Named = [name: string, stage: Stage];
+
+const [only, ...options] = process.argv.slice(2);
+const environment = { ...process.env };
+const failed: string[] = [];
+
+/** Stages that run side by side print only when they fail. */
+async function run([name, { command }]: Named, stackFolder?: string): Promise<void> {
+  const result = await execa({
+    cwd: ROOT,
+    env: { ...environment, HEMLINE_STACK: stackFolder },
+    extendEnv: false,
+    preferLocal: true,
+    reject: false,
+    all: true,
+    stdio: only ? 'inherit' : 'pipe',
+  })`${parseCommandString(command)} ${options}`;
+  if (result.failed) {
+    failed.push(name);
+    console.log(result.all ?? '');
+  }
+  console.log(`${result.failed ? '✗' : '✓'} ${name} (${Math.round(result.durationMs / 1000)} s)`);
+}
+
+/** One stage may use the kept stack. A whole run has its own, and a release build of the app. */
+async function openStack(withApp: boolean) {
+  const { joinKeptStack, startFreshStack } = await import('../stack/stack');
+  const kept = only && (await joinKeptStack());
+  if (kept) return kept;
+  const stack = await startFreshStack();
+  onStop(stack.stop);
+  if (withApp) {
+    const { servePreview } = await import('../stack/preview');
+    onStop(await servePreview(stack, 'built'));
+  }
+  return stack;
+}
+
+async function runOnStack(stages: Named[]): Promise<void> {
+  if (stages.length === 0) return;
+  try {
+    const { folder } = await openStack(stages.some(([, { needs }]) => needs === 'app'));
+    for (const stage of stages) await run(stage, folder);
+  } catch (error) {
+    console.error(error);
+    failed.push('stack');
+  } finally {
+    await stopAll();
+  }
+}
+
+const chosen = Object.entries(STAGES).filter(([name]) => !only || name === only);
+if (chosen.length === 0) {
+  console.error(`There is no such stage. Choose from: ${Object.keys(STAGES).join(', ')}`);
+  process.exit(2);
+}
+
+const waiting = chosen.filter(([, { needs }]) => !needs);
+async function runWaiting(): Promise<void> {
+  for (let stage = waiting.shift(); stage; stage = waiting.shift()) await run(stage);
+}
+
+// Two lanes, for two cores.
+stopOnInterrupt(1);
+await Promise.all([
+  runWaiting(),
+  runOnStack(chosen.filter(([, { needs }]) => needs)).then(runWaiting),
+]);
+
+if (failed.length > 0) console.error(`\nFailed: ${failed.join(', ')}`);
+process.exit(failed.length > 0 ? 1 : 0);

@@ -1,0 +1,23 @@
+export interface Stage {
+  /** Run from the repository's root. Whatever follows a stage's name is added to it. */
+  command: string;
+  /** Stages that share the stack run one after another. */
+  needs?: 'emulators' | 'app';
+}
+
+/** In the order they start. */
+export const STAGES: Record<string, Stage> = {
+  format: { command: 'prettier --check --cache --log-level warn .' },
+  types: { command: 'tsc --build' },
+  lint: { command: 'eslint --max-warnings 0' },
+  imports: { command: 'depcruise app dev domain engine functions settings test' },
+  unused: { command: 'knip --no-progress' },
+  ruff: { command: 'tsx dev/checks/ruff.ts' },
+  pyright: { command: 'pyright --project engine/training' },
+  unit: { command: 'vitest run --project unit' },
+  app: { command: 'npm test --silent --workspace app --' },
+  bundles: { command: 'vitest run --project bundles' },
+  rules: { command: 'vitest run --project rules', needs: 'emulators' },
+  functions: { command: 'vitest run --project functions', needs: 'emulators' },
+  browser: { command: 'playwright test --config test/browser', needs: 'app' },
+};

@@ -1,0 +1,3 @@
+export * from './admin';
+export * from './requests';
+export * from './shopper';

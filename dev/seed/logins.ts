@@ -1,0 +1,25 @@
+import type { Admin, Shopper } from '../clients';
+
+interface Login {
+  email: string;
+  about: string;
+  /** Runs once, on the new account. */
+  fill: (shopper: Shopper, admin: Admin) => Promise<void>;
+}
+
+export const LOGINS: Login[] = [
+  {
+    email: 'free@hemline.test',
+    about: '20 credits',
+    async fill(shopper, admin) {
+      await admin.setCredits(shopper.profileId, 20);
+    },
+  },
+  {
+    email: 'premium@hemline.test',
+    about: 'Premium',
+    async fill(shopper, admin) {
+      await admin.makePremium(shopper.profileId);
+    },
+  },
+];

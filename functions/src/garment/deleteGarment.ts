@@ -1,0 +1,18 @@
+import { deleteGarmentCall, garmentCompanions, garmentFolder, garments } from '@hemline/domain';
+import { adapters, callable, find, RUNTIMES, table, transact } from '../platform';
+
+/** Succeeds where the caller has no such garment, so that a retry finishes what a crash began. */
+export const deleteGarment = callable(
+  deleteGarmentCall,
+  RUNTIMES.light,
+  async ({ garmentId: id }, { profile }) => {
+    await transact(async transaction => {
+      const garment = await find(garments, id, transaction);
+      if (garment?.profileId !== profile.id) return;
+      transaction.delete(table(garments).doc(id));
+      transaction.delete(table(garmentCompanions).doc(id));
+    });
+    await adapters.mediaStore.deleteFolder(garmentFolder({ profileId: profile.id, id }));
+    return null;
+  },
+);

@@ -1,0 +1,11 @@
+export { analyseGarment } from './garment/analyseGarment';
+export { deleteGarment } from './garment/deleteGarment';
+export { previewGarment, rereadGarment } from './garment/rereadGarment';
+export { media } from './media/media';
+export { checkPhoto, estimateMeasurements } from './photo/readPhoto';
+export { createProfile } from './profile/createProfile';
+export { setPhotoConsent } from './profile/setPhotoConsent';
+export { sweep } from './sweeper/sweep';
+export { discardTryOn } from './tryOn/discardTryOn';
+export { submitTryOn } from './tryOn/submitTryOn';
+export { renderPriority, renderStandard } from './tryOn/workers';

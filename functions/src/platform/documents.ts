@@ -1,0 +1,81 @@
+import { type Collection, Refusal } from '@hemline/domain';
+import {
+  type CollectionReference,
+  type DocumentReference,
+  type FieldValue,
+  getFirestore,
+  type Query,
+  type Transaction,
+} from 'firebase-admin/firestore';
+import { firebaseApp } from './settings';
+
+export const firestore = getFirestore(firebaseApp);
+firestore.settings({ ignoreUndefinedProperties: true });
+
+/** Documents read through this are migrated and validated, and those written get their version. */
+export function table<Doc>({ name, read, write }: Collection<Doc>): CollectionReference<Doc> {
+  return firestore.collection(name).withConverter<Doc>({
+    toFirestore: (document: unknown) => write(document as Doc),
+    fromFirestore: snapshot => read(snapshot.data()),
+  });
+}
+
+export function ownedBy<Doc>(collection: Collection<Doc>, profileId: string): Query<Doc> {
+  return table(collection).where('profileId', '==', profileId);
+}
+
+export async function find<Doc>(
+  collection: Collection<Doc>,
+  id: string,
+  transaction?: Transaction,
+): Promise<Doc | undefined> {
+  const reference = table(collection).doc(id);
+  return (await (transaction?.get(reference) ?? reference.get())).data();
+}
+
+/** Another account's document is refused in the same words as one that does not exist. */
+export async function requireOwn<Doc extends { profileId: string }>(
+  collection: Collection<Doc>,
+  profileId: string,
+  id: string,
+  transaction?: Transaction,
+): Promise<Doc> {
+  const document = await find(collection, id, transaction);
+  if (document?.profileId === profileId) return document;
+  throw new Refusal('not_found', `There is no ${id} among your ${collection.name}.`);
+}
+
+export async function findAll<Doc>(query: Query<Doc>, transaction?: Transaction): Promise<Doc[]> {
+  const { docs } = await (transaction?.get(query) ?? query.get());
+  return docs.map(snapshot => snapshot.data());
+}
+
+const PAGE_SIZE = 100;
+
+/** Any number of matches, a page at a time. They may be changed or deleted on the way. */
+export async function* pagesOf<Doc>(query: Query<Doc>): AsyncGenerator<Doc[]> {
+  for (let rest = query; ;) {
+    const { docs } = await rest.limit(PAGE_SIZE).get();
+    yield docs.map(snapshot => snapshot.data());
+    if (docs.length < PAGE_SIZE) return;
+    rest = query.startAfter(docs.at(-1));
+  }
+}
+
+export type Changes<Doc> = { [Field in keyof Doc]?: Doc[Field] | FieldValue };
+
+/** Firestore's own `update` would take any field with any value. */
+export function update<Doc>(
+  transaction: Transaction,
+  collection: Collection<Doc>,
+  id: string,
+  changes: NoInfer<Changes<Doc>>,
+): void {
+  const reference: DocumentReference<unknown, object> = firestore.doc(`${collection.name}/${id}`);
+  transaction.update(reference, changes);
+}
+
+export function transact<Result>(work: (transaction: Transaction) => Promise<Result>) {
+  // An account's parallel requests all meet at its profile.
+  return firestore.runTransaction(work, { maxAttempts: 10 });
+}

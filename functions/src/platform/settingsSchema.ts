@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+/** Loose, so that an operator's adapters can keep settings of their own in the same file. */
+export const serverSettingsSchema = z.looseObject({
+  region: z.string(),
+  /** Left out, both are those of the project that the functions run in. */
+  firebase: z.object({ projectId: z.string(), serviceAccountId: z.string() }).optional(),
+  mediaFolder: z.object({ path: z.string(), sharedMount: z.boolean() }).optional(),
+  /** The most instances of each function that runs a network, and so of each queue's jobs. */
+  workers: z.int().positive(),
+  newProfilesPerAddressPerDay: z.int().positive(),
+});
+export type ServerSettings = z.infer<typeof serverSettingsSchema>;

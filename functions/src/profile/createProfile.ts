@@ -1,0 +1,66 @@
+import {
+  createProfileCall,
+  type Profile,
+  profileIdFor,
+  profiles,
+  STARTER_CREDITS,
+} from '@hemline/domain';
+import { changeCredits } from '../credits/ledger';
+import {
+  find,
+  limitAddress,
+  loginCallable,
+  RUNTIMES,
+  settings,
+  table,
+  transact,
+  update,
+} from '../platform';
+
+/** A phone may name a zone that is newer than the server's tables. */
+function isKnownZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+export const createProfile = loginCallable(
+  createProfileCall,
+  RUNTIMES.light,
+  async (device, { auth, rawRequest }) => {
+    const id = profileIdFor(auth.uid);
+    if (!(await find(profiles, id))) {
+      const rate = { calls: settings.newProfilesPerAddressPerDay, minutes: 24 * 60 };
+      await limitAddress(rawRequest, 'newProfile', rate);
+    }
+
+    return transact(async transaction => {
+      const known = await find(profiles, id, transaction);
+      const timeZone = isKnownZone(device.timeZone) ? device.timeZone : (known?.timeZone ?? 'UTC');
+      if (known) {
+        update(transaction, profiles, id, { timeZone });
+        return { ...known, timeZone };
+      }
+      const profile: Profile = {
+        id,
+        profileId: id,
+        authId: auth.uid,
+        plan: 'free',
+        premiumUntil: null,
+        credits: 0,
+        city: null,
+        theme: 'system',
+        units: device.units,
+        timeZone,
+        photoConsentAt: null,
+        closing: false,
+        createdAt: Date.now(),
+      };
+      transaction.create(table(profiles).doc(id), profile);
+      changeCredits(transaction, profile, { delta: STARTER_CREDITS, reason: 'starter', ref: id });
+      return { ...profile, credits: STARTER_CREDITS };
+    });
+  },
+);

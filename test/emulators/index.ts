@@ -1,0 +1,3 @@
+export * from './addresses';
+export * from './controls';
+export * from './launch';

@@ -1,0 +1,13 @@
+import { randomUUID } from 'node:crypto';
+import { nobodyWrites, onlyTheOwnerReads } from './harness';
+
+const make = profileId => ({
+  id: randomUUID(),
+  profileId,
+  night: '2027-03-28',
+  itemIds: [],
+  status: 'open',
+});
+
+onlyTheOwnerReads('batches', make);
+nobodyWrites('batches', make, { status: 'submitted' });

@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+import {
+  assertFails,
+  assertSucceeds,
+  initializeTestEnvironment,
+} from '@firebase/rules-unit-testing';
+import { adminOf } from '@hemline/dev/clients';
+import { currentStack } from '@hemline/dev/stack';
+import { profileIdFor } from '@hemline/domain';
+import { setLogLevel } from 'firebase/firestore';
+import { expect, test } from 'vitest';
+import { HOST, PROJECT_ID } from '../emulators';
+
+export { assertSucceeds as allowed, assertFails as denied };
+
+setLogLevel('silent');
+const stack = currentStack();
+const server = adminOf(stack).firestore;
+const environment = await initializeTestEnvironment({
+  projectId: PROJECT_ID,
+  firestore: { host: HOST, port: stack.ports.firestore },
+});
+
+/** Stores a document as the server would, and returns its path. */
+export async function store(collection, document) {
+  const path = `${collection}/${document.id}`;
+  await server.doc(path).set({ version: 1, ...document });
+  return path;
+}
+
+export async function newAccount(fields = {}) {
+  const authId = randomUUID();
+  const id = profileIdFor(authId);
+  const usual = {
+    plan: 'free',
+    credits: 3,
+    city: null,
+    theme: 'system',
+    units: 'cm',
+    closing: false,
+  };
+  await store('profiles', { id, profileId: id, authId, ...usual, ...fields });
+  return { profileId: id, db: environment.authenticatedContext(authId).firestore() };
+}
+
+export const owner = await newAccount();
+export const other = await newAccount();
+export const closing = await newAccount({ closing: true });
+const nobody = { db: environment.unauthenticatedContext().firestore() };
+
+export const STRANGERS = [
+  { who: 'another account', db: other.db },
+  { who: 'no account', db: nobody.db },
+];
+
+/** Every collection's reading rule. `make` gives a document for a profile id. */
+export function onlyTheOwnerReads(collection, make) {
+  const listed = db => db.collection(collection).where('profileId', '==', owner.profileId).get();
+
+  test('the owner reads and lists their own, and cannot list all', async () => {
+    const path = await store(collection, make(owner.profileId));
+    expect((await owner.db.doc(path).get()).exists).toBe(true);
+    expect((await listed(owner.db)).empty).toBe(false);
+    await assertFails(owner.db.collection(collection).get());
+  });
+
+  test.each(STRANGERS)('$who can neither read nor list', async ({ db }) => {
+    await assertFails(db.doc(await store(collection, make(owner.profileId))).get());
+    await assertFails(listed(db));
+  });
+
+  test('an account that is being deleted reads nothing', async () => {
+    await assertFails(closing.db.doc(await store(collection, make(closing.profileId))).get());
+  });
+}
+
+/** For a collection that only the server writes. `change` is an edit that a client might want. */
+export function nobodyWrites(collection, make, change) {
+  const everyone = [{ who: 'the owner', db: owner.db }, ...STRANGERS];
+  test.each(everyone)('$who cannot create, change or delete', async ({ db }) => {
+    const fresh = make(owner.profileId);
+    await assertFails(db.doc(`${collection}/${fresh.id}`).set({ version: 1, ...fresh }));
+    const stored = db.doc(await store(collection, fresh));
+    await assertFails(stored.update(change));
+    await assertFails(stored.delete());
+  });
+}
+
+/** For a collection whose owner writes whole documents. `make` gives a valid one, with its version. */
+export function onlyTheOwnerWrites(collection, make) {
+  const at = (db, { id }) => db.doc(`${collection}/${id}`);
+
+  test('the owner creates, replaces and deletes', async () => {
+    const document = make(owner.profileId);
+    await assertSucceeds(at(owner.db, document).set(document));
+    await assertSucceeds(at(owner.db, document).set(document));
+    await assertSucceeds(at(owner.db, document).delete());
+  });
+
+  test.each(STRANGERS)('$who cannot create, replace, take over or delete', async ({ db }) => {
+    const document = make(owner.profileId);
+    await assertFails(at(db, document).set(document));
+    await at(owner.db, document).set(document);
+    await assertFails(at(db, document).set(document));
+    await assertFails(at(db, document).set({ ...document, profileId: other.profileId }));
+    await assertFails(at(db, document).delete());
+  });
+
+  test('the owner cannot give a document away', async () => {
+    const document = make(owner.profileId);
+    await at(owner.db, document).set(document);
+    await assertFails(at(owner.db, document).set({ ...document, profileId: other.profileId }));
+  });
+
+  test('an account that is being deleted writes nothing', async () => {
+    const document = make(closing.profileId);
+    await assertFails(at(closing.db, document).set(document));
+  });
+
+  test('every field is required', async () => {
+    const document = make(owner.profileId);
+    for (const field of Object.keys(document)) {
+      const rest = Object.entries(document).filter(([name]) => name !== field);
+      await assertFails(at(owner.db, document).set(Object.fromEntries(rest)));
+    }
+  });
+
+  const strays = [{ role: 'admin' }, { version: 99 }, { version: '1' }, { id: 'another' }];
+  test.each(strays)('%j is refused', async stray => {
+    const document = make(owner.profileId);
+    await assertFails(at(owner.db, document).set({ ...document, ...stray }));
+  });
+}

@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import { test } from 'vitest';
+import { denied, onlyTheOwnerReads, onlyTheOwnerWrites, other, owner } from './harness';
+
+const make = (profileId, date = '2027-03-28') => ({
+  id: `${profileId}_${date}`,
+  profileId,
+  version: 1,
+  date,
+  outfitId: randomUUID(),
+  worn: false,
+  wornItemIds: [],
+});
+const save = entry => owner.db.doc(`planEntries/${entry.id}`).set(entry);
+
+onlyTheOwnerReads('planEntries', make);
+onlyTheOwnerWrites('planEntries', make);
+
+test.each([
+  { outfitId: 'friday' },
+  { worn: 'yes' },
+  { wornItemIds: [...'abcdefgh'] },
+  { date: '2027-03-29' },
+])('%j is out of bounds', changes => denied(save({ ...make(owner.profileId), ...changes })));
+
+test.each(['2027-13-01', '28.03.2027'])('%s is no date', date =>
+  denied(save(make(owner.profileId, date))),
+);
+
+test("nobody can occupy another account's day", () =>
+  denied(save({ ...make(other.profileId), profileId: owner.profileId })));

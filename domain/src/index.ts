@@ -8,6 +8,7 @@ export * from './fit/chartFit';
 export * from './fit/drawnFit';
 export * from './fit/ease';
 export * from './garment/calls';
+export * from './garment/colours';
 export * from './garment/corrections';
 export * from './garment/garment';
 export * from './garment/vocabulary';

@@ -47,7 +47,7 @@ function detail(view: Picture): Mask {
 /** Compares hue apart from brightness, so that it serves every skin tone alike. */
 function likeFace({ view, pose }: Scene): Mask {
   const plane = blankMask(view);
-  const face = pose && faceColour(view, pose);
+  const face = faceColour(view, pose);
   if (!face) return plane;
   const { data } = view;
   const faceSum = face[0] + face[1] + face[2] + 24;

@@ -1,10 +1,11 @@
 import { onnxNetwork } from '../models/onnx';
 import { frameAround, viewThrough, type Frame } from '../pose/frame';
+import type { Figure } from '../pose/locate';
 import { torsoLength } from '../pose/pose';
 import { resizePicture, type Picture } from '../raster';
 import { FEATURE_PLANES, featuresOf } from './features';
 import { Region } from './reading';
-import { extentOf, sceneOf, type Scene, type Sighting } from './scene';
+import { extentOf, sceneOf, type Scene } from './scene';
 
 export const REGION_COUNT = Object.keys(Region).length;
 
@@ -23,11 +24,11 @@ const SIDE_MULTIPLE = 32;
 
 const parser = onnxNetwork('person-parser.onnx');
 
-export async function parsePerson(photo: Picture, sighting: Sighting): Promise<Parse> {
-  const extent = extentOf(sighting, photo);
+export async function parsePerson(photo: Picture, figure: Figure): Promise<Parse> {
+  const extent = extentOf(figure, photo);
   const step = Math.max(
     Math.max(extent.width, extent.height) / BODY_CELLS,
-    sighting.pose ? torsoLength(sighting.pose) / MAX_TORSO_CELLS : 0,
+    torsoLength(figure.pose) / MAX_TORSO_CELLS,
   );
   const side = (cells: number) => Math.ceil(cells / SIDE_MULTIPLE) * SIDE_MULTIPLE;
   const width = side(extent.width / step + MARGIN_CELLS.across);
@@ -36,7 +37,7 @@ export async function parsePerson(photo: Picture, sighting: Sighting): Promise<P
   const frame = frameAround(centre, { width, height }, step);
   // Sampling at twice the size keeps fine stripes from turning into false edges.
   const doubled = frameAround(centre, { width: 2 * width, height: 2 * height }, step / 2);
-  const scene = sceneOf(await resizePicture(viewThrough(photo, doubled), frame), frame, sighting);
+  const scene = sceneOf(await resizePicture(viewThrough(photo, doubled), frame), frame, figure);
 
   const data = new Float32Array(featuresOf(scene));
   for (let at = 0; at < data.length; at++) data[at] /= 255;

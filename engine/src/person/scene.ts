@@ -1,37 +1,31 @@
 import { frameWithin, intoFrame, outOfFrame, type Frame } from '../pose/frame';
+import type { Figure } from '../pose/locate';
 import { movePose, type Pose } from '../pose/pose';
 import { blankField, sampleAt, type Box, type Field, type Picture, type Size } from '../raster';
-
-/** A rough matte in the pixels of `frame`. A body cut off at the waist has no pose. */
-export interface Sighting {
-  matte: Field;
-  frame: Frame;
-  pose: Pose | null;
-}
 
 /** What the parser is shown, all in the pixels of one frame. */
 export interface Scene {
   view: Picture;
   matte: Field;
-  pose: Pose | null;
+  pose: Pose;
 }
 
 /** `view` is what `frame` sees of the photo. */
-export function sceneOf(view: Picture, frame: Frame, sighting: Sighting): Scene {
-  const { origin, across, down } = frameWithin(sighting.frame, frame);
+export function sceneOf(view: Picture, frame: Frame, figure: Figure): Scene {
+  const { origin, across, down } = frameWithin(figure.frame, frame);
   const matte = blankField(frame);
   for (let y = 0, pixel = 0; y < frame.height; y++) {
     for (let x = 0; x < frame.width; x++, pixel++) {
       const column = origin.x + across.x * x + down.x * y;
-      matte.data[pixel] = sampleAt(sighting.matte, column, origin.y + across.y * x + down.y * y);
+      matte.data[pixel] = sampleAt(figure.matte, column, origin.y + across.y * x + down.y * y);
     }
   }
-  const pose = sighting.pose && movePose(sighting.pose, point => intoFrame(frame, point));
+  const pose = movePose(figure.pose, point => intoFrame(frame, point));
   return { view, matte, pose };
 }
 
 /** The part of the photo that the rough matte covers, or all of it if the matte is empty. */
-export function extentOf({ matte, frame }: Sighting, photo: Size): Box {
+export function extentOf({ matte, frame }: Figure, photo: Size): Box {
   let [left, right, top, bottom] = [photo.width, -1, photo.height, -1];
   for (let row = 0; row < matte.height; row++) {
     for (let column = 0; column < matte.width; column++) {

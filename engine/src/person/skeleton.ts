@@ -5,8 +5,7 @@ import { blankMask, type Mask, type Size } from '../raster';
 export const SKELETON_PLANES = 5;
 
 /** Arms, legs, torso and head as soft strokes, and how far down the body each row lies. */
-export function skeletonPlanes(size: Size, pose: Pose | null): Mask[] {
-  if (!pose) return Array.from({ length: SKELETON_PLANES }, () => blankMask(size));
+export function skeletonPlanes(size: Size, pose: Pose): Mask[] {
   const { eye, mouth, shoulder, elbow, wrist, knuckles, hip, knee, ankle, toe } = pose;
   const draw = (paths: Path[], reach: number) => strokes(size, paths, reach * torsoLength(pose));
   const arms = SIDES.map(side => [shoulder[side], elbow[side], wrist[side], knuckles[side]]);

@@ -25,7 +25,7 @@ export function removeStrays(regions: Mask, { matte, pose }: Scene): void {
   for (const region of Object.values(Region).reverse()) {
     if (!data.includes(region)) continue;
     for (const island of islandsOf(maskWhere(regions, cell => data[cell] === region))) {
-      const misplaced = pose && isMisplaced(region, island, pointOf, pose);
+      const misplaced = isMisplaced(region, island, pointOf, pose);
       if (misplaced || island.length < SMALLEST[region]) absorb(regions, island);
     }
   }

@@ -49,3 +49,6 @@ export function hueGap(a: Rgb, b: Rgb): number {
   const [first, second] = [shares(a), shares(b)];
   return Math.hypot(...first.map((share, channel) => share - second[channel]));
 }
+
+export const colourGap = (a: Rgb, b: Rgb): number =>
+  Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);

@@ -39,23 +39,25 @@ export async function findFigure(
   return second.confidence < MIN_CONFIDENCE ? null : second;
 }
 
-/** Where hips and crown lie, as shares of the height, when a photo runs from the neck down. */
+/** Where hips and crown lie, as shares of the height, in the usual ways of cropping off a head. */
 const HEADLESS_GUESSES = {
-  toFeet: { hips: 0.38, crown: -0.2 },
-  toThighs: { hips: 0.78, crown: -0.4 },
+  neckToFeet: { hips: 0.38, crown: -0.2 },
+  neckToThighs: { hips: 0.78, crown: -0.4 },
+  waistToFeet: { hips: 0.2, crown: -0.55 },
 };
 
 /** The detector needs a face, so a body whose head is above the picture is looked for blindly. */
 export async function findHeadlessFigure(
   picture: Picture,
   networks: PoseNetworks,
-  x = picture.width / 2,
 ): Promise<Figure | null> {
-  const at = (share: number) => ({ x, y: share * picture.height });
-  const found: Figure[] = [];
+  const at = (share: number) => ({ x: picture.width / 2, y: share * picture.height });
+  const looks: Figure[] = [];
   for (const { hips, crown } of Object.values(HEADLESS_GUESSES)) {
-    const figure = await findFigure(picture, { hips: at(hips), crown: at(crown) }, networks);
-    if (figure && figure.pose.nose.y < 0.25 * torsoLength(figure.pose)) found.push(figure);
+    looks.push(await locateFigure(picture, { hips: at(hips), crown: at(crown) }, networks));
   }
-  return greatest(found, figure => figure.confidence) ?? null;
+  const best = greatest(looks, look => look.confidence);
+  if (!best || best.confidence < MIN_CONFIDENCE) return null;
+  const figure = await findFigure(picture, best.circle, networks);
+  return figure && figure.pose.nose.y < 0.2 * torsoLength(figure.pose) ? figure : null;
 }

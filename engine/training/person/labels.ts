@@ -38,7 +38,7 @@ export function kindOf(item: string): Kind {
 /** `kinds` has the kind of each item number. */
 export function regionsOf(items: Mask, kinds: readonly Kind[], pose: Pose): Mask {
   const rowAt = (share: number) => mix(middleOf(pose.shoulder).y, middleOf(pose.hip).y, share);
-  const [aboveWaist, belowWaist] = [rowAt(0.55), rowAt(0.85)];
+  const [aboveWaist, belowWaist] = [rowAt(0.5), rowAt(0.95)];
   const wearsBottoms = items.data.some(item => kinds[item] === 'lower');
   const regionOf = (kind: Kind, y: number): number => {
     switch (kind) {

@@ -18,14 +18,18 @@ export interface Wardrobe {
   prints: Picture;
 }
 
-export function recolour(stage: Stage, { matching, prints }: Wardrobe, dice: Dice): void {
-  const { view, items, kinds } = stage;
-  const pixelsOf = kinds.map((): number[] => []);
-  items.data.forEach((item, pixel) => {
-    if (item !== IGNORED && item > 0) pixelsOf[item].push(pixel);
-  });
+export function pixelsByItem({ items, kinds }: Stage): number[][] {
+  const pixels = kinds.map((): number[] => []);
+  for (let pixel = 0; pixel < items.data.length; pixel++) {
+    const item = items.data[pixel];
+    if (item !== IGNORED && item > 0) pixels[item].push(pixel);
+  }
+  return pixels;
+}
 
-  pixelsOf.forEach((pixels, item) => {
+export function recolour(stage: Stage, { matching, prints }: Wardrobe, dice: Dice): void {
+  const { view, kinds } = stage;
+  pixelsByItem(stage).forEach((pixels, item) => {
     const kind = kinds[item];
     if (pixels.length === 0) return;
     if (kind === 'skin' && dice.chance(0.55)) tan(view, pixels, skinTone(dice), dice);
@@ -57,7 +61,7 @@ function tan(view: Picture, pixels: number[], tone: Rgb, dice: Dice): void {
   }
 }
 
-function dye(view: Picture, pixels: number[], colour: Rgb, contrast: number): void {
+export function dye(view: Picture, pixels: number[], colour: Rgb, contrast: number): void {
   const mean = pixels.reduce((sum, pixel) => sum + lumaAt(view, pixel), 0) / pixels.length;
   for (const pixel of pixels) {
     const luma = lumaAt(view, pixel);

@@ -2,14 +2,12 @@
 import { middleOf, mix, scale, subtract } from '../../src/geometry';
 import { sceneOf, type Scene } from '../../src/person/scene';
 import { frameAround, intoFrame, viewThrough, type Frame } from '../../src/pose/frame';
-import type { Pose } from '../../src/pose/pose';
 import { blankMask, valueAt, type Mask, type Size } from '../../src/raster';
 import type { Dice } from './dice';
 import { IGNORED, type Kind } from './labels';
 import type { LabelledPhoto } from './photos';
 
 export interface Stage extends Scene {
-  pose: Pose;
   items: Mask;
   kinds: readonly Kind[];
 }
@@ -56,8 +54,7 @@ export function stageOf(source: LabelledPhoto, size: Size, crop: Crop, dice: Dic
       items.data[pixel] = view.data[pixel * 4 + 3] ? item : IGNORED;
     }
   }
-  const { matte, pose } = sceneOf(view, frame, figure);
-  return { view, matte, pose: pose ?? figure.pose, items, kinds: source.kinds };
+  return { ...sceneOf(view, frame, figure), items, kinds: source.kinds };
 }
 
 /** Scales the frame's width about its middle. A negative factor mirrors it. */

@@ -2,10 +2,13 @@
 import { pipeline } from 'node:stream/promises';
 import { bisectRight, cumsum } from 'd3-array';
 import { featuresOf } from '../../src/person/features';
+import type { Scene } from '../../src/person/scene';
 import { faceColour } from '../../src/pose/face';
-import { boxBlur, type Picture } from '../../src/raster';
+import { movePose, torsoLength } from '../../src/pose/pose';
+import { boxBlur, fieldOf, type Picture } from '../../src/raster';
 import { diceOf } from './dice';
 import { growAfro } from './hair';
+import { moveHem } from './hem';
 import { regionsOf } from './labels';
 import { anyTone, paleTone } from './palette';
 import { loadPhotos, type LabelledPhoto } from './photos';
@@ -45,23 +48,33 @@ function reshoot({ data }: Picture): void {
   }
 }
 
+/** The pose model's mistakes: a matte that swells over gaps, and joints out of place. */
+function misread({ view, matte, pose }: Scene, crop: Crop): Scene {
+  const slip = torsoLength(pose) * (crop === 'fromWaist' ? 0.1 : 0.02);
+  const slipped = (value: number) => value + dice.between(-slip, slip);
+  const moved = movePose(pose, ({ x, y }) => ({ x: slipped(x), y: slipped(y) }));
+  if (dice.chance(0.6)) return { view, matte, pose: moved };
+  const { data } = boxBlur(matte, size.height * dice.between(0.004, 0.014));
+  const swell = dice.between(0.9, 1.9);
+  return { view, matte: fieldOf(view, pixel => Math.min(1, data[pixel] * swell)), pose: moved };
+}
+
 function* samples(): Generator<Uint8Array> {
   for (;;) {
     const source = sources[bisectRight(odds, dice.next() * odds[odds.length - 1])];
-    const crop = dice.chance(0.75) ? 'whole' : dice.pick(SHOP_CROPS);
+    const crop = dice.chance(0.7) ? 'whole' : dice.pick(SHOP_CROPS);
     const stage = stageOf(source, size, crop, dice);
     const indoors = dice.chance(crop === 'whole' ? 0.45 : 0.8);
     const wall = dice.chance(0.75) ? paleTone(dice) : anyTone(dice);
     const matching = indoors && dice.chance(0.25) ? wall : null;
 
     recolour(stage, { matching, prints: dice.pick(sources).photo }, dice);
+    if (!matching && dice.chance(0.22)) moveHem(stage, dice);
     if (dice.chance(0.1)) growAfro(stage, dice);
     if (indoors) moveIndoors(stage, wall, dice);
     reshoot(stage.view);
 
-    const matte = dice.chance(0.25) ? boxBlur(stage.matte, size.height / 90) : stage.matte;
-    const unposed = crop === 'fromWaist' || (crop === 'headless' && dice.chance(0.4));
-    yield featuresOf({ view: stage.view, matte, pose: unposed ? null : stage.pose });
+    yield featuresOf(misread(stage, crop));
     yield regionsOf(stage.items, stage.kinds, stage.pose).data;
   }
 }

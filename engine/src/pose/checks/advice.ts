@@ -1,11 +1,9 @@
 import type { PhotoAdvice } from '@hemline/domain';
 import { between, middleOf, mix, OUTWARD, SIDES, type Point, type Side } from '../../geometry';
 import type { Picture } from '../../raster/raster';
-import { faceColour, hueGap, meanColour, pixelsAround, type Rgb } from '../face';
+import { colourGap, faceColour, hueGap, meanColour, pixelsAround } from '../face';
 import { covers, type Figure } from '../locate';
 import { torsoLength } from '../pose';
-
-const gap = (a: Rgb, b: Rgb) => Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);
 
 export function adviceFor(picture: Picture, figure: Figure): PhotoAdvice[] {
   const { eye, ear, mouth, shoulder, elbow, wrist, knuckles, hip } = figure.pose;
@@ -27,7 +25,7 @@ export function adviceFor(picture: Picture, figure: Figure): PhotoAdvice[] {
   };
   const hasLooseHair = (side: Side) => {
     const spot = beside(throat, side, 0.17);
-    return covers(figure, spot) && gap(colourAt(spot), hair) < 60;
+    return covers(figure, spot) && colourGap(colourAt(spot), hair) < 60;
   };
   const hasHandOnBody = (side: Side) =>
     OUTWARD[side] * (knuckles[side].x - hip[side].x) < 0.1 * torso;

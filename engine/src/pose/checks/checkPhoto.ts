@@ -22,8 +22,8 @@ export async function checkPhoto(picture: Picture, networks: PoseNetworks): Prom
   const people = await findPeople(picture, networks);
   const figure = people?.main ?? (await findHeadlessFigure(picture, networks));
   const light = lightFailures(picture, figure);
-  // Bad light can hide someone who is there.
-  if (!figure) return failed(light.length > 0 ? light : ['no_person']);
+  // In the dark there is no telling whether anyone is there.
+  if (!figure) return failed(light.includes('too_dark') ? light : ['no_person', ...light]);
 
   const framing = framingFailures(figure.pose, picture);
   // Without a face, front and back look alike.

@@ -20,7 +20,8 @@ export function lightFailures(picture: Picture, figure: Figure | null): PhotoFai
   const lumaOf = ({ x, y }: Point) => lumaAt(picture, y * picture.width + x);
   const grid = gridOver(picture);
   const dimRoom = (quantile(grid, 0.98, lumaOf) ?? 0) < LIT_ROOM;
-  if (!figure) return dimRoom ? ['too_dark'] : [];
+  if (!figure && dimRoom) return ['too_dark'];
+  if (!figure) return burntShare(grid.map(lumaOf)) > 0.5 ? ['too_bright'] : [];
 
   const { pose } = figure;
   const peaksAt = (spots: Point[]) =>

@@ -1,0 +1,30 @@
+import { mean, median, range } from 'd3-array';
+import { curveThrough, rolling, type Curve } from '../../geometry';
+
+/**
+ * A smooth edge from measurements taken every `spacing` between two places. It passes over those
+ * that give null because something is in the way, and is `otherwise` if they nearly all do.
+ */
+export function edgeThrough(
+  [from, to]: readonly [number, number],
+  spacing: number,
+  measure: (at: number) => number | null,
+  otherwise: number,
+): Curve {
+  const seen = range(from, to, spacing).flatMap(at => {
+    const value = measure(at);
+    return value === null ? [] : [{ at, value }];
+  });
+  if (seen.length < 3) return () => otherwise;
+  const values = seen.map(({ value }) => value);
+  const steady = values.map((value, i) => median(values.slice(Math.max(0, i - 3), i + 4)) ?? value);
+  const smooth = rolling(steady, 2, mean);
+  return curveThrough(seen.map(({ at }, i) => [at, smooth[i]]));
+}
+
+/** The first place that passes a test, going a pixel at a time from one place toward another. */
+export function firstWhere(from: number, to: number, test: (at: number) => boolean): number | null {
+  const step = Math.sign(to - from);
+  for (let at = from; (to - at) * step > 0; at += step) if (test(at)) return at;
+  return null;
+}

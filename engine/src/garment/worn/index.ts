@@ -1,0 +1,2 @@
+export { findWearer, type Wearer } from './findWearer';
+export { liftPiece, type LiftedPiece } from './liftPiece';

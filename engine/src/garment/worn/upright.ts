@@ -1,0 +1,69 @@
+import { add, between, direction, middleOf, scale, subtract, type Point } from '../../geometry';
+import { standingScale } from '../../measure';
+import { Region, type PersonReading } from '../../person/reading';
+import { intoFrame, viewThrough, type Frame } from '../../pose/frame';
+import { movePose, torsoLength } from '../../pose/pose';
+import { blankMask, valueAt } from '../../raster';
+
+/** A wearer with their sway taken out, and their spine down the middle of the picture. */
+export interface Upright extends Omit<PersonReading, 'matte'> {
+  /** Pixels in a centimetre. */
+  cm: number;
+  isCloth: (x: number, y: number) => boolean;
+  /** Whether hair or a bag lies here, so that there may be cloth behind it. */
+  isHidden: (x: number, y: number) => boolean;
+}
+
+const MODEL_HEIGHT_CM = 175;
+const MODEL_TORSO_CM = 51;
+/** Room for a full skirt and for sleeves laid out beside it. */
+const WIDTH_CM = 124;
+const ABOVE_SHOULDERS_CM = 24;
+const MAX_PIXELS_PER_CM = 10;
+
+export function uprightOf(person: PersonReading, cloth: readonly Region[]): Upright {
+  const { pose, photo } = person;
+  const pixelsPerCm =
+    middleOf(pose.toe).y < photo.height
+      ? standingScale(pose, MODEL_HEIGHT_CM).pixelsPerCm
+      : torsoLength(pose) / MODEL_TORSO_CM;
+  const cm = Math.min(pixelsPerCm, MAX_PIXELS_PER_CM);
+  const step = pixelsPerCm / cm;
+
+  const hangsFromShoulders = cloth.includes(Region.upper);
+  const [shoulders, hips] = [middleOf(pose.shoulder), middleOf(pose.hip)];
+  const level = (side: 'left' | 'right') =>
+    between(pose.shoulder[side], pose.hip[side], hangsFromShoulders ? 0.15 : 1);
+  const across = scale(direction(level('left'), level('right')), step);
+  const down = scale(
+    hangsFromShoulders ? direction(shoulders, hips) : direction(hips, middleOf(pose.ankle)),
+    step,
+  );
+  const top = subtract(
+    hangsFromShoulders ? shoulders : hips,
+    scale(down, (hangsFromShoulders ? ABOVE_SHOULDERS_CM : 34) * cm),
+  );
+  const lowest = person.regions.data.findLastIndex(region => cloth.includes(region as Region));
+  const width = Math.round(WIDTH_CM * cm);
+  const height = Math.round(Math.max((lowest / photo.width - top.y) / down.y + 6 * cm, 92 * cm));
+  const origin: Point = add(top, scale(across, -width / 2));
+  const frame: Frame = { width, height, origin, across, down };
+
+  const regions = blankMask(frame);
+  for (let y = 0, pixel = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, pixel++) {
+      const column = origin.x + across.x * x + down.x * y;
+      regions.data[pixel] = valueAt(person.regions, column, origin.y + across.y * x + down.y * y);
+    }
+  }
+  const isAnyOf = (wanted: readonly number[]) => (x: number, y: number) =>
+    wanted.includes(valueAt(regions, x, y));
+  return {
+    photo: viewThrough(photo, frame),
+    pose: movePose(pose, point => intoFrame(frame, point)),
+    regions,
+    cm,
+    isCloth: isAnyOf(cloth),
+    isHidden: isAnyOf([Region.hair, Region.carried, Region.hat]),
+  };
+}

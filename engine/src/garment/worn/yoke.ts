@@ -1,0 +1,81 @@
+// The top of a worn garment: its neck opening and its shoulders, with the hair brushed aside.
+import { greatest, mean, range } from 'd3-array';
+import { middleOf, mix, OUTWARD, pairOf, SIDES, spanOf } from '../../geometry';
+import type { Pair, Point } from '../../geometry';
+import { Region } from '../../person/reading';
+import { distanceTo, maskWhere, valueAt, type Mask } from '../../raster';
+import { Part, type TorsoShape } from '../reading';
+import { firstWhere } from './edges';
+import type { Upright } from './upright';
+
+const NECK_RADIUS_CM = 6;
+
+/** Where the top of a body's shoulders usually lies, given its joints. */
+function shoulderLine({ pose, cm }: Upright): (x: number) => number {
+  const middle = middleOf(pose.shoulder);
+  const run = spanOf(pose.shoulder) / 2 - NECK_RADIUS_CM * cm;
+  return x => middle.y - cm * mix(8, 4, (Math.abs(x - middle.x) - NECK_RADIUS_CM * cm) / run);
+}
+
+/** Whether there is cloth at a point above the armpits, be it in view or not. */
+export function yokeCloth(upright: Upright, armpit: number): (x: number, y: number) => boolean {
+  const { pose, regions, isCloth, isHidden } = upright;
+  const { width } = regions;
+  const size = { width, height: Math.ceil(armpit) + 1 };
+  const toCloth = distanceTo(maskWhere(size, at => isCloth(at % width, Math.floor(at / width))));
+  const toSkin = distanceTo(maskWhere(size, at => regions.data[at] === Region.skin));
+  const line = shoulderLine(upright);
+  const middle = middleOf(pose.shoulder).x;
+
+  return (x, y) => {
+    if (!isHidden(x, y)) return isCloth(x, y);
+    const mirrored = 2 * middle - x;
+    if (!isHidden(mirrored, y)) return isCloth(mirrored, y);
+    return y > line(x) && valueAt(toCloth, x, y) < 3 * valueAt(toSkin, x, y);
+  };
+}
+
+type Yoke = Pick<TorsoShape, 'hangsFrom' | 'neck' | 'neckline' | 'shoulder'>;
+
+export function readYoke(
+  upright: Upright,
+  parts: Mask,
+  armpit: Pair<Point>,
+  sleeved: boolean,
+): Yoke {
+  const { pose, cm } = upright;
+  const middle = middleOf(pose.shoulder);
+  const line = shoulderLine(upright);
+  const topAt = (x: number) => ({
+    x,
+    y: firstWhere(0, parts.height, y => valueAt(parts, x, y) === Part.body) ?? armpit.left.y,
+  });
+  const isOnShoulder = (x: number) => topAt(x).y < line(x) + 3.5 * cm;
+  const dips = range(-3, 3, 0.5).map(offset => topAt(middle.x + offset * cm));
+  const neckline = greatest(dips, ({ y }) => y) ?? middle;
+
+  const straps = pairOf(side => {
+    const innermost = middle.x + OUTWARD[side] * NECK_RADIUS_CM * cm;
+    const outermost = pose.shoulder[side].x + OUTWARD[side] * cm;
+    const inner = firstWhere(innermost, outermost, isOnShoulder);
+    const outer = firstWhere(outermost, innermost, isOnShoulder);
+    if (inner === null || outer === null) return null;
+    const reach = Math.min(2 * cm, Math.abs(outer - inner) / 2);
+    const peak = topAt(inner + OUTWARD[side] * reach);
+    // A collar or hood stands above the seam.
+    const neck = { x: mix(inner, peak.x, 0.4), y: Math.max(peak.y, line(inner) - cm) };
+    return { neck, shoulder: topAt(outer - OUTWARD[side] * Math.min(reach, 0.4 * cm)) };
+  });
+  const either = straps.left ?? straps.right;
+  if (!either) {
+    const corners = pairOf(side => topAt(armpit[side].x - OUTWARD[side] * 1.5 * cm));
+    return { hangsFrom: 'bust', neck: corners, neckline, shoulder: corners };
+  }
+
+  const mirror = ({ x, y }: Point) => ({ x: 2 * middle.x - x, y });
+  const neck = pairOf(side => straps[side]?.neck ?? mirror(either.neck));
+  const shoulder = pairOf(side => straps[side]?.shoulder ?? mirror(either.shoulder));
+  const strapCm = (mean(SIDES, side => Math.abs(shoulder[side].x - neck[side].x)) ?? 0) / cm;
+  const bare = spanOf(shoulder) < 19 * cm ? 'neck' : strapCm < 3 ? 'straps' : 'shoulders';
+  return { hangsFrom: sleeved ? 'shoulders' : bare, neck, neckline, shoulder };
+}

@@ -161,6 +161,10 @@ service cloud.firestore {
         && request.resource.data.updatedAt == request.time;
     }
 
+    match /garmentDeletions/{id} {
+      allow read: if ownsStored();
+    }
+
     match /tryOns/{id} {
       allow read: if ownsStored();
       allow update: if ownsStored()

@@ -59,3 +59,4 @@ function installPackages() {
 installPrograms(process.argv.includes('--for-tests') ? [JAVA, FFMPEG, CHROMIUM] : [JAVA, FFMPEG]);
 installPackages();
 run('npm', 'run', '--silent', 'models');
+run('npm', 'run', '--silent', 'checker', '--workspace', 'app');

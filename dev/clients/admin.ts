@@ -47,20 +47,19 @@ export function adminOf(stack: Stack) {
     return found;
   }
 
-  /** `updatedAt` is always the server's own stamp, whatever is given. */
-  const stamped = (fields: object) =>
-    'updatedAt' in fields ? { ...fields, updatedAt: FieldValue.serverTimestamp() } : { ...fields };
+  const stampIf = (stamped: boolean) => stamped && { updatedAt: FieldValue.serverTimestamp() };
 
   async function set<Doc extends { id: string }>(collection: Collection<Doc>, whole: NoInfer<Doc>) {
-    await documentAt(collection.name, whole.id).set(stamped(collection.write(whole)));
+    const { name, write, stamped } = collection;
+    await documentAt(name, whole.id).set({ ...write(whole), ...stampIf(stamped) });
   }
 
   async function update<Doc>(
-    { name }: Collection<Doc>,
+    { name, stamped }: Collection<Doc>,
     id: string,
     changes: NoInfer<Partial<Doc>>,
   ) {
-    await documentAt(name, id).update(stamped(changes));
+    await documentAt(name, id).update({ ...changes, ...stampIf(stamped) });
   }
 
   /** Resolves with a document as soon as it passes a test. */

@@ -1,6 +1,7 @@
 import { type Admin, adminOf, type Shopper, signUp } from '@hemline/dev/clients';
 import { currentStack, LOCAL_PROJECT, type Stack } from '@hemline/dev/stack';
 import { test as base, expect, type Page } from '@playwright/test';
+import { skipOnboarding } from './phone';
 
 export { expect };
 
@@ -10,7 +11,7 @@ interface Fixtures {
   /** A new account with its starter credits, made through the server's interface. */
   shopper: Shopper;
   /** Opens the app with a kept login: that of `shopper`, unless another is given. */
-  signIn: (options?: { as?: Shopper; path?: string }) => Promise<void>;
+  signIn: (options?: { as?: Shopper; path?: string; photo?: Buffer }) => Promise<void>;
 }
 
 /** Stores what the app would have stored at sign-in, once, so that signing out still works. */
@@ -43,7 +44,8 @@ export const test = base.extend<Fixtures>({
   },
 
   signIn: ({ page, shopper }, provide) =>
-    provide(async ({ as = shopper, path = '/' } = {}) => {
+    provide(async ({ as = shopper, path = '/', photo } = {}) => {
+      await skipOnboarding(page, as.profileId, photo);
       await keepLogin(page, as);
       await page.goto(path);
     }),

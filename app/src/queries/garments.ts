@@ -3,6 +3,7 @@ import {
   type Corrections,
   deleteGarmentCall,
   type Garment,
+  garmentDeletions,
   type GarmentDetails,
   garmentDetailsSchema,
   garmentFolder,
@@ -12,14 +13,14 @@ import {
   rereadGarmentCall,
 } from '@hemline/domain';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
-import { serverTimestamp } from 'firebase/firestore';
 import { call } from '../services/firebase/call';
 import { changeDocument } from '../services/firebase/documents';
 import { forgetPictures } from '../services/media/offlineCopy';
 import { type Outgoing, upload } from '../services/media/upload';
-import { amendLive, liveList, newestFirst, useLive } from './cache/live';
+import { amendLive, newestFirst, useLive } from './cache/live';
+import { syncedList } from './cache/syncedList';
 
-const liveGarments = liveList(garments, newestFirst);
+const liveGarments = syncedList(garments, garmentDeletions, newestFirst);
 
 export function useGarments() {
   return useLive(liveGarments);
@@ -32,7 +33,10 @@ export function useGarment(id: string) {
 
 function show(garment: Garment): Garment {
   amendLive(liveGarments, garment.profileId, known => {
-    return known && [garment, ...known.filter(({ id }) => id !== garment.id)].sort(newestFirst);
+    const isThis = ({ id }: Garment) => id === garment.id;
+    // A snapshot that came first is at least as new, and will not be sent again.
+    if (!known || (known.find(isThis)?.updatedAt ?? 0) > garment.updatedAt) return known;
+    return [garment, ...known.filter(other => !isThis(other))].sort(newestFirst);
   });
   return garment;
 }
@@ -60,9 +64,10 @@ export function useUpdateGarment() {
   return useMutation({
     mutationFn: async (edit: { garment: Garment; changes: Partial<GarmentDetails> }) => {
       const changes = garmentDetailsSchema.partial().parse(edit.changes);
-      await changeDocument(garments, edit.garment.id, { ...changes, updatedAt: serverTimestamp() });
+      await changeDocument(garments, edit.garment.id, changes);
+      const edited = show({ ...edit.garment, ...changes });
       // Only a head start: a try-on asks again, and shows the failure if there is one.
-      rereadIfChanged({ ...edit.garment, ...changes }).catch(() => undefined);
+      rereadIfChanged(edited).catch(() => undefined);
     },
   });
 }

@@ -5,7 +5,6 @@ import {
   measurementsEntrySchema,
 } from '@hemline/domain';
 import { useMutation } from '@tanstack/react-query';
-import { serverTimestamp } from 'firebase/firestore';
 import { call } from '../services/firebase/call';
 import { saveDocument } from '../services/firebase/documents';
 import { type Outgoing, upload } from '../services/media/upload';
@@ -23,8 +22,8 @@ export function useSaveMeasurements() {
   return useMutation({
     mutationFn: (entry: MeasurementsEntry) => {
       const id = currentProfileId();
-      const stamp = { id, profileId: id, updatedAt: serverTimestamp() };
-      return saveDocument(measurements, id, { ...measurementsEntrySchema.parse(entry), ...stamp });
+      const fields = { ...measurementsEntrySchema.parse(entry), id, profileId: id };
+      return saveDocument(measurements, id, fields);
     },
   });
 }

@@ -1,9 +1,10 @@
 import { type Preferences, type Profile, profiles, setPhotoConsentCall } from '@hemline/domain';
 import { useMutation } from '@tanstack/react-query';
+import { getTimeZone } from 'react-native-localize';
 import { call } from '../services/firebase/call';
 import { changeDocument } from '../services/firebase/documents';
 import { currentProfileId } from './cache/account';
-import { amendLive, liveDocument, useLive } from './cache/live';
+import { amendLive, knownLive, liveDocument, useLive } from './cache/live';
 
 const liveProfile = liveDocument(profiles);
 
@@ -13,6 +14,12 @@ export function useProfile() {
 
 export function showProfile(profile: Profile): void {
   amendLive(liveProfile, profile.id, () => profile);
+}
+
+/** True where the device has left the time zone that the profile's days are counted in. */
+export function hasTravelled(profileId: string): boolean {
+  const known = knownLive(liveProfile, profileId);
+  return known ? known.timeZone !== getTimeZone() : false;
 }
 
 export function useUpdateProfile() {

@@ -1,4 +1,4 @@
-import { createProfileCall } from '@hemline/domain';
+import { createProfileCall, type Profile } from '@hemline/domain';
 import { useMutation } from '@tanstack/react-query';
 import { onAuthStateChanged, type User } from 'firebase/auth';
 import { getTimeZone, usesMetricSystem } from 'react-native-localize';
@@ -14,7 +14,7 @@ import {
 } from '../services/firebase/signIn';
 import { type Session, useSessionStore } from './cache/account';
 import { eraseCache, openCache, rememberedAccount } from './cache/storage';
-import { showProfile } from './profile';
+import { hasTravelled, showProfile } from './profile';
 
 const SIGNED_OUT: Session = { status: 'signedOut', account: null };
 
@@ -30,10 +30,19 @@ async function restore(): Promise<Session> {
   return { status: 'signedIn', account };
 }
 
-function noticeLapse(user: User | null): void {
+function requestProfile(): Promise<Profile> {
+  const units = usesMetricSystem() ? 'cm' : 'in';
+  return call(createProfileCall, { timeZone: getTimeZone(), units });
+}
+
+function followLogin(user: User | null): void {
   const { account } = useSessionStore.getState();
-  if (account && account.authId !== user?.uid) {
+  if (!account) return;
+  if (account.authId !== user?.uid) {
     useSessionStore.setState({ status: 'lapsed', account });
+  } else if (hasTravelled(account.profileId)) {
+    // Nobody is waiting for this, and the next start tries again.
+    requestProfile().catch(() => undefined);
   }
 }
 
@@ -42,7 +51,7 @@ export function resumeSession(): () => void {
     .catch(() => SIGNED_OUT)
     .then(session => {
       useSessionStore.setState(session);
-      return onAuthStateChanged(auth, noticeLapse);
+      return onAuthStateChanged(auth, followLogin);
     });
   return () => void watching.then(stop => stop());
 }
@@ -51,10 +60,7 @@ export function resumeSession(): () => void {
 async function enter(signIn: () => Promise<User>): Promise<void> {
   requireOnline();
   const { uid, email } = await signIn();
-  const profile = await call(createProfileCall, {
-    timeZone: getTimeZone(),
-    units: usesMetricSystem() ? 'cm' : 'in',
-  });
+  const profile = await requestProfile();
   const account = { authId: uid, profileId: profile.id, email };
   await openCache(account);
   showProfile(profile);

@@ -28,7 +28,6 @@ export interface TryOnTerms {
   cost: number;
   affordable: boolean;
   quality: 'standard' | 'hd';
-  queue: 'standard' | 'priority';
 }
 
 /** What a try-on submitted now would cost and get. */
@@ -37,8 +36,8 @@ export function tryOnTerms(
   now: number,
 ): TryOnTerms {
   if (planAt(profile, now) === 'premium') {
-    return { cost: 0, affordable: true, quality: 'hd', queue: 'priority' };
+    return { cost: 0, affordable: true, quality: 'hd' };
   }
   const affordable = profile.credits >= TRY_ON_COST;
-  return { cost: TRY_ON_COST, affordable, quality: 'standard', queue: 'standard' };
+  return { cost: TRY_ON_COST, affordable, quality: 'standard' };
 }

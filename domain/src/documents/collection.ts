@@ -9,6 +9,8 @@ export interface Collection<Doc> {
   name: string;
   /** The format that new documents are written in. */
   version: number;
+  /** True where `updatedAt` is a `stampSchema`: every write then sets it by Firestore's clock. */
+  stamped: boolean;
   /** The only way in: migrates a stored document to the current format and validates it. */
   read: (stored: StoredFields) => Doc;
   /** The fields to store for a whole document. */
@@ -45,6 +47,7 @@ export function defineCollection<Doc extends object>(
   return {
     name,
     version,
+    stamped: schema instanceof z.ZodObject && schema.shape.updatedAt === stampSchema,
     read: stored => {
       const pending = migrations.slice(versionSchema.parse(stored.version) - 1);
       return schema.parse(pending.reduce((fields, migrate) => migrate(fields), stored));

@@ -73,6 +73,12 @@ export const garmentSchema = garmentDetailsSchema.extend({
 export type Garment = z.infer<typeof garmentSchema>;
 export const garments = defineCollection('garments', garmentSchema);
 
+/** Left under a deleted garment's id, so that a phone asking what has changed learns of it. */
+export const garmentDeletions = defineCollection(
+  'garmentDeletions',
+  z.object({ ...ownedFields, updatedAt: stampSchema }),
+);
+
 /** True once the owner has changed what the garment is, until its photo has been read again. */
 export function needsRereading({
   category,

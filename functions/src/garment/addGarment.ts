@@ -7,7 +7,7 @@ import {
   LIMITS,
   Refusal,
 } from '@hemline/domain';
-import { FieldValue, type Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import { adapters, find, ownedBy, requireProfile, table, transact } from '../platform';
 import { readGarment } from './readGarment';
 import { withRevision } from './revision';
@@ -71,9 +71,8 @@ export async function addGarment(given: NewGarment, photo: Uint8Array): Promise<
           createdAt: now,
           updatedAt: now,
         };
-        const stamped = { ...garment, updatedAt: FieldValue.serverTimestamp() };
         const companion = { id, profileId, embedding: read.embedding, originalPath, readingPath };
-        transaction.create(table(garments).doc(id), stamped);
+        transaction.create(table(garments).doc(id), garment);
         transaction.create(table(garmentCompanions).doc(id), companion);
         return garment;
       }),

@@ -1,4 +1,10 @@
-import { deleteGarmentCall, garmentCompanions, garmentFolder, garments } from '@hemline/domain';
+import {
+  deleteGarmentCall,
+  garmentCompanions,
+  garmentDeletions,
+  garmentFolder,
+  garments,
+} from '@hemline/domain';
 import { adapters, callable, find, RUNTIMES, table, transact } from '../platform';
 
 /** Succeeds where the caller has no such garment, so that a retry finishes what a crash began. */
@@ -11,6 +17,8 @@ export const deleteGarment = callable(
       if (garment?.profileId !== profile.id) return;
       transaction.delete(table(garments).doc(id));
       transaction.delete(table(garmentCompanions).doc(id));
+      const deletion = { id, profileId: profile.id, updatedAt: Date.now() };
+      transaction.set(table(garmentDeletions).doc(id), deletion);
     });
     await adapters.mediaStore.deleteFolder(garmentFolder({ profileId: profile.id, id }));
     return null;

@@ -7,7 +7,6 @@ import {
   Refusal,
   rereadGarmentCall,
 } from '@hemline/domain';
-import { FieldValue } from 'firebase-admin/firestore';
 import {
   adapters,
   callable,
@@ -22,11 +21,8 @@ import { readGarment } from './readGarment';
 import { deleteRevision, withRevision } from './revision';
 
 /** Choosing another of the pieces that a model wears makes it another garment. */
-function isAnotherPiece({ cutout, corrections }: Garment, { wornPiece }: Corrections): boolean {
-  const [likeliest] = cutout.wornPieces;
-  return (
-    likeliest !== undefined && (wornPiece ?? likeliest) !== (corrections.wornPiece ?? likeliest)
-  );
+function isAnotherPiece({ corrections, readAs }: Garment, { wornPiece }: Corrections): boolean {
+  return wornPiece !== undefined && wornPiece !== (corrections.wornPiece ?? readAs.category);
 }
 
 /** Handles and a worn piece belong to the category that they were chosen for. */
@@ -75,7 +71,7 @@ export const rereadGarment = callable(
         await requireProfile(profile.id, transaction);
         before = await requireOwn(garments, profile.id, id, transaction);
         const changes = { ...details, ...pictures, cutout, corrections, readAs };
-        update(transaction, garments, id, { ...changes, updatedAt: FieldValue.serverTimestamp() });
+        update(transaction, garments, id, changes);
         update(transaction, garmentCompanions, id, { readingPath, embedding });
         return { ...before, ...changes, updatedAt: Date.now() };
       }),

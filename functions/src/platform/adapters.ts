@@ -1,7 +1,7 @@
 import type { ServerMediaStore } from '@hemline/domain';
 import type { ServerSettings } from './settingsSchema';
 
-interface ServerAdapters {
+export interface ServerAdapters {
   mediaStore: ServerMediaStore;
 }
 

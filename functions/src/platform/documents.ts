@@ -2,7 +2,7 @@ import { type Collection, Refusal } from '@hemline/domain';
 import {
   type CollectionReference,
   type DocumentReference,
-  type FieldValue,
+  FieldValue,
   getFirestore,
   type Query,
   type Transaction,
@@ -12,10 +12,17 @@ import { firebaseApp } from './settings';
 export const firestore = getFirestore(firebaseApp);
 firestore.settings({ ignoreUndefinedProperties: true });
 
+const stampIf = (stamped: boolean) => stamped && { updatedAt: FieldValue.serverTimestamp() };
+
 /** Documents read through this are migrated and validated, and those written get their version. */
-export function table<Doc>({ name, read, write }: Collection<Doc>): CollectionReference<Doc> {
+export function table<Doc>({
+  name,
+  stamped,
+  read,
+  write,
+}: Collection<Doc>): CollectionReference<Doc> {
   return firestore.collection(name).withConverter<Doc>({
-    toFirestore: (document: unknown) => write(document as Doc),
+    toFirestore: (document: unknown) => ({ ...write(document as Doc), ...stampIf(stamped) }),
     fromFirestore: snapshot => read(snapshot.data()),
   });
 }
@@ -64,7 +71,7 @@ export async function* pagesOf<Doc>(query: Query<Doc>): AsyncGenerator<Doc[]> {
 
 export type Changes<Doc> = { [Field in keyof Doc]?: Doc[Field] | FieldValue };
 
-/** Firestore's own `update` would take any field with any value. */
+/** Firestore's own `update` would take any field with any value, and leave no stamp. */
 export function update<Doc>(
   transaction: Transaction,
   collection: Collection<Doc>,
@@ -72,7 +79,7 @@ export function update<Doc>(
   changes: NoInfer<Changes<Doc>>,
 ): void {
   const reference: DocumentReference<unknown, object> = firestore.doc(`${collection.name}/${id}`);
-  transaction.update(reference, changes);
+  transaction.update(reference, { ...changes, ...stampIf(collection.stamped) });
 }
 
 export function transact<Result>(work: (transaction: Transaction) => Promise<Result>) {

@@ -38,8 +38,10 @@ export function newestFirst(a: { createdAt: number }, b: { createdAt: number }):
   return b.createdAt - a.createdAt;
 }
 
-const keyOf = (name: string, profileId: string): QueryKey => ['live', profileId, name];
+export const keyOf = (name: string, profileId: string): QueryKey => ['live', profileId, name];
 export const isLiveKey = (key: QueryKey) => key[0] === 'live';
+
+queryClient.setQueryDefaults(['live'], { gcTime: Infinity, structuralSharing: false });
 
 // A watch outlives its screen: coming back then costs no reads and shows nothing stale.
 const watches = new Map<string, Unsubscribe>();
@@ -62,6 +64,7 @@ function startWatching<Data>({ name, watch }: Live<Data>, profileId: string): Pr
       },
       stalled: () => reject(new Failure('unavailable')),
       error: error => {
+        stop();
         watches.delete(id);
         reject(failureOf(error));
       },
@@ -81,10 +84,12 @@ export function useLive<Data, Selected = Data>(
     queryFn: () => startWatching(live, profileId),
     enabled: status === 'signedIn',
     staleTime: ({ queryHash }) => (watches.has(queryHash) ? Infinity : 0),
-    gcTime: Infinity,
-    structuralSharing: false,
     select,
   });
+}
+
+export function knownLive<Data>({ name }: Live<Data>, profileId: string): Data | undefined {
+  return queryClient.getQueryData<Data>(keyOf(name, profileId));
 }
 
 /** Shows what a function has just returned, without waiting for its snapshot. */

@@ -5,6 +5,7 @@ import { forgetPictures } from '../../services/media/offlineCopy';
 import { type Account, accountSchema } from './account';
 import { queryClient } from './client';
 import { isLiveKey, stopWatching } from './live';
+import { splitStorage } from './splitStorage';
 
 /** Raise it with any cached collection's format: an older copy is dropped and fetched afresh. */
 const CACHE_VERSION = '1';
@@ -24,16 +25,15 @@ export async function openCache(account: Account): Promise<void> {
   closeCache();
   let open = true;
   const storage = {
-    ...AsyncStorage,
+    ...splitStorage,
     // Saves are throttled, and one that is still due must not undo a sign-out.
-    setItem: (key: string, value: string) => open && AsyncStorage.setItem(key, value),
+    setItem: (key: string, value: string) => open && splitStorage.setItem(key, value),
   };
   const [unsubscribe, restored] = persistQueryClient({
     queryClient,
     persister: createAsyncStoragePersister({ storage, key: cacheKey(account) }),
     buster: CACHE_VERSION,
     maxAge: Infinity,
-    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
     dehydrateOptions: {
       shouldDehydrateQuery: ({ queryKey, state }) =>
         isLiveKey(queryKey) && state.data !== undefined,
@@ -57,6 +57,7 @@ function closeCache(): void {
 /** Removes all that this device has cached for an account. */
 export async function eraseCache(account: Account): Promise<void> {
   closeCache();
-  await AsyncStorage.multiRemove([ACCOUNT_KEY, cacheKey(account)]);
+  await AsyncStorage.removeItem(ACCOUNT_KEY);
+  await splitStorage.removeItem(cacheKey(account));
   await forgetPictures(account.profileId);
 }

@@ -6,6 +6,8 @@ import {
   onSnapshot,
   query,
   type QueryConstraint,
+  type QueryDocumentSnapshot,
+  serverTimestamp,
   setDoc,
   type SnapshotMetadata,
   type Unsubscribe,
@@ -37,6 +39,19 @@ function untilSynced(watcher: Pick<Watcher<unknown>, 'stalled'>) {
   };
 }
 
+function ownDocuments(name: string, profileId: string, ...filters: QueryConstraint[]) {
+  return query(collection(firestore, name), where('profileId', '==', profileId), ...filters);
+}
+
+/** A document that only a later release can read must not hide the rest of its list. */
+function readable<Doc>(read: Collection<Doc>['read'], snapshot: QueryDocumentSnapshot): Doc | null {
+  try {
+    return read(snapshot.data({ serverTimestamps: 'estimate' }));
+  } catch {
+    return null;
+  }
+}
+
 export function watchDocument<Doc>(
   { name, read }: Collection<Doc>,
   id: string,
@@ -61,35 +76,65 @@ export function watchCollection<Doc>(
 ): Unsubscribe {
   const isSynced = untilSynced(watcher);
   const known = new Map<string, Doc>();
-  const own = query(collection(firestore, name), where('profileId', '==', profileId), ...filters);
-  return onSnapshot(own, WITH_METADATA, {
+  return onSnapshot(ownDocuments(name, profileId, ...filters), WITH_METADATA, {
     error: watcher.error,
     next: snapshot => {
       for (const { type, doc: changed } of snapshot.docChanges()) {
-        if (type === 'removed') known.delete(changed.id);
-        else known.set(changed.id, read(changed.data({ serverTimestamps: 'estimate' })));
+        const document = type === 'removed' ? null : readable(read, changed);
+        if (document) known.set(changed.id, document);
+        else known.delete(changed.id);
       }
       if (isSynced(snapshot.metadata, snapshot.empty)) watcher.next([...known.values()]);
     },
   });
 }
 
+/** Reports, batch by batch, the stamped documents that the server has stored since an instant. */
+export function watchChanges<Doc extends { updatedAt: number }>(
+  { name, read }: Collection<Doc>,
+  profileId: string,
+  since: number,
+  watcher: Watcher<Doc[]>,
+): Unsubscribe {
+  const unreported = new Map<string, Doc>();
+  const recent = ownDocuments(name, profileId, where('updatedAt', '>=', new Date(since)));
+  return onSnapshot(recent, WITH_METADATA, {
+    error: watcher.error,
+    next: snapshot => {
+      // A document also leaves this query while its new stamp is pending, so no removal is told.
+      for (const { type, doc: changed } of snapshot.docChanges()) {
+        const document = type === 'removed' ? null : readable(read, changed);
+        if (document) unreported.set(changed.id, document);
+        else unreported.delete(changed.id);
+      }
+      if (!snapshot.metadata.fromCache) {
+        watcher.next([...unreported.values()]);
+        unreported.clear();
+      } else if (snapshot.empty) watcher.stalled();
+    },
+  });
+}
+
 type Writable<Doc> = { [Field in keyof Doc]: Doc[Field] | FieldValue };
 
+const stampIf = (stamped: boolean) => stamped && { updatedAt: serverTimestamp() };
+
 export function saveDocument<Doc>(
-  { name, version }: Collection<Doc>,
+  { name, version, stamped }: Collection<Doc>,
   id: string,
-  fields: NoInfer<Writable<Doc>>,
+  fields: NoInfer<Omit<Writable<Doc>, 'updatedAt'>>,
 ): Promise<void> {
-  return confirmed(() => setDoc(doc(firestore, name, id), { ...fields, version }));
+  const stored = { ...fields, ...stampIf(stamped), version };
+  return confirmed(() => setDoc(doc(firestore, name, id), stored));
 }
 
 export function changeDocument<Doc>(
-  { name }: Collection<Doc>,
+  { name, stamped }: Collection<Doc>,
   id: string,
   changes: NoInfer<Partial<Writable<Doc>>>,
 ): Promise<void> {
-  return confirmed(() => updateDoc<unknown, object>(doc(firestore, name, id), changes));
+  const stored = { ...changes, ...stampIf(stamped) };
+  return confirmed(() => updateDoc<unknown, object>(doc(firestore, name, id), stored));
 }
 
 /** Firestore would wait for the server for ever, and forget the write if the app were closed. */

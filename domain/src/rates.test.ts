@@ -1,0 +1,12 @@
+import { expect, test } from 'vitest';
+import { rateWindowAt } from './rates';
+
+const rate = { calls: 1, minutes: 1 };
+
+test('calls share a counter until its window expires', () => {
+  const window = rateWindowAt('ann', 'work', rate, 61_000);
+  expect(window.expiresAt).toBe(120_000);
+  expect(rateWindowAt('ann', 'work', rate, 119_999)).toEqual(window);
+  expect(rateWindowAt('ann', 'work', rate, 120_000).id).not.toBe(window.id);
+  expect(rateWindowAt('bob', 'work', rate, 61_000).id).not.toBe(window.id);
+});

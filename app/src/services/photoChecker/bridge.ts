@@ -1,0 +1,59 @@
+import type { PhotoVerdict } from '@hemline/domain';
+import pLimit from 'p-limit';
+import { pageMessageSchema, type PhotoMessage } from './messages';
+
+/** Long enough for a slow phone to start the page and then check a photo. */
+export const PATIENCE_MS = 30_000;
+
+interface Page {
+  send: (photo: PhotoMessage) => void;
+  /** Replaces the page with a new one. The old one must say nothing more. */
+  restart: () => void;
+}
+
+interface Job {
+  photo: PhotoMessage;
+  resolve: (verdict: PhotoVerdict) => void;
+  reject: (error: Error) => void;
+}
+
+/** The app's end of the talk with the checker page. */
+export function createBridge(page: Page) {
+  const inTurn = pLimit(1);
+  let state: 'starting' | 'ready' | 'broken' = 'starting';
+  let job: Job | undefined;
+
+  /** The page is restarted only when a photo needs it, so one that cannot start never loops. */
+  function fail(reason: string): void {
+    state = 'broken';
+    job?.reject(new Error(`The photo checker failed: ${reason}`));
+  }
+
+  function receive(text: string): void {
+    const message = pageMessageSchema.parse(JSON.parse(text));
+    if (message.type === 'failed') return fail(message.reason);
+    if (message.type === 'verdict') return job?.resolve(message.verdict);
+    state = 'ready';
+    if (job) page.send(job.photo);
+  }
+
+  async function attempt(photo: PhotoMessage): Promise<PhotoVerdict> {
+    const timer = setTimeout(() => fail('it gave no answer'), PATIENCE_MS);
+    try {
+      return await new Promise((resolve, reject) => {
+        job = { photo, resolve, reject };
+        if (state === 'ready') page.send(photo);
+        else if (state === 'broken') {
+          state = 'starting';
+          page.restart();
+        }
+      });
+    } finally {
+      clearTimeout(timer);
+      job = undefined;
+    }
+  }
+
+  const check = (photo: PhotoMessage) => inTurn(() => attempt(photo).catch(() => attempt(photo)));
+  return { check, receive, fail };
+}

@@ -1,0 +1,1 @@
+export { usePhotoChecker } from './usePhotoChecker';

@@ -1,0 +1,42 @@
+import type { PhotoVerdict } from '@hemline/domain';
+import { createRef, useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { encode } from '../pictures/encode';
+import { createBridge } from './bridge';
+import { CheckerPage, type PageHandle } from './CheckerPage';
+import { toMessage } from './toMessage';
+
+/** Small enough to cross to the page quickly, and no smaller than the checks look at. */
+const FOR_THE_PAGE = { format: 'jpeg', longSide: 1280, quality: 0.9 } as const;
+
+/**
+ * Checks photos on the device. `host` is invisible, and starts the checker once it is rendered.
+ * `check` rejects only where the checker has failed twice running.
+ */
+export function usePhotoChecker() {
+  const [restarts, setRestarts] = useState(0);
+  const [page] = useState(createRef<PageHandle>);
+  const [bridge] = useState(() =>
+    createBridge({
+      send: photo => page.current?.send(photo),
+      restart: () => setRestarts(count => count + 1),
+    }),
+  );
+
+  const check = useCallback(
+    async (photoUri: string): Promise<PhotoVerdict> =>
+      bridge.check(await toMessage((await encode(photoUri, FOR_THE_PAGE)).uri)),
+    [bridge],
+  );
+  const host = (
+    <View style={styles.unseen} aria-hidden>
+      <CheckerPage key={restarts} ref={page} onMessage={bridge.receive} onCrash={bridge.fail} />
+    </View>
+  );
+  return { host, check };
+}
+
+const styles = StyleSheet.create({
+  // Phones suspend a web view that has no size.
+  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0, pointerEvents: 'none' },
+});

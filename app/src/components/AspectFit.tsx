@@ -8,14 +8,18 @@ interface Props {
   children: (size: Size) => ReactNode;
 }
 
+export function fitWithin(room: Size, aspect: number): Size {
+  const width = Math.min(room.width, room.height * aspect);
+  return { width, height: width / aspect };
+}
+
 /** Centres the largest box of the given proportions in the room available. */
 export function AspectFit({ aspect, children }: Props) {
   const [room, onLayout] = useLayoutSize();
-  const width = Math.min(room.width, room.height * aspect);
-  const size = { width, height: width / aspect };
+  const size = fitWithin(room, aspect);
   return (
     <View style={styles.room} onLayout={onLayout}>
-      {width > 0 && <View style={[styles.box, size]}>{children(size)}</View>}
+      {size.width > 0 && <View style={[styles.box, size]}>{children(size)}</View>}
     </View>
   );
 }

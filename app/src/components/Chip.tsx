@@ -6,8 +6,8 @@ import { type ControlProps, Tappable } from './Tappable';
 import { Text } from './Text';
 
 interface Props extends ControlProps {
-  selected: boolean;
-  role?: 'radio' | 'checkbox';
+  selected?: boolean;
+  role?: 'radio' | 'checkbox' | 'button';
   leading?: ReactNode;
 }
 

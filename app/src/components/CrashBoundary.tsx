@@ -14,7 +14,12 @@ function Crashed({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
   return (
     <Screen testID="crash-screen" layout="fill">
-      <StateView icon={TriangleAlert} title={t('crash.title')} body={t('crash.body')} testID="crash">
+      <StateView
+        icon={TriangleAlert}
+        title={t('crash.title')}
+        body={t('crash.body')}
+        testID="crash"
+      >
         <Button label={t('crash.restart')} testID="crash-restart" onPress={resetErrorBoundary} />
       </StateView>
     </Screen>

@@ -15,7 +15,9 @@ interface Question {
 }
 
 // The question outlives its answer, so that the text stays while the dialog fades.
-const useDialog = create<{ question?: Question; resolve?: (confirmed: boolean) => void }>(() => ({}));
+const useDialog = create<{ question?: Question; resolve?: (confirmed: boolean) => void }>(
+  () => ({}),
+);
 
 function answer(confirmed: boolean) {
   useDialog.getState().resolve?.(confirmed);

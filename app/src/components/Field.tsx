@@ -1,7 +1,10 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { radius, size, space, themedStyles, type, useColours } from '@/theme';
+import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
+import { type ControlProps, Tappable } from './Tappable';
 import { Text } from './Text';
 
 export interface FieldProps extends Omit<TextInputProps, 'style'> {
@@ -32,7 +35,11 @@ export function Field(props: FieldProps) {
           accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colours.muted}
-          style={[styles.input, cell && styles.cell]}
+          style={[
+            styles.input,
+            trailing !== undefined && styles.beforeTrailing,
+            cell && styles.cell,
+          ]}
           onFocus={event => {
             setFocused(true);
             onFocus?.(event);
@@ -44,7 +51,7 @@ export function Field(props: FieldProps) {
           {...input}
         />
         {typeof trailing === 'string' ? (
-          <Text colour="muted" style={styles.unit}>
+          <Text preset="small" colour="muted" style={styles.unit}>
             {trailing}
           </Text>
         ) : (
@@ -57,6 +64,22 @@ export function Field(props: FieldProps) {
           {hint}
         </Text>
       )}
+    </Stack>
+  );
+}
+
+/** Looks like a field, and opens a sheet to choose its value from. */
+export function PickerField({ label, value, ...control }: ControlProps & { value: string }) {
+  const styles = useStyles();
+  return (
+    <Stack gap="xs">
+      <Text preset="label">{label}</Text>
+      <Tappable {...control} label={`${label}, ${value}`} style={styles.box}>
+        <Row gap="sm" style={styles.picker}>
+          <Text style={styles.chosen}>{value}</Text>
+          <Icon glyph={ChevronDown} size={20} colour="muted" />
+        </Row>
+      </Tappable>
     </Stack>
   );
 }
@@ -88,5 +111,8 @@ const useStyles = themedStyles(colours => ({
     outlineWidth: 0,
   },
   cell: { minHeight: size.touch, paddingHorizontal: 0, textAlign: 'center' },
-  unit: { paddingRight: space.lg },
+  unit: { paddingRight: space.md },
+  beforeTrailing: { paddingRight: space.xs },
+  picker: { minHeight: size.field - 2 * BORDER, paddingHorizontal: space.lg },
+  chosen: { flex: 1 },
 }));

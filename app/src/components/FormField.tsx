@@ -1,4 +1,9 @@
-import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
 import { Field, type FieldProps } from './Field';
 
 interface Props<Values extends FieldValues, Parsed> extends FieldProps {

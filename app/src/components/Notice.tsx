@@ -1,9 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { radius, space, themedStyles } from '@/theme';
+import { Button } from './Button';
 import { type Glyph, Icon } from './Icon';
 import { Row, Stack } from './Stack';
+import type { ControlProps } from './Tappable';
 import { Text } from './Text';
+
+export type NoticeAction = Pick<ControlProps, 'label' | 'onPress'>;
 
 interface Props {
   tone?: 'info' | 'problem';
@@ -11,9 +15,10 @@ interface Props {
   title?: string;
   message: string;
   testID: string;
+  action?: NoticeAction;
 }
 
-export function Notice({ tone = 'info', icon, title, message, testID }: Props) {
+export function Notice({ tone = 'info', icon, title, message, testID, action }: Props) {
   const styles = useStyles();
   const problem = tone === 'problem';
   const colour = problem ? 'warning' : 'muted';
@@ -37,12 +42,18 @@ export function Notice({ tone = 'info', icon, title, message, testID }: Props) {
           {message}
         </Text>
       </Stack>
+      {action && (
+        <Stack style={styles.action}>
+          <Button kind="quiet" compact testID={`${testID}-action`} {...action} />
+        </Stack>
+      )}
     </Row>
   );
 }
 
 const useStyles = themedStyles(colours => ({
   notice: { padding: space.md, borderRadius: radius.md },
+  action: { alignSelf: 'center', maxWidth: '40%', margin: -space.md, marginRight: -space.sm },
   info: { backgroundColor: colours.panel },
   problem: { backgroundColor: colours.warningGround },
 }));

@@ -1,7 +1,10 @@
 import { Image, type ImageProps } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
-interface Props extends Pick<ImageProps, 'contentFit' | 'onLoad' | 'recyclingKey' | 'testID'> {
+interface Props extends Pick<
+  ImageProps,
+  'allowDownscaling' | 'blurRadius' | 'contentFit' | 'onLoad' | 'recyclingKey' | 'testID'
+> {
   uri: string | undefined;
   /** Left out where the control around the picture names it. */
   label?: string;

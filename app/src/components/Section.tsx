@@ -24,6 +24,12 @@ export function Panel({ testID, children }: { testID?: string; children: ReactNo
   );
 }
 
+/** Divides a panel. */
+export function Rule() {
+  return <Stack style={useStyles().rule} />;
+}
+
 const useStyles = themedStyles(colours => ({
   panel: { padding: space.lg, borderRadius: radius.lg, backgroundColor: colours.panel },
+  rule: { height: 1, backgroundColor: colours.border, opacity: 0.25 },
 }));

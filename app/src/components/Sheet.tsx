@@ -48,7 +48,13 @@ export function Sheet({ title, testID, open, onClose, tall, footer, children }: 
         <Text role="heading" preset="heading" style={styles.fill}>
           {title}
         </Text>
-        <IconButton icon={X} kind="bare" label={t('close')} testID="sheet-close" onPress={onClose} />
+        <IconButton
+          icon={X}
+          kind="bare"
+          label={t('close')}
+          testID="sheet-close"
+          onPress={onClose}
+        />
       </Row>
       <View style={tall ? styles.fill : styles.padded}>{children}</View>
       {footer ? <View style={[styles.padded, styles.footer]}>{footer}</View> : null}

@@ -33,7 +33,10 @@ export function Steps({ steps, current, testID }: Props) {
           {index < current && <Icon glyph={CircleCheck} size={20} colour="positive" />}
           {index === current && <ActivityIndicator aria-hidden color={ink} />}
           {index > current && <Icon glyph={Circle} size={20} colour="border" />}
-          <Text preset={index === current ? 'action' : 'body'} colour={index > current ? 'muted' : 'ink'}>
+          <Text
+            preset={index === current ? 'action' : 'body'}
+            colour={index > current ? 'muted' : 'ink'}
+          >
             {step}
           </Text>
         </Row>

@@ -25,7 +25,13 @@ export function TabBar({ label, tabs, index }: Props) {
             const selected = position === index;
             const colour = selected ? 'ink' : 'muted';
             return (
-              <Tappable key={tab.testID} {...tab} role="tab" aria-selected={selected} style={styles.tab}>
+              <Tappable
+                key={tab.testID}
+                {...tab}
+                role="tab"
+                aria-selected={selected}
+                style={styles.tab}
+              >
                 <Icon glyph={icon} colour={colour} />
                 <Text preset="tag" colour={colour} numberOfLines={1} maxFontSizeMultiplier={1.2}>
                   {tab.label}

@@ -21,7 +21,11 @@ export function TileFace({ uri, shows = 'cutout', badge, children }: FaceProps) 
   return (
     <View style={styles.tile}>
       <View style={styles[shows]}>
-        <Picture uri={uri} recyclingKey={uri} contentFit={shows === 'photo' ? 'cover' : 'contain'} />
+        <Picture
+          uri={uri}
+          recyclingKey={uri}
+          contentFit={shows === 'photo' ? 'cover' : 'contain'}
+        />
       </View>
       {children}
       {badge !== undefined && (

@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { margin, space } from '@/theme';
 
-interface Props<Item> extends Pick<FlashListProps<Item>, 'renderScrollComponent' | 'ListEmptyComponent'> {
+interface Props<Item> extends Pick<
+  FlashListProps<Item>,
+  'renderScrollComponent' | 'ListEmptyComponent'
+> {
   items: readonly Item[];
   columns: number;
   renderTile: (item: Item) => ReactElement;

@@ -30,3 +30,13 @@ export function ThemeProvider({ preference, children }: Props) {
     </SchemeContext>
   );
 }
+
+/** For the camera and for a picture that fills the screen. */
+export function AlwaysDark({ children }: { children: ReactNode }) {
+  return (
+    <SchemeContext value="dark">
+      <StatusBar barStyle="light-content" />
+      {children}
+    </SchemeContext>
+  );
+}

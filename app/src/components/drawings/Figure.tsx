@@ -24,6 +24,13 @@ const OUTLINE = `
 export function Figure(paint: PathProps) {
   const { thumb, muted } = useColours();
   return (
-    <Path d={OUTLINE} fill={thumb} stroke={muted} strokeWidth={1.5} strokeLinejoin="round" {...paint} />
+    <Path
+      d={OUTLINE}
+      fill={thumb}
+      stroke={muted}
+      strokeWidth={1.5}
+      strokeLinejoin="round"
+      {...paint}
+    />
   );
 }

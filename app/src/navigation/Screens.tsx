@@ -1,0 +1,64 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSession } from '@/queries/session';
+import { CutoutScreen } from '@/screens/cutout/CutoutScreen';
+import { GarmentEditScreen } from '@/screens/garment/GarmentEditScreen';
+import { GarmentScreen } from '@/screens/garment/GarmentScreen';
+import { MeasurementsScreen } from '@/screens/measurements/MeasurementsScreen';
+import { CreateAccountScreen } from '@/screens/onboarding/CreateAccountScreen';
+import { FirstMeasurementsScreen, FirstPhotoScreen } from '@/screens/onboarding/FirstSteps';
+import { ResetPasswordScreen } from '@/screens/onboarding/ResetPasswordScreen';
+import { SignInScreen } from '@/screens/onboarding/SignInScreen';
+import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
+import { ReferencePhotoScreen } from '@/screens/photo/ReferencePhotoScreen';
+import { PrivacyScreen } from '@/screens/profile/PrivacyScreen';
+import { ProfileScreen } from '@/screens/profile/ProfileScreen';
+import { ResultScreen } from '@/screens/result/ResultScreen';
+import { ZoomScreen } from '@/screens/result/ZoomScreen';
+import { TryOnScreen } from '@/screens/tryOn/TryOnScreen';
+import { useDeviceRecord } from '@/stores/deviceRecord';
+import type { Routes } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+/** A lapsed login has both groups: the cached wardrobe, and the way back in. */
+export function Screens() {
+  const { status, account } = useSession();
+  const { onboarded } = useDeviceRecord();
+  const onboarding = status === 'signedIn' && !onboarded;
+
+  return (
+    // Since iOS 26 a swipe anywhere goes back, which would steal drags from sliders and handles.
+    <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+      {onboarding && (
+        <Stack.Group>
+          <Stack.Screen name="FirstPhoto" component={FirstPhotoScreen} />
+          <Stack.Screen name="FirstMeasurements" component={FirstMeasurementsScreen} />
+        </Stack.Group>
+      )}
+      {account && !onboarding && (
+        <Stack.Group navigationKey={account.profileId}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Garment" component={GarmentScreen} />
+          <Stack.Screen name="GarmentEdit" component={GarmentEditScreen} />
+          <Stack.Screen name="Cutout" component={CutoutScreen} />
+          <Stack.Screen name="TryOn" component={TryOnScreen} />
+          <Stack.Screen name="Result" component={ResultScreen} options={{ animation: 'fade' }} />
+          <Stack.Screen name="Zoom" component={ZoomScreen} options={{ animation: 'fade' }} />
+          <Stack.Screen name="Profile" component={ProfileScreen} />
+          <Stack.Screen name="ReferencePhoto" component={ReferencePhotoScreen} />
+          <Stack.Screen name="Measurements" component={MeasurementsScreen} />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        </Stack.Group>
+      )}
+      {status !== 'signedIn' && (
+        <Stack.Group>
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,12 @@
+import { colourNameOf, OCCASIONS } from '@hemline/domain';
+import { t } from 'i18next';
+
+/** An occasion that the owner typed is shown as they typed it. */
+export function occasionLabel(occasion: string): string {
+  const known = OCCASIONS.find(each => each === occasion);
+  return known ? t(`garment:occasion.${known}`) : occasion;
+}
+
+export function colourLabel(hex: string): string {
+  return t(`garment:colour.${colourNameOf(hex)}`);
+}

@@ -1,0 +1,25 @@
+import { ASSUMED_HEIGHT_CM } from '@hemline/domain';
+import { useTranslation } from 'react-i18next';
+import { Intro, Row, Stack } from '@/components';
+import { UnitSwitch } from '../shared/UnitSwitch';
+import { useLengths } from '../shared/useLengths';
+import { type DraftControl, MeasureField } from './MeasureField';
+import { MeasureFigure } from './MeasureFigure';
+
+export function HeightQuestion({ control }: { control: DraftControl }) {
+  const { t } = useTranslation('measurements');
+  const { formatHeight } = useLengths();
+  const hint = t('height.hint', { height: formatHeight(ASSUMED_HEIGHT_CM) });
+  return (
+    <>
+      <Intro title={t('height.title')} body={t('height.body')} />
+      <Row gap="md">
+        <Stack fill>
+          <MeasureField control={control} name="heightCm" hint={hint} />
+        </Stack>
+        <UnitSwitch testID="measurements-unit" />
+      </Row>
+      <MeasureFigure tapes={['heightCm']} />
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { UNDECIDED_DAYS } from '@hemline/domain';
+import { format } from 'date-fns/format';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Lock from 'lucide-react-native/icons/lock';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useTranslation } from 'react-i18next';
+import { Button, Header, Panel, Screen, Tip } from '@/components';
+import type { ScreenProps } from '@/navigation/routes';
+import { useProfile, useSetPhotoConsent } from '@/queries/profile';
+import { FailureNotice } from '../shared/FailureNotice';
+
+const PROMISES = [
+  { key: 'stored', icon: Smartphone },
+  { key: 'sent', icon: CloudUpload },
+  { key: 'results', icon: Lock },
+  { key: 'location', icon: MapPinOff },
+] as const;
+
+export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
+  const { t } = useTranslation('profile', { keyPrefix: 'privacy' });
+  const agreedAt = useProfile().data?.photoConsentAt;
+  const consent = useSetPhotoConsent();
+
+  return (
+    <Screen
+      testID="privacy-screen"
+      header={<Header title={t('title')} onBack={() => navigation.goBack()} />}
+    >
+      {PROMISES.map(({ key, icon }) => (
+        <Tip
+          key={key}
+          icon={icon}
+          title={t(`${key}.title`)}
+          body={t(`${key}.body`, { count: UNDECIDED_DAYS })}
+        />
+      ))}
+      <Panel testID="privacy-consent">
+        {agreedAt ? (
+          <>
+            <Tip
+              icon={ShieldCheck}
+              title={t('consent.givenTitle', { date: format(agreedAt, 'd MMMM yyyy') })}
+              body={t('consent.givenBody')}
+            />
+            <Button
+              kind="outline"
+              compact
+              label={t('consent.withdraw')}
+              testID="privacy-withdraw"
+              busy={consent.isPending}
+              onPress={() => consent.mutate(false)}
+            />
+          </>
+        ) : (
+          <Tip icon={ShieldOff} title={t('consent.missingTitle')} body={t('consent.missingBody')} />
+        )}
+        <FailureNotice error={consent.error} testID="privacy-error" />
+      </Panel>
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import type { TryOn, TryOnResult } from '@hemline/domain';
+import { useNavigation } from '@react-navigation/native';
+import Columns from 'lucide-react-native/icons/columns-2';
+import Share from 'lucide-react-native/icons/share';
+import SquareSplit from 'lucide-react-native/icons/square-split-horizontal';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge, IconButton, PhotoStage, Stack } from '@/components';
+import { usePicture } from '@/queries/pictures';
+import { shareJpeg } from '@/services/pictures/files';
+import { space } from '@/theme';
+import { toastFailure } from '../shared/FailureNotice';
+import { QueryState } from '../shared/QueryState';
+import { BeforeAfterSlider } from './BeforeAfterSlider';
+import { SideBySide } from './SideBySide';
+import { describeLook, useResultPicture } from './useResultPicture';
+
+interface Props {
+  tryOn: TryOn;
+  result: TryOnResult;
+  before: string | null | undefined;
+}
+
+/** The try-on against the photo it was made from, with the tools for looking closer. */
+export function Comparison({ tryOn, result, before }: Props) {
+  const { t } = useTranslation('result');
+  const navigation = useNavigation();
+  const [sideBySide, setSideBySide] = useState(false);
+  const picture = useResultPicture(result);
+  const after = picture.data;
+  const label = describeLook(tryOn);
+
+  if (!after || before === undefined) {
+    return (
+      <PhotoStage uri={undefined}>
+        <QueryState query={picture} />
+      </PhotoStage>
+    );
+  }
+
+  const pair =
+    before === null ? null : { before, after, label, aspect: result.width / result.height };
+  return (
+    <>
+      {!pair && <PhotoStage uri={after} label={label} testID="result-alone" />}
+      {pair && (sideBySide ? <SideBySide {...pair} /> : <BeforeAfterSlider {...pair} />)}
+      <Stack gap="xs" style={[styles.tools, sideBySide && styles.toolsInRow]}>
+        <IconButton
+          icon={Share}
+          label={t('share')}
+          testID="result-share"
+          onPress={() => void shareJpeg(after).catch(toastFailure)}
+        />
+        <IconButton
+          icon={ZoomIn}
+          label={t('zoom')}
+          testID="result-zoom"
+          onPress={() => navigation.navigate('Zoom', { id: tryOn.id, path: result.path })}
+        />
+        {pair && (
+          <IconButton
+            icon={sideBySide ? SquareSplit : Columns}
+            label={t(sideBySide ? 'overlaid' : 'sideBySide')}
+            testID="result-layout"
+            onPress={() => setSideBySide(!sideBySide)}
+          />
+        )}
+      </Stack>
+      {tryOn.quality === 'hd' && (result.hdPath ?? tryOn.stage) !== null && (
+        <View style={styles.quality}>
+          <Badge on="photo" text={t(result.hdPath ? 'hd' : 'sharpening')} testID="result-quality" />
+        </View>
+      )}
+      {tryOn.results.map(({ path }) => (
+        <Download key={path} path={path} />
+      ))}
+    </>
+  );
+}
+
+/** Fetches a size before it is chosen, so that switching is instant and works offline. */
+function Download({ path }: { path: string }) {
+  usePicture(path);
+  return null;
+}
+
+const styles = StyleSheet.create({
+  tools: { position: 'absolute', right: space.sm, bottom: space.sm },
+  toolsInRow: { flexDirection: 'row' },
+  quality: { position: 'absolute', left: space.sm, bottom: space.sm, pointerEvents: 'none' },
+});

@@ -1,0 +1,64 @@
+import type { TryOn, TryOnResult } from '@hemline/domain';
+import { format } from 'date-fns/format';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Screen, Text, useLayoutSize } from '@/components';
+import { margin, space } from '@/theme';
+import { Comparison } from './Comparison';
+import { FitReport } from './FitReport';
+import { ResultActions } from './ResultActions';
+import { SizeSwitcher } from './SizeSwitcher';
+
+/** What stays in view below the picture: the fit, and above that the sizes. */
+const RESERVED = { fit: 180, sizes: 60 };
+const MIN_PICTURE_SHARE = 0.66;
+
+interface Props {
+  header: ReactNode;
+  tryOn: TryOn;
+  first: TryOnResult;
+  /** The photo it was made from; null where that is not on this phone. */
+  before: string | null | undefined;
+  discarding: boolean;
+  onDiscard: () => void;
+}
+
+export function FinishedTryOn({ header, tryOn, first, before, discarding, onDiscard }: Props) {
+  const { t } = useTranslation('result');
+  const [size, setSize] = useState(first.size);
+  const [room, onLayout] = useLayoutSize();
+  const result = tryOn.results.find(each => each.size === size) ?? first;
+
+  const reserved =
+    (first.fits.some(Boolean) ? RESERVED.fit : 0) + (size === null ? 0 : RESERVED.sizes);
+  const tallest = Math.max(room.height - reserved - space.lg, room.height * MIN_PICTURE_SHARE);
+  const fullWidthHeight = ((room.width - 2 * margin.pictures) * first.height) / first.width;
+
+  return (
+    <Screen
+      testID="result-screen"
+      layout="fill"
+      header={header}
+      footer={<ResultActions tryOn={tryOn} discarding={discarding} onDiscard={onDiscard} />}
+    >
+      <ScrollView contentContainerStyle={styles.column} onLayout={onLayout}>
+        <View style={{ height: Math.min(tallest, Math.max(fullWidthHeight, room.width)) }}>
+          <Comparison tryOn={tryOn} result={result} before={before} />
+        </View>
+        {size !== null && <SizeSwitcher tryOn={tryOn} size={size} onChange={setSize} />}
+        <FitReport tryOn={tryOn} result={result} />
+        <Text preset="caption" colour="muted" centred style={styles.note}>
+          {t('method')}
+          {tryOn.status === 'done' &&
+            ` ${t('keptUntil', { date: format(tryOn.expiresAt, 'd MMMM') })}`}
+        </Text>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: space.sm, paddingHorizontal: margin.pictures, paddingTop: space.xs },
+  note: { padding: space.sm },
+});

@@ -1,0 +1,31 @@
+import { fitForEase, type Girths, girthsOf } from '@hemline/domain';
+import { useTranslation } from 'react-i18next';
+import { Row, Stack, Text } from '@/components';
+import { useLengths } from '../shared/useLengths';
+
+/** How much room there is at the chest, waist and hips, in words. */
+export function EaseRow({ ease }: { ease: Girths }) {
+  const { t } = useTranslation('size');
+  const { formatLength } = useLengths();
+  const girths = girthsOf(ease);
+  if (girths.length === 0) return null;
+
+  return (
+    <Row gap="sm" align="flex-start">
+      {girths.map(({ girth, cm }) => {
+        const tight = cm < 0;
+        const length = formatLength(Math.abs(cm));
+        return (
+          <Stack key={girth} accessible fill testID={`ease-${girth.replace('Cm', '')}`}>
+            <Text preset="caption" colour="muted">
+              {t(`measure.${girth}`)}
+            </Text>
+            <Text preset="label" colour={tight ? 'danger' : 'ink'}>
+              {t(`ease.${tight ? 'tight' : fitForEase(cm)}`, { length })}
+            </Text>
+          </Stack>
+        );
+      })}
+    </Row>
+  );
+}

@@ -1,0 +1,52 @@
+import { MAX_PICTURE_BYTES, MAX_PICTURE_PIXELS, RENDER_SIDE } from '@hemline/domain';
+import { Failure } from '../failure';
+import { encode } from './encode';
+import { discardCopy, readFile } from './files';
+import { inspectPicture } from './inspect';
+
+/** A picture as the camera or the gallery gave it. */
+export interface RawPicture {
+  uri: string;
+  width?: number;
+  height?: number;
+  fileSize?: number;
+}
+
+/** Upright, bounded in size and free of metadata: the only kind of picture that leaves the phone. */
+export interface PreparedPicture {
+  uri: string;
+  width: number;
+  height: number;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
+const LONG_SIDE = { person: RENDER_SIDE.hd, garment: 2048 };
+
+/** The raw copy is deleted, whether or not it could be read. */
+export async function preparePicture(
+  raw: RawPicture,
+  subject: keyof typeof LONG_SIDE,
+): Promise<PreparedPicture> {
+  try {
+    const { transparent } = await admit(raw);
+    const format = transparent && subject === 'garment' ? 'png' : 'jpeg';
+    const encoding = encode(raw.uri, { format, longSide: LONG_SIDE[subject], quality: 0.92 });
+    const { uri, width, height } = await encoding.catch((cause: unknown) => {
+      throw new Failure('not_a_picture', { cause });
+    });
+    return { uri, width, height, bytes: await readFile(uri) };
+  } finally {
+    discardCopy(raw.uri);
+  }
+}
+
+async function admit({ uri, width = 0, height = 0, fileSize = 0 }: RawPicture) {
+  if (width * height > MAX_PICTURE_PIXELS || fileSize > MAX_PICTURE_BYTES) {
+    throw new Failure('picture_too_large');
+  }
+  const bytes = await readFile(uri);
+  if (bytes.length > MAX_PICTURE_BYTES) throw new Failure('picture_too_large');
+  const inspection = inspectPicture(bytes);
+  if (inspection.cutShort) throw new Failure('picture_cut_short');
+  return inspection;
+}

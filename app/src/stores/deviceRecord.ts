@@ -1,0 +1,50 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { useSession } from '@/queries/session';
+
+/** Only a photo that passed its checks is recorded. Its file is found from its id. */
+interface ReferencePhoto {
+  id: string;
+  capturedAt: number;
+}
+
+/** What this phone knows about an account and the server does not. */
+interface DeviceRecord {
+  /** The photo and measurements have been given, or put off. */
+  onboarded: boolean;
+  photo: ReferencePhoto | null;
+  /** Photos since replaced, which Looks still show as their "before". */
+  earlierPhotoIds: string[];
+}
+
+const BLANK: DeviceRecord = { onboarded: false, photo: null, earlierPhotoIds: [] };
+
+export const useDeviceRecordsLoaded = create<boolean>(() => false);
+
+const useRecords = create(
+  persist<Partial<Record<string, DeviceRecord>>>(() => ({}), {
+    name: 'hemline.device',
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+    onRehydrateStorage: () => () => useDeviceRecordsLoaded.setState(true),
+  }),
+);
+
+export function useDeviceRecord(): DeviceRecord {
+  const { account } = useSession();
+  return useRecords(records => (account && records[account.profileId]) ?? BLANK);
+}
+
+export function changeDeviceRecord(
+  profileId: string,
+  change: (record: DeviceRecord) => Partial<DeviceRecord>,
+): void {
+  useRecords.setState(({ [profileId]: record = BLANK }) => ({
+    [profileId]: { ...record, ...change(record) },
+  }));
+}
+
+export function eraseDeviceRecord(profileId: string): void {
+  useRecords.setState({ [profileId]: undefined });
+}

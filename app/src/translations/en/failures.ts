@@ -1,0 +1,43 @@
+import type { FailureKind } from '@/services/failure';
+
+/** Each names the cause, then what to do about it. Any of the domain's `LIMITS` can be quoted. */
+export const failures = {
+  not_a_picture: 'That file isn’t a picture we can read. Choose a JPEG, PNG or WebP.',
+  picture_cut_short: 'That picture is damaged or cut short. Save it again, or choose another.',
+  picture_too_large:
+    'That picture is too large. The limit is {{pictureMegabytes}} MB and {{pictureMegapixels}} megapixels.',
+  no_garment: 'We found no garment in that picture. Show one whole piece on a plain background.',
+  no_person: 'We couldn’t find you in your photo. Take a new one, from head to feet.',
+  unsafe_picture:
+    'That picture looks explicit, so we can’t use it. Choose one in everyday clothes.',
+  garment_undrawable:
+    'We can’t make out this garment’s shape. Adjust its cut-out, or add a photo from the front.',
+  render_distorted:
+    'The garment came out stretched. Check that the points on its cut-out sit where they should.',
+  render_unchanged:
+    'The garment didn’t show on your photo. Check its category and the points on its cut-out.',
+  render_uncovered:
+    'Your own clothes showed around the garment. A photo in close-fitting clothes will fix that.',
+  render_failed: 'Something went wrong on our side while drawing. Try again.',
+  render_timed_out: 'Drawing took too long, so we stopped. Try again.',
+  no_credits: 'You have no credits left. A try-on costs one.',
+  consent_needed: 'We need your permission to process your photo. Try again to give it.',
+  garment_changed: 'The garment changed just now. Try again.',
+  wardrobe_full: 'Your wardrobe holds its limit of {{garments}} garments. Delete one to make room.',
+  upload_missing: 'The upload didn’t arrive whole. Try again.',
+  not_found: 'That no longer exists. It may have been deleted on another device.',
+  too_many_requests: 'That’s too many tries in a short time. Wait a few minutes.',
+  invalid_request: 'The server wouldn’t accept that. Check what you entered, or update Hemline.',
+  signed_out: 'You’ve been signed out. Sign in again to carry on.',
+  offline: 'Needs connection. Go online and try again.',
+  unavailable: 'We can’t reach Hemline just now. Check your connection and try again.',
+  wrong_credentials: 'That e-mail and password don’t match. Check them, or reset your password.',
+  email_taken: 'That e-mail already has an account. Sign in with it instead.',
+  invalid_email: 'Enter an e-mail address, like name@example.com.',
+  weak_password: 'That password is too easy to guess. Choose a longer one.',
+  account_disabled: 'This account has been disabled.',
+  camera_denied:
+    'Hemline isn’t allowed to use the camera. Choose a photo from your gallery instead.',
+  camera_unavailable: 'The camera isn’t working. Choose a photo from your gallery instead.',
+  unknown: 'Something went wrong. Try again.',
+} as const satisfies Record<FailureKind, string>;

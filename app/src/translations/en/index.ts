@@ -1,0 +1,13 @@
+export { common } from './common';
+export { cutout } from './cutout';
+export { failures } from './failures';
+export { garment } from './garment';
+export { looks } from './looks';
+export { measurements } from './measurements';
+export { onboarding } from './onboarding';
+export { photo } from './photo';
+export { profile } from './profile';
+export { result } from './result';
+export { size } from './size';
+export { tryOn } from './tryOn';
+export { wardrobe } from './wardrobe';

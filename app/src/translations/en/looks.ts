@@ -1,0 +1,13 @@
+export const looks = {
+  title: 'Looks',
+  empty: {
+    title: 'No looks yet',
+    body: 'Try a garment on and save the result. It will be here, in every size that was drawn.',
+    action: 'Choose a garment',
+  },
+  drawing: 'Drawing…',
+  failed: 'Didn’t work',
+  undecided: 'Undecided',
+  until: 'Deleted on {{date}} unless saved',
+  size: 'Size {{size}}',
+} as const;

@@ -1,0 +1,35 @@
+export const onboarding = {
+  welcome: {
+    title: 'See it on you,\nat its true size',
+    body: 'Take one photo. Try on any garment, see where each size ends, and order the right one.',
+    guest: 'Try as a guest',
+    drawing: 'A dress on a figure, with the hems of three sizes marked',
+    fit: 'Regular fit',
+  },
+  email: 'E-mail',
+  password: 'Password',
+  passwordMissing: 'Enter your password.',
+  create: {
+    action: 'Create account',
+    title: 'Create your account',
+    body: 'Your first {{count}} try-ons are free.',
+    passwordHint: 'At least {{count}} characters.',
+    passwordShort: 'Use at least {{count}} characters.',
+  },
+  signIn: {
+    action: 'Sign in',
+    title: 'Welcome back',
+    body: 'Sign in to open your wardrobe and your looks.',
+    forgot: 'Forgot your password?',
+  },
+  reset: {
+    title: 'Reset your password',
+    body: 'We’ll e-mail you a link to choose a new one.',
+    action: 'Send link',
+    sentTitle: 'Check your inbox',
+    sentBody: 'If {{email}} has an account, a link is on its way there.',
+    back: 'Back to sign-in',
+  },
+  step: 'Step {{step}} of {{steps}}',
+  later: 'Later',
+} as const;

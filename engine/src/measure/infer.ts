@@ -1,6 +1,5 @@
 import { BODY_BOUNDS_CM, roundToTenth, type BodyMeasures } from '@hemline/domain';
-import { sum } from 'd3-array';
-import { clamp, sigmoid } from '../geometry';
+import { clamp, mix, sigmoid } from '../geometry';
 import { observe, surpriseAt, type Belief, type Observation } from './belief';
 import { DIMENSIONS, type Population, type Sighting } from './dimensions';
 import populations from './populations.json';
@@ -71,8 +70,7 @@ export function inferBody(sightings: Sighting[], heightCm: number, heightDoubt =
   );
   // Nobody is asked their sex: the outline decides how much each population counts.
   const share = sigmoid(woman.evidence - man.evidence);
-  const blend = (value: (belief: Belief) => number) =>
-    sum([share * value(woman), (1 - share) * value(man)]);
+  const blend = (value: (belief: Belief) => number) => mix(value(man), value(woman), share);
 
   const logOf = (measure: Measure) => blend(({ mean }) => mean[DIMENSIONS.indexOf(measure)]);
   const measures = eachMeasure(measure => {

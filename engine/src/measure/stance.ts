@@ -1,5 +1,5 @@
 import { sum } from 'd3-array';
-import { clamp, curveThrough, middleOf, mix, SIDES, spanOf } from '../geometry';
+import { between, clamp, curveThrough, middleOf, mix, pairOf, SIDES, spanOf } from '../geometry';
 import type { Path, Side } from '../geometry';
 import type { PersonReading } from '../person/reading';
 import type { Pose } from '../pose/pose';
@@ -28,7 +28,7 @@ export interface Stance {
 export const ARM_RADIUS_CM = 4.2;
 
 /** The levels of the pose's landmarks on an adult. */
-const LEVELS = { ankle: 0.05, knee: 0.275, hip: 0.515, shoulder: 0.805, eye: 0.932 };
+const LEVELS = { ankle: 0.06, knee: 0.275, hip: 0.51, shoulder: 0.8, eye: 0.932 };
 /** The pose marks the shoulder joints, which lie inside the shoulders' bony tips. */
 const SHOULDER_TIPS_OVER_JOINTS = 1.1;
 const CROTCH_BELOW_HIP_JOINTS = 0.04;
@@ -50,6 +50,7 @@ function crossing(bones: Path, y: number): number | null {
 export function stanceOfPerson({ pose, regions }: PersonReading, heightCm: number): Stance {
   const { floor, pixelsPerCm } = standingScale(pose, heightCm);
   const [top, hips] = [middleOf(pose.shoulder), middleOf(pose.hip)];
+  const fingertips = pairOf(side => between(pose.wrist[side], pose.knuckles[side], 2));
   const joints = ['ankle', 'knee', 'hip', 'shoulder', 'eye'] as const;
   const shouldersCm = (spanOf(pose.shoulder) * SHOULDER_TIPS_OVER_JOINTS) / pixelsPerCm;
   const legCm = (floor - hips.y) / pixelsPerCm - CROTCH_BELOW_HIP_JOINTS * heightCm;
@@ -62,7 +63,7 @@ export function stanceOfPerson({ pose, regions }: PersonReading, heightCm: numbe
     rowAt: curveThrough(joints.map(joint => [LEVELS[joint], middleOf(pose[joint]).y])),
     spineAt: y => mix(top.x, hips.x, clamp((y - top.y) / (hips.y - top.y), 0, 1)),
     armAt: (side, y) =>
-      crossing([pose.shoulder[side], pose.elbow[side], pose.wrist[side], pose.knuckles[side]], y),
+      crossing([pose.shoulder[side], pose.elbow[side], pose.wrist[side], fingertips[side]], y),
     legAt: (side, y) => crossing([pose.hip[side], pose.knee[side], pose.ankle[side]], y),
     lengths: [
       { dimension: 'shouldersCm', cm: shouldersCm, doubt: 0.05, clothed: 0 },

@@ -8,7 +8,7 @@ import { ARM_RADIUS_CM, type Stance } from './stance';
 export interface Width {
   cm: number;
   clothed: number;
-  /** The share of its two edges that an arm hides, and that had to be guessed. */
+  /** How far the arms hide its edges, which then had to be guessed. */
   hidden: number;
 }
 
@@ -18,7 +18,7 @@ export type WidthReader = (stance: Stance, y: number) => Width | null;
 interface Edge {
   x: number;
   clothed: boolean;
-  hidden: boolean;
+  hidden: number;
 }
 
 /** How much of the outline's width is trunk, where the arms rest against it. */
@@ -34,7 +34,7 @@ function edgeFrom({ regions }: Stance, from: number, y: number, side: Side, stop
   while (!stops(valueAt(regions, x + step, y))) x += step;
   const region = valueAt(regions, x, y);
   const beyond = valueAt(regions, x + step, y);
-  return { x: x + step / 2, clothed: isCloth(region), hidden: false, region, beyond };
+  return { x: x + step / 2, clothed: isCloth(region), hidden: 0, region, beyond };
 }
 
 function widthBetween({ pixelsPerCm }: Stance, [left, right]: (Edge | null)[]): Width | null {
@@ -42,7 +42,7 @@ function widthBetween({ pixelsPerCm }: Stance, [left, right]: (Edge | null)[]): 
   return {
     cm: (right.x - left.x) / pixelsPerCm,
     clothed: (Number(left.clothed) + Number(right.clothed)) / 2,
-    hidden: (Number(left.hidden) + Number(right.hidden)) / 2,
+    hidden: (left.hidden + right.hidden) / 2,
   };
 }
 
@@ -52,18 +52,16 @@ function flank(stance: Stance, y: number, side: Side): Edge | null {
   if (isOutside(outline.region) || outline.region === Region.carried) return null;
 
   const arm = stance.armAt(side, y);
-  const radius = ARM_RADIUS_CM * stance.pixelsPerCm * OUTWARD[side];
-  const radiiPastArm = arm === null ? -1 : (outline.x - arm) / radius;
-  // The arm hangs clear of the trunk, or lies wholly in front of it.
-  if (arm === null || radiiPastArm < 0 || radiiPastArm > 2.2) return outline;
+  if (arm === null || (arm - outline.x) * OUTWARD[side] > 0) return outline;
+  const isInFront = (arm - spine) / (outline.x - spine) < 0.5;
+  if (isInFront) return { ...outline, hidden: 1 };
 
-  const inside = arm - 2 * radius;
+  const inside = arm - 2 * ARM_RADIUS_CM * stance.pixelsPerCm * OUTWARD[side];
   const cloth = edgeFrom(stance, inside, y, side, region => !isCloth(region));
-  const endsAtBareArm = cloth.clothed && cloth.beyond === Region.skin;
+  if (cloth.clothed && cloth.beyond === Region.skin) return { ...cloth, hidden: 0.5 };
   const towardHands = smoothstep(stance.rowAt(0.62), stance.rowAt(0.48), y);
   const share = mix(TRUNK_SHARE.besideArm, TRUNK_SHARE.besideHand, towardHands);
-  const x = endsAtBareArm ? cloth.x : mix(spine, outline.x, share);
-  return { x, clothed: cloth.clothed, hidden: true };
+  return { x: mix(spine, outline.x, share), clothed: cloth.clothed, hidden: 1 };
 }
 
 /** Without the arms. */

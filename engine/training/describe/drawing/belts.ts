@@ -1,0 +1,46 @@
+import type { Dice } from '../../garment/drawing';
+import { box, oval, type Brush, type Design } from './brush';
+
+function buckle(brush: Brush, dice: Dice, x: number, y: number, width: number): void {
+  brush.solid(box(x + 4, y - 0.2, 1.2, width + 0.4, 0.3), brush.toned(-0.15));
+  const frame = box(x - 2.4, y - 0.4, dice.within(4, 5.6), width + 0.8, dice.within(0.4, 2.2));
+  brush.cord(
+    `${frame}M${x - 2.4} ${y + width / 2}h3.4`,
+    dice.within(0.5, 0.9),
+    brush.palette.metal,
+  );
+}
+
+/** A ring of strap seen from a little above. Its front is lowest, at y = `tilt`. */
+function ring(brush: Brush, half: number, tilt: number, width: number, inside?: () => void): void {
+  const band = (sweep: number) =>
+    `M${-half} 0A${half} ${tilt} 0 0 ${sweep} ${half} 0v${width}A${half} ${tilt} 0 0 ${1 - sweep} ${-half} ${width}Z`;
+  brush.solid(band(1), brush.toned(-0.3));
+  inside?.();
+  brush.solid(band(0));
+  for (const y of [0.4, width - 0.4]) {
+    brush.stitches(`M${-half} ${y}A${half} ${tilt} 0 0 0 ${half} ${y}`);
+  }
+}
+
+export const fastenedBelt: Design = (brush, dice) => {
+  const [tilt, width] = [dice.within(0.6, 4), dice.within(2.4, 4)];
+  ring(brush, dice.within(10, 16), tilt, width);
+  buckle(brush, dice, 0, tilt - 0.1, width);
+};
+
+export const coiledBelt: Design = (brush, dice) => {
+  const [half, tilt, width] = [dice.within(7, 10), dice.within(1.5, 5), dice.within(2.8, 4)];
+  ring(brush, half, tilt, width, () => ring(brush, half * 0.75, tilt * 0.7, width));
+  buckle(brush, dice, dice.around(2) - 1, tilt - 0.2, width);
+};
+
+export const straightBelt: Design = (brush, dice) => {
+  const [half, width] = [dice.within(16, 34), dice.within(2.8, 4)];
+  brush.solid(box(-half, 0, 2 * half, width, width / 2));
+  brush.stitches(box(0.4 - half, 0.4, 2 * half - 0.8, width - 0.8, width / 2));
+  for (let hole = 0; hole < 5; hole++) {
+    brush.solid(oval(half - 5 - hole * 2.4, width / 2, 0.25), '#1a1512');
+  }
+  buckle(brush, dice, -half, 0, width);
+};

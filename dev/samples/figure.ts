@@ -69,6 +69,13 @@ function drawRoom(pen: SKRSContext2D, wall: string): void {
   }
 }
 
+function atHeadScale(pen: SKRSContext2D, draw: () => void): void {
+  pen.save();
+  pen.scale(1.04, 1.05);
+  draw();
+  pen.restore();
+}
+
 function drawPerson(pen: SKRSContext2D, x: number, options: FigureOptions): void {
   const body = { ...BUILDS[options.build], armDegrees: options.armDegrees };
   const skin = SKIN_TONES[options.skin];
@@ -76,12 +83,12 @@ function drawPerson(pen: SKRSContext2D, x: number, options: FigureOptions): void
   pen.save();
   pen.translate(x, 0);
   smudge(pen, new Path2D('M-17 170H20'), '#00000038', 10);
-  drawHairBehind(pen, options.hairStyle, hair);
+  atHeadScale(pen, () => drawHairBehind(pen, options.hairStyle, hair));
   drawBody(pen, body, skin);
   drawShoes(pen, body);
   drawTop(pen, body, options.top, options.topColour);
   drawBottom(pen, body, options.bottom, options.bottomColour);
-  drawHead(pen, skin, options.hairStyle, hair);
+  atHeadScale(pen, () => drawHead(pen, skin, options.hairStyle, hair));
   pen.restore();
 }
 

@@ -31,7 +31,7 @@ function armEdges(body: Body, profile: readonly Spot[]): Spot[] {
 }
 
 // prettier-ignore
-const ARM: Spot[] = [[-3, 3], [4, 4.9], [12, 4.3], [22, 3.8], [27, 3.3], [33, 3.9], [43, 2.8], [51, 2], [55, 2]];
+const ARM: Spot[] = [[-1, 3], [4, 4.8], [12, 4.3], [22, 3.8], [27, 3.3], [33, 3.9], [43, 2.8], [51, 2], [55, 2]];
 
 // prettier-ignore
 const LEG: Spot[] = [[98, 7.7], [108, 6.6], [118, 5], [124, 4.7], [133, 5.7], [144, 4.3], [156, 2.8], [162, 2.9]];
@@ -73,7 +73,8 @@ export function drawBody(pen: SKRSContext2D, body: Body, skin: string): void {
     [neck, 27],
     [neck + 4, 29.8],
     [body.shoulder - 5, 31.4],
-    [body.shoulder, 33.6],
+    onArm(body, -2, 3.7),
+    onArm(body, 5, 4.8),
     [body.chest, 42],
     [body.chest, 50],
     [body.waist - 0.6, 64],

@@ -4,11 +4,14 @@ import {
   formOf,
   FORMS,
   HINTS,
+  Label,
   LANDMARKS,
+  type ClothShape,
+  type Hint,
   landmarksOf,
   VIEW_SIDE,
 } from '../../src/garment/parts/vocabulary';
-import type { Box, Mask, Picture } from '../../src/raster';
+import { blankMask, type Box, type Mask, type Picture } from '../../src/raster';
 import {
   drawGarment,
   extentOf,
@@ -17,7 +20,9 @@ import {
   paintLabels,
   paintSketch,
   type Dice,
+  type Sketch,
 } from './drawing';
+import { paintDecoy } from './decoys';
 import { DEGREE } from './drawing/lines';
 import { photograph } from './photograph';
 import { randomCut } from './randomCut';
@@ -68,32 +73,49 @@ function jolted({ left, top, width, height }: Box, share: number, dice: Dice): B
   };
 }
 
+const SIZE = { width: VIEW_SIDE, height: VIEW_SIDE };
+const LABEL_SIZE = { width: VIEW_SIDE / 2, height: VIEW_SIDE / 2 };
+
+function factsOf(hint: Hint, shape: ClothShape | null, view: Box): Float32Array {
+  const landmarks = shape ? landmarksOf(shape) : {};
+  const places = LANDMARKS.flatMap(name => {
+    const { x, y } = landmarks[name] ?? { x: NaN, y: NaN };
+    return [(x - view.left) / view.width, (y - view.top) / view.height];
+  });
+  return Float32Array.of(
+    HINTS.indexOf(hint),
+    FORMS.indexOf(shape ? formOf(shape) : 'other'),
+    ...places,
+  );
+}
+
+function decoyExample(garment: Sketch, dice: Dice): Example {
+  const { painted, frame } = paintDecoy(garment, randomLook(dice), SIZE, dice);
+  return {
+    view: photograph(painted, frame, dice.chance(0.5), dice),
+    labels: Object.values(Label).map(() => blankMask(LABEL_SIZE)),
+    facts: factsOf('unknown', null, frame.view),
+  };
+}
+
 export function randomExample(dice: Dice): Example {
   const isAtHome = dice.chance(0.45);
   const isHung = dice.chance(isAtHome ? 0.35 : 0.07);
   const isFlat = dice.chance(isHung ? 0.3 : isAtHome ? 0.9 : 0.3);
   const drawn = drawGarment(randomCut(isFlat, dice), dice);
-  const sketch = moveSketch(
-    isHung ? hang(drawn, dice) : drawn,
-    randomWarp(isAtHome ? 1 : dice.within(0, 0.5), dice),
-  );
-  const { shape } = sketch;
+  const warp = randomWarp(isAtHome ? 1 : dice.within(0, 0.5), dice);
+  const sketch = moveSketch(isHung ? hang(drawn, dice) : drawn, warp);
+  if (dice.chance(0.06)) return decoyExample(sketch, dice);
 
+  const { shape } = sketch;
   const isCloseUp = shape.kind === 'torso' && dice.chance(0.27);
   const view = isCloseUp
     ? jolted(neckView(shape), 0.1, dice)
     : jolted(wholeView(extentOf(sketch)), 0.025, dice);
-  const frame = { view, size: { width: VIEW_SIDE, height: VIEW_SIDE } };
-  const hint = isCloseUp ? 'neck' : dice.chance(0.5) ? shape.kind : 'unknown';
-  const landmarks = landmarksOf(shape);
-  const places = LANDMARKS.flatMap(name => {
-    const { x, y } = landmarks[name] ?? { x: NaN, y: NaN };
-    return [(x - view.left) / view.width, (y - view.top) / view.height];
-  });
-
+  const frame = { view, size: SIZE };
   return {
     view: photograph(paintSketch(sketch, randomLook(dice), frame), frame, isAtHome, dice),
-    labels: paintLabels(sketch, { view, size: { width: VIEW_SIDE / 2, height: VIEW_SIDE / 2 } }),
-    facts: Float32Array.of(HINTS.indexOf(hint), FORMS.indexOf(formOf(shape)), ...places),
+    labels: paintLabels(sketch, { view, size: LABEL_SIZE }),
+    facts: factsOf(isCloseUp ? 'neck' : dice.chance(0.5) ? shape.kind : 'unknown', shape, view),
   };
 }

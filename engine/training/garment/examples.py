@@ -12,7 +12,7 @@ from torch import Tensor
 SIDE = 128
 LABELS = 6
 LANDMARKS = 18
-FORMS = 7
+FORMS = 8
 HINTS = 5
 
 RECORD = np.dtype(

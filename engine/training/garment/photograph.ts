@@ -7,7 +7,7 @@ import { paintIn } from './drawing/paint';
 import { randomColour, randomPrint } from './randomLook';
 
 /** Smooth noise between -1 and 1, with so many bumps across and down. */
-function clouds(size: Size, across: number, down: number, dice: Dice): Field {
+export function clouds(size: Size, across: number, down: number, dice: Dice): Field {
   const bumps = Float32Array.from({ length: (across + 1) * (down + 1) }, () => dice.around(1));
   const field = blankField(size);
   const line = new Float32Array(across + 1);

@@ -13,7 +13,7 @@ export const LABEL_COUNT = Object.keys(Label).length;
 export const HINTS = ['unknown', 'torso', 'trousers', 'skirt', 'neck'] as const;
 export type Hint = (typeof HINTS)[number];
 
-/** Tops without sleeves go by what they hang from. */
+/** Tops without sleeves go by what they hang from. `other` is no whole, upright garment. */
 export const FORMS = [
   'sleeved',
   'shoulders',
@@ -22,6 +22,7 @@ export const FORMS = [
   'bust',
   'trousers',
   'skirt',
+  'other',
 ] as const;
 export type Form = (typeof FORMS)[number];
 

@@ -1,7 +1,7 @@
 import { mix, type Path, type Point } from '../../../src/geometry';
 import { Label } from '../../../src/garment/parts/vocabulary';
 import type { TorsoCut } from './cuts';
-import type { Dice } from './dice';
+import type { Dice } from '../../common/dice';
 import { arc, at, onBothSides, scoop, strip, symmetric } from './lines';
 import { drawNeck, type Neck } from './necks';
 import type { Piece } from './sketch';

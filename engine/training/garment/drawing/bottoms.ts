@@ -12,7 +12,7 @@ import {
 import type { Path } from '../../../src/geometry';
 import { Label } from '../../../src/garment/parts/vocabulary';
 import type { LimbPose, SkirtCut, TrousersCut } from './cuts';
-import type { Dice } from './dice';
+import type { Dice } from '../../common/dice';
 import {
   arc,
   at,

@@ -1,6 +1,6 @@
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 import { clamp, evenSteps } from '../../../src/geometry';
-import { Dice } from './dice';
+import { Dice } from '../../common/dice';
 
 export interface Print {
   kind: 'stripes' | 'checks' | 'dots' | 'flowers' | 'blotches';

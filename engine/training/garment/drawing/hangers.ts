@@ -1,7 +1,7 @@
 import { evenSteps, type Path } from '../../../src/geometry';
 import { Label } from '../../../src/garment/parts/vocabulary';
 import type { TorsoShape } from '../../../src/garment/reading';
-import type { Dice } from './dice';
+import type { Dice } from '../../common/dice';
 import { arc, at, oblong, onBothSides, scoop, strip, symmetric } from './lines';
 import type { Piece, Sketch } from './sketch';
 

@@ -1,7 +1,7 @@
 import { between, type Path } from '../../../src/geometry';
 import { Label } from '../../../src/garment/parts/vocabulary';
 import type { NeckCut } from './cuts';
-import type { Dice } from './dice';
+import type { Dice } from '../../common/dice';
 import {
   arc,
   at,

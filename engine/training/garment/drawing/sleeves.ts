@@ -3,7 +3,7 @@ import { add, between, distance, evenSteps, mix, scale, smoothstep } from '../..
 import type { Curve, Path, Point } from '../../../src/geometry';
 import type { Cuff } from '../../../src/garment/reading';
 import type { LimbPose, SleeveCut } from './cuts';
-import type { Dice } from './dice';
+import type { Dice } from '../../common/dice';
 import { at, beside, DEGREE, lastOf, shift, strip } from './lines';
 import type { Piece } from './sketch';
 import { creasesBetween } from './trimmings';

@@ -3,7 +3,7 @@ import type { Curve, Path, Side } from '../../../src/geometry';
 import { Label } from '../../../src/garment/parts/vocabulary';
 import { drawBodice, type Bodice } from './bodices';
 import type { TorsoCut } from './cuts';
-import { Dice } from './dice';
+import { Dice } from '../../common/dice';
 import {
   arc,
   at,

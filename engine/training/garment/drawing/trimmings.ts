@@ -9,7 +9,7 @@ import {
   type Point,
 } from '../../../src/geometry';
 import type { Detail, HemCut } from './cuts';
-import type { Dice } from './dice';
+import type { Dice } from '../../common/dice';
 import { arc, at, oblong, onBothSides, oval, scoop, strip, symmetric } from './lines';
 import { gather, type Cloth, type Trimmings } from './sketch';
 

@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 import { randomLcg } from 'd3-random';
 
-/** Seeded chance, so that the same seed always draws the same garment. */
+/** Seeded chance, so that the same seed always draws the same picture. */
 export class Dice {
   readonly roll: () => number;
 
@@ -29,6 +29,10 @@ export class Dice {
   /** Zero, except for a `share` of the rolls. */
   sometimes(share: number, low: number, high: number): number {
     return this.chance(share) ? this.within(low, high) : 0;
+  }
+
+  pick<T>(options: readonly T[]): T {
+    return options[Math.floor(this.roll() * options.length)];
   }
 
   weighted<Choice extends string>(weights: Record<Choice, number>): Choice {

@@ -1,0 +1,117 @@
+import type { Corrections, Handles, Placement, WornPiece } from '@hemline/domain';
+import {
+  alphaOf,
+  areaOf,
+  boundsOf,
+  decodePicture,
+  resizeMask,
+  toPicture,
+  toSharp,
+} from '../raster';
+import type { Mask, Picture } from '../raster';
+import { cropped, cutOut } from './cutout/placed';
+import { refineMask } from './cutout/refine';
+import { findSubject, noGarment, subjectWithin } from './cutout/subject';
+import type { Hints } from './describe';
+import { applyHandles, handlesOf } from './handles';
+import { placementOf } from './placement';
+import { readLoose, type Found } from './readLoose';
+import { readWorn } from './readWorn';
+import { findWearer } from './worn';
+
+export interface AnalysisOptions extends Hints {
+  corrections?: Corrections;
+}
+
+export interface GarmentAnalysis extends Found {
+  handles: Handles;
+  /** The pieces to choose from where a model wears them; otherwise empty. */
+  wornPieces: WornPiece[];
+  placement: Placement;
+}
+
+/** A full-length dress covers about this much of a 2560 px render. */
+const PHOTO_SIDE = 1920;
+const WEARER_SIDE = 1280;
+const OUTLINE_SIDE = 704;
+
+function onWhite(picture: Picture, side: number): Promise<Picture> {
+  return toPicture(
+    toSharp(picture)
+      .flatten({ background: '#fff' })
+      .resize(side, side, { fit: 'inside', withoutEnlargement: true }),
+  );
+}
+
+/** Transparent margins or rounded corners around a photo don't make it a cut-out. */
+function isCutOut(alpha: Mask): boolean {
+  const bounds = boundsOf(alpha);
+  return !bounds || areaOf(alpha) < 0.96 * bounds.width * bounds.height;
+}
+
+function conclude(
+  found: Found,
+  wornPieces: WornPiece[],
+  { corrections }: AnalysisOptions,
+): GarmentAnalysis {
+  const reading = applyHandles(found.reading, corrections?.handles ?? {});
+  return {
+    ...found,
+    reading,
+    wornPieces,
+    handles: handlesOf(reading),
+    placement: placementOf(reading),
+  };
+}
+
+/** Cuts a garment out of its photo, says what it is and finds its parts. */
+export async function analyseGarment(
+  bytes: Uint8Array,
+  options: AnalysisOptions = {},
+): Promise<GarmentAnalysis> {
+  const { quarterTurns = 0, wornPiece } = options.corrections ?? {};
+  const decoded = await decodePicture(bytes, PHOTO_SIDE);
+  const photo = quarterTurns
+    ? await toPicture(toSharp(decoded).rotate(90 * quarterTurns))
+    : decoded;
+  const [medium, small] = await Promise.all([
+    onWhite(photo, WEARER_SIDE),
+    onWhite(photo, OUTLINE_SIDE),
+  ]);
+
+  const isClothing = options.category !== 'shoes' && options.category !== 'accessory';
+  const wearer = isClothing ? await findWearer(medium) : null;
+  if (wearer) return conclude(await readWorn(wearer, wornPiece, options), wearer.pieces, options);
+
+  const mayTurn = quarterTurns === 0;
+  const alpha = await resizeMask(alphaOf(photo), small);
+  const hasOwnOutline = isCutOut(alpha);
+  const subject = hasOwnOutline
+    ? await subjectWithin(small, { mask: alpha, isCertain: true }, mayTurn)
+    : await findSubject(small, mayTurn);
+  if (!subject) throw noGarment();
+  const placed = hasOwnOutline
+    ? cropped({ cutout: photo, fromPhoto: point => point })
+    : await cutOut(photo, subject.mask);
+  return conclude(await readLoose(photo, placed, subject, options), [], options);
+}
+
+/** The same for an upright garment already found in a picture. The mask may be rough, and any size. */
+export async function analyseMasked(
+  picture: Picture,
+  mask: Mask,
+  options: AnalysisOptions = {},
+): Promise<GarmentAnalysis> {
+  const small = await onWhite(picture, OUTLINE_SIDE);
+  const subject = await subjectWithin(
+    small,
+    await refineMask(small, await resizeMask(mask, small)),
+    false,
+  );
+  if (!subject) throw noGarment();
+  return conclude(
+    await readLoose(picture, await cutOut(picture, subject.mask), subject, options),
+    [],
+    options,
+  );
+}

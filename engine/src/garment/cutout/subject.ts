@@ -1,0 +1,53 @@
+import { Refusal } from '@hemline/domain';
+import { areaOf, boundsOf, cropPicture, maskWhere, type Mask, type Picture } from '../../raster';
+import { glanceAt, type Glance } from '../parts/glance';
+import { offPlainBackdrop } from './backdrop';
+import { refineMask, type Outline } from './refine';
+import { salientMask } from './saliency';
+
+export interface Subject extends Outline {
+  glance: Glance;
+}
+
+/** As a share of the picture. */
+const LEAST_AREA = 0.008;
+
+export const noGarment = () => new Refusal('no_garment', 'No garment was found in the picture.');
+
+/** Null where the outline holds too little to be anything. */
+export async function subjectWithin(
+  picture: Picture,
+  outline: Outline,
+  mayTurn: boolean,
+): Promise<Subject | null> {
+  const { mask } = outline;
+  const bounds = boundsOf(mask);
+  if (!bounds || areaOf(mask) < Math.max(200, LEAST_AREA * mask.data.length)) return null;
+  const data = picture.data.slice();
+  for (let pixel = 0; pixel < mask.data.length; pixel++) data[pixel * 4 + 3] = mask.data[pixel];
+  return { ...outline, glance: await glanceAt(cropPicture({ ...picture, data }, bounds), mayTurn) };
+}
+
+/** The share of a soft mask that is neither clearly in nor clearly out. */
+function vaguenessOf(mask: Mask): number {
+  const above = (level: number) => areaOf(maskWhere(mask, pixel => mask.data[pixel] > level));
+  return 1 - above(230) / Math.max(1, above(25));
+}
+
+/** U²-Net can keep only the print of a white top, so a plain backdrop gets a say too. */
+export async function findSubject(picture: Picture, mayTurn: boolean): Promise<Subject | null> {
+  const [salient, standingOut] = await Promise.all([
+    salientMask(picture),
+    offPlainBackdrop(picture),
+  ]);
+  const subjectOf = async (rough: Mask) =>
+    subjectWithin(picture, await refineMask(picture, rough), mayTurn);
+  const first = await subjectOf(salient);
+  const likeness = first?.glance.likeness ?? 0;
+
+  if (standingOut && areaOf(standingOut) > 1.08 * (first ? areaOf(first.mask) : 0)) {
+    const second = await subjectOf(standingOut);
+    if (second && second.glance.likeness > likeness + 0.1) return second;
+  }
+  return likeness < 0.2 && vaguenessOf(salient) > 0.6 ? null : first;
+}

@@ -1,0 +1,45 @@
+import { scale } from '../../geometry';
+import { alphaOf, resizeMask, toPicture, toSharp, type Mask, type Picture } from '../../raster';
+import { moveShape } from '../moveShape';
+import { chancesOver, labelsAt } from './chances';
+import { clearClutter } from './clear';
+import { findShape, withNeckFrom } from './findShape';
+import { snapShape } from './snap';
+import { survey } from './survey';
+import { tidyLabels } from './tidy';
+import { neckView, wholeView } from './views';
+import { VIEW_SIDE, type ClothShape } from './vocabulary';
+
+/** Enough for the close-up of a long dress's neck. */
+const SURVEY_SIDE = 640;
+const GRID_SIDE = 320;
+
+/** Finds the parts and key points of an upright cut-out, and erases from it what isn't garment. */
+export async function readParts(
+  cutout: Picture,
+  kind: ClothShape['kind'],
+  isCertain: boolean,
+): Promise<{ parts: Mask; shape: ClothShape }> {
+  const small = await toPicture(
+    toSharp(cutout).resize(SURVEY_SIDE, SURVEY_SIDE, { fit: 'inside' }),
+  );
+  const surveys = [await survey(small, wholeView({ ...small, left: 0, top: 0 }), kind)];
+  let shape = findShape(surveys[0], kind);
+  if (shape.kind === 'torso' && neckView(shape).width > VIEW_SIDE / 2) {
+    surveys.push(await survey(small, neckView(shape), 'neck'));
+    shape = withNeckFrom(surveys[1], shape);
+  }
+
+  const shrink = GRID_SIDE / SURVEY_SIDE;
+  const cover = await resizeMask(alphaOf(small), {
+    width: Math.ceil(small.width * shrink),
+    height: Math.ceil(small.height * shrink),
+  });
+  const chances = chancesOver(cover, small, surveys);
+  tidyLabels({ chances, cover, shape: moveShape(shape, point => scale(point, shrink)) }, isCertain);
+
+  const parts = labelsAt(cutout, chances);
+  const fullSize = moveShape(shape, point => scale(point, cutout.width / small.width));
+  clearClutter(cutout, parts, fullSize);
+  return { parts, shape: snapShape(fullSize, parts) };
+}

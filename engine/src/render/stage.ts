@@ -1,6 +1,6 @@
-import { pairOf, type Pair, type Point } from '../geometry';
+import { subtract, type Point } from '../geometry';
 import type { PersonReading } from '../person/reading';
-import type { Joint, Pose } from '../pose/pose';
+import { movePose } from '../pose/pose';
 import { boundsOf, cropMask, cropPicture, padBox } from '../raster';
 
 /** The part of the photo around the person. The renderer's coordinates are its pixels. */
@@ -21,15 +21,6 @@ export function stageOf({ photo, pose, matte, regions }: PersonReading): Stage {
     photo: cropPicture(photo, box),
     matte: cropMask(matte, box),
     regions: cropMask(regions, box),
-    pose: seenFrom(origin, pose),
+    pose: movePose(pose, point => subtract(point, origin)),
   };
-}
-
-function seenFrom(origin: Point, { nose, ...pairs }: Pose): Pose {
-  const shift = (joint: Joint) => ({ ...joint, x: joint.x - origin.x, y: joint.y - origin.y });
-  const shifted = Object.entries<Pair<Joint>>(pairs).map(([name, pair]) => [
-    name,
-    pairOf(side => shift(pair[side])),
-  ]);
-  return { ...(Object.fromEntries(shifted) as typeof pairs), nose: shift(nose) };
 }

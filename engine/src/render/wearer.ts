@@ -1,4 +1,5 @@
 import type { PersonReading } from '../person/reading';
+import type { Rgb } from '../pose/face';
 import type { Mask } from '../raster';
 import { modelBody, type Body } from './body/body';
 import { readLight, type Light } from './light';
@@ -21,7 +22,7 @@ export interface Wearer {
   arms: SeenArms;
   held: Mask;
   oldClothes: OldClothes;
-  skinTone: number[];
+  skinTone: Rgb;
 }
 
 export function studyWearer(person: PersonReading, known: KnownBody): Wearer {

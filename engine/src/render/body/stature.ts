@@ -1,4 +1,5 @@
-import { middleOf, mix, SIDES } from '../../geometry';
+import { middleOf, mix } from '../../geometry';
+import { standingScale } from '../../measure';
 import type { PersonReading } from '../../person/reading';
 
 type Level =
@@ -22,13 +23,9 @@ export interface Stature {
   levels: Record<Level, number>;
 }
 
-/** Adults' eyes are at this share of their height. Unlike the crown, no hair or hat moves them. */
-const EYE_HEIGHT = 0.932;
-
 export function readStature({ pose }: PersonReading, heightCm: number): Stature {
   const eyes = middleOf(pose.eye).y;
-  const floor = Math.max(...SIDES.map(side => mix(pose.heel[side].y, pose.toe[side].y, 0.7)));
-  const pixelsPerCm = (floor - eyes) / (EYE_HEIGHT * heightCm);
+  const { floor, pixelsPerCm } = standingScale(pose, heightCm);
   const shoulder = middleOf(pose.shoulder).y;
   const hip = middleOf(pose.hip).y;
   const knee = middleOf(pose.knee).y;

@@ -1,6 +1,6 @@
-import { median } from 'd3-array';
-import { between, clamp, evenSteps, mix, SIDES, smoothstep } from '../../geometry';
+import { clamp, evenSteps, mix, smoothstep } from '../../geometry';
 import { Region } from '../../person/reading';
+import { faceColour, meanColour, type Rgb } from '../../pose/face';
 import { blankMask, blankPicture, distanceTo, washOf, type Mask, type Picture } from '../../raster';
 import { ripple, speckle } from '../noise';
 import type { Stage } from '../stage';
@@ -12,38 +12,27 @@ const SHADE_BY_CHANNEL = [0.88, 1.06, 1.16];
 
 const shaded = (shade: number, channel: number) => 1 + (shade - 1) * SHADE_BY_CHANNEL[channel];
 
-/** The colour of the wearer's skin: the cheeks', moved toward that of any like skin on the body. */
-export function readSkinTone({ photo, pose, regions }: Stage, face: Mask): number[] {
-  const medianOf = (pixels: number[]) =>
-    [0, 1, 2].map(channel => median(pixels, pixel => photo.data[pixel * 4 + channel]) ?? 0);
-  const cheeks = SIDES.flatMap(side =>
-    evenSteps(0.35, 0.65, 6).flatMap(down =>
-      evenSteps(-0.3, 0.9, 8).map(inward => {
-        const { x, y } = between(
-          between(pose.eye[side], pose.mouth[side], down),
-          pose.nose,
-          inward,
-        );
-        return Math.round(y) * photo.width + Math.round(x);
-      }),
-    ),
-  );
-  const tone = medianOf(cheeks);
-  const onBody = evenSteps(0, regions.data.length - 1, 12_000)
+/** The colour of the wearer's skin: the face's, moved toward that of any like skin on the body. */
+export function readSkinTone({ photo, pose, regions }: Stage, face: Mask): Rgb {
+  const skin = evenSteps(0, regions.data.length - 1, 12_000)
     .map(Math.round)
-    .filter(pixel => regions.data[pixel] === Region.skin && face.data[pixel] === 0)
-    .filter(pixel => resembles(photo, pixel, tone));
-  return medianOf([...cheeks, ...onBody]);
+    .filter(pixel => regions.data[pixel] === Region.skin);
+  const cheeks = faceColour(photo, pose) ?? meanColour(photo, skin);
+  const onBody = skin.filter(pixel => face.data[pixel] === 0 && resembles(photo, pixel, cheeks));
+  const share = onBody.length / (onBody.length + 60);
+  const [red, green, blue] = meanColour(photo, onBody).map((value, i) =>
+    mix(cheeks[i], value, share),
+  );
+  return [red, green, blue];
 }
 
 /** Rules out tattoos, straps, deep shadow and cloth that was misread as skin. */
-function resembles({ data }: Picture, pixel: number, [red, green, blue]: number[]): boolean {
+function resembles({ data }: Picture, pixel: number, tone: Rgb): boolean {
   const total = data[pixel * 4] + data[pixel * 4 + 1] + data[pixel * 4 + 2] + 1;
-  const usual = red + green + blue + 1;
-  const tint =
-    Math.abs(data[pixel * 4] / total - red / usual) +
-    Math.abs(data[pixel * 4 + 2] / total - blue / usual);
-  return tint < 0.11 && total > usual * 0.55 && total < usual * 1.6;
+  const usual = tone[0] + tone[1] + tone[2] + 1;
+  const redder = data[pixel * 4] / total - tone[0] / usual;
+  const bluer = data[pixel * 4 + 2] / total - tone[2] / usual;
+  return Math.abs(redder) + Math.abs(bluer) < 0.11 && total > usual * 0.55 && total < usual * 1.6;
 }
 
 /** Old hems leave shadows on the skin beside them, which new skin fades out over. */

@@ -1,0 +1,57 @@
+import { deleteGarmentCall, garments } from '@hemline/domain';
+import { aGarment, fill, openApp, press, screen, server } from '../../../jest';
+
+async function openGarment() {
+  const { id } = server.put(garments, aGarment());
+  await openApp({ at: ['Garment', { id }] });
+  return id;
+}
+
+test('every detail can be edited', async () => {
+  const id = await openGarment();
+  expect(await screen.findByText('Cotton (best guess)')).toBeOnTheScreen();
+  await press('garment-edit');
+  await fill('garment-name', ' Sunday jumper ');
+  await press('garment-kind');
+  await press('garment-subtype-jumper');
+  await press('garment-kind-done');
+  await fill('garment-brand', 'Arket');
+  await fill('garment-material', 'wool');
+  await press('garment-add-colour');
+  await press('garment-colour-c8232c');
+  await press('garment-season-winter');
+  await fill('garment-other-occasion', 'Hiking');
+  await press('garment-save');
+
+  expect(server.get(garments, id)).toMatchObject({
+    name: 'Sunday jumper',
+    subtype: 'jumper',
+    brand: 'Arket',
+    materialConfirmed: true,
+    colours: ['#1e2a4a', '#c8232c'],
+    seasons: ['summer', 'winter'],
+    occasions: ['casual', 'Hiking'],
+  });
+  expect(await screen.findByText('Wool')).toBeOnTheScreen();
+});
+
+test('a garment needs a name', async () => {
+  const id = await openGarment();
+  await press('garment-edit');
+  await fill('garment-name', '  ');
+  await press('garment-save');
+
+  expect(screen.getByTestId('garment-name-error')).toHaveTextContent('Give it a name.');
+  expect(server.get(garments, id).name).toBe('Navy T-shirt');
+});
+
+test('deleting asks first, and returns to the wardrobe', async () => {
+  const deletion = server.answer(deleteGarmentCall, () => null);
+  const garmentId = await openGarment();
+  await press('garment-delete');
+  expect(deletion).not.toHaveBeenCalled();
+  await press('dialog-confirm');
+
+  expect(deletion).toHaveBeenCalledWith({ garmentId });
+  expect(await screen.findByText('Add your first garment')).toBeOnTheScreen();
+});

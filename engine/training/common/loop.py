@@ -9,8 +9,10 @@ from pathlib import Path
 
 import torch
 from torch import Tensor, nn
+from torch.optim.lr_scheduler import LambdaLR
 
 from common.export import export_onnx
+from common.muon import Muon
 
 WARM_UP_STEPS = 60
 
@@ -25,6 +27,7 @@ class Recipe:
     threads: int
     save_every: int
     start_from: Path | None
+    muon: bool
 
     @staticmethod
     def add_arguments(parser: ArgumentParser) -> None:
@@ -35,6 +38,7 @@ class Recipe:
         parser.add_argument("--threads", type=int, default=1)
         parser.add_argument("--save-every", type=int, default=250)
         parser.add_argument("--start-from", type=Path, help="the weights.pt of an earlier run")
+        parser.add_argument("--muon", action="store_true", help="for 3 x 3 kernels, not AdamW")
 
     @staticmethod
     def from_arguments(arguments: Namespace) -> "Recipe":
@@ -43,6 +47,14 @@ class Recipe:
     def pace(self, step: int) -> float:
         """The share of the learning rate: a short ramp, then half a cosine."""
         return min(1, (step + 1) / WARM_UP_STEPS) * (1 + math.cos(math.pi * step / self.steps)) / 2
+
+    def optimisers(self, network: nn.Module) -> list[torch.optim.Optimizer]:
+        kernels: list[Tensor] = []
+        others: list[Tensor] = []
+        for weights in network.parameters():
+            (kernels if self.muon and weights.shape[2:] == (3, 3) else others).append(weights)
+        adam = torch.optim.AdamW(others, self.learning_rate, fused=True)
+        return [adam, Muon(kernels, self.learning_rate)] if kernels else [adam]
 
 
 def train[Truth](
@@ -59,18 +71,18 @@ def train[Truth](
     if recipe.start_from:
         network.load_state_dict(torch.load(recipe.start_from))
     nn.utils.convert_conv2d_weight_memory_format(network, torch.channels_last)
-    optimiser = torch.optim.AdamW(network.parameters(), recipe.learning_rate, fused=True)
-    schedule = torch.optim.lr_scheduler.LambdaLR(optimiser, recipe.pace)
+    schedules = [LambdaLR(optimiser, recipe.pace) for optimiser in recipe.optimisers(network)]
     recipe.out.mkdir(parents=True, exist_ok=True)
 
     losses: list[float] = []
     for step in range(1, recipe.steps + 1):
         inputs, truth = next(batches)
         loss = loss_of(network(inputs.contiguous(memory_format=torch.channels_last)), truth)
-        optimiser.zero_grad()
+        network.zero_grad()
         torch.autograd.backward(loss)
-        optimiser.step()
-        schedule.step()
+        for schedule in schedules:
+            schedule.optimizer.step()
+            schedule.step()
         losses.append(loss.item())
 
         if step % recipe.save_every == 0 or step == recipe.steps:

@@ -9,6 +9,7 @@ import {
   type ClothShape,
   type Hint,
   landmarksOf,
+  SLEEVE_HINTS,
   VIEW_SIDE,
 } from '../../src/garment/parts/vocabulary';
 import { blankMask, type Box, type Mask, type Picture } from '../../src/raster';
@@ -19,14 +20,15 @@ import {
   moveSketch,
   paintLabels,
   paintSketch,
+  type Cut,
   type Dice,
   type Sketch,
 } from './drawing';
 import { paintDecoy } from './decoys';
 import { DEGREE } from './drawing/lines';
 import { photograph } from './photograph';
-import { randomCut } from './randomCut';
-import { randomLook } from './randomLook';
+import { randomCut } from './random/cut';
+import { randomLook } from './random/look';
 
 export interface Example {
   view: Picture;
@@ -44,7 +46,7 @@ function randomWarp(untidiness: number, dice: Dice): Warp {
     phase: dice.within(0, 7),
     push: rotate({ x: untidiness * dice.within(0, 0.3) * length ** 0.65, y: 0 }, dice.within(0, 7)),
   }));
-  const widening = 1 + dice.around(0.14);
+  const widening = 1 + dice.around(0.14) + untidiness * dice.sometimes(0.25, 0, 0.3);
   const nearing = {
     x: dice.around(0.002) * untidiness,
     y: (dice.around(0.003) + 0.0005) * untidiness,
@@ -89,6 +91,14 @@ function factsOf(hint: Hint, shape: ClothShape | null, view: Box): Float32Array 
   );
 }
 
+function randomHint(cut: Cut, dice: Dice): Hint {
+  if (dice.chance(0.35)) return 'unknown';
+  if (cut.kind !== 'torso' || dice.chance(0.35)) return cut.kind;
+  if (dice.chance(0.15)) return dice.pick(SLEEVE_HINTS);
+  if (!cut.sleeve) return 'noSleeves';
+  return cut.sleeve.length > 36 ? 'longSleeves' : 'shortSleeves';
+}
+
 function decoyExample(garment: Sketch, dice: Dice): Example {
   const { painted, frame } = paintDecoy(garment, randomLook(dice), SIZE, dice);
   return {
@@ -102,10 +112,11 @@ export function randomExample(dice: Dice): Example {
   const isAtHome = dice.chance(0.45);
   const isHung = dice.chance(isAtHome ? 0.35 : 0.07);
   const isFlat = dice.chance(isHung ? 0.3 : isAtHome ? 0.9 : 0.3);
-  const drawn = drawGarment(randomCut(isFlat, dice), dice);
+  const cut = randomCut(isFlat, dice);
+  const drawn = drawGarment(cut, dice);
   const warp = randomWarp(isAtHome ? 1 : dice.within(0, 0.5), dice);
   const sketch = moveSketch(isHung ? hang(drawn, dice) : drawn, warp);
-  if (dice.chance(0.06)) return decoyExample(sketch, dice);
+  if (dice.chance(0.07)) return decoyExample(sketch, dice);
 
   const { shape } = sketch;
   const isCloseUp = shape.kind === 'torso' && dice.chance(0.27);
@@ -116,6 +127,6 @@ export function randomExample(dice: Dice): Example {
   return {
     view: photograph(paintSketch(sketch, randomLook(dice), frame), frame, isAtHome, dice),
     labels: paintLabels(sketch, { view, size: LABEL_SIZE }),
-    facts: factsOf(isCloseUp ? 'neck' : dice.chance(0.5) ? shape.kind : 'unknown', shape, view),
+    facts: factsOf(isCloseUp ? 'neck' : randomHint(cut, dice), shape, view),
   };
 }

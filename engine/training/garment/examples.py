@@ -13,7 +13,7 @@ SIDE = 128
 LABELS = 6
 LANDMARKS = 18
 FORMS = 8
-HINTS = 5
+HINTS = 8
 
 RECORD = np.dtype(
     [

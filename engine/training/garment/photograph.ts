@@ -4,7 +4,7 @@ import type { Field, Mask, Picture, Size } from '../../src/raster';
 import type { Dice, Frame } from './drawing';
 import { fillStyleOf } from './drawing/fabrics';
 import { paintIn } from './drawing/paint';
-import { randomColour, randomPrint } from './randomLook';
+import { randomColour, randomPrint } from './random/look';
 
 /** Smooth noise between -1 and 1, with so many bumps across and down. */
 export function clouds(size: Size, across: number, down: number, dice: Dice): Field {
@@ -69,9 +69,11 @@ export function photograph(garment: Picture, frame: Frame, isAtHome: boolean, di
   const mask = raggedMask(garment, isAtHome, dice);
   const light = clouds(garment, dice.whole(1, 5), dice.whole(1, 4), dice);
   const rumples = clouds(garment, dice.whole(10, 45), dice.whole(6, 35), dice);
+  const creases = clouds(garment, dice.whole(8, 24), dice.whole(4, 12), dice);
+  const creasing = dice.sometimes(isAtHome ? 0.6 : 0.3, -0.12, 0.3);
   const unevenness = dice.within(0, isAtHome ? 0.35 : 0.12);
-  const rumpling = dice.roll() ** 2 * (isAtHome ? 0.22 : 0.12);
-  const grain = dice.roll() ** 3 * 16 + 0.6;
+  const rumpling = dice.roll() ** 2 * (isAtHome ? 0.3 : 0.2);
+  const grain = dice.roll() ** 3 * 22 + 0.6;
   const exposure = isAtHome ? dice.within(0.7, 1.05) : 1;
   const photo = blankPicture(garment);
 
@@ -79,7 +81,11 @@ export function photograph(garment: Picture, frame: Frame, isAtHome: boolean, di
     if (mask.data[pixel] < 1) continue;
     const cover = garment.data[pixel * 4 + 3] / 255;
     const gain =
-      exposure * (1 + unevenness * (light.data[pixel] - 0.3) + rumpling * rumples.data[pixel]);
+      exposure *
+      (1 +
+        unevenness * (light.data[pixel] - 0.3) +
+        rumpling * rumples.data[pixel] -
+        creasing * Math.max(0, 1 - 5 * Math.abs(creases.data[pixel])));
     const speck = dice.around(grain);
     for (let byte = pixel * 4; byte < pixel * 4 + 3; byte++) {
       photo.data[byte] = mix(backdrop.data[byte], garment.data[byte], cover) * gain + speck;

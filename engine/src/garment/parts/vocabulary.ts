@@ -9,8 +9,11 @@ export const Label = { ...Part, hanger: 5 } as const;
 export type Label = (typeof Label)[keyof typeof Label];
 export const LABEL_COUNT = Object.keys(Label).length;
 
+/** In training these are sometimes wrong, so they only sway the network where it is unsure. */
+export const SLEEVE_HINTS = ['longSleeves', 'shortSleeves', 'noSleeves'] as const;
+
 /** What the network is told of a view: the kind of garment, or that it is a close-up of a neck. */
-export const HINTS = ['unknown', 'torso', 'trousers', 'skirt', 'neck'] as const;
+export const HINTS = ['unknown', 'torso', 'trousers', 'skirt', 'neck', ...SLEEVE_HINTS] as const;
 export type Hint = (typeof HINTS)[number];
 
 /** Tops without sleeves go by what they hang from. `other` is no whole, upright garment. */

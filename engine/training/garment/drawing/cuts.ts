@@ -26,6 +26,8 @@ export interface SleeveCut {
   taper: number;
   cuffBand: number;
   pose: Pair<LimbPose>;
+  /** Width beyond that of a slim sleeve. */
+  fullness?: number;
   puff?: number;
   raglan?: boolean;
   inFront?: boolean;

@@ -99,6 +99,6 @@ export function fillStyleOf(
   const pattern = pen.createPattern(tile, 'repeat');
   const turn = (print.degrees * Math.PI) / 180;
   const [a, b] = [Math.cos(turn), Math.sin(turn)].map(term => (term * print.repeatCm) / side);
-  pattern.setTransform({ a, b, c: -b, d: a, e: 0, f: 0 });
-  return pattern;
+  pattern?.setTransform({ a, b, c: -b, d: a, e: 0, f: 0 });
+  return pattern ?? colour;
 }

@@ -93,7 +93,7 @@ function stand({ width, depth, squareness, height }: NeckCut, dice: Dice): Neck 
 }
 
 function collar({ finish, width, depth, height }: NeckCut, dice: Dice): Neck {
-  const top = at(width * dice.within(0.65, 0.88), -height);
+  const top = at(width * dice.within(0.6, 0.9), -height);
   const meeting = at(0, depth);
   const roll = arc(
     top,
@@ -125,7 +125,7 @@ function collar({ finish, width, depth, height }: NeckCut, dice: Dice): Neck {
 }
 
 function hood({ width, depth, height }: NeckCut, dice: Dice): Neck {
-  const widest = at(width + dice.within(0.5, 5.5), -height * dice.within(0.2, 0.5));
+  const widest = at(width + dice.within(0.5, 6.5), -height * dice.within(0.2, 0.5));
   const crown = scoop(widest, -height, dice.within(1.6, 3));
   const jaw = scoop(widest, depth + dice.within(1.5, 4), dice.within(2, 2.6));
   const cheek = at(widest.x * dice.within(0.4, 0.85), widest.y * dice.within(0.6, 1));

@@ -46,6 +46,7 @@ export function paintIn({ view, size }: Frame, draw: (pen: Pen) => void): Pictur
   pen.scale(size.width / view.width, size.height / view.height);
   pen.translate(-view.left, -view.top);
   pen.lineJoin = 'bevel';
+  pen.lineCap = 'round';
   draw(pen);
   return { ...size, data: pen.getImageData(0, 0, size.width, size.height).data };
 }
@@ -96,8 +97,8 @@ class Painter {
       this.stitch(path);
     }
     this.stitch(traced(seams));
-    this.crease(folds, `rgb(0,0,0)`, look.folds, 1.8);
-    this.crease(folds, `rgb(255,255,255)`, look.sheen, -1.4);
+    this.crease(folds, '#000', look.folds, 1.8);
+    this.crease(folds, '#fff', look.sheen, -1.4);
     this.shade(rim, look.roundness, cloth === 'trim' ? 1.5 : 7);
     if (label === Label.innerBack) {
       pen.fillStyle = `rgba(0,0,0,${look.depth.toFixed(3)})`;

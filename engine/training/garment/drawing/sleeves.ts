@@ -22,25 +22,25 @@ interface Step {
 }
 
 const STEPS = 22;
-const SHOULDER_HEADING = 68;
+
+interface Arm extends LimbPose {
+  /** The heading at the shoulder seam, in degrees. */
+  start: number;
+  elbow: number;
+}
 
 /** The outer edge leaves along the shoulder, rounds the cap over `cap` cm, and bends at the elbow. */
 function outerEdge(
   shoulder: Point,
   length: number,
-  pose: LimbPose,
+  { start, angle, bend, elbow }: Arm,
   cap: number,
-  elbow: number,
 ): Step[] {
   let point = shoulder;
   return evenSteps(0, 1, STEPS).map((share, i) => {
     const along = length * share ** 1.4;
-    const rounded = mix(
-      Math.max(SHOULDER_HEADING, pose.angle),
-      pose.angle,
-      1 - Math.exp(-along / cap),
-    );
-    const heading = (rounded + pose.bend * smoothstep(elbow - 8, elbow + 8, along)) * DEGREE;
+    const rounded = mix(Math.max(start, angle), angle, 1 - Math.exp(-along / cap));
+    const heading = (rounded + bend * smoothstep(elbow - 8, elbow + 8, along)) * DEGREE;
     const stride = along - length * (Math.max(0, i - 1) / (STEPS - 1)) ** 1.4;
     point = add(point, scale(at(Math.sin(heading), Math.cos(heading)), stride));
     return { point, across: at(-Math.cos(heading), Math.sin(heading)), along };
@@ -56,20 +56,21 @@ export function drawSleeve(
   dice: Dice,
 ): Sleeve {
   const armpit = lastOf(armhole);
-  const elbow = dice.within(28, 40);
-  const narrowest = cut.inFront ? dice.within(7, 11) : dice.within(4, 9);
+  const arm = { ...pose, start: cut.puff ? 75 : dice.within(42, 70), elbow: dice.within(28, 40) };
+  const { fullness = 0 } = cut;
+  const narrowest = dice.within(4, 9) + (cut.inFront ? 2 : 0) + fullness / 2;
   const nearest = (steps: Step[]) => minIndex(steps, ({ point }) => distance(point, armpit));
   const clearsBody = (cap: number) => {
-    const level = outerEdge(armhole[0], 60, { ...pose, bend: 0 }, cap, elbow).find(
+    const level = outerEdge(armhole[0], 60, { ...arm, bend: 0 }, cap).find(
       ({ point }) => point.y > armpit.y,
     );
     return !level || level.point.x - armpit.x > narrowest;
   };
   const cap = evenSteps(2.5, 14, 12).find(clearsBody) ?? 14;
-  const steps = outerEdge(armhole[0], cut.length, pose, cap, elbow);
+  const steps = outerEdge(armhole[0], cut.length, arm, cap);
   const pit = nearest(steps);
   const visible = distance(steps[pit].point, armpit);
-  const upperArm = cut.inFront ? visible : Math.max(visible, 10);
+  const upperArm = Math.max(visible, 10 + fullness);
   const gathered = cut.cuffBand > 3 ? dice.within(0, 0.3) : 0;
   const cuffWidth = Math.max(6, upperArm * cut.taper);
   const pinch = (along: number) =>
@@ -87,7 +88,9 @@ export function drawSleeve(
     armpit,
     ...steps.slice(pit + 1).map(({ point, across, along }) => {
       const share = (along - steps[pit].along) / (cut.length - steps[pit].along);
-      return add(point, scale(across, mix(upperArm, cuffWidth, share) - pinch(along)));
+      const width = mix(upperArm, cuffWidth, share ** 1.4) - pinch(along);
+      const easing = cut.inFront ? smoothstep(0, 14, along - steps[pit].along) : 1;
+      return add(point, scale(across, mix(visible, width, easing)));
     }),
   ];
   const opening = [lastOf(outer), lastOf(inner)];

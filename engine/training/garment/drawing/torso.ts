@@ -10,6 +10,7 @@ import {
   flip,
   lastOf,
   mirrorPair,
+  oblong,
   onBothSides,
   onSide,
   shift,
@@ -57,7 +58,10 @@ function sleevesOf({ sleeve, length }: TorsoCut, { armhole }: Bodice, widthAt: C
 }
 
 function shoulderSeams({ sleeve }: TorsoCut, { edge, armhole }: Bodice): Trimmings {
-  if (!sleeve?.raglan) return { seams: onBothSides(shift(armhole, -0.15, 0)) };
+  if (!sleeve?.raglan) {
+    const seams = onBothSides(shift(armhole, -0.15, 0));
+    return { seams, folds: seams };
+  }
   const armpit = lastOf(armhole);
   const yoke = [
     ...arc(edge[2], at(armpit.x * 0.75, armpit.y * 0.5), armpit),
@@ -71,14 +75,15 @@ function shoulderSeams({ sleeve }: TorsoCut, { edge, armhole }: Bodice): Trimmin
 /** The right front's lower edge: along the hem, then up the opening if it has one. */
 function lowerEdge({ opening }: TorsoCut, hem: Path, neckline: number, dice: Dice): Path {
   if (!opening) return hem;
-  const kept = hem.filter(({ x }, i) => i === 0 || x > opening.gap);
-  const corner = at(opening.gap, lastOf(kept).y);
+  const gap = Math.min(opening.gap * dice.within(0.3, 1.5), hem[0].x * 0.7);
+  const kept = hem.filter(({ x }) => x > gap);
+  const corner = at(gap, lastOf(kept).y);
   const parting = at(0, mix(neckline, corner.y, opening.from));
   return [
     ...kept,
     ...arc(
       corner,
-      at(opening.gap * dice.within(0.2, 1), mix(parting.y, corner.y, dice.within(0.3, 0.9))),
+      at(gap * dice.within(-0.1, 1.2), mix(parting.y, corner.y, dice.within(0.3, 0.9))),
       parting,
     ),
   ];
@@ -89,11 +94,16 @@ export function drawTorso(cut: TorsoCut, dice: Dice): Sketch {
   const bodice = drawBodice(cut, dice);
   const side = evenSteps(cut.armpitDepth, cut.length, 18).map(y => at(widthAt(y), y));
   const hem = drawHem(lastOf(side), cut.hem, dice);
-  const apart = cut.opening?.from === 0 ? cut.opening.gap * dice.within(0.3, 0.8) : 0;
+  const apart = cut.opening?.from === 0 ? cut.opening.gap * dice.within(0.15, 0.7) : 0;
   const parted = (path: Path) => path.map(({ x, y }) => at(Math.max(x, apart), y));
   const top = parted(bodice.edge);
-  const bottom = parted(lowerEdge(cut, hem, bodice.lowest, dice));
-  const half = [...top.toReversed(), ...bodice.armhole, ...side, ...bottom];
+  const lower = pairOf(which =>
+    [...side, ...parted(lowerEdge(cut, hem, bodice.lowest, dice))].map(onSide(which)),
+  );
+  const { left, right } = pairOf(which => [
+    ...[...top.toReversed(), ...bodice.armhole].map(onSide(which)),
+    ...lower[which],
+  ]);
   const sleeves = sleevesOf(cut, bodice, widthAt, dice);
 
   const flank = [bodice.shoulder, ...side.filter((_, i) => i % 4 === 1)];
@@ -116,17 +126,16 @@ export function drawTorso(cut: TorsoCut, dice: Dice): Sketch {
         }
       : { seams: [shift(symmetric(hem), 0, -2)] },
   );
-  const fronts = (apart ? onBothSides(half) : [symmetric(half)]).map((outline): Piece => ({
-    outline,
-    label: Label.body,
-    cloth: 'main',
-    printed: true,
-    edges: [
-      [...top.toReversed(), bodice.armhole[0]],
-      [...side, ...bottom],
-    ].flatMap(onBothSides),
-    ...trimmings,
-  }));
+  const fronts = (apart ? [left, right] : [[...right, ...left.toReversed()]]).map(
+    (outline): Piece => ({
+      outline,
+      label: Label.body,
+      cloth: 'main',
+      printed: true,
+      edges: [...onBothSides([...top.toReversed(), bodice.armhole[0]]), lower.left, lower.right],
+      ...trimmings,
+    }),
+  );
   const backHem = hem.map(({ x, y }, i) =>
     at(x * 0.98, y - 0.6 + (cut.hem.tail ?? 0) * Math.min(1, (4 * i) / hem.length) ** 0.5),
   );
@@ -145,6 +154,8 @@ export function drawTorso(cut: TorsoCut, dice: Dice): Sketch {
     cloth: 'lining',
     folds: creasesBetween(flank, flank.map(flip), 4, dice),
   };
+  // Collars and hoods are drawn whole, so an open front is laid over them.
+  const parting = { ...back, outline: oblong(-apart, bodice.lowest - 3, 2 * apart, 10) };
   const sleevesLying = (inFront: boolean) =>
     SIDES.flatMap(which => (sleeves?.[which].inFront === inFront ? sleeves[which].piece : []));
   const isNarrow =
@@ -158,6 +169,7 @@ export function drawTorso(cut: TorsoCut, dice: Dice): Sketch {
       ...fronts,
       ...sleevesLying(true),
       ...bodice.inFront,
+      ...(apart ? [parting] : []),
     ],
     shape: {
       kind: 'torso',

@@ -1,6 +1,6 @@
 import { formatHex } from 'culori';
-import { clamp } from '../../src/geometry';
-import { Dice, type Fabric, type Look, type Pen, type Print } from './drawing';
+import { clamp } from '../../../src/geometry';
+import { Dice, type Fabric, type Look, type Pen, type Print } from '../drawing';
 
 function randomShade(dice: Dice) {
   const tone = dice.weighted({ dark: 3, pale: 2.2, muted: 3, bright: 2 });
@@ -78,7 +78,7 @@ export function randomLook(dice: Dice): Look {
       sleeve: dice.chance(0.1) ? other() : turned && dice.chance(0.6) ? turned : main,
       trim: dice.chance(0.2) ? other() : dice.chance(0.3) ? toned(dice.around(0.05)) : main,
       panel: other(),
-      lining: dice.chance(0.25)
+      lining: dice.chance(0.33)
         ? other()
         : dice.chance(0.45)
           ? toned(dice.within(-0.05, 0.14))
@@ -92,9 +92,9 @@ export function randomLook(dice: Dice): Look {
     roundness: contrast * dice.sometimes(0.65, 0.05, 0.35),
     shadow: contrast * dice.within(0.1, 0.75),
     shadowCm: dice.within(0.8, 4),
-    depth: contrast * dice.sometimes(0.65, 0, 0.45),
-    folds: contrast * dice.within(0.03, 0.45),
-    sheen: dice.sometimes(0.7, 0.02, 0.12),
+    depth: contrast * dice.sometimes(0.65, 0, 0.6),
+    folds: contrast * dice.within(0.03, 0.6),
+    sheen: dice.sometimes(0.7, 0.02, 0.16),
     motif: dice.chance(0.25) ? pen => drawMotif(pen, new Dice(motifSeed)) : undefined,
   };
 }

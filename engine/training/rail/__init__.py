@@ -1,0 +1,1 @@
+"""The network that tells the pieces on a rail apart."""

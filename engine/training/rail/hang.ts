@@ -1,0 +1,149 @@
+import { clamp, mix, smoothstep, type Point } from '../../src/geometry';
+import type { Rgb } from '../../src/pose/face';
+import { sampleAt, type Picture, type Size } from '../../src/raster';
+import type { Dice } from '../common/dice';
+import { clouds } from '../garment/photograph';
+import { dab, darken, type Scene } from './scene';
+import type { Cloth } from './stock';
+
+/** One garment's place in a scene. */
+export interface Hanging extends Size {
+  cloth: Cloth;
+  piece: number;
+  /** The middle of its top edge. */
+  top: Point;
+  lean: number;
+  dye: Rgb | null;
+  /** How dark its folds and the shadow that it casts are, from 0 to 1. */
+  folds: number;
+  shadow: number;
+}
+
+/** Reads the colour and cover at `across` (-0.5 to 0.5) and `down` (0 to 1) into `texel`. */
+type Surface = (across: number, down: number, texel: Float32Array) => void;
+
+const FOLD_GRID = { width: 48, height: 12 };
+
+function readTexel({ width, height, data }: Picture, x: number, y: number, texel: Float32Array) {
+  const [column, row] = [clamp(x, 0, width - 1.01), clamp(y, 0, height - 1.01)];
+  const corner = (Math.floor(row) * width + Math.floor(column)) * 4;
+  const [right, lower] = [column - Math.floor(column), row - Math.floor(row)];
+  for (let channel = 0, above = corner; channel < 4; channel++, above++) {
+    const below = above + width * 4;
+    const upper = mix(data[above], data[above + 4], right);
+    texel[channel] = mix(upper, mix(data[below], data[below + 4], right), lower);
+  }
+}
+
+function castShadow(scene: Scene, y: number, edge: number, reach: number, depth: number): void {
+  const { width } = scene.view;
+  for (let step = 1; step < Math.abs(reach); step++) {
+    const x = edge + step * Math.sign(reach);
+    if (x < 0 || x >= width) return;
+    darken(scene, y * width + x, 1 - depth * (1 - step / Math.abs(reach)) ** 2);
+  }
+}
+
+/** Gives the number of pixels painted. */
+function paint(scene: Scene, hanging: Hanging, surface: Surface, dice: Dice): number {
+  const { top, width, height, lean, dye, cloth, folds, shadow } = hanging;
+  const { view } = scene;
+  const creases = clouds(FOLD_GRID, dice.whole(3, 14), dice.whole(1, 3), dice);
+  const [sway, phase] = [height * dice.within(0, 0.012), dice.within(0, 7)];
+  const [exposure, sideLight] = [dice.within(0.8, 1.3), dice.around(folds * 1.3)];
+  const reaches = [-1, 1].map(way => way * (2 + height * 0.07 * dice.roll() ** 2));
+  const flatness = dice.within(15, 110);
+  const texel = new Float32Array(4);
+  const colour: [number, number, number] = [0, 0, 0];
+  let area = 0;
+
+  for (let y = Math.max(0, Math.ceil(top.y)); y < Math.min(view.height, top.y + height); y++) {
+    const down = (y - top.y) / height;
+    const middle = top.x + lean * (y - top.y) + sway * Math.sin(down * 6 + phase);
+    const end = Math.min(view.width, middle + width / 2);
+    let [first, last] = [-1, -1];
+    for (let x = Math.max(0, Math.ceil(middle - width / 2)); x < end; x++) {
+      const across = (x - middle) / width;
+      surface(across, down, texel);
+      if (texel[3] < 4) continue;
+      const crease = sampleAt(creases, (across + 0.5) * FOLD_GRID.width, down * FOLD_GRID.height);
+      const light = 1 + sideLight * across + folds * (0.3 - 1.2 * Math.abs(crease));
+      const weave =
+        ((texel[0] + 2 * texel[1] + texel[2]) / 4 + flatness) / (cloth.brightness + flatness);
+      for (let channel = 0; channel < 3; channel++) {
+        colour[channel] = light * (dye ? dye[channel] * weave : texel[channel] * exposure);
+      }
+      dab(scene, y * view.width + x, colour, texel[3] / 255, hanging.piece);
+      if (texel[3] < 128) continue;
+      if (first < 0) first = x;
+      last = x;
+      area++;
+    }
+    if (first < 0) continue;
+    castShadow(scene, y, first, reaches[0], shadow);
+    castShadow(scene, y, last, reaches[1], shadow);
+  }
+  return area;
+}
+
+/** Seen from the front, or from an angle where `width` is less than its own. */
+export function hangFacing(scene: Scene, hanging: Hanging, dice: Dice): number {
+  const { photo, bounds } = hanging.cloth;
+  const way = dice.pick([-1, 1]);
+  const surface: Surface = (across, down, texel) =>
+    readTexel(
+      photo,
+      bounds.left + (0.5 + way * across) * bounds.width,
+      bounds.top + down * bounds.height,
+      texel,
+    );
+  return paint(scene, hanging, surface, dice);
+}
+
+/** Seen from the side, a garment spreads from the tip of its hanger, and its print is not squeezed. */
+export function hangEdgeOn(scene: Scene, hanging: Hanging, dice: Dice): number {
+  const { photo, bounds } = hanging.cloth;
+  const [neck, spread, hem] = [dice.within(0.1, 0.6), dice.within(0.1, 0.7), dice.within(0.6, 1.3)];
+  const [slant, strip] = [dice.around(0.08), dice.pick([0.33, 0.5, 0.67])];
+  const stripWidth = Math.min(
+    0.3 * bounds.width,
+    (1.4 * hanging.width * bounds.height) / hanging.height,
+  );
+  const middle = bounds.left + strip * bounds.width;
+  const surface: Surface = (across, down, texel) => {
+    const opening = Math.sin((Math.min(1, down / spread) * Math.PI) / 2);
+    const half = (0.48 * mix(neck, 1, opening) * mix(1, hem, down)) / Math.max(1, hem);
+    const inside = Math.min(
+      (half - Math.abs(across)) * hanging.width,
+      (0.96 + slant * across - down) * hanging.height,
+    );
+    texel[3] = 0;
+    if (inside < -0.5) return;
+    // Where the strip leaves the garment, as between trouser legs, it starts again higher up.
+    for (let depth = down; texel[3] < 250 && depth >= down / 8 - 0.01; depth = depth / 2 - 0.02) {
+      readTexel(
+        photo,
+        middle + across * stripWidth,
+        bounds.top + mix(0.17, 0.9, depth) * bounds.height,
+        texel,
+      );
+    }
+    texel[3] = 255 * smoothstep(-0.5, 0.7, inside);
+  };
+  return paint(scene, hanging, surface, dice);
+}
+
+/** The garment with its own surroundings, whose edges and shadows no painting can imitate. */
+export function pinUp(scene: Scene, { cloth, top, height, piece }: Hanging): void {
+  const { photo, bounds } = cloth;
+  const { view } = scene;
+  const zoom = bounds.height / height;
+  const texel = new Float32Array(4);
+  for (let pixel = 0; pixel < view.width * view.height; pixel++) {
+    const x = bounds.left + bounds.width / 2 + ((pixel % view.width) - top.x) * zoom;
+    const y = bounds.top + (Math.floor(pixel / view.width) - top.y) * zoom;
+    if (x < 0 || y < 0 || x >= photo.width || y >= photo.height) continue;
+    readTexel(photo, x, y, texel);
+    dab(scene, pixel, [texel[0], texel[1], texel[2]], 1, texel[3] > 30 ? piece : 0);
+  }
+}

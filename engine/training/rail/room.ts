@@ -1,0 +1,48 @@
+import type { Rgb } from '../../src/pose/face';
+import type { Picture } from '../../src/raster';
+import type { Dice } from '../common/dice';
+import { clouds } from '../garment/photograph';
+import { anyTone, darkTone, near, paleTone, skinTone as woodTone } from '../person/palette';
+import { bar, dab, darken, type Scene } from './scene';
+
+export const furnitureTone = (dice: Dice): Rgb =>
+  dice.pick([paleTone, paleTone, paleTone, woodTone, woodTone, darkTone, anyTone])(dice);
+
+function paper({ view }: Scene, strip: Picture, dice: Dice): void {
+  const [across, down] = [dice.within(0.35, 0.9), dice.within(0.4, 2)];
+  const top = dice.within(0, Math.max(0, strip.height - view.height * down));
+  for (let pixel = 0; pixel < view.width * view.height; pixel++) {
+    const toAndFro = ((pixel % view.width) * across) % (2 * strip.width - 2);
+    const x = Math.round(Math.abs(toAndFro - strip.width + 1));
+    const y = Math.floor(top + (pixel / view.width) * down) % strip.height;
+    for (let channel = 0; channel < 3; channel++) {
+      view.data[pixel * 4 + channel] = strip.data[(y * strip.width + x) * 4 + channel];
+    }
+  }
+}
+
+/** What is behind a rail: a wall with doors, posts, shelves and drawers. */
+export function paintRoom(scene: Scene, wall: Rgb, surroundings: Picture[], dice: Dice): void {
+  const { width, height } = scene.view;
+  if (dice.chance(0.22)) paper(scene, dice.pick(surroundings), dice);
+  else for (let pixel = 0; pixel < width * height; pixel++) dab(scene, pixel, wall, 1);
+
+  const furniture = dice.chance(0.5) ? wall : furnitureTone(dice);
+  const tone = (): Rgb => {
+    const light = dice.chance(0.15) ? dice.within(0.1, 0.6) : dice.within(0.7, 1.15);
+    const [red, green, blue] = dice.chance(0.8) ? near(furniture, 0.02, dice) : furnitureTone(dice);
+    return [red * light, green * light, blue * light];
+  };
+  const thickness = () => 0.5 + dice.roll() ** 3 * width * 0.5;
+  for (let count = dice.chance(0.3) ? 0 : dice.whole(1, 9); count > 0; count--) {
+    const [x, y] = [dice.within(0, width), dice.within(0, height)];
+    const reach = width * (dice.chance(0.6) ? 2 : dice.within(0.15, 0.6));
+    const [across, down] = dice.chance(0.55) ? [dice.around(0.06), 1] : [1, dice.around(0.4)];
+    const end = (way: number) => ({ x: x + way * across * reach, y: y + way * down * reach });
+    bar(scene, [end(-1), end(1)], thickness(), tone(), dice.around(0.25));
+  }
+
+  const grain = clouds(scene.view, dice.whole(15, 90), dice.pick([2, 5, 60]), dice);
+  const coarseness = dice.sometimes(0.4, 0.01, 0.12);
+  grain.data.forEach((value, pixel) => darken(scene, pixel, 1 + coarseness * value));
+}

@@ -21,7 +21,7 @@ export default {
     rule('app-calls-functions-by-contract', { path: '^app/' }, { path: '^functions/' }),
     rule(
       'firebase-stays-in-the-data-layer',
-      { path: '^(domain|engine|app/src)/', pathNot: '^app/src/(queries|services)/' },
+      { path: '^(domain|engine|app/src)/', pathNot: ['^app/src/(queries|services)/', TESTS] },
       { path: FIREBASE },
     ),
     rule(

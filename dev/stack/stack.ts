@@ -11,7 +11,7 @@ import {
   untilLogged,
 } from '@hemline/test/emulators';
 import { sites } from '../sites';
-import { KEPT_FOLDER, portsFile, runningStack, type Stack, stackFolder } from './description';
+import { KEPT_FOLDER, portsFile, ROOT, runningStack, type Stack, stackFolder } from './description';
 import { localSettings } from './settings';
 
 export interface OpenStack extends Stack {
@@ -25,23 +25,28 @@ interface StackOptions {
   dataFolder?: string;
 }
 
-const functionsFolder = (folder: string) => path.join(folder, 'functions');
+/** Not in the stack's own folder: the emulator sees no change below one that starts with a dot. */
+const builtFor = (folder: string) => path.join(ROOT, 'build/functions', path.basename(folder));
+
+const remove = (folder: string) => rm(folder, { recursive: true, force: true });
 
 /** Builds the functions and starts the emulators and the local sites, but not the app. */
 export async function startStack(folder: string, options: StackOptions = {}): Promise<OpenStack> {
   if (await runningStack(folder)) throw new Error(`The stack in ${folder} is already running.`);
   const { portOffset, dataFolder } = options;
   const stack = { folder, ports: await freePorts(portOffset) };
+  const functionsFolder = builtFor(folder);
 
-  await rm(dataFolder ? functionsFolder(folder) : folder, { recursive: true, force: true });
+  await remove(functionsFolder);
+  if (!dataFolder) await remove(folder);
   await mkdir(folder, { recursive: true });
   for (const [side, values] of Object.entries(localSettings(stack))) {
     await writeFile(path.join(folder, `${side}.json`), JSON.stringify(values, null, 2));
   }
-  await bundleFunctions(functionsFolder(folder), folder);
-  await symlink(MODELS_FOLDER, path.join(functionsFolder(folder), 'models'), 'junction');
+  await bundleFunctions(functionsFolder, folder);
+  await symlink(MODELS_FOLDER, path.join(functionsFolder, 'models'), 'junction');
 
-  const stopEmulators = await launchEmulators({ ...stack, dataFolder });
+  const stopEmulators = await launchEmulators({ ...stack, functionsFolder, dataFolder });
   await keepQueuesAwake(stack.ports);
   const siteServer = sites.listen(stack.ports.sites, HOST);
   await writeFile(portsFile(folder), JSON.stringify(stack.ports));
@@ -50,7 +55,7 @@ export async function startStack(folder: string, options: StackOptions = {}): Pr
     async stop() {
       siteServer.close().closeAllConnections();
       await stopEmulators();
-      await rm(portsFile(folder), { force: true });
+      await Promise.all([portsFile(folder), functionsFolder].map(remove));
     },
   };
 }
@@ -58,7 +63,7 @@ export async function startStack(folder: string, options: StackOptions = {}): Pr
 /** An empty stack on free ports, which leaves nothing behind. */
 export async function startFreshStack(): Promise<OpenStack> {
   const stack = await startStack(stackFolder(`run-${process.pid}`));
-  return { ...stack, stop: () => stack.stop().then(() => rm(stack.folder, { recursive: true })) };
+  return { ...stack, stop: () => stack.stop().then(() => remove(stack.folder)) };
 }
 
 /** The kept stack with its functions brought up to date, or null where none is running. */
@@ -66,7 +71,7 @@ export async function joinKeptStack(): Promise<Stack | null> {
   const stack = await runningStack(KEPT_FOLDER);
   if (!stack) return null;
   const { length } = await readLog(stack.folder);
-  if (await bundleFunctions(functionsFolder(stack.folder), stack.folder)) {
+  if (await bundleFunctions(builtFor(stack.folder), stack.folder)) {
     await untilLogged(stack.folder, 'Loaded functions definitions', length);
   }
   return stack;

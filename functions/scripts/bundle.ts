@@ -61,12 +61,7 @@ export async function bundleFunctions(folder: string, settingsFolder?: string): 
     platform: 'node',
     target: 'node20',
     alias: loadSettings('server', settingsFolder).aliases,
-    external: [
-      ...INSTALLED,
-      ...(existsSync(path.join(ROOT, 'engine/src/garment/index.ts'))
-        ? []
-        : ['@hemline/engine/garment']),
-    ],
+    external: INSTALLED,
     banner: { js: COMMONJS_GLOBALS },
   });
   const files = [

@@ -19,22 +19,27 @@ const projectSchema = z.object({
 });
 
 interface Launch {
-  /** Holds the built functions in `functions/`. The configuration and the log are written here. */
+  /** Where the configuration and the log are written. */
   folder: string;
+  functionsFolder: string;
   ports: Ports;
   /** Where accounts and documents are loaded from, and saved on stopping. */
   dataFolder?: string;
 }
 
 /** The project's firebase.json, on other ports and for another folder. */
-async function writeConfiguration({ folder, ports }: Launch): Promise<void> {
+async function writeConfiguration({ folder, functionsFolder, ports }: Launch): Promise<void> {
   const text = await readFile(path.join(ROOT, 'firebase.json'), 'utf8');
   const project = projectSchema.parse(JSON.parse(text));
   const listen = (name: keyof Ports) => ({ host: HOST, port: ports[name] });
   const others = ['auth', 'functions', 'tasks', 'eventarc', 'hub', 'logging'] as const;
   const configuration = {
     firestore: { rules: path.join(ROOT, project.firestore.rules) },
-    functions: { ...project.functions, source: 'functions', ignore: ['models'] },
+    functions: {
+      ...project.functions,
+      source: path.relative(folder, functionsFolder),
+      ignore: ['models'],
+    },
     emulators: {
       ...project.emulators,
       ...Object.fromEntries(others.map(name => [name, listen(name)])),

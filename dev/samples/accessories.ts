@@ -1,21 +1,21 @@
 import { isSubtypeOf } from '@hemline/domain';
+import { paintAccessory, type Accessory } from '@hemline/engine/accessoryDrawing';
 import { toSharp, type Picture } from '@hemline/engine/raster';
-import { paintAccessory, type Accessory } from '../../engine/training/describe/drawing';
 
 /** Each seed picks a good-looking design. */
 const SAMPLES: Record<Accessory, { colour: string; seed: number }> = {
   shoes: { colour: '#6b3f26', seed: 0.5 },
   trainers: { colour: '#51667a', seed: 0.5 },
-  boots: { colour: '#3a2c25', seed: 0.5 },
+  boots: { colour: '#3a2c25', seed: 0.8 },
   heels: { colour: '#9c1f2e', seed: 0.5 },
   sandals: { colour: '#8a5632', seed: 0.5 },
-  bag: { colour: '#a8703f', seed: 0.5 },
+  bag: { colour: '#a8703f', seed: 0.81 },
   hat: { colour: '#c9ad7f', seed: 0.5 },
-  glasses: { colour: '#3b2a20', seed: 0.5 },
+  glasses: { colour: '#3b2a20', seed: 0.6 },
   necklace: { colour: '#1f6b5a', seed: 0.5 },
-  tie: { colour: '#6e1f33', seed: 0.5 },
-  belt: { colour: '#5a3622', seed: 0.5 },
-  scarf: { colour: '#b5552f', seed: 0.5 },
+  tie: { colour: '#6e1f33', seed: 0.81 },
+  belt: { colour: '#5a3622', seed: 0.2 },
+  scarf: { colour: '#b5552f', seed: 0.81 },
 };
 
 export const ACCESSORY_NAMES = Object.keys(SAMPLES) as Accessory[];

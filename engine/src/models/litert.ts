@@ -6,7 +6,7 @@ import { compileFunction } from 'node:vm';
 import { loadLiteRt } from '@litertjs/core';
 import { compilePoseNetworks } from '../pose/compile';
 import type { PoseNetworks } from '../pose/networks';
-import { loadOnce } from './once';
+import { loadOnce, startInTurn } from './once';
 import { modelPath } from './paths';
 import { timeInference } from './timing';
 
@@ -36,7 +36,7 @@ function muteGpuWarning(): () => void {
   return () => (log.warn = warn);
 }
 
-const loadRuntime = loadOnce(async () => {
+async function startRuntime(): Promise<void> {
   const missing = Object.entries(workerGlobals()).filter(([name]) => !(name in globalThis));
   Object.assign(globalThis, Object.fromEntries(missing));
   const unmute = muteGpuWarning();
@@ -46,7 +46,9 @@ const loadRuntime = loadOnce(async () => {
     unmute();
     for (const [name] of missing) Reflect.deleteProperty(globalThis, name);
   }
-});
+}
+
+const loadRuntime = loadOnce(() => startInTurn(startRuntime));
 
 export const poseNetworks = loadOnce(async (): Promise<PoseNetworks> => {
   const [detector, landmarks] = await Promise.all([

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import '@tensorflow/tfjs-backend-wasm';
 import { loadGraphModelSync } from '@tensorflow/tfjs-converter';
 import { setBackend, tensor4d, tidy, type io } from '@tensorflow/tfjs-core';
-import { loadOnce } from './once';
+import { loadOnce, startInTurn } from './once';
 import { modelPath } from './paths';
 import { timeInference } from './timing';
 
@@ -26,7 +26,7 @@ const loadNetwork = loadOnce(async () => {
   const [graph, weights] = await Promise.all([
     readFile(modelPath('mobilenet-graph.json'), 'utf8'),
     readFile(modelPath('mobilenet-weights.bin')),
-    setBackend('wasm'),
+    startInTurn(() => setBackend('wasm')),
   ]);
   return loadGraphModelSync([JSON.parse(graph) as io.ModelJSON, new Uint8Array(weights).buffer]);
 });

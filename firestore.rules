@@ -188,12 +188,19 @@ service cloud.firestore {
     }
 
     match /planEntries/{id} {
+      // Rules know no time zones, so a day counts from when it begins in the earliest.
+      function hasBegun(parts) {
+        return timestamp.date(int(parts[0]), int(parts[1]), int(parts[2]))
+          <= request.time + duration.value(14, 'h');
+      }
+
       function isPlanEntry(data) {
         return isDate(data.date)
           && id == data.profileId + '_' + data.date
           && (data.outfitId == null || isId(data.outfitId))
-          && data.worn is bool
-          && isList(data.wornItemIds, 0, 7);
+          && isList(data.wornItemIds, 0, 7)
+          && data.worn == (data.wornItemIds.size() > 0)
+          && (!data.worn || hasBegun(data.date.split('-')));
       }
 
       allow read, delete: if ownsStored();

@@ -6,7 +6,11 @@ const VERBS = new Map<string, () => Promise<{ verb: Verb }>>([
   ['check', () => import('./verbs/check')],
   ['measure', () => import('./verbs/measure')],
   ['garment', () => import('./verbs/garment')],
+  ['product', () => import('./verbs/product')],
+  ['chart', () => import('./verbs/chart')],
+  ['scan', () => import('./verbs/scan')],
   ['try-on', () => import('./verbs/tryOn')],
+  ['stylist', () => import('./verbs/stylist')],
 ]);
 
 export async function runVerb([name = '', ...words]: string[]): Promise<object> {

@@ -10,8 +10,12 @@ export interface Rate {
 export const RATES = {
   uploadPart: { calls: 1000, minutes: 60 },
   garmentAnalysis: { calls: 600, minutes: 60 },
+  scan: { calls: 40, minutes: 60 },
   photoReading: { calls: 40, minutes: 60 },
+  shopReading: { calls: 600, minutes: 60 },
   tryOn: { calls: 300, minutes: 60 },
+  stylist: { calls: 300, minutes: 60 },
+  forecast: { calls: 120, minutes: 60 },
 } as const satisfies Record<string, Rate>;
 export type RatedWork = keyof typeof RATES;
 

@@ -1,4 +1,4 @@
-import { differenceCiede2000, nearest } from 'culori';
+import { differenceCiede2000, lab65, nearest } from 'culori';
 
 /** The shades that go by each name. The first is the swatch that stands for them. */
 const SHADES = {
@@ -26,12 +26,12 @@ export const COLOUR_NAMES = Object.keys(SHADES) as ColourName[];
 export const swatchOf = (name: ColourName): string => SHADES[name][0];
 
 const nearestShades = nearest(
-  COLOUR_NAMES.flatMap(name => SHADES[name].map(hex => ({ name, hex }))),
+  COLOUR_NAMES.flatMap(name => SHADES[name].map(hex => ({ name, colour: lab65(hex) ?? hex }))),
   differenceCiede2000(),
-  shade => shade.hex,
+  shade => shade.colour,
 );
 
 /** What a shopper would call a `#rrggbb` colour. */
 export function colourNameOf(hex: string): ColourName {
-  return nearestShades(hex, 1)[0]?.name ?? 'grey';
+  return nearestShades(lab65(hex) ?? hex, 1)[0]?.name ?? 'grey';
 }

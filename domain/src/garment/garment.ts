@@ -28,6 +28,18 @@ export const garmentDetailsSchema = z.object({
 });
 export type GarmentDetails = z.infer<typeof garmentDetailsSchema>;
 
+/** The details that the analysis suggests. */
+export const descriptionSchema = garmentDetailsSchema.pick({
+  name: true,
+  category: true,
+  subtype: true,
+  material: true,
+  colours: true,
+  seasons: true,
+  occasions: true,
+});
+export type Description = z.infer<typeof descriptionSchema>;
+
 /** A cut-out, and what can be corrected on it. */
 export const cutoutSchema = z.object({
   width: z.int(),
@@ -40,7 +52,7 @@ export const cutoutSchema = z.object({
 export type Cutout = z.infer<typeof cutoutSchema>;
 
 /** Rules cannot look inside a list, so an entry that no form would have saved is left out. */
-function validEntries<Entry>(entry: z.ZodType<Entry>) {
+export function validEntries<Entry>(entry: z.ZodType<Entry>) {
   return z
     .array(z.unknown())
     .transform(list => list.flatMap(raw => entry.safeParse(raw).data ?? []));
@@ -60,6 +72,8 @@ export const garmentSchema = garmentDetailsSchema.extend({
   /** What the photo was last read as. The owner may have said otherwise since. */
   readAs: z.object({ category: categorySchema, subtype: subtypeSchema }),
   source: z.enum(['photo', 'scan', 'shop']),
+  /** A scan saw it only edge-on or in part, so it cannot be tried on until it has a photo. */
+  needsFrontPhoto: z.boolean().default(false),
   productUrl: z.string().nullable(),
   owned: z.boolean(),
   status: z.enum(['owned', 'wishlist', 'bought', 'kept', 'returned']),
@@ -84,8 +98,9 @@ export function needsRereading({
   category,
   subtype,
   readAs,
-}: Pick<Garment, 'category' | 'subtype' | 'readAs'>): boolean {
-  return category !== readAs.category || subtype !== readAs.subtype;
+  needsFrontPhoto,
+}: Pick<Garment, 'category' | 'subtype' | 'readAs' | 'needsFrontPhoto'>): boolean {
+  return !needsFrontPhoto && (category !== readAs.category || subtype !== readAs.subtype);
 }
 
 const companionSchema = z.object({
@@ -94,6 +109,8 @@ const companionSchema = z.object({
   originalPath: mediaPathSchema,
   /** The packed reading that the renderer draws from. */
   readingPath: mediaPathSchema,
+  /** What a scan made of a glimpse. A front photo replaces whichever of these still stand. */
+  guesses: descriptionSchema.nullable().default(null),
 });
 export type GarmentCompanion = z.infer<typeof companionSchema>;
 

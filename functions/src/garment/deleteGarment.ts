@@ -5,6 +5,7 @@ import {
   garmentFolder,
   garments,
 } from '@hemline/domain';
+import { takeOutOfOutfits } from '../outfit/takeOutOfOutfits';
 import { adapters, callable, find, RUNTIMES, table, transact } from '../platform';
 
 /** Succeeds where the caller has no such garment, so that a retry finishes what a crash began. */
@@ -20,6 +21,7 @@ export const deleteGarment = callable(
       const deletion = { id, profileId: profile.id, updatedAt: Date.now() };
       transaction.set(table(garmentDeletions).doc(id), deletion);
     });
+    await takeOutOfOutfits(profile.id, id);
     await adapters.mediaStore.deleteFolder(garmentFolder({ profileId: profile.id, id }));
     return null;
   },

@@ -1,9 +1,17 @@
-import { rateWindows, tryOnFolder, tryOns, uploads } from '@hemline/domain';
+import {
+  forecastSnapshots,
+  rateWindows,
+  scanJobs,
+  tryOnFolder,
+  tryOns,
+  uploads,
+} from '@hemline/domain';
 import type { Query } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { eraseUpload } from '../media/uploads';
 import { adapters, pagesOf, RUNTIMES, table } from '../platform';
+import { expireScan } from '../scan/lifetime';
 import { erasePictures } from '../tryOn/discardTryOn';
 import { endTryOn } from '../tryOn/progress';
 
@@ -18,6 +26,7 @@ function chore<Doc>(due: (now: number) => Query<Doc>, tidy: (document: Doc) => P
 
 const CHORES = [
   chore(now => table(uploads).where('expiresAt', '<=', now), eraseUpload),
+  chore(now => table(scanJobs).where('expiresAt', '<=', now), expireScan),
   chore(
     now => table(tryOns).where('deadlineAt', '<=', now),
     tryOn => endTryOn(tryOn, 'render_timed_out'),
@@ -39,6 +48,10 @@ const CHORES = [
   chore(
     now => table(rateWindows).where('expiresAt', '<=', now),
     ({ id }) => table(rateWindows).doc(id).delete(),
+  ),
+  chore(
+    now => table(forecastSnapshots).where('expiresAt', '<=', now),
+    ({ id }) => table(forecastSnapshots).doc(id).delete(),
   ),
 ];
 

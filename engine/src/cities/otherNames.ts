@@ -1,0 +1,42 @@
+/** The list gives each place one name, sometimes the English one and sometimes the local one. */
+export const OTHER_CITY_NAMES = new Map(
+  Object.entries({
+    'Athens, GR': 'Athina',
+    'Bengaluru, IN': 'Bangalore',
+    'Brugge, BE': 'Bruges',
+    'Brussels, BE': 'Bruxelles',
+    'Chennai, IN': 'Madras',
+    'Copenhagen, DK': 'København',
+    'Florence, IT': 'Firenze',
+    'Genève, CH': 'Geneva',
+    'Gent, BE': 'Ghent',
+    'Göteborg, SE': 'Gothenburg',
+    'Hannover, DE': 'Hanover',
+    'Ho Chi Minh City, VN': 'Saigon',
+    'Kolkata, IN': 'Calcutta',
+    'Köln, DE': 'Cologne',
+    'Kyiv, UA': 'Kiev',
+    'Lisbon, PT': 'Lisboa',
+    'Luzern, CH': 'Lucerne',
+    'Marrakesh, MA': 'Marrakech',
+    'Mexico City, MX': 'Ciudad de México',
+    'Milan, IT': 'Milano',
+    'Moscow, RU': 'Moskva',
+    'Mumbai, IN': 'Bombay',
+    'Munich, DE': 'München',
+    'Naples, IT': 'Napoli',
+    'Nürnberg, DE': 'Nuremberg',
+    'Prague, CZ': 'Praha',
+    'Rome, IT': 'Roma',
+    'Sevilla, ES': 'Seville',
+    'The Hague, NL': 'Den Haag',
+    'Turin, IT': 'Torino',
+    'Venice, IT': 'Venezia',
+    'Vienna, AT': 'Wien',
+    'Warsaw, PL': 'Warszawa',
+  }),
+);
+
+export const OTHER_COUNTRY_NAMES = new Map(
+  Object.entries({ AE: 'UAE', GB: 'UK, Great Britain', NL: 'Holland', US: 'USA, America' }),
+);

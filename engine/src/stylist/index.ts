@@ -1,0 +1,2 @@
+export { advise, type Consultation, type StylistRequest } from './advise';
+export type { WardrobeItem } from './wardrobe/piece';

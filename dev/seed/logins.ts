@@ -1,4 +1,5 @@
 import type { Admin, Shopper } from '../clients';
+import { giveStarterWardrobe } from './starter';
 
 interface Login {
   email: string;
@@ -13,6 +14,7 @@ export const LOGINS: Login[] = [
     about: '20 credits',
     async fill(shopper, admin) {
       await admin.setCredits(shopper.profileId, 20);
+      await giveStarterWardrobe(shopper, admin);
     },
   },
   {
@@ -20,6 +22,7 @@ export const LOGINS: Login[] = [
     about: 'Premium',
     async fill(shopper, admin) {
       await admin.makePremium(shopper.profileId);
+      await giveStarterWardrobe(shopper, admin);
     },
   },
 ];

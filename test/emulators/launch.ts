@@ -55,6 +55,8 @@ async function offlineEnvironment(scratch: string, ports: Ports) {
   const state = JSON.stringify({ motd: { fetched: Date.now() }, usage: false });
   await writeFile(path.join(scratch, 'configstore/firebase-tools.json'), state);
   return {
+    // Firestore's emulator is too lightly used to repay Java's optimising compiler.
+    JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
     ...process.env,
     ...offCloud(ports),
     XDG_CONFIG_HOME: scratch,

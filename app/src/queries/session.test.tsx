@@ -60,8 +60,12 @@ async function signInAs(app, name) {
   await settle();
 }
 
-async function withWardrobe() {
+afterEach(async () => {
+  await act(() => running.result.current.signOut());
   await AsyncStorage.clear();
+});
+
+async function withWardrobe() {
   const app = await startApp();
   await signInAs(app, 'ann');
   await watchOn('garments').send([garment('tee', 10), garment('coat', 20)]);

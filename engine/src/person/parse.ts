@@ -17,8 +17,8 @@ export interface Parse extends Scene {
 }
 
 /** The scales that the parser was trained at: a whole body, and the closest crop. */
-const BODY_CELLS = 364;
-const MAX_TORSO_CELLS = 150;
+const BODY_CELLS = 280;
+const MAX_TORSO_CELLS = 116;
 const MARGIN_CELLS = { across: 32, down: 18 };
 const SIDE_MULTIPLE = 32;
 

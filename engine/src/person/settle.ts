@@ -9,6 +9,8 @@ const DOUBTFUL = 255;
 const LEAST_CHANCE = 0.01;
 /** The likeness granted to a region with no sure cell nearby, such as a strap or a narrow gap. */
 const UNSEEN = 0.06;
+/** Colours this alike tell nothing apart, so white cloth on a white wall is left to the parser. */
+const SAME = 0.3;
 
 /** A sunflower's spiral: dense near the middle, and reaching 14 cells. */
 const AROUND = Array.from({ length: 64 }, (_, i) => {
@@ -41,19 +43,23 @@ export function settleByColour(parse: Parse, regions: Mask): Mask {
       if (sure[cell] !== DOUBTFUL || data[cell * 4 + 3] === 0) continue;
       for (let region = 0; region < REGION_COUNT; region++) sums[region] = counts[region] = 0;
       for (const offset of AROUND) {
-        const [column, row] = [x + offset.x, y + offset.y];
+        const column = x + offset.x;
+        const row = y + offset.y;
         if (column < 0 || row < 0 || column >= width || row >= height) continue;
         const other = row * width + column;
         if (sure[other] === DOUBTFUL) continue;
-        sums[sure[other]] += likeness(data, cell * 4, data, other * 4) ** 2;
+        const alike = Math.min(SAME, likeness(data, cell * 4, data, other * 4));
+        sums[sure[other]] += alike * alike;
         counts[sure[other]]++;
       }
       for (let region = 0, best = 0; region < REGION_COUNT; region++) {
-        const chance = parse.chances[cell * REGION_COUNT + region];
-        const score = counts[region]
-          ? ((chance + LEAST_CHANCE) ** 1.5 * sums[region]) / counts[region]
-          : chance ** 1.5 * UNSEEN ** 2;
-        if (score > best) [best, settled.data[cell]] = [score, region];
+        const chance =
+          parse.chances[cell * REGION_COUNT + region] + (counts[region] && LEAST_CHANCE);
+        const fit = counts[region] ? sums[region] / counts[region] : UNSEEN * UNSEEN;
+        const score = chance * Math.sqrt(chance) * fit;
+        if (score <= best) continue;
+        best = score;
+        settled.data[cell] = region;
       }
     }
   }

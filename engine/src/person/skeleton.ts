@@ -1,14 +1,17 @@
-import { clamp, curveThrough, middleOf, SIDES, type Knot, type Path } from '../geometry';
+import { clamp, curveThrough, middleOf, SIDES, type Knot, type Path, type Side } from '../geometry';
 import { torsoLength, type Pose } from '../pose/pose';
 import { blankMask, type Mask, type Size } from '../raster';
 
 export const SKELETON_PLANES = 5;
 
+export const armOf = (pose: Pose, side: Side): Path =>
+  [pose.shoulder, pose.elbow, pose.wrist, pose.knuckles].map(joints => joints[side]);
+
 /** Arms, legs, torso and head as soft strokes, and how far down the body each row lies. */
 export function skeletonPlanes(size: Size, pose: Pose): Mask[] {
-  const { eye, mouth, shoulder, elbow, wrist, knuckles, hip, knee, ankle, toe } = pose;
+  const { eye, mouth, shoulder, hip, knee, ankle, toe } = pose;
   const draw = (paths: Path[], reach: number) => strokes(size, paths, reach * torsoLength(pose));
-  const arms = SIDES.map(side => [shoulder[side], elbow[side], wrist[side], knuckles[side]]);
+  const arms = SIDES.map(side => armOf(pose, side));
   const legs = SIDES.map(side => [hip[side], knee[side], ankle[side], toe[side]]);
   return [
     draw(arms, 0.16),

@@ -1,10 +1,11 @@
 // Removes the islands that no body could have.
-import { greatest, maxIndex } from 'd3-array';
-import { distance, middleOf, type Point } from '../geometry';
-import { torsoLength, type Pose } from '../pose/pose';
-import { islandsOf, maskWhere, type Mask } from '../raster';
+import { max, maxIndex, mean } from 'd3-array';
+import { distance, middleOf, SIDES } from '../geometry';
+import { torsoLength } from '../pose/pose';
+import { blankMask, islandsOf, type Mask } from '../raster';
+import { REGION_COUNT, type Parse } from './parse';
 import { Region } from './reading';
-import type { Scene } from './scene';
+import { armOf, strokes } from './skeleton';
 
 /** The fewest cells that an island of each region may have. A cell is about half a centimetre. */
 const SMALLEST: Record<Region, number> = {
@@ -12,62 +13,75 @@ const SMALLEST: Record<Region, number> = {
   [Region.hair]: 20,
   [Region.skin]: 14,
   [Region.upper]: 40,
-  [Region.lower]: 90,
+  [Region.lower]: 140,
   [Region.shoes]: 24,
   [Region.hat]: 140,
   [Region.carried]: 140,
 };
 
 /** Changes `regions` in place. */
-export function removeStrays(regions: Mask, { matte, pose }: Scene): void {
-  const { width, data } = regions;
-  const pointOf = (cell: number) => ({ x: cell % width, y: Math.floor(cell / width) });
+export function removeStrays(regions: Mask, parse: Parse): void {
+  const { data } = regions;
+  const mask = blankMask(regions);
+  const islandsBetween = (lowest: number, highest: number) => {
+    for (let cell = 0; cell < data.length; cell++) {
+      mask.data[cell] = data[cell] >= lowest && data[cell] <= highest ? 255 : 0;
+    }
+    return mask.data.includes(255) ? islandsOf(mask) : [];
+  };
+
+  const isMisplaced = anatomyOf(parse);
   for (const region of Object.values(Region).reverse()) {
-    if (!data.includes(region)) continue;
-    for (const island of islandsOf(maskWhere(regions, cell => data[cell] === region))) {
-      const misplaced = isMisplaced(region, island, pointOf, pose);
-      if (misplaced || island.length < SMALLEST[region]) absorb(regions, island);
+    for (const island of islandsBetween(region, region)) {
+      const isStray = island.length < SMALLEST[region] || isMisplaced(region, island);
+      if (isStray) absorb(regions, island, parse);
     }
   }
-  for (const island of islandsOf(maskWhere(regions, cell => data[cell] > 0)).slice(1)) {
-    const covered = island.reduce((sum, cell) => sum + matte.data[cell], 0) / island.length;
-    if (covered < 0.5) for (const cell of island) data[cell] = Region.background;
+  for (const island of islandsBetween(1, REGION_COUNT).slice(1)) {
+    const isInMatte = (mean(island, cell => parse.matte.data[cell]) ?? 0) > 0.5;
+    if (!isInMatte) for (const cell of island) data[cell] = Region.background;
   }
 }
 
-function isMisplaced(
-  region: Region,
-  island: Int32Array,
-  pointOf: (cell: number) => Point,
-  pose: Pose,
-): boolean {
-  const top = pointOf(island[0]);
-  const bottom = () => pointOf(greatest(island) ?? 0).y;
-  switch (region) {
-    case Region.hair:
-    case Region.hat:
-      return distance(top, middleOf(pose.ear)) > 0.7 * torsoLength(pose);
-    case Region.upper:
-      return top.y > middleOf(pose.knee).y;
-    case Region.lower:
-      return bottom() < middleOf(pose.hip).y - 0.4 * torsoLength(pose);
-    case Region.shoes:
-      return bottom() < middleOf(pose.knee).y;
-    default:
-      return false;
-  }
+function anatomyOf({ view, pose, chances }: Parse) {
+  const torso = torsoLength(pose);
+  const neck = [middleOf(pose.eye), middleOf(pose.shoulder)];
+  const bones = strokes(view, [neck, ...SIDES.map(side => armOf(pose, side))], 0.08 * torso);
+
+  return (region: Region, island: Int32Array): boolean => {
+    const top = { x: island[0] % view.width, y: island[0] / view.width };
+    const bottom = () => (max(island) ?? 0) / view.width;
+    const isDoubted = () =>
+      (mean(island, cell => chances[cell * REGION_COUNT + region]) ?? 0) < 0.75;
+    switch (region) {
+      case Region.hair:
+        return distance(top, middleOf(pose.ear)) > 0.7 * torso;
+      case Region.hat:
+        return top.y > middleOf(pose.eye).y;
+      case Region.skin:
+        return isDoubted() && !island.some(cell => bones.data[cell] > 0);
+      case Region.upper:
+        return top.y > middleOf(pose.knee).y;
+      case Region.lower:
+        return bottom() < middleOf(pose.hip).y - 0.4 * torso;
+      case Region.shoes:
+        return bottom() < middleOf(pose.knee).y;
+      default:
+        return false;
+    }
+  };
 }
 
-/** Gives an island to the region that it shares most of its border with. */
-function absorb({ width, data }: Mask, island: Int32Array): void {
-  const borders = Object.values(Region).map(() => 0);
+/** Gives an island to the likeliest of the person's regions that border it. */
+function absorb({ width, data }: Mask, island: Int32Array, { chances }: Parse): void {
+  const claims = new Float64Array(REGION_COUNT);
   for (const cell of island) {
     for (const other of [cell - 1, cell + 1, cell - width, cell + width]) {
-      if (other >= 0 && other < data.length && data[other] !== data[cell]) borders[data[other]]++;
+      if (data[other] > 0 && data[other] !== data[cell]) {
+        claims[data[other]] += chances[cell * REGION_COUNT + data[other]] + 0.01;
+      }
     }
   }
-  // Whatever a part of the body is called, it is still a part of the body.
-  borders[Region.background] = Math.min(borders[Region.background], 0.5);
-  const heir = maxIndex(borders);
+  const heir = maxIndex(claims);
   for (const cell of island) data[cell] = heir;
 }

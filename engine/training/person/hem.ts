@@ -1,6 +1,6 @@
 import { middleOf, mix } from '../../src/geometry';
 import { torsoLength } from '../../src/pose/pose';
-import type { Dice } from './dice';
+import type { Dice } from '../common/dice';
 import { clothTone } from './palette';
 import { dye, pixelsByItem } from './recolour';
 import type { Stage } from './stage';
@@ -12,13 +12,13 @@ import type { Stage } from './stage';
 export function moveHem(stage: Stage, dice: Dice): void {
   const { view, items, kinds, pose } = stage;
   const hips = middleOf(pose.hip);
-  const level = mix(middleOf(pose.shoulder).y, hips.y, dice.between(0.5, 1.25));
-  const [slant, sag] = [dice.between(-0.1, 0.1), dice.between(-0.2, 0.6) / torsoLength(pose)];
+  const level = mix(middleOf(pose.shoulder).y, hips.y, dice.within(0.5, 1.25));
+  const [slant, sag] = [dice.within(-0.1, 0.1), dice.within(-0.2, 0.6) / torsoLength(pose)];
   const isAbove = (pixel: number) => {
     const x = (pixel % view.width) - hips.x;
     return Math.floor(pixel / view.width) < level + slant * x - sag * x * x;
   };
-  const [colour, contrast] = [clothTone(dice), dice.between(0.3, 0.8)];
+  const [colour, contrast] = [clothTone(dice), dice.within(0.3, 0.8)];
   const relabel = (pixels: number[], kind: 'upper' | 'lower') => {
     const item = kinds.indexOf(kind);
     for (const pixel of pixels) items.data[pixel] = item;

@@ -30,6 +30,8 @@ const KINDS = {
 };
 export type Kind = keyof typeof KINDS | 'unsure';
 
+export const CLOTH: readonly Kind[] = ['upper', 'lower', 'dress', 'suit'];
+
 export function kindOf(item: string): Kind {
   const kinds = Object.keys(KINDS) as (keyof typeof KINDS)[];
   return kinds.find(kind => KINDS[kind].includes(item)) ?? 'unsure';

@@ -1,6 +1,6 @@
 import { mix } from '../../src/geometry';
 import type { Rgb } from '../../src/pose/face';
-import type { Dice } from './dice';
+import type { Dice } from '../common/dice';
 
 /** As cameras record them, darkest first. Half of the range is dark, which the photos lack. */
 const SKIN: Rgb[] = [
@@ -26,18 +26,18 @@ const HAIR: Rgb[] = [
 const rgbOf = (valueOf: (channel: number) => number): Rgb => [valueOf(0), valueOf(1), valueOf(2)];
 
 export const near = (colour: Rgb, spread: number, dice: Dice): Rgb =>
-  rgbOf(channel => colour[channel] * dice.between(1 - spread, 1 + spread));
+  rgbOf(channel => colour[channel] * dice.within(1 - spread, 1 + spread));
 
 function along(ramp: Rgb[], dice: Dice): Rgb {
-  const place = dice.between(0, ramp.length - 1);
+  const place = dice.within(0, ramp.length - 1);
   const [from, to] = ramp.slice(Math.floor(place));
   const colour = rgbOf(channel => mix(from[channel], to[channel], place % 1));
   return near(colour, 0.03, dice);
 }
 
 function greyish(low: number, high: number, tint: number, dice: Dice): Rgb {
-  const level = dice.between(low, high);
-  const warmth = dice.between(-0.5, 1) * tint;
+  const level = dice.within(low, high);
+  const warmth = dice.within(-0.5, 1) * tint;
   return near([level * (1 + warmth), level, level * (1 - warmth)], tint / 3, dice);
 }
 
@@ -47,9 +47,9 @@ export const paleTone = (dice: Dice): Rgb => greyish(190, 245, 0.04, dice);
 export const darkTone = (dice: Dice): Rgb => greyish(16, 50, 0.15, dice);
 
 export function anyTone(dice: Dice): Rgb {
-  const grey = dice.between(30, 225);
-  const vividness = dice.next();
-  return rgbOf(() => mix(grey, dice.between(0, 255), vividness));
+  const grey = dice.within(30, 225);
+  const vividness = dice.roll();
+  return rgbOf(() => mix(grey, dice.within(0, 255), vividness));
 }
 
 export const clothTone = (dice: Dice): Rgb =>

@@ -3,12 +3,11 @@ import { between, middleOf } from '../../src/geometry';
 import { meanColour, type Rgb } from '../../src/pose/face';
 import { torsoLength } from '../../src/pose/pose';
 import { lumaAt, type Picture } from '../../src/raster';
-import type { Dice } from './dice';
-import { IGNORED, type Kind } from './labels';
+import type { Dice } from '../common/dice';
+import { CLOTH, IGNORED, type Kind } from './labels';
 import { clothTone, hairTone, near, skinTone } from './palette';
 import type { Stage } from './stage';
 
-const CLOTH: readonly Kind[] = ['upper', 'lower', 'dress', 'suit'];
 const EXTRAS: readonly Kind[] = ['shoes', 'hat', 'carried'];
 
 export interface Wardrobe {
@@ -18,7 +17,7 @@ export interface Wardrobe {
   prints: Picture;
 }
 
-export function pixelsByItem({ items, kinds }: Stage): number[][] {
+export function pixelsByItem({ items, kinds }: Pick<Stage, 'items' | 'kinds'>): number[][] {
   const pixels = kinds.map((): number[] => []);
   for (let pixel = 0; pixel < items.data.length; pixel++) {
     const item = items.data[pixel];
@@ -32,24 +31,26 @@ export function recolour(stage: Stage, { matching, prints }: Wardrobe, dice: Dic
   pixelsByItem(stage).forEach((pixels, item) => {
     const kind = kinds[item];
     if (pixels.length === 0) return;
-    if (kind === 'skin' && dice.chance(0.55)) tan(view, pixels, skinTone(dice), dice);
+    if (kind === 'skin' && dice.chance(0.55)) {
+      const tone = skinTone(dice);
+      // Highlights stand out more on darker skin.
+      tan(view, pixels, tone, tone[1] < 130 ? dice.within(1, 1.6) : dice.within(0.55, 1));
+    }
     if (kind === 'hair' && dice.chance(0.3)) dye(view, pixels, hairTone(dice), 1);
     if (!CLOTH.includes(kind) && !EXTRAS.includes(kind)) return;
 
     if (matching && dice.chance(0.8)) {
-      dye(view, pixels, near(matching, 0.025, dice), dice.between(0.3, 0.7));
+      dye(view, pixels, near(matching, 0.025, dice), dice.within(0.3, 0.7));
     } else if (dice.chance(0.4)) {
-      dye(view, pixels, clothTone(dice), dice.between(0.4, 1));
+      dye(view, pixels, clothTone(dice), dice.within(0.4, 1));
     }
     if (CLOTH.includes(kind) && dice.chance(0.06)) stripe(stage, pixels, dice);
     if (kind === 'upper' && dice.chance(0.12)) print(stage, pixels, prints, dice);
   });
 }
 
-function tan(view: Picture, pixels: number[], tone: Rgb, dice: Dice): void {
+export function tan(view: Picture, pixels: number[], tone: Rgb, contrast: number): void {
   const mean = meanColour(view, pixels);
-  // Highlights stand out more on darker skin.
-  const contrast = tone[1] < mean[1] ? dice.between(1, 1.7) : dice.between(0.7, 1);
   for (let channel = 0; channel < 3; channel++) {
     const curve = Uint8ClampedArray.from(
       { length: 256 },
@@ -73,18 +74,18 @@ export function dye(view: Picture, pixels: number[], colour: Rgb, contrast: numb
 }
 
 function stripe({ view, pose }: Stage, pixels: number[], dice: Dice): void {
-  const period = torsoLength(pose) * dice.between(0.05, 0.35);
-  const slant = dice.between(0, 0.1);
+  const period = torsoLength(pose) * dice.within(0.05, 0.35);
+  const slant = dice.within(0, 0.1);
   const placeOf = (pixel: number) => Math.floor(pixel / view.width) + slant * (pixel % view.width);
   const striped = pixels.filter(pixel => placeOf(pixel) % period < period / 2);
   dye(view, striped, clothTone(dice), 0.7);
 }
 
 function print({ view, pose }: Stage, pixels: number[], prints: Picture, dice: Dice): void {
-  const centre = between(middleOf(pose.shoulder), middleOf(pose.hip), dice.between(0.25, 0.45));
-  const halfWidth = torsoLength(pose) * dice.between(0.1, 0.25);
-  const halfHeight = torsoLength(pose) * dice.between(0.05, 0.25);
-  const [column, row] = [prints.width / 2, prints.height * dice.between(0.25, 0.7)];
+  const centre = between(middleOf(pose.shoulder), middleOf(pose.hip), dice.within(0.25, 0.45));
+  const halfWidth = torsoLength(pose) * dice.within(0.1, 0.25);
+  const halfHeight = torsoLength(pose) * dice.within(0.05, 0.25);
+  const [column, row] = [prints.width / 2, prints.height * dice.within(0.25, 0.7)];
   const zoom = prints.width / torsoLength(pose) / 2;
   for (const pixel of pixels) {
     const x = (pixel % view.width) - centre.x;

@@ -2,7 +2,7 @@ import { middleOf, mix } from '../../src/geometry';
 import type { Rgb } from '../../src/pose/face';
 import { torsoLength } from '../../src/pose/pose';
 import { boxBlur, maskWhere, valueAt } from '../../src/raster';
-import type { Dice } from './dice';
+import type { Dice } from '../common/dice';
 import { IGNORED } from './labels';
 import { anyTone, near, skinTone } from './palette';
 import type { Stage } from './stage';
@@ -13,16 +13,16 @@ export function moveIndoors({ view, items, pose }: Stage, wall: Rgb, dice: Dice)
   const torso = torsoLength(pose);
   const body = maskWhere(view, pixel => items.data[pixel] > 0 && items.data[pixel] !== IGNORED);
   const cover = boxBlur(body, 1).data;
-  const shadow = boxBlur(body, torso * dice.between(0.02, 0.12));
-  const depth = dice.chance(0.6) ? dice.between(0.05, 0.4) / 255 : 0;
-  const cast = { x: torso * dice.between(-0.3, 0.3), y: torso * dice.between(0, 0.15) };
-  const slope = { x: dice.between(-0.15, 0.15) / width, y: dice.between(-0.15, 0.15) / height };
-  const floorRow = middleOf(pose.ankle).y - torso * dice.between(0, 0.6);
+  const shadow = boxBlur(body, torso * dice.within(0.02, 0.12));
+  const depth = dice.chance(0.6) ? dice.within(0.05, 0.4) / 255 : 0;
+  const cast = { x: torso * dice.within(-0.3, 0.3), y: torso * dice.within(0, 0.15) };
+  const slope = { x: dice.within(-0.15, 0.15) / width, y: dice.within(-0.15, 0.15) / height };
+  const floorRow = middleOf(pose.ankle).y - torso * dice.within(0, 0.6);
   // Wood has the colours of skin.
   const floor = dice.chance(0.6) ? near(wall, 0.04, dice) : dice.pick([anyTone, skinTone])(dice);
   const door = dice.pick([anyTone, skinTone])(dice);
-  const doorLeft = dice.chance(0.25) ? width * dice.between(-0.6, 0.9) : Infinity;
-  const doorRight = doorLeft + width * dice.between(0.1, 0.9);
+  const doorLeft = dice.chance(0.25) ? width * dice.within(-0.6, 0.9) : Infinity;
+  const doorRight = doorLeft + width * dice.within(0.1, 0.9);
 
   for (let y = 0, pixel = 0; y < height; y++) {
     for (let x = 0; x < width; x++, pixel++) {

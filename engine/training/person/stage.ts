@@ -3,7 +3,7 @@ import { middleOf, mix, scale, subtract } from '../../src/geometry';
 import { sceneOf, type Scene } from '../../src/person/scene';
 import { frameAround, intoFrame, viewThrough, type Frame } from '../../src/pose/frame';
 import { blankMask, valueAt, type Mask, type Size } from '../../src/raster';
-import type { Dice } from './dice';
+import type { Dice } from '../common/dice';
 import { IGNORED, type Kind } from './labels';
 import type { LabelledPhoto } from './photos';
 
@@ -17,27 +17,27 @@ export type Crop = 'whole' | 'toThighs' | 'headless' | 'fromWaist';
 /** The first and last rows of the photo that a crop keeps. */
 function rowsOf({ figure: { pose }, extent }: LabelledPhoto, crop: Crop, dice: Dice) {
   const [shoulders, hips, knees] = [pose.shoulder, pose.hip, pose.knee].map(at => middleOf(at).y);
-  const thighs = mix(hips, knees, dice.between(0.15, 1.2));
+  const thighs = mix(hips, knees, dice.within(0.15, 1.2));
   const feet = extent.top + extent.height;
   return {
     whole: [extent.top, feet],
     toThighs: [extent.top, thighs],
-    headless: [mix(pose.nose.y, shoulders, dice.between(0, 0.6)), dice.chance(0.7) ? thighs : feet],
-    fromWaist: [mix(shoulders, hips, dice.between(0.15, 0.6)), feet],
+    headless: [mix(pose.nose.y, shoulders, dice.within(0, 0.6)), dice.chance(0.7) ? thighs : feet],
+    fromWaist: [mix(shoulders, hips, dice.within(0.15, 0.6)), feet],
   }[crop];
 }
 
 export function stageOf(source: LabelledPhoto, size: Size, crop: Crop, dice: Dice): Stage {
   const { extent, figure } = source;
   const [top, bottom] = rowsOf(source, crop, dice);
-  const rows = Math.max(bottom - top, extent.height * 0.68) * dice.between(0.96, 1.12);
+  const rows = Math.max(bottom - top, extent.height * 0.68) * dice.within(0.96, 1.12);
   const step = rows / size.height;
   const centre = {
-    x: extent.left + extent.width / 2 + dice.between(-0.12, 0.12) * size.width * step,
-    y: (top + bottom) / 2 + dice.between(-0.03, 0.01) * rows,
+    x: extent.left + extent.width / 2 + dice.within(-0.12, 0.12) * size.width * step,
+    y: (top + bottom) / 2 + dice.within(-0.03, 0.01) * rows,
   };
-  const widening = dice.chance(0.3) ? dice.between(1.15, 1.5) : dice.between(0.92, 1.15);
-  const upright = frameAround(centre, size, step, dice.between(-0.07, 0.07));
+  const widening = dice.chance(0.3) ? dice.within(1.15, 1.5) : dice.within(0.92, 1.15);
+  const upright = frameAround(centre, size, step, dice.within(-0.07, 0.07));
   const frame = squeezed(upright, dice.pick([-1, 1]) / widening);
 
   const view = viewThrough(source.photo, frame);

@@ -1,12 +1,14 @@
 // Writes endless training samples to standard output: feature planes, then a plane of regions.
-import { pipeline } from 'node:stream/promises';
 import { bisectRight, cumsum } from 'd3-array';
 import { featuresOf } from '../../src/person/features';
 import type { Scene } from '../../src/person/scene';
 import { faceColour } from '../../src/pose/face';
 import { movePose, torsoLength } from '../../src/pose/pose';
-import { boxBlur, fieldOf, type Picture } from '../../src/raster';
-import { diceOf } from './dice';
+import { boxBlur, fieldOf } from '../../src/raster';
+import { Dice } from '../common/dice';
+import { reshoot } from '../common/reshoot';
+import { streamOut } from '../common/streamOut';
+import { openArmGaps } from './gaps';
 import { growAfro } from './hair';
 import { moveHem } from './hem';
 import { regionsOf } from './labels';
@@ -20,7 +22,7 @@ const SHOP_CROPS: Crop[] = ['toThighs', 'toThighs', 'headless', 'fromWaist'];
 
 const [photos, figures, width, height, seed] = process.argv.slice(2);
 const size = { width: Number(width), height: Number(height) };
-const dice = diceOf(Number(seed));
+const dice = new Dice(Number(seed));
 const sources = await loadPhotos({ photos, figures }, 'training');
 const odds = cumsum(sources, weightOf);
 
@@ -32,36 +34,20 @@ function weightOf({ photo, items, kinds, figure }: LabelledPhoto): number {
   return (0.4 + Math.min(bare, 0.35) * 10) * (green < 105 ? 2 : 1);
 }
 
-/** Another camera: exposure, white balance, contrast and grain. */
-function reshoot({ data }: Picture): void {
-  const [gain, gamma] = [dice.between(0.8, 1.1), dice.between(0.8, 1.25)];
-  const grain = dice.chance(0.4) ? dice.between(1, 9) : 0;
-  const [red, green, blue] = [0.06, 0.02, 0.06].map(cast => {
-    const white = 255 * gain * dice.between(1 - cast, 1 + cast);
-    return Float32Array.from({ length: 256 }, (_, value) => white * (value / 255) ** gamma);
-  });
-  for (let at = 0; at < data.length; at += 4) {
-    const noise = grain && grain * (dice.next() - 0.5);
-    data[at] = red[data[at]] + noise;
-    data[at + 1] = green[data[at + 1]] + noise;
-    data[at + 2] = blue[data[at + 2]] + noise;
-  }
-}
-
 /** The pose model's mistakes: a matte that swells over gaps, and joints out of place. */
 function misread({ view, matte, pose }: Scene, crop: Crop): Scene {
   const slip = torsoLength(pose) * (crop === 'fromWaist' ? 0.1 : 0.02);
-  const slipped = (value: number) => value + dice.between(-slip, slip);
+  const slipped = (value: number) => value + dice.within(-slip, slip);
   const moved = movePose(pose, ({ x, y }) => ({ x: slipped(x), y: slipped(y) }));
   if (dice.chance(0.6)) return { view, matte, pose: moved };
-  const { data } = boxBlur(matte, size.height * dice.between(0.004, 0.014));
-  const swell = dice.between(0.9, 1.9);
+  const { data } = boxBlur(matte, size.height * dice.within(0.004, 0.014));
+  const swell = dice.within(0.9, 1.9);
   return { view, matte: fieldOf(view, pixel => Math.min(1, data[pixel] * swell)), pose: moved };
 }
 
 function* samples(): Generator<Uint8Array> {
   for (;;) {
-    const source = sources[bisectRight(odds, dice.next() * odds[odds.length - 1])];
+    const source = sources[bisectRight(odds, dice.roll() * odds[odds.length - 1])];
     const crop = dice.chance(0.7) ? 'whole' : dice.pick(SHOP_CROPS);
     const stage = stageOf(source, size, crop, dice);
     const indoors = dice.chance(crop === 'whole' ? 0.45 : 0.8);
@@ -71,15 +57,13 @@ function* samples(): Generator<Uint8Array> {
     recolour(stage, { matching, prints: dice.pick(sources).photo }, dice);
     if (!matching && dice.chance(0.22)) moveHem(stage, dice);
     if (dice.chance(0.1)) growAfro(stage, dice);
+    if (indoors && dice.chance(0.75)) openArmGaps(stage, dice);
     if (indoors) moveIndoors(stage, wall, dice);
-    reshoot(stage.view);
+    reshoot(stage.view, dice);
 
     yield featuresOf(misread(stage, crop));
     yield regionsOf(stage.items, stage.kinds, stage.pose).data;
   }
 }
 
-await pipeline(samples, process.stdout).catch((error: unknown) => {
-  // The trainer closes the pipe when it has had enough.
-  if ((error as NodeJS.ErrnoException).code !== 'EPIPE') throw error;
-});
+await streamOut(samples);

@@ -2,7 +2,7 @@ import { range } from 'd3-array';
 import { middleOf, mix, OUTWARD, pairOf, SIDES, smoothstep, spanOf } from '../../geometry';
 import type { Curve, Pair, Side } from '../../geometry';
 import { Region } from '../../person/reading';
-import { strokes } from '../../person/skeleton';
+import { armOf, strokes } from '../../person/skeleton';
 import { valueAt, type Mask } from '../../raster';
 import { Part, type TorsoShape } from '../reading';
 import { edgeThrough, firstWhere } from './edges';
@@ -19,7 +19,7 @@ export function layTorso(layout: Layout, upright: Upright): TorsoShape {
   const sleeves = readSleeves(upright);
   const arms = strokes(
     regions,
-    SIDES.map(side => [pose.shoulder, pose.elbow, pose.wrist, pose.knuckles].map(at => at[side])),
+    SIDES.map(side => armOf(pose, side)),
     (sleeves ? 5 : 4) * cm,
   );
   const armpitY = middleOf(pose.shoulder).y + ARMHOLE_CM * cm;

@@ -24,14 +24,16 @@ export async function checkPhoto(picture: Picture, networks: PoseNetworks): Prom
   const light = lightFailures(picture, figure);
   // In the dark there is no telling whether anyone is there.
   if (!figure) return failed(light.includes('too_dark') ? light : ['no_person', ...light]);
+  if (people && (await hasCompany(picture, people, networks))) {
+    return failed(['several_people', ...light]);
+  }
 
-  const framing = framingFailures(figure.pose, picture);
+  const framing = framingFailures(figure, picture);
   // Without a face, front and back look alike.
   const stance = framing.includes('cropped_head')
     ? []
     : stanceFailures(figure.pose, !framing.includes('cropped_legs'));
   const failures = [...framing, ...stance, ...light];
-  if (people && (await hasCompany(picture, people, networks))) failures.unshift('several_people');
   if (failures.length > 0) return failed(failures);
   return { passed: true, failures, advice: adviceFor(picture, figure) };
 }

@@ -21,7 +21,9 @@ export async function hasCompany(
   const inView = ({ x }: Point) => Math.min(x, picture.width - x) > 0.35 * torso;
   for (const other of others.slice(0, MAX_LOOKS)) {
     // With two people side by side, the landmark model settles on one of them from either guess.
-    const asTall = radiusOf(other) > 0.8 * radiusOf(main.circle);
+    const asTall =
+      radiusOf(other) > 0.8 * radiusOf(main.circle) &&
+      other.face.y < main.pose.nose.y + 0.5 * torso;
     if (asTall && other.score > SURE_HEAD && inView(other.face)) return true;
 
     const pose = (await findFigure(picture, other, networks))?.pose;

@@ -99,6 +99,7 @@ export const aTryOn = (garment, changes) => ({
   garmentIds: [garment.id],
   pieces: [{ name: garment.name, category: garment.category }],
   photoId: 'elsewhere',
+  uploadId: randomUUID(),
   status: 'done',
   stage: null,
   failure: null,

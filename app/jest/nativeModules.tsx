@@ -48,4 +48,8 @@ function BottomSheetModal({ ref, children }) {
   return open ? children : null;
 }
 
-export const bottomSheet = { ...require('@gorhom/bottom-sheet/mock'), BottomSheetModal };
+export const bottomSheet = {
+  ...require('@gorhom/bottom-sheet/mock'),
+  BottomSheetModal,
+  useBottomSheetScrollableCreator: () => undefined,
+};

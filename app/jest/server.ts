@@ -24,7 +24,10 @@ export const server = {
   uploads: [],
 
   put(collection, document) {
-    store(collection.name, document.id, collection.write(document));
+    const stored = collection.write(document);
+    // Read once, so that a test's invalid document fails here and not inside a listener.
+    collection.read(stored);
+    store(collection.name, document.id, stored);
     return document;
   },
   get: (collection, id) => collection.read(documentsOf(collection.name).get(id)),

@@ -5,6 +5,7 @@ import { type Size, useLayoutSize } from './useLayoutSize';
 interface Props {
   /** Width over height. */
   aspect: number;
+  testID: string;
   children: (size: Size) => ReactNode;
 }
 
@@ -14,11 +15,11 @@ export function fitWithin(room: Size, aspect: number): Size {
 }
 
 /** Centres the largest box of the given proportions in the room available. */
-export function AspectFit({ aspect, children }: Props) {
+export function AspectFit({ aspect, testID, children }: Props) {
   const [room, onLayout] = useLayoutSize();
   const size = fitWithin(room, aspect);
   return (
-    <View style={styles.room} onLayout={onLayout}>
+    <View testID={testID} style={styles.room} onLayout={onLayout}>
       {size.width > 0 && <View style={[styles.box, size]}>{children(size)}</View>}
     </View>
   );

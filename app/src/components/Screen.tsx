@@ -40,7 +40,10 @@ export function Screen({ testID, header, footer, layout = 'scroll', inTab, child
       )}
       {footer ? (
         <AboveKeyboard>
-          <View style={styles.footer} onLayout={onFooterLayout}>
+          <View
+            style={[styles.footer, layout === 'fill' && styles.underPictures]}
+            onLayout={onFooterLayout}
+          >
             {footer}
           </View>
         </AboveKeyboard>
@@ -59,6 +62,7 @@ const useStyles = themedStyles(colours => ({
     paddingTop: space.sm,
     paddingBottom: space.lg,
   },
+  underPictures: { paddingHorizontal: margin.pictures },
   footer: {
     gap: space.sm,
     paddingHorizontal: margin.text,

@@ -45,7 +45,7 @@ export type Scheme = keyof typeof palettes;
 export const overPhoto = {
   ink: '#FFFFFF',
   onInk: light.ink,
-  tint: 'rgba(24, 22, 20, 0.28)',
+  tint: 'rgba(24, 22, 20, 0.2)',
   veil: 'rgba(24, 22, 20, 0.72)',
   scrim: 'rgba(14, 13, 12, 0.6)',
   thread: light.thread,

@@ -32,6 +32,8 @@ const resultSchema = z.object({
   hdPath: mediaPathSchema.nullable(),
   width: z.int(),
   height: z.int(),
+  /** How far across the picture the new clothes are, so that a narrow view can stay on them. */
+  centreX: z.number().default(0.5),
   /** One for each garment, in order; null for shoes and accessories. */
   fits: z.array(drawnFitSchema.nullable()),
 });

@@ -22,14 +22,17 @@ async function openRoom(tryOn: TryOn, { body }: TryOnPlan) {
  * the photo once, and returns a function that draws any of the plan's pictures as a JPEG.
  */
 export async function openStudio(tryOn: TryOn, plan: TryOnPlan) {
-  const [room, readings, { encodeJpeg }] = await Promise.all([
+  const [room, readings, { boundsOf, encodeJpeg }] = await Promise.all([
     openRoom(tryOn, plan),
     Promise.all(plan.garments.map(({ id }) => loadReading(tryOn.profileId, id))),
     import('@hemline/engine/raster'),
   ]);
   return async ({ draws }: PlannedPicture, quality: TryOn['quality']) => {
     const pieces = readings.map((garment, index) => ({ garment, size: draws[index] ?? {} }));
-    const { picture, fits } = await room.dress(pieces, quality);
-    return { jpeg: await encodeJpeg(picture), width: picture.width, height: picture.height, fits };
+    const { picture, mask, fits } = await room.dress(pieces, quality);
+    const { width, height } = picture;
+    const clothes = boundsOf(mask) ?? { left: 0, width: mask.width };
+    const centreX = (clothes.left + clothes.width / 2) / mask.width;
+    return { jpeg: await encodeJpeg(picture), width, height, centreX, fits };
   };
 }

@@ -2,10 +2,10 @@ import type { TryOn } from '@hemline/domain';
 import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Stack, Sweep, Text, Tile } from '@/components';
+import { Portrait, Stack, Sweep, Text, Tile } from '@/components';
 import { usePicture } from '@/queries/pictures';
 import { usePhotoUri } from '@/stores/referencePhoto';
-import { space } from '@/theme';
+import { space, TILE_ASPECT } from '@/theme';
 import { describeLook } from '../result/useResultPicture';
 
 const BADGES: Partial<Record<TryOn['status'], 'drawing' | 'failed' | 'undecided'>> = {
@@ -20,7 +20,9 @@ export function LookTile({ tryOn, onPress }: { tryOn: TryOn; onPress: () => void
   const picture = usePicture(tryOn.resultUrl).data;
   const before = usePhotoUri(tryOn.resultUrl ? undefined : tryOn.photoId) ?? undefined;
   const badge = BADGES[tryOn.status];
-  const size = tryOn.results[0]?.size;
+  const [result] = tryOn.results;
+  const size = result?.size;
+  const wide = result && result.width / result.height > TILE_ASPECT;
   const facts =
     badge === 'undecided'
       ? [t('until', { date: format(tryOn.expiresAt, 'd MMM') })]
@@ -30,12 +32,13 @@ export function LookTile({ tryOn, onPress }: { tryOn: TryOn; onPress: () => void
     <>
       <Tile
         shows="photo"
-        uri={picture ?? before}
+        uri={wide ? undefined : (picture ?? before)}
         label={describeLook(tryOn)}
         badge={badge && t(badge)}
         testID="looks-look"
         onPress={onPress}
       >
+        {wide && <Portrait uri={picture} recyclingKey={picture} framing={result} />}
         {badge === 'drawing' && <Sweep />}
       </Tile>
       <Stack style={styles.caption}>

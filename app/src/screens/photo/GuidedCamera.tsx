@@ -67,7 +67,7 @@ export function GuidedCamera({ onPhoto, onFailure, onClose }: Props) {
           header={<Header leading={close} />}
           footer={controls}
         >
-          <AspectFit aspect={3 / 4}>
+          <AspectFit aspect={3 / 4} testID="camera-finder">
             {() => (
               <View style={styles.finder}>
                 <CameraView

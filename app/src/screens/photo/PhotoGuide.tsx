@@ -38,7 +38,7 @@ export function PhotoGuide({ header, onPhoto }: Props) {
       const raw = await take();
       if (raw) onPhoto(await preparePicture(raw, 'person'));
     },
-    onError: setError,
+    onError: failure => setError(failure),
   });
   const { kind } = failureOf(error);
   const noCamera = kind === 'camera_denied' || kind === 'camera_unavailable';

@@ -1,5 +1,16 @@
 import { checkPhotoCall, garments, setPhotoConsentCall, tryOns } from '@hemline/domain';
-import { aGarment, aTryOn, JPEG, openApp, phone, press, screen, server, wait } from '../../../jest';
+import {
+  aGarment,
+  aTryOn,
+  JPEG,
+  layOut,
+  openApp,
+  phone,
+  press,
+  screen,
+  server,
+  wait,
+} from '../../../jest';
 
 const openGuide = options => openApp({ at: ['ReferencePhoto'], ...options });
 
@@ -41,6 +52,7 @@ test.each([
 test('the camera counts ten seconds down before it takes the photo', async () => {
   await openGuide();
   await press('photo-camera');
+  await layOut('camera-finder', 390, 560);
   await press('camera-shutter');
   for (let left = 10; left > 0; left--) {
     expect(screen.getByTestId('camera-count')).toHaveTextContent(String(left));

@@ -10,7 +10,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { Badge, PhotoStage, Picture, useLayoutSize } from '@/components';
+import { Badge, PhotoStage, Portrait, useLayoutSize } from '@/components';
 import { motion, overPhoto, radius, shadow, size, space } from '@/theme';
 import type { PicturePair } from './SideBySide';
 
@@ -20,7 +20,7 @@ const SPOKEN_STEP = 0.2;
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The photo to the left of a divider that can be dragged or tapped along, the try-on to its right. */
-export function BeforeAfterSlider({ before, after, label }: PicturePair) {
+export function BeforeAfterSlider({ before, after, label, framing }: PicturePair) {
   const { t } = useTranslation('result');
   const [{ width }, onLayout] = useLayoutSize();
   const share = useSharedValue(1);
@@ -60,7 +60,8 @@ export function BeforeAfterSlider({ before, after, label }: PicturePair) {
     <GestureDetector gesture={Gesture.Exclusive(drag, tap)} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS makes a view adjustable only from this prop, not from `role`.
+        accessibilityRole="adjustable"
         aria-label={`${t('slider')}: ${label}`}
         aria-valuemin={0}
         aria-valuemax={100}
@@ -76,13 +77,13 @@ export function BeforeAfterSlider({ before, after, label }: PicturePair) {
         style={styles.fill}
         onLayout={onLayout}
       >
-        <PhotoStage uri={after} backdrop={before} onLoad={reveal}>
+        <PhotoStage uri={after} backdrop={before} framing={framing} onLoad={reveal}>
           <View style={[styles.tag, { right: space.sm }]}>
             <Badge on="photo" text={t('after')} />
           </View>
           <Animated.View style={[styles.curtain, curtain]}>
             <Animated.View style={[styles.fill, still]}>
-              <Picture uri={before} contentFit="contain" />
+              <Portrait uri={before} framing={framing} />
               <View style={[styles.tag, { left: space.sm }]}>
                 <Badge on="photo" text={t('before')} />
               </View>

@@ -31,6 +31,8 @@ export function Comparison({ tryOn, result, before }: Props) {
   const picture = useResultPicture(result);
   const after = picture.data;
   const label = describeLook(tryOn);
+  // One framing for every size, so that only the garment changes between them.
+  const [framing = result] = tryOn.results;
 
   if (!after || before === undefined) {
     return (
@@ -40,11 +42,10 @@ export function Comparison({ tryOn, result, before }: Props) {
     );
   }
 
-  const pair =
-    before === null ? null : { before, after, label, aspect: result.width / result.height };
+  const pair = before === null ? null : { before, after, label, framing };
   return (
     <>
-      {!pair && <PhotoStage uri={after} label={label} testID="result-alone" />}
+      {!pair && <PhotoStage uri={after} label={label} framing={framing} testID="result-alone" />}
       {pair && (sideBySide ? <SideBySide {...pair} /> : <BeforeAfterSlider {...pair} />)}
       <Stack gap="xs" style={[styles.tools, sideBySide && styles.toolsInRow]}>
         <IconButton

@@ -11,7 +11,7 @@ import { ResultActions } from './ResultActions';
 import { SizeSwitcher } from './SizeSwitcher';
 
 /** What stays in view below the picture: the fit, and above that the sizes. */
-const RESERVED = { fit: 180, sizes: 60 };
+const RESERVED = { fit: 160, sizes: 60 };
 const MIN_PICTURE_SHARE = 0.66;
 
 interface Props {
@@ -35,6 +35,10 @@ export function FinishedTryOn({ header, tryOn, first, before, discarding, onDisc
   const tallest = Math.max(room.height - reserved - space.lg, room.height * MIN_PICTURE_SHARE);
   const fullWidthHeight = ((room.width - 2 * margin.pictures) * first.height) / first.width;
 
+  // Thin bands beside the picture would look like a mistake, so it may run a little over.
+  const height =
+    fullWidthHeight < tallest + space.xl ? Math.max(fullWidthHeight, tallest) : tallest;
+
   return (
     <Screen
       testID="result-screen"
@@ -43,7 +47,7 @@ export function FinishedTryOn({ header, tryOn, first, before, discarding, onDisc
       footer={<ResultActions tryOn={tryOn} discarding={discarding} onDiscard={onDiscard} />}
     >
       <ScrollView contentContainerStyle={styles.column} onLayout={onLayout}>
-        <View style={{ height: Math.min(tallest, Math.max(fullWidthHeight, room.width)) }}>
+        <View style={{ height }}>
           <Comparison tryOn={tryOn} result={result} before={before} />
         </View>
         {size !== null && <SizeSwitcher tryOn={tryOn} size={size} onChange={setSize} />}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Picture, Row } from '@/components';
+import { Badge, type Framing, Portrait, Row } from '@/components';
 import { radius, size, space, themedStyles } from '@/theme';
 
 export interface PicturePair {
@@ -8,23 +8,20 @@ export interface PicturePair {
   after: string;
   /** What the second picture shows. */
   label: string;
-  /** Width over height, the same for both. */
-  aspect: number;
+  framing: Framing;
 }
 
-export function SideBySide({ before, after, label, aspect }: PicturePair) {
+export function SideBySide({ before, after, label, framing }: PicturePair) {
   const { t } = useTranslation(['result', 'photo']);
   const styles = useStyles();
-  // An upright photo can lose its sides. In a wide one, the person may be standing there.
-  const contentFit = aspect < 1 ? 'cover' : 'contain';
   return (
     <Row fill gap="xs" align="stretch" testID="result-side-by-side" style={styles.pair}>
       <View style={styles.pane}>
-        <Picture uri={before} label={t('photo:title')} contentFit={contentFit} />
+        <Portrait uri={before} label={t('photo:title')} framing={framing} />
         <Badge on="photo" text={t('before')} />
       </View>
       <View style={styles.pane}>
-        <Picture uri={after} label={label} contentFit={contentFit} />
+        <Portrait uri={after} label={label} framing={framing} />
         <Badge on="photo" text={t('after')} />
       </View>
     </Row>

@@ -32,7 +32,7 @@ test('each size has its own fit, ease and hem, and is the one that is shared', a
   expect(await screen.findByRole('radio', { name: 'M, Recommended' })).toBeChecked();
   expect(screen.getByRole('radio', { name: 'L, Drawing…' })).toBeDisabled();
   expect(screen.getByTestId('result-fit')).toHaveTextContent(
-    /Regular fit.*3 cm spare.*4 cm below the hip/,
+    /Regular fit.*3 cm to spare.*4 cm below the hip/,
   );
 
   await press('result-size-S');

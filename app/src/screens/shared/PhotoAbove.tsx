@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { PhotoStage } from '@/components';
-import { margin, space } from '@/theme';
+import { PhotoStage, useLayoutSize } from '@/components';
+import { margin, space, TILE_ASPECT } from '@/theme';
+
+const MIN_HEIGHT = 220;
 
 interface Props {
   uri: string | undefined;
@@ -13,10 +15,17 @@ interface Props {
 /** The owner's photo, as large as the text below it allows. */
 export function PhotoAbove({ uri, overlay, children }: Props) {
   const { t } = useTranslation('photo');
+  const [{ width }, onLayout] = useLayoutSize();
+  const [aspect, setAspect] = useState(TILE_ASPECT);
+  const maxHeight = width > 0 ? Math.max(width / aspect, MIN_HEIGHT) : undefined;
   return (
     <ScrollView contentContainerStyle={styles.column}>
-      <View style={styles.photo}>
-        <PhotoStage uri={uri} label={t('title')}>
+      <View style={[styles.photo, { maxHeight }]} onLayout={onLayout}>
+        <PhotoStage
+          uri={uri}
+          label={t('title')}
+          onLoad={({ source }) => setAspect(source.width / source.height)}
+        >
           {overlay}
         </PhotoStage>
       </View>
@@ -32,5 +41,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: margin.pictures,
     paddingVertical: space.xs,
   },
-  photo: { flex: 1, minHeight: 220 },
+  photo: { flex: 1, minHeight: MIN_HEIGHT },
 });

@@ -14,14 +14,15 @@ export function EaseRow({ ease }: { ease: Girths }) {
     <Row gap="sm" align="flex-start">
       {girths.map(({ girth, cm }) => {
         const tight = cm < 0;
+        const feel = t(`ease.${tight ? 'tight' : fitForEase(cm)}`);
         const length = formatLength(Math.abs(cm));
         return (
           <Stack key={girth} accessible fill testID={`ease-${girth.replace('Cm', '')}`}>
-            <Text preset="caption" colour="muted">
-              {t(`measure.${girth}`)}
-            </Text>
             <Text preset="label" colour={tight ? 'danger' : 'ink'}>
-              {t(`ease.${tight ? 'tight' : fitForEase(cm)}`, { length })}
+              {t('ease.at', { feel, girth: t(`measure.${girth}`).toLowerCase() })}
+            </Text>
+            <Text preset="caption" colour={tight ? 'danger' : 'muted'}>
+              {t(tight ? 'ease.short' : 'ease.spare', { length })}
             </Text>
           </Stack>
         );

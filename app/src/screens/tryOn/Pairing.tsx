@@ -63,10 +63,15 @@ function Piece({ garment }: { garment: Garment }) {
 }
 
 const useStyles = themedStyles(colours => ({
-  pair: { marginHorizontal: margin.pictures - margin.text },
+  pair: {
+    flexGrow: 1,
+    minHeight: 240,
+    maxHeight: 420,
+    marginHorizontal: margin.pictures - margin.text,
+  },
   half: {
     flex: 1,
-    aspectRatio: 9 / 16,
+    alignSelf: 'stretch',
     borderRadius: radius.lg,
     backgroundColor: colours.tile,
     overflow: 'hidden',

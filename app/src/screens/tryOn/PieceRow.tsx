@@ -1,4 +1,5 @@
 import { type Garment, sizesToDraw } from '@hemline/domain';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Scissors from 'lucide-react-native/icons/scissors';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
@@ -12,11 +13,12 @@ interface Props {
   garment: Garment;
   /** Only the first piece is drawn in several sizes. */
   leads: boolean;
+  onEdit: () => void;
   onAdjust: () => void;
   onRemove?: () => void;
 }
 
-export function PieceRow({ garment, leads, onAdjust, onRemove }: Props) {
+export function PieceRow({ garment, leads, onEdit, onAdjust, onRemove }: Props) {
   const { t } = useTranslation('tryOn');
   const styles = useStyles();
   const { name } = garment;
@@ -34,6 +36,15 @@ export function PieceRow({ garment, leads, onAdjust, onRemove }: Props) {
         ))}
       </Stack>
       <Row style={styles.tools}>
+        {!onRemove && (
+          <IconButton
+            kind="bare"
+            icon={Pencil}
+            label={t('piece.edit', { name })}
+            testID="try-on-edit"
+            onPress={onEdit}
+          />
+        )}
         <IconButton
           kind="bare"
           icon={Scissors}

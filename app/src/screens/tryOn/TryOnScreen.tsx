@@ -84,7 +84,7 @@ export function TryOnScreen({ navigation, route }: ScreenProps<'TryOn'>) {
 
   return (
     <Screen testID="try-on-screen" header={header} footer={actions}>
-      <Stack gap="sm">
+      <Stack gap="sm" style={{ flexGrow: 1 }}>
         <Pairing photo={photo} pieces={pieces} onPhoto={openPhoto} />
         <Stack>
           {pieces.map((piece, index) => (
@@ -92,6 +92,7 @@ export function TryOnScreen({ navigation, route }: ScreenProps<'TryOn'>) {
               key={piece.id}
               garment={piece}
               leads={index === 0}
+              onEdit={() => navigation.navigate('GarmentEdit', { id: piece.id })}
               onAdjust={() => navigation.navigate('Cutout', { id: piece.id })}
               onRemove={pieces.length > 1 ? () => toggle(piece) : undefined}
             />

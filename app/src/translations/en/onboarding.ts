@@ -1,7 +1,7 @@
 export const onboarding = {
   welcome: {
     title: 'See it on you,\nat its true size',
-    body: 'Take one photo. Try on any garment, see where each size ends, and order the right one.',
+    body: 'Take one photo, try on any garment, and see how each size fits before you order.',
     guest: 'Try as a guest',
     drawing: 'A dress on a figure, with the hems of three sizes marked',
     fit: 'Regular fit',

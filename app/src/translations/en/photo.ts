@@ -68,7 +68,7 @@ export const photo = {
   choose: 'Choose from gallery',
   guide: {
     title: 'One photo, head to feet',
-    body: 'Every try-on is drawn on it, so take it once.',
+    body: 'Take it once. Every try-on is drawn on it.',
     drawing: 'A person facing the camera with arms a little out, wholly inside the frame',
     framing: { title: 'Whole body', body: 'Prop the phone at hip height, three steps away.' },
     pose: { title: 'Stand straight', body: 'Face the camera, with arms a little out.' },
@@ -77,7 +77,7 @@ export const photo = {
   },
   camera: {
     title: 'Camera',
-    hint: 'Prop the phone up, then step back into the outline.',
+    hint: 'Prop the phone up and step into the outline.',
     flip: 'Switch camera',
     timer: '{{count}}-second timer',
     timerOn: '{{count}} s',

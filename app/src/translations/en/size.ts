@@ -2,10 +2,13 @@ export const size = {
   measure: { chestCm: 'Chest', waistCm: 'Waist', hipsCm: 'Hips', lengthCm: 'Length' },
   fit: { fitted: 'Fitted', regular: 'Regular fit', loose: 'Loose fit' },
   ease: {
-    tight: 'Too tight\nby {{length}}',
-    fitted: 'Snug,\n{{length}} spare',
-    regular: 'Easy,\n{{length}} spare',
-    loose: 'Roomy,\n{{length}} spare',
+    tight: 'Tight',
+    fitted: 'Snug',
+    regular: 'Easy',
+    loose: 'Roomy',
+    at: '{{feel}} {{girth}}',
+    spare: '{{length}} to spare',
+    short: 'Too tight by {{length}}',
   },
   advice: {
     recommended: 'Recommended size: {{size}}',

@@ -15,6 +15,7 @@ export const tryOn = {
     toScale: 'Placed on you, to scale',
     besideFeet: 'Shown beside your feet, to scale: this photo’s angle can’t be put on them',
     undrawable: 'Can’t be drawn as it is. Adjust its cut-out first',
+    edit: 'Edit the category or size chart of {{name}}',
     adjust: 'Adjust the cut-out of {{name}}',
     remove: 'Remove {{name}}',
   },

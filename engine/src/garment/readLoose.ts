@@ -1,10 +1,11 @@
-import { alphaOf, type Mask, type Picture } from '../raster';
-import { cropMask } from '../raster';
+import { alphaOf, cropMask, type Mask, type Picture } from '../raster';
+
 import { closeBox, cropped, intoBox, maskIn, turned, type Placed } from './cutout/placed';
 import type { Subject } from './cutout/subject';
 import { describeGarment, type GarmentDescription, type Hints } from './describe';
 import { moveShape } from './moveShape';
 import { readParts } from './parts/readParts';
+import { confirmTilt } from './parts/tilt';
 import { Part, type GarmentReading, type Shape } from './reading';
 
 export interface Found {
@@ -26,7 +27,7 @@ function kindOf({ category, subtype }: GarmentDescription): Shape['kind'] {
   return subtype === 'skirt' ? 'skirt' : 'trousers';
 }
 
-function asOnePart(cutout: Picture): { parts: Mask; shape: Shape } {
+export function asOnePart(cutout: Picture): { parts: Mask; shape: Shape } {
   const { data, ...size } = alphaOf(cutout);
   return {
     parts: { ...size, data: data.map(cover => (cover ? Part.body : Part.none)) },
@@ -51,15 +52,15 @@ export async function readLoose(
   subject: Subject,
   hints: Hints,
 ): Promise<Found> {
-  const { tilt, likeness } = subject.glance;
+  const { tilt: suggestedTilt, likeness } = subject.glance;
   const { upright, description } = await identify(placed, subject, hints);
   const kind = likeness < LEAST_LIKENESS ? 'solid' : kindOf(description);
-  const level =
-    kind !== 'solid' && Math.abs(tilt) > LEAST_TILT ? await turned(upright, tilt) : upright;
+  const tilt = kind === 'solid' ? 0 : confirmTilt(upright.cutout, suggestedTilt);
+  const level = Math.abs(tilt) > LEAST_TILT ? await turned(upright, tilt) : upright;
   const { parts, shape } =
     kind === 'solid'
       ? asOnePart(level.cutout)
-      : await readParts(level.cutout, kind, subject.isCertain);
+      : await readParts(level.cutout, kind, description.subtype, subject.isCertain);
 
   const box = closeBox(level.cutout);
   return {

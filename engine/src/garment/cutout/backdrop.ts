@@ -1,13 +1,5 @@
 import { quantile } from 'd3-array';
-import {
-  blankField,
-  blankPicture,
-  boxBlur,
-  dilate,
-  erode,
-  islandsOf,
-  maskWhere,
-} from '../../raster';
+import { blankField, blankPicture, dilate, erode, islandsOf, maskWhere } from '../../raster';
 import { resizePicture, washOf, type Field, type Mask, type Picture } from '../../raster';
 
 export interface Backdrop {
@@ -45,16 +37,6 @@ export async function readBackdrop(picture: Picture, known: Mask): Promise<Backd
     if (pixel % 23 === 0 && known.data[pixel]) samples.push(difference.data[pixel]);
   }
   return { difference, texture: quantile(samples, 0.8) ?? 255 };
-}
-
-/** Beside strong colours the match is looser, since lenses and JPEG smear them into narrow gaps. */
-export function backdropColoured({ difference, texture }: Backdrop): Mask {
-  const nearby = boxBlur(difference, 3).data;
-  const tolerance = Math.min(2.5 + 1.5 * texture, 20);
-  return maskWhere(
-    difference,
-    pixel => difference.data[pixel] < tolerance + 0.3 * Math.max(0, nearby[pixel] - 10),
-  );
 }
 
 /** Whatever stands out at all from a plain backdrop, or null where the picture has none. */

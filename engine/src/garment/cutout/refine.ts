@@ -1,16 +1,7 @@
-import { mean } from 'd3-array';
-import {
-  areaOf,
-  blankMask,
-  boundsOf,
-  boxBlur,
-  distanceTo,
-  INSIDE,
-  islandsOf,
-  maskWhere,
-} from '../../raster';
-import type { Box, Field, Mask, Picture } from '../../raster';
-import { backdropColoured, PLAIN, readBackdrop } from './backdrop';
+import { blankMask, boundsOf, boxBlur, distanceTo, islandsOf, maskWhere } from '../../raster';
+import type { Field, Mask, Picture } from '../../raster';
+import { PLAIN, readBackdrop } from './backdrop';
+import { backdropColoured, findFalseHoles, findSlits } from './gaps';
 import { growToEdges, UNDECIDED } from './grow';
 
 export interface Outline {
@@ -23,9 +14,6 @@ export interface Outline {
 const SLACK = 0.006;
 const SURELY_INSIDE = 200;
 const SURELY_OUTSIDE = 25;
-
-/** With more of the backdrop's colour than this in it, a garment is partly that colour. */
-const MOST_GAPS = 0.09;
 
 /** Smaller than this share of the largest, a separate piece is no second shoe. */
 const LEAST_PIECE = 0.2;
@@ -54,35 +42,16 @@ function seedsOf(rough: Mask, gaps: Mask | null): Mask {
   return seeds;
 }
 
-function dropScraps(mask: Mask): void {
-  const islands = islandsOf(mask);
-  for (const island of islands) {
-    if (island.length < LEAST_PIECE * islands[0].length)
-      for (const pixel of island) mask.data[pixel] = 0;
-  }
+function paint(mask: Mask, patches: Int32Array[], value: number): void {
+  for (const patch of patches) for (const pixel of patch) mask.data[pixel] = value;
 }
 
-function isCentral(pixel: number, width: number, box: Box): boolean {
-  const across = ((pixel % width) - box.left) / box.width;
-  return Math.abs(across - 0.5) < 0.2 && pixel / width > box.top + 0.25 * box.height;
-}
-
-/** Prints and pale panels get lost as holes. Real ones lie under an arm or inside a handle. */
-function fillFalseHoles(mask: Mask, rough: Mask, gaps: Mask | null): void {
-  const box = boundsOf(mask);
-  if (!box) return;
-  const { width, data } = mask;
-  const onBorder = (pixel: number) =>
-    pixel < width || pixel >= data.length - width || (pixel + 1) % width < 2;
-  for (const hole of islandsOf(maskWhere(mask, pixel => data[pixel] === 0))) {
-    if (hole.some(onBorder)) continue;
-    const average = (valueOf: (pixel: number) => number) => mean(hole, valueOf) ?? 0;
-    const showsBackdrop = gaps !== null && average(pixel => gaps.data[pixel]) > INSIDE;
-    const isClearlySeen =
-      average(pixel => rough.data[pixel]) < 50 &&
-      average(pixel => Number(isCentral(pixel, width, box))) < 0.5;
-    const isSpeck = hole.length < 0.0004 * box.width * box.height;
-    if (isSpeck || !(showsBackdrop || isClearlySeen)) for (const pixel of hole) data[pixel] = 255;
+/** Where cloth and backdrop are much alike, the edge that was found follows noise. */
+function calmFaintEdges(mask: Mask, rough: Mask, contrast: Field, faint: number): void {
+  const smooth = boxBlur(mask, Math.max(mask.width, mask.height) / 140).data;
+  for (let pixel = 0; pixel < smooth.length; pixel++) {
+    if (contrast.data[pixel] > faint) continue;
+    mask.data[pixel] = 0.72 * smooth[pixel] + 0.28 * rough.data[pixel] > 132 ? 255 : 0;
   }
 }
 
@@ -93,15 +62,21 @@ export async function refineMask(picture: Picture, rough: Mask): Promise<Outline
     picture,
     maskWhere(rough, pixel => spread[pixel] < 4),
   );
-  const alike = backdropColoured(backdrop);
-  const within = areaOf(
-    maskWhere(rough, pixel => alike.data[pixel] > 0 && rough.data[pixel] >= INSIDE),
-  );
-  const gaps = within < MOST_GAPS * areaOf(rough) ? alike : null;
+  const nearby = boxBlur(backdrop.difference, 3);
+  const alike = backdropColoured(backdrop, nearby, rough);
 
-  const mask = seedsOf(rough, gaps);
+  const mask = seedsOf(rough, alike);
   growToEdges(picture, mask);
-  dropScraps(mask);
-  fillFalseHoles(mask, rough, gaps);
+  calmFaintEdges(mask, rough, nearby, 10 + backdrop.texture);
+  const pieces = islandsOf(mask);
+  paint(
+    mask,
+    pieces.filter(({ length }) => length < LEAST_PIECE * pieces[0].length),
+    0,
+  );
+
+  const box = boundsOf(mask);
+  if (box) paint(mask, findFalseHoles(mask, rough, alike, box), 255);
+  if (box && alike) paint(mask, findSlits(backdrop, nearby, alike, mask, box), 0);
   return { mask, isCertain: backdrop.texture <= PLAIN };
 }

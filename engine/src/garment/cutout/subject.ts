@@ -12,6 +12,8 @@ export interface Subject extends Outline {
 /** As a share of the picture. */
 const LEAST_AREA = 0.008;
 
+const GARMENT_LIKE = 0.6;
+
 export const noGarment = () => new Refusal('no_garment', 'No garment was found in the picture.');
 
 /** Null where the outline holds too little to be anything. */
@@ -45,9 +47,12 @@ export async function findSubject(picture: Picture, mayTurn: boolean): Promise<S
   const first = await subjectOf(salient);
   const likeness = first?.glance.likeness ?? 0;
 
-  if (standingOut && areaOf(standingOut) > 1.08 * (first ? areaOf(first.mask) : 0)) {
+  const gain = standingOut ? areaOf(standingOut) / (first ? areaOf(first.mask) : 1) : 0;
+  if (standingOut && gain > (likeness > GARMENT_LIKE ? 1.3 : 1.08)) {
+    // A little more may be only a shadow, and must look better. Much more need only look right.
     const second = await subjectOf(standingOut);
-    if (second && second.glance.likeness > likeness + 0.1) return second;
+    const toBeat = Math.max(GARMENT_LIKE, gain > 1.5 ? 0 : likeness + 0.15);
+    if (second && second.glance.likeness > toBeat) return second;
   }
   return likeness < 0.2 && vaguenessOf(salient) > 0.6 ? null : first;
 }

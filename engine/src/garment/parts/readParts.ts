@@ -1,3 +1,4 @@
+import type { Subtype } from '@hemline/domain';
 import { scale } from '../../geometry';
 import { alphaOf, resizeMask, toPicture, toSharp, type Mask, type Picture } from '../../raster';
 import { moveShape } from '../moveShape';
@@ -8,22 +9,39 @@ import { snapShape } from './snap';
 import { survey } from './survey';
 import { tidyLabels } from './tidy';
 import { neckView, wholeView } from './views';
-import { VIEW_SIDE, type ClothShape } from './vocabulary';
+import { VIEW_SIDE, type ClothShape, type Hint } from './vocabulary';
 
 /** Enough for the close-up of a long dress's neck. */
 const SURVEY_SIDE = 640;
 const GRID_SIDE = 320;
 
+const USUAL_SLEEVES: Partial<Record<Subtype, Hint>> = {
+  tee: 'shortSleeves',
+  polo: 'shortSleeves',
+  sleeveless: 'noSleeves',
+  gilet: 'noSleeves',
+  longSleeve: 'longSleeves',
+  jumper: 'longSleeves',
+  cardigan: 'longSleeves',
+  hoodie: 'longSleeves',
+  jacket: 'longSleeves',
+  blazer: 'longSleeves',
+  puffer: 'longSleeves',
+  coat: 'longSleeves',
+};
+
 /** Finds the parts and key points of an upright cut-out, and erases from it what isn't garment. */
 export async function readParts(
   cutout: Picture,
   kind: ClothShape['kind'],
+  subtype: Subtype,
   isCertain: boolean,
 ): Promise<{ parts: Mask; shape: ClothShape }> {
   const small = await toPicture(
     toSharp(cutout).resize(SURVEY_SIDE, SURVEY_SIDE, { fit: 'inside' }),
   );
-  const surveys = [await survey(small, wholeView({ ...small, left: 0, top: 0 }), kind)];
+  const whole = wholeView({ ...small, left: 0, top: 0 });
+  const surveys = [await survey(small, whole, USUAL_SLEEVES[subtype] ?? kind)];
   let shape = findShape(surveys[0], kind);
   if (shape.kind === 'torso' && neckView(shape).width > VIEW_SIDE / 2) {
     surveys.push(await survey(small, neckView(shape), 'neck'));

@@ -1,7 +1,18 @@
 import { mean } from 'd3-array';
-import { middleOf, SIDES, spanOf } from '../../geometry';
-import { areaOf, dilate, INSIDE, islandsOf, maskWhere, type Mask } from '../../raster';
+import { middleOf, mix, SIDES, spanOf } from '../../geometry';
+import {
+  areaOf,
+  blankMask,
+  blur,
+  dilate,
+  INSIDE,
+  islandsOf,
+  maskWhere,
+  type Mask,
+} from '../../raster';
 import { likeliestLabels, ruleOut, type Chances } from './chances';
+import { carveOpening, fitOpening, type Opening } from './opening';
+import { divideAtArmholes, divideAtCrotch } from './seams';
 import { Label, type ClothShape } from './vocabulary';
 
 /** Everything is on the grid of the chances. */
@@ -54,20 +65,53 @@ function tidyHanger(sheet: Sheet): void {
   else data.fill(0);
 }
 
-/** A band of another colour looks much like the back showing, so that needs more proof at the edges. */
-function tidyInside(sheet: Sheet): void {
-  const { cover, shape } = sheet;
-  const top = shape.kind === 'torso' ? shape.neck : shape.waist;
-  const { x, y } = middleOf(top);
-  const isAtOpening = (cell: number) =>
-    Math.abs((cell % cover.width) - x) < spanOf(top) / 2 &&
-    cell / cover.width < y + 0.15 * cover.height;
-  const least = 0.0008 * areaOf(cover);
-  keepOnly(
-    sheet,
-    Label.innerBack,
-    (patch, sureness) => patch.length > least && (patch.some(isAtOpening) || sureness > 0.8),
+function findOpening({ chances, cover, shape }: Sheet): Opening {
+  if (shape.kind === 'torso') {
+    return fitOpening(chances, cover, shape.neck, shape.neckline, {
+      caution: 0.8,
+      deepest: shape.neckline.y + 0.6 * spanOf(shape.neck),
+    });
+  }
+  // Losing the front of a waistband shows more than keeping a sliver of its back.
+  const { x, y } = middleOf(shape.waist);
+  return fitOpening(
+    chances,
+    cover,
+    shape.waist,
+    { x, y },
+    { caution: 2.5, deepest: y + 0.1 * spanOf(shape.waist) },
   );
+}
+
+/**
+ * Redraws the neck or waist as one curve. Elsewhere a band of another colour looks much like the back
+ * showing, so only what the network is sure of stays.
+ */
+function tidyInside(sheet: Sheet): void {
+  const { chances, cover, shape } = sheet;
+  const opening = findOpening(sheet);
+  const [inside, body] = [chances[Label.innerBack].data, chances[Label.body].data];
+  const least = 0.002 * areaOf(cover);
+  const rowOf = (cell: number) => cell / cover.width;
+  const isInOpening = (cell: number) =>
+    rowOf(cell) < opening.y + 3 &&
+    cell % cover.width > opening.left &&
+    cell % cover.width < opening.right;
+  const runsDownFront = (cell: number) =>
+    shape.kind === 'torso' && rowOf(cell) > mix(opening.y, middleOf(shape.hem).y, 0.35);
+
+  const kept = blankMask(cover);
+  for (const patch of patchesOf(sheet, Label.innerBack)) {
+    const isSure = patch.length > least && (mean(patch, cell => inside[cell]) ?? 0) > 0.78;
+    if (patch.some(isInOpening) ? patch.some(runsDownFront) : isSure)
+      for (const cell of patch) kept.data[cell] = 255;
+  }
+  blur(kept, 3).data.forEach((share, cell) => {
+    const both = inside[cell] + body[cell];
+    inside[cell] = (both * share) / 255;
+    body[cell] = both - inside[cell];
+  });
+  carveOpening(chances, opening);
 }
 
 /** Rules out the labels that no garment of this shape could have. */
@@ -75,12 +119,15 @@ export function tidyLabels(sheet: Sheet, isCertain: boolean): void {
   const { chances, shape } = sheet;
   tidyBackdrop(sheet, isCertain);
   tidyHanger(sheet);
+  if (shape.kind === 'torso') divideAtArmholes(chances, shape);
+  if (shape.kind === 'trousers') divideAtCrotch(chances, shape);
   for (const side of SIDES) {
     const limb = Label[`${side}Limb`];
     if (shape.kind === 'skirt' || !shape.cuffs) chances[limb].data.fill(0);
     else keepOnly(sheet, limb, (_, sureness, rank) => rank === 0 || sureness > 0.8);
   }
   tidyInside(sheet);
+
   // Whatever is left with no label at all is body.
   const body = chances[Label.body].data;
   for (let cell = 0; cell < body.length; cell++) body[cell] += 1e-3;

@@ -1,4 +1,6 @@
 import express from 'express';
+import { sampleShop } from './shop';
 
 /** Local stand-ins for other people's web sites, served on the stack's `sites` port. */
 export const sites = express();
+sites.use('/shop', sampleShop);

@@ -1,5 +1,5 @@
 import { availableParallelism } from 'node:os';
-import { functionsUrl, HOST, PROJECT_ID, REGION } from '@hemline/test/emulators';
+import { functionsUrl, HOST, PROJECT_ID, REGION, urlOf } from '@hemline/test/emulators';
 import { mediaFolder, type Stack } from './description';
 
 export const LOCAL_PROJECT = { apiKey: 'local', projectId: PROJECT_ID, appId: 'local' };
@@ -20,6 +20,7 @@ export function localSettings(stack: Stack) {
       // Without an account's name, enqueuing a task would ask a metadata server for one.
       firebase: { projectId: PROJECT_ID, serviceAccountId: 'functions@hemline.test' },
       mediaFolder: { path: mediaFolder(stack), sharedMount: false },
+      sitesUrl: urlOf(ports.sites),
       workers: Math.ceil(availableParallelism() / 2),
       newProfilesPerAddressPerDay: 100_000,
     },

@@ -47,9 +47,14 @@ function centimetresIn(text: string, unit: LengthUnit): number {
   return amountIn(text.replace(suffix.pattern, '')) * suffix.cm;
 }
 
-function amountIn(text: string): number {
+/** Reads `92,5` or `36 ½`. NaN where the text is not a number. */
+export function amountIn(text: string): number {
   // A keypad leaves "92." behind when the decimals are rubbed out.
   return numericQuantity(text.replace(/[,٫]/g, '.').trim().replace(/\.$/, ''));
+}
+
+export function lengthCm(amount: number, unit: keyof typeof CM_IN): number {
+  return amount * CM_IN[unit];
 }
 
 /** A stored length as a number of `unit`, to one decimal place. */

@@ -22,6 +22,11 @@ export function isSized(category: Category): boolean {
   return category !== 'shoes' && category !== 'accessory';
 }
 
+/** The brand whose advice a verdict on this piece refines. Shoes say nothing about a brand's clothes. */
+export function teachableBrand(piece: { brand: string | null; category: Category }): string | null {
+  return (isSized(piece.category) && piece.brand?.trim()) || null;
+}
+
 export function adviseSize(
   garment: SizedGarment,
   body: BodyGirths | null,

@@ -18,6 +18,9 @@ export const sizeRowSchema = z.object({
 });
 export type SizeRow = z.infer<typeof sizeRowSchema>;
 
+export const CHART_MEASURES = ['chestCm', 'waistCm', 'hipsCm', 'lengthCm'] as const;
+export type ChartMeasure = (typeof CHART_MEASURES)[number];
+
 export const sizeChartSchema = z.array(sizeRowSchema).max(LIMITS.sizeChartRows);
 
 /** What a chart's girths measure: round the garment, across it laid flat, or the body it is for. */

@@ -7,6 +7,14 @@ export const failures = {
   picture_too_large:
     'That picture is too large. The limit is {{pictureMegabytes}} MB and {{pictureMegapixels}} megapixels.',
   no_garment: 'We found no garment in that picture. Show one whole piece on a plain background.',
+  photo_lost: 'Hemline closed before it had saved this photo. Choose it again.',
+  not_a_video: 'That file isn’t a video we can read, or is cut short. Choose an MP4 or MOV.',
+  video_too_long:
+    'That video is over {{videoSeconds}} seconds. Trim it, or film the rail in parts.',
+  video_too_large: 'That video is over {{videoMegabytes}} MB. Film it again at 1080p.',
+  empty_rail: 'We found no clothes in that video. Film them from hanger to hem, in good light.',
+  scan_failed: 'Something went wrong on our side, and the video has been deleted. Scan again.',
+  scan_cap: 'That’s more than a free account can add from one scan. Choose fewer pieces.',
   no_person: 'We couldn’t find you in your photo. Take a new one, from head to feet.',
   unsafe_picture:
     'That picture looks explicit, so we can’t use it. Choose one in everyday clothes.',
@@ -24,6 +32,20 @@ export const failures = {
   consent_needed: 'We need your permission to process your photo. Try again to give it.',
   garment_changed: 'The garment changed just now. Try again.',
   wardrobe_full: 'Your wardrobe holds its limit of {{garments}} garments. Delete one to make room.',
+  no_link: 'There is no web link in that text. Copy the product’s link and paste it again.',
+  shop_unreachable: 'We couldn’t open that link. A screenshot of the product works as well.',
+  shop_blocked:
+    'This shop doesn’t let us read its pages. A screenshot of the product works as well.',
+  shop_too_slow:
+    'The shop took over {{shopSeconds}} seconds to answer. A screenshot of the product works as well.',
+  page_too_large:
+    'That page is over our limit of {{pageMegabytes}} MB. A screenshot of the product works as well.',
+  not_a_product:
+    'That page doesn’t show one product. Paste the product’s own link, or use a screenshot.',
+  no_chart: 'We found no sizes with a chest, waist, hips or length. Include the chart’s headings.',
+  chart_unclear:
+    'Some rows have more or fewer numbers than there are headings. Put a semicolon between the cells.',
+  chart_too_long: 'A chart holds up to {{sizeChartRows}} sizes. Leave out those far from yours.',
   upload_missing: 'The upload didn’t arrive whole. Try again.',
   not_found: 'That no longer exists. It may have been deleted on another device.',
   too_many_requests: 'That’s too many tries in a short time. Wait a few minutes.',

@@ -1,0 +1,85 @@
+import { Refusal, LIMITS, type FoundChart } from '@hemline/domain';
+import { parse } from 'csv-parse/sync';
+import { tidy } from '../words';
+import { amountOf } from './amounts';
+import { chartsIn, requireCharts } from './chartsIn';
+import { isMeasure, topicOf } from './headings';
+import { labelledGrid, spacedGrid, stackedGrid } from './looseText';
+import { isLetterSize } from './sizeNames';
+import { isNote, type Grid } from './tables';
+
+const DELIMITERS = ['\t', ';', '|', ','];
+
+interface Layout {
+  grid: Grid;
+  /** Whether a row's length can differ from the heading's without leaving its columns in doubt. */
+  allows: (cells: number, headings: number) => boolean;
+}
+
+function* layoutsOf(text: string): Generator<Layout> {
+  const rawLines = text.split(/\r\n|[\n\r\u2028]/);
+  const lines = rawLines.map(tidy);
+  const isEven = (cells: number, headings: number) => cells === headings;
+  yield { grid: labelledGrid(lines), allows: isEven };
+  for (const delimiter of DELIMITERS.filter(candidate => text.includes(candidate))) {
+    const lenient = { relaxColumnCount: true, relaxQuotes: true, skipRecordsWithError: true };
+    const rows = parse(rawLines.join('\n'), { delimiter, bom: true, ...lenient });
+    yield { grid: rows.map(row => row.map(tidy)), allows: (cells, headings) => cells <= headings };
+  }
+  yield {
+    grid: rawLines.map(line =>
+      line
+        .trim()
+        .split(/\s{2,}/)
+        .map(tidy),
+    ),
+    allows: isEven,
+  };
+  yield { grid: spacedGrid(lines), allows: isEven };
+  yield { grid: stackedGrid(lines), allows: isEven };
+}
+
+const lengthOf = (row: string[]) => row.findLastIndex(Boolean) + 1;
+const hasAmounts = (row: string[]) => !isNote(row) && row.some(amountOf);
+const isHeading = (cell: string) => topicOf(cell) !== null || isLetterSize(cell);
+
+/** The row that names the columns: the last before the first row of measurements. */
+function headerOf(grid: Grid): number {
+  const measured = grid.findIndex(
+    row => !isNote(row) && row.some(cell => isMeasure(topicOf(cell))),
+  );
+  const first = grid.findIndex((row, index) => index >= measured && hasAmounts(row));
+  return grid.findLastIndex((row, index) => index < first && !isNote(row));
+}
+
+/** Copying a table drops its empty top left cell. */
+function withCorner(grid: Grid): Grid {
+  const at = headerOf(grid);
+  const below = grid.slice(at + 1).filter(hasAmounts);
+  if (at < 0 || below.some(row => lengthOf(row) !== lengthOf(grid[at]) + 1)) return grid;
+  const [first] = grid[at];
+  const lacksCorner = topicOf(first) !== 'size' && (isHeading(first) || amountOf(first));
+  return lacksCorner ? grid.with(at, ['', ...grid[at]]) : grid;
+}
+
+/** The charts in text that was pasted, typed or saved from a spreadsheet. */
+export function readChartText(text: string): FoundChart[] {
+  if (text.length > LIMITS.pastedCharacters) {
+    throw new Refusal('chart_too_long', `The text is over ${LIMITS.pastedCharacters} characters.`);
+  }
+  let uneven: string[] | undefined;
+  for (const layout of layoutsOf(text)) {
+    const grid = withCorner(layout.grid);
+    const charts = chartsIn(grid);
+    if (charts.length === 0) continue;
+    const header = Math.max(0, headerOf(grid));
+    const stray = grid
+      .slice(header + 1)
+      .find(row => hasAmounts(row) && !layout.allows(lengthOf(row), lengthOf(grid[header])));
+    if (!stray) return requireCharts(charts);
+    uneven ??= stray;
+  }
+  if (!uneven) return requireCharts([]);
+  const message = `The row "${uneven.join(' | ')}" does not have one cell for each heading. Part the cells with tabs or semicolons.`;
+  throw new Refusal('chart_unclear', message);
+}

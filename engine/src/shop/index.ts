@@ -1,0 +1,4 @@
+export { readChartPicture } from './chart/readChartPicture';
+export { kindOfTitle } from './kindOfTitle';
+export { cropScreenshot, readScreenshot } from './screenshot/readScreenshot';
+export { fetchPicture, fetchProduct } from './web/fetchProduct';

@@ -1,0 +1,1 @@
+export { readProductPage } from './readProductPage';

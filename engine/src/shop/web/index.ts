@@ -1,0 +1,1 @@
+export { publicRoute, type Route } from './route';

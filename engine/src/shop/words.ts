@@ -1,0 +1,51 @@
+import { LIMITS } from '@hemline/domain';
+
+/** Anything longer that looks like a brand is a sentence or a title. */
+export const LONGEST_BRAND = 32;
+
+/** Visible text on one line. */
+export function tidy(text: string): string {
+  return text
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+}
+
+/** Cut to the length of a name, and never through the middle of an emoji. */
+export const asName = (text: string | null | undefined): string | null =>
+  text
+    ? text
+        .slice(0, LIMITS.nameCharacters)
+        .replace(/\p{Cs}$/u, '')
+        .trim()
+    : null;
+
+const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', ł: 'l', ø: 'o', æ: 'ae', ı: 'i' };
+
+/** Lower case without accents, which is how the vocabularies are spelt. */
+export function fold(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .replace(/[ßłøæı]/g, letter => PLAIN_LETTERS[letter]);
+}
+
+/** Letters and digits alone, for telling whether two texts say the same. */
+export const gist = (text: string): string => fold(text).replace(/[^\p{L}\p{N}]+/gu, '');
+
+/**
+ * Matches any word of a list in folded text. `*` lets a word run on at that end, as compounds and
+ * endings need, and `_` stands for a space, a hyphen or nothing.
+ */
+export function anyOf(list: string): RegExp {
+  const patterns = list
+    .trim()
+    .split(/\s+/)
+    .map(word => {
+      const [before, after] = [word.startsWith('*'), word.endsWith('*')];
+      const letters = word.replaceAll('*', '').replaceAll('_', '[ -]?');
+      return `${before ? '' : '(?<![a-zа-я])'}${letters}${after ? '' : '(?![a-zа-я])'}`;
+    });
+  return new RegExp(patterns.join('|'));
+}

@@ -27,6 +27,7 @@ export function currentStack(folder = process.env.HEMLINE_STACK ?? KEPT_FOLDER):
 export async function runningStack(folder: string): Promise<Stack | null> {
   if (!existsSync(portsFile(folder))) return null;
   const stack = currentStack(folder);
-  const answer = await fetch(`${urlOf(stack.ports.hub)}/emulators`).catch(() => null);
-  return answer?.ok ? stack : null;
+  // The ports of a stack that was killed may be another program's by now.
+  const answer = await fetch(`${urlOf(stack.ports.sites)}/stack`).catch(() => null);
+  return (await answer?.text()) === folder ? stack : null;
 }

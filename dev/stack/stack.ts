@@ -10,6 +10,7 @@ import {
   readLog,
   untilLogged,
 } from '@hemline/test/emulators';
+import express from 'express';
 import { sites } from '../sites';
 import { KEPT_FOLDER, portsFile, ROOT, runningStack, type Stack, stackFolder } from './description';
 import { localSettings } from './settings';
@@ -48,7 +49,10 @@ export async function startStack(folder: string, options: StackOptions = {}): Pr
 
   const stopEmulators = await launchEmulators({ ...stack, functionsFolder, dataFolder });
   await keepQueuesAwake(stack.ports);
-  const siteServer = sites.listen(stack.ports.sites, HOST);
+  const siteServer = express()
+    .get('/stack', (_, response) => response.send(folder))
+    .use(sites)
+    .listen(stack.ports.sites, HOST);
   await writeFile(portsFile(folder), JSON.stringify(stack.ports));
   return {
     ...stack,

@@ -110,12 +110,18 @@ export async function launchEmulators(launch: Launch): Promise<() => Promise<voi
     // Out of reach of Ctrl-C: a second interrupt would make them quit without saving.
     detached: true,
   });
+  // Its input closes however this process ends, so even a kill leaves no emulator behind.
+  const watchdog = spawn('sh', ['-c', 'read line; kill $0', String(emulators.pid)], {
+    stdio: ['pipe', 'ignore', 'ignore'],
+    detached: true,
+  });
   const gone = new AbortController();
-  const exited = once(emulators, 'exit').finally(() => gone.abort());
-  const interrupt = () => emulators.killed || emulators.kill('SIGINT');
-  process.once('exit', interrupt);
+  const exited = once(emulators, 'exit').finally(() => {
+    watchdog.kill();
+    gone.abort();
+  });
   const stop = async () => {
-    interrupt();
+    watchdog.stdin.end();
     await exited;
     await Promise.all([log.close(), rm(scratch, { recursive: true, force: true })]);
   };

@@ -3,6 +3,7 @@ import {
   analyseGarmentCall,
   deleteGarmentCall,
   garmentCompanions,
+  garmentDeletions,
   garments,
   previewGarmentCall,
   rereadGarmentCall,
@@ -101,5 +102,6 @@ test('only its owner can read, correct, replace or delete a garment', async () =
   await shopper.call(deleteGarmentCall, { garmentId });
   expect(await admin.find(garments, garmentId)).toBeNull();
   expect(await admin.find(garmentCompanions, garmentId)).toBeNull();
+  expect(await admin.list(garmentDeletions, shopper.profileId)).toMatchObject([{ id: garmentId }]);
   expect(await admin.files(shopper.profileId)).toEqual([]);
 });

@@ -26,6 +26,12 @@ test('a login gets one profile and its starter credits once', async () => {
   expect(await admin.list(creditLedger, profile.id)).toMatchObject([{ reason: 'starter' }]);
 });
 
+test('a deleted login gets no profile, though its token is still good', async () => {
+  const login = await bareLogin(stack);
+  await admin.auth.deleteUser(login.user.uid);
+  await expectRefusal(login.call(createProfileCall, device), 'signed_out');
+});
+
 test('an unknown time zone does not stop a sign-up', async () => {
   const login = await bareLogin(stack);
   const profile = await login.call(createProfileCall, { ...device, timeZone: 'Mars/Olympus' });

@@ -58,6 +58,22 @@ test('one credit draws the recommended size first, then its neighbours, and leav
   expect(await admin.files(shopper.profileId)).toEqual([...before, ...pictures].sort());
 });
 
+test('a task that comes again after its worker died draws only what is missing', async () => {
+  const { shopper, tee } = await readyShopper();
+  await admin.update(garments, tee.id, { sizeChart: sizeChart.slice(2, 3) });
+  const { id, results } = await admin.ended(await shopper.submitTryOn(PERSON, [tee]));
+
+  await admin.update(garments, tee.id, { sizeChart: sizeChart.slice(2, 4) });
+  const uploadId = await shopper.upload('referencePhoto', PERSON);
+  await admin.update(tryOns, id, { uploadId, stage: 'otherSizes', deadlineAt: Date.now() + 6e5 });
+  await redeliver(stack.ports, 'renderStandard', { tryOnId: id });
+
+  const resumed = { stage: null, results: [...results, { size: 'L' }] };
+  expect(await admin.get(tryOns, id)).toMatchObject(resumed);
+  await expectCredits(shopper, 2);
+  await expectNoUploads(shopper);
+});
+
 test('a double tap, a retry and a repeated task charge and draw once', async () => {
   const { shopper, tee } = await readyShopper();
   const request = await submission(shopper, tee);

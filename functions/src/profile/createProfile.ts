@@ -5,9 +5,11 @@ import {
   profiles,
   STARTER_CREDITS,
 } from '@hemline/domain';
+import { getAuth } from 'firebase-admin/auth';
 import { changeCredits } from '../credits/ledger';
 import {
   find,
+  firebaseApp,
   limitAddress,
   loginCallable,
   RUNTIMES,
@@ -26,12 +28,19 @@ function isKnownZone(timeZone: string): boolean {
   }
 }
 
+/** A token outlives its login by up to an hour, and must not bring a deleted account back. */
+async function requireLogin(authId: string): Promise<void> {
+  const { users } = await getAuth(firebaseApp).getUsers([{ uid: authId }]);
+  if (users.length === 0) throw new Refusal('signed_out', 'This login has been deleted.');
+}
+
 export const createProfile = loginCallable(
   createProfileCall,
   RUNTIMES.light,
   async (device, { auth, rawRequest }) => {
     const id = profileIdFor(auth.uid);
     if (!(await find(profiles, id))) {
+      await requireLogin(auth.uid);
       const rate = { calls: settings.newProfilesPerAddressPerDay, minutes: 24 * 60 };
       await limitAddress(rawRequest, 'newProfile', rate);
     }

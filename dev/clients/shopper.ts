@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   analyseGarmentCall,
+  analyseScanCall,
   type Contract,
   createProfileCall,
   type Garment,
@@ -9,6 +10,7 @@ import {
   partCount,
   partRange,
   profileIdFor,
+  scanJobs,
   setPhotoConsentCall,
   submitTryOnCall,
   type UploadKind,
@@ -79,6 +81,12 @@ function shopperOf(stack: Stack, user: User) {
     async addGarment(photo: Uint8Array): Promise<Garment> {
       const uploadId = await upload('garmentPhoto', photo);
       return call(analyseGarmentCall, { garmentId: randomUUID(), uploadId });
+    },
+
+    /** The scan once its analysis has ended, well or badly. */
+    async scan(video: Uint8Array) {
+      const { id } = await call(analyseScanCall, { scanId: await upload('scanVideo', video) });
+      return adminOf(stack).until(scanJobs, id, ({ status }) => status !== 'analysing');
     },
 
     async submitTryOn(

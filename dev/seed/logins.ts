@@ -1,4 +1,5 @@
 import type { Admin, Shopper } from '../clients';
+import { giveFullWardrobe } from './fullWardrobe';
 import { giveStarterWardrobe } from './starter';
 
 interface Login {
@@ -22,6 +23,15 @@ export const LOGINS: Login[] = [
     about: 'Premium',
     async fill(shopper, admin) {
       await admin.makePremium(shopper.profileId);
+      await giveStarterWardrobe(shopper, admin);
+    },
+  },
+  {
+    email: 'wardrobe@hemline.test',
+    about: '20 credits and a full wardrobe, which takes a minute to fill',
+    async fill(shopper, admin) {
+      await admin.setCredits(shopper.profileId, 20);
+      await giveFullWardrobe(shopper, admin);
       await giveStarterWardrobe(shopper, admin);
     },
   },

@@ -18,11 +18,28 @@ export async function skipOnboarding(page: Page, profileId: string, photo?: Buff
   );
 }
 
-/** Taps a control that opens the gallery, and chooses a file in it. */
-export async function choosePicture(control: Locator, buffer: Buffer) {
+/** Taps a control that opens the gallery, and chooses files in it. */
+export async function chooseFiles(
+  control: Locator,
+  files: { name: string; mimeType: string; buffer: Buffer }[],
+) {
   const chooser = control.page().waitForEvent('filechooser');
   await control.click();
-  await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await (await chooser).setFiles(files);
+}
+
+export const choosePicture = (control: Locator, buffer: Buffer) =>
+  chooseFiles(control, [{ name: 'photo.jpg', mimeType: 'image/jpeg', buffer }]);
+
+/** Starts the app again in airplane mode. Only its own code, which a phone holds, still loads. */
+export async function restartOffline(page: Page, path: string) {
+  const { origin } = new URL(page.url());
+  await page.route(
+    url => url.origin !== origin,
+    route => route.abort('internetdisconnected'),
+  );
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await page.goto(path);
 }
 
 /** The path of every picture stored on the phone. */

@@ -1,7 +1,7 @@
 import { currentStack } from '@hemline/dev/stack';
 import { defineConfig } from '@playwright/test';
-import which from 'which';
 import { urlOf } from '../emulators';
+import { launchOptions } from './chromium';
 
 // Workers load this file again, and inherit the name.
 process.env.HEMLINE_RUN ??= String(process.pid);
@@ -22,14 +22,6 @@ export default defineConfig({
     timezoneId: 'UTC',
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: {
-      executablePath: which.sync(process.env.HEMLINE_CHROMIUM ?? 'chromium'),
-      args: [
-        '--disable-gpu',
-        '--disable-quic',
-        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
-        '--use-fake-device-for-media-stream',
-      ],
-    },
+    launchOptions,
   },
 });

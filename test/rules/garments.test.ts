@@ -92,6 +92,7 @@ test.each([
   { readAs: { category: 'top', subtype: 'tee' } },
   { embedding: [1] },
   { source: 'scan' },
+  { needsFrontPhoto: true },
   { productUrl: 'https://shop.test' },
   { owned: true },
   { wearCount: 1 },

@@ -1,19 +1,26 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSession } from '@/queries/session';
+import { AddingScreen } from '@/screens/adding/AddingScreen';
 import { CutoutScreen } from '@/screens/cutout/CutoutScreen';
 import { GarmentEditScreen } from '@/screens/garment/GarmentEditScreen';
 import { GarmentScreen } from '@/screens/garment/GarmentScreen';
+import { CompareScreen } from '@/screens/looks/CompareScreen';
 import { MeasurementsScreen } from '@/screens/measurements/MeasurementsScreen';
 import { CreateAccountScreen } from '@/screens/onboarding/CreateAccountScreen';
 import { FirstMeasurementsScreen, FirstPhotoScreen } from '@/screens/onboarding/FirstSteps';
 import { ResetPasswordScreen } from '@/screens/onboarding/ResetPasswordScreen';
 import { SignInScreen } from '@/screens/onboarding/SignInScreen';
 import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
+import { OutfitBuilderScreen } from '@/screens/outfits/OutfitBuilderScreen';
+import { OutfitScreen } from '@/screens/outfits/OutfitScreen';
 import { ReferencePhotoScreen } from '@/screens/photo/ReferencePhotoScreen';
+import { CityScreen } from '@/screens/planner/CityScreen';
+import { DormantScreen } from '@/screens/planner/DormantScreen';
 import { PrivacyScreen } from '@/screens/profile/PrivacyScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { ResultScreen } from '@/screens/result/ResultScreen';
 import { ZoomScreen } from '@/screens/result/ZoomScreen';
+import { ScanScreen } from '@/screens/scan/ScanScreen';
 import { TryOnScreen } from '@/screens/tryOn/TryOnScreen';
 import { useDeviceRecord } from '@/stores/deviceRecord';
 import type { Routes } from './routes';
@@ -41,10 +48,17 @@ export function Screens() {
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="Garment" component={GarmentScreen} />
           <Stack.Screen name="GarmentEdit" component={GarmentEditScreen} />
+          <Stack.Screen name="Adding" component={AddingScreen} />
+          <Stack.Screen name="Scan" component={ScanScreen} />
           <Stack.Screen name="Cutout" component={CutoutScreen} />
           <Stack.Screen name="TryOn" component={TryOnScreen} />
           <Stack.Screen name="Result" component={ResultScreen} options={{ animation: 'fade' }} />
           <Stack.Screen name="Zoom" component={ZoomScreen} options={{ animation: 'fade' }} />
+          <Stack.Screen name="Compare" component={CompareScreen} />
+          <Stack.Screen name="Outfit" component={OutfitScreen} />
+          <Stack.Screen name="OutfitBuilder" component={OutfitBuilderScreen} />
+          <Stack.Screen name="City" component={CityScreen} />
+          <Stack.Screen name="Dormant" component={DormantScreen} />
           <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="ReferencePhoto" component={ReferencePhotoScreen} />
           <Stack.Screen name="Measurements" component={MeasurementsScreen} />

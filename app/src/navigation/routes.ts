@@ -1,9 +1,17 @@
-import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
+import type { Day, Slot } from '@hemline/domain';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import {
+  type CompositeScreenProps,
+  createNavigationContainerRef,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
   Wardrobe: undefined;
-  Looks: undefined;
+  Outfits: { show: 'outfits' | 'looks' } | undefined;
+  Stylist: undefined;
+  Planner: { date?: Day } | undefined;
 };
 
 export type Routes = {
@@ -16,10 +24,19 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Garment: { id: string };
   GarmentEdit: { id: string; justAdded?: boolean };
+  Adding: undefined;
+  Scan: undefined;
   Cutout: { id: string };
   TryOn: { garmentIds: string[] };
   Result: { id: string };
   Zoom: { id: string; path: string };
+  Compare: { left: string; right: string };
+  Outfit: { id: string };
+  /** Edits `id`, or starts a new outfit, which is planned for `date` once it is saved. */
+  OutfitBuilder:
+    { id?: string; name?: string; itemIds?: string[]; slot?: Slot; date?: Day } | undefined;
+  City: undefined;
+  Dormant: undefined;
   Profile: undefined;
   ReferencePhoto: undefined;
   Measurements: { fromNewPhoto: boolean } | undefined;
@@ -27,6 +44,11 @@ export type Routes = {
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  ScreenProps<'Tabs'>
+>;
 
 /** For code that runs outside any screen. */
 export const navigator = createNavigationContainerRef<Routes>();

@@ -10,6 +10,7 @@ import {
   garments,
   needsRereading,
   previewGarmentCall,
+  replaceGarmentPhotoCall,
   rereadGarmentCall,
 } from '@hemline/domain';
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
@@ -42,13 +43,14 @@ function show(garment: Garment): Garment {
 }
 
 /** `id` is a new UUID, kept for any retry so that the garment is added once. */
-export function useAddGarment() {
-  return useMutation({
-    mutationFn: async ({ id, ...photo }: Outgoing & { id: string }) => {
-      const uploadId = await upload('garmentPhoto', photo);
-      return show(await call(analyseGarmentCall, { garmentId: id, uploadId }));
-    },
-  });
+export async function addGarment(id: string, photo: Outgoing): Promise<Garment> {
+  const uploadId = await upload('garmentPhoto', photo);
+  return show(await call(analyseGarmentCall, { garmentId: id, uploadId }));
+}
+
+export async function replaceGarmentPhoto(id: string, photo: Outgoing): Promise<Garment> {
+  const uploadId = await upload('garmentPhoto', photo);
+  return show(await call(replaceGarmentPhotoCall, { garmentId: id, uploadId }));
 }
 
 async function reread(garment: Garment, corrections: Corrections | null): Promise<Garment> {

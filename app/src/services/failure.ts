@@ -11,6 +11,7 @@ export type FailureKind =
   | 'invalid_email'
   | 'weak_password'
   | 'account_disabled'
+  | 'photo_lost'
   | 'camera_denied'
   | 'camera_unavailable'
   | 'unknown';

@@ -1,12 +1,25 @@
+import type { PlanEntry } from '@hemline/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { useSession } from '@/queries/session';
+import type { FailureKind } from '@/services/failure';
 
 /** Only a photo that passed its checks is recorded. Its file is found from its id. */
 interface ReferencePhoto {
   id: string;
   capturedAt: number;
+}
+
+/** A photo on its way into the wardrobe, or a new garment that waits to be looked over. */
+export interface Addition {
+  /** The garment's id too. */
+  id: string;
+  status: 'waiting' | 'failed' | 'added';
+  failure?: FailureKind;
+  /** Picked by itself, so it opens for editing and needs no review grid. */
+  alone?: boolean;
+  suggestedName?: string;
 }
 
 /** What this phone knows about an account and the server does not. */
@@ -16,6 +29,9 @@ interface DeviceRecord {
   photo: ReferencePhoto | null;
   /** Photos since replaced, which Looks still show as their "before". */
   earlierPhotoIds: string[];
+  /** Days planned or marked worn that the server has not confirmed. */
+  unsentPlans?: PlanEntry[];
+  additions?: Addition[];
 }
 
 const BLANK: DeviceRecord = { onboarded: false, photo: null, earlierPhotoIds: [] };

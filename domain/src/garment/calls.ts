@@ -32,4 +32,10 @@ export const rereadGarmentCall = defineCall(
   garmentSchema,
 );
 
+export const replaceGarmentPhotoCall = defineCall(
+  'replaceGarmentPhoto',
+  analyseGarmentCall.request,
+  garmentSchema,
+);
+
 export const deleteGarmentCall = defineCall('deleteGarment', oneGarment, z.null());

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { defineCollection, idSchema, instantSchema } from '../documents/collection';
-import { MAX_PICTURE_BYTES } from '../limits';
+import { MAX_PICTURE_BYTES, MAX_VIDEO_BYTES } from '../limits';
 import type { RefusalCode } from '../refusal';
 import { mediaPath } from './mediaStore';
 
 /** Small enough to send again over a poor connection, and far below a function's request limit. */
 export const UPLOAD_PART_BYTES = 4 * 1024 * 1024;
 
-const uploadKindSchema = z.enum(['referencePhoto', 'garmentPhoto']);
+const uploadKindSchema = z.enum(['referencePhoto', 'garmentPhoto', 'scanVideo']);
 export type UploadKind = z.infer<typeof uploadKindSchema>;
 
 interface UploadPolicy {
@@ -22,6 +22,12 @@ const PICTURE = { maxBytes: MAX_PICTURE_BYTES, tooLarge: 'picture_too_large' } a
 
 export const UPLOAD_POLICIES: Record<UploadKind, UploadPolicy> = {
   referencePhoto: { ...PICTURE, keptMinutes: 20, needsConsent: true },
+  scanVideo: {
+    maxBytes: MAX_VIDEO_BYTES,
+    tooLarge: 'video_too_large',
+    keptMinutes: 45,
+    needsConsent: false,
+  },
   garmentPhoto: { ...PICTURE, keptMinutes: 60, needsConsent: false },
 };
 

@@ -9,7 +9,7 @@ import { furnitureTone, paintRoom } from './room';
 import { bar, type Scene } from './scene';
 import type { Stock } from './stock';
 
-const ARRANGEMENTS = { apart: 16, overlapping: 22, angled: 16, edgeOn: 28, pinnedUp: 11, empty: 7 };
+const ARRANGEMENTS = { apart: 20, overlapping: 26, angled: 13, edgeOn: 22, pinnedUp: 13, empty: 6 };
 type Arrangement = keyof typeof ARRANGEMENTS;
 
 /** The range of the step to the next piece, as a share of a piece's width. */
@@ -77,7 +77,7 @@ function arrange(size: Size, how: Arrangement, wall: Rgb, { cloths }: Stock, dic
       top: { x, y: railAt(x).y + length * dice.around(0.03) },
       lean: dice.around(0.05),
       dye: dye && near(dye, 0.04, dice),
-      folds: isFlat ? dice.sometimes(0.4, 0, 0.25) : dice.within(0.05, 0.6),
+      folds: isFlat ? dice.sometimes(0.4, 0, 0.25) : dice.within(0.1, 0.75),
     });
     x += half;
   }

@@ -34,10 +34,10 @@ export function paintRoom(scene: Scene, wall: Rgb, surroundings: Picture[], dice
     return [red * light, green * light, blue * light];
   };
   const thickness = () => 0.5 + dice.roll() ** 3 * width * 0.5;
-  for (let count = dice.chance(0.3) ? 0 : dice.whole(1, 9); count > 0; count--) {
+  for (let count = dice.chance(0.3) ? 0 : dice.whole(2, 14); count > 0; count--) {
     const [x, y] = [dice.within(0, width), dice.within(0, height)];
     const reach = width * (dice.chance(0.6) ? 2 : dice.within(0.15, 0.6));
-    const [across, down] = dice.chance(0.55) ? [dice.around(0.06), 1] : [1, dice.around(0.4)];
+    const [across, down] = dice.chance(0.55) ? [dice.around(0.06), 1] : [1, dice.around(0.7)];
     const end = (way: number) => ({ x: x + way * across * reach, y: y + way * down * reach });
     bar(scene, [end(-1), end(1)], thickness(), tone(), dice.around(0.25));
   }

@@ -11,7 +11,7 @@ import type { Dice } from '../common/dice';
 import { listHomePhotos } from '../describe/homePhotos';
 import { fillStyleOf } from '../garment/drawing/fabrics';
 import { paintIn } from '../garment/drawing/paint';
-import { randomColour, randomPrint } from '../garment/randomLook';
+import { randomColour, randomPrint } from '../garment/random/look';
 
 /** A whole home photo, whose alpha marks the garment. */
 export interface Cloth {

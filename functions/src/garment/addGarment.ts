@@ -17,7 +17,7 @@ type GarmentKey = Pick<Garment, 'id' | 'profileId'>;
 /** Any details given, as from a shop's page, replace the analysis's. */
 type NewGarment = GarmentKey &
   Pick<Garment, 'source'> &
-  Partial<GarmentDetails & Pick<Garment, 'productUrl'>>;
+  Partial<GarmentDetails & Pick<Garment, 'productUrl' | 'needsFrontPhoto'>>;
 
 /** The garment that an earlier try of the same request added. */
 export async function findAdded({ id, profileId }: GarmentKey, transaction?: Transaction) {
@@ -26,18 +26,28 @@ export async function findAdded({ id, profileId }: GarmentKey, transaction?: Tra
   throw new Refusal('invalid_request', 'That garment id is taken.');
 }
 
-async function requireRoom(profileId: string): Promise<void> {
+export async function requireRoom(profileId: string, pieces = 1): Promise<void> {
   const { count } = (await ownedBy(garments, profileId).count().get()).data();
-  if (count >= LIMITS.garments) {
+  if (count + pieces > LIMITS.garments) {
     throw new Refusal('wardrobe_full', `A wardrobe holds ${LIMITS.garments} garments.`);
   }
 }
 
-/** Analyses a photo and stores the garment in it, once for each id. Shop pieces are wished for. */
+/** Analyses a photo and stores the garment in it. */
 export async function addGarment(given: NewGarment, photo: Uint8Array): Promise<Garment> {
-  const { id, profileId, category, subtype } = given;
+  const { profileId, category, subtype } = given;
   await requireRoom(profileId);
-  const read = await readGarment(photo, { category, subtype });
+  return storeGarment(given, await readGarment(photo, { category, subtype }), photo);
+}
+
+/** Stores a garment once for each id. Shop pieces are wished for. */
+export async function storeGarment(
+  given: NewGarment,
+  read: ReadGarment,
+  photo: Uint8Array,
+): Promise<Garment> {
+  const { id, profileId, needsFrontPhoto = false } = given;
+  const guesses = needsFrontPhoto ? read.description : null;
   const readAs = { category: read.description.category, subtype: read.description.subtype };
   const owned = given.source !== 'shop';
   const originalPath = `${garmentFolder(given)}/original`;
@@ -62,6 +72,7 @@ export async function addGarment(given: NewGarment, photo: Uint8Array): Promise<
           ...pictures,
           cutout: read.cutout,
           corrections: {},
+          needsFrontPhoto,
           readAs,
           owned,
           status: owned ? 'owned' : 'wishlist',
@@ -71,14 +82,23 @@ export async function addGarment(given: NewGarment, photo: Uint8Array): Promise<
           createdAt: now,
           updatedAt: now,
         };
-        const companion = { id, profileId, embedding: read.embedding, originalPath, readingPath };
+        const companion = {
+          id,
+          profileId,
+          embedding: read.embedding,
+          originalPath,
+          readingPath,
+          guesses,
+        };
         transaction.create(table(garments).doc(id), garment);
         transaction.create(table(garmentCompanions).doc(id), companion);
         return garment;
       }),
     );
   } catch (error) {
-    if (error instanceof Refusal) await adapters.mediaStore.deleteFolder(garmentFolder(given));
+    // A parallel try of the same request may have added it after all.
+    if (error instanceof Refusal && (await find(garments, id))?.profileId !== profileId)
+      await adapters.mediaStore.deleteFolder(garmentFolder(given));
     throw error;
   }
 }

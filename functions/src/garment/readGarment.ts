@@ -1,4 +1,5 @@
 import type { Category, Corrections, Cutout, Subtype } from '@hemline/domain';
+import type { GarmentAnalysis } from '@hemline/engine/garment';
 
 const THUMBNAIL_SIDE = 400;
 const SAFETY_SIDE = 448;
@@ -11,16 +12,25 @@ interface Hints {
 
 /** Cuts a garment out of its photo and describes it. Stores nothing. */
 export async function readGarment(photo: Uint8Array, hints: Hints) {
-  const [{ analyseGarment, packReading }, { decodePicture, toSharp }, { assertSafe }] =
-    await Promise.all([
-      import('@hemline/engine/garment'),
-      import('@hemline/engine/raster'),
-      import('@hemline/engine/safety'),
-    ]);
-  const [{ reading, description, handles, placement, wornPieces }] = await Promise.all([
+  const [{ analyseGarment }, { decodePicture }, { assertSafe }] = await Promise.all([
+    import('@hemline/engine/garment'),
+    import('@hemline/engine/raster'),
+    import('@hemline/engine/safety'),
+  ]);
+  const [analysis] = await Promise.all([
     analyseGarment(photo, hints),
     decodePicture(photo, SAFETY_SIDE).then(assertSafe),
   ]);
+  return readyToStore(analysis);
+}
+
+/** The parts of an analysis that are stored, and the means to make its files. */
+export async function readyToStore(analysis: GarmentAnalysis) {
+  const [{ packReading }, { toSharp }] = await Promise.all([
+    import('@hemline/engine/garment'),
+    import('@hemline/engine/raster'),
+  ]);
+  const { reading, description, handles, placement, wornPieces } = analysis;
   const { name, category, subtype, material, colours, seasons, occasions, embedding } = description;
   const { width, height } = reading.cutout;
   const cutout: Cutout = { width, height, handles, placement, wornPieces };

@@ -20,6 +20,13 @@ export function toHttpsError(error: unknown): HttpsError {
   return new HttpsError('internal', 'Something went wrong on the server.');
 }
 
+/** Why a job failed: its refusal's code, or else `otherwise`, with the error logged. */
+export function causeOf(error: unknown, otherwise: RefusalCode): RefusalCode {
+  if (error instanceof Refusal) return error.code;
+  logger.error(error);
+  return otherwise;
+}
+
 export function parseRequest<Request>(schema: z.ZodType<Request>, data: unknown): Request {
   const parsed = schema.safeParse(data);
   if (!parsed.success) throw new Refusal('invalid_request', z.prettifyError(parsed.error));

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import {
-  Refusal,
   type RefusalCode,
   type TryOn,
   tryOnFolder,
@@ -8,7 +7,7 @@ import {
   type TryOnStage,
 } from '@hemline/domain';
 import * as logger from 'firebase-functions/logger';
-import { adapters, type Changes, find, worker } from '../platform';
+import { adapters, causeOf, type Changes, find, worker } from '../platform';
 import { type PlannedPicture, planTryOn, type TryOnPlan } from './plan';
 import { advance, endTryOn, withResult } from './progress';
 import { PRIORITY_QUEUE, STANDARD_QUEUE } from './queues';
@@ -52,11 +51,7 @@ async function deliver(tryOn: TryOn, draw: Draw, step: Step, next?: Step): Promi
   return wanted;
 }
 
-function causeOf(error: unknown): RefusalCode {
-  if (error instanceof Refusal) return error.code;
-  logger.error(error);
-  return 'render_failed';
-}
+const failureOf = (error: unknown) => causeOf(error, 'render_failed');
 
 async function drawAll(tryOn: TryOn): Promise<void> {
   const report = (changes: Changes<TryOn>) =>
@@ -77,7 +72,10 @@ async function drawAll(tryOn: TryOn): Promise<void> {
     } catch (error) {
       // Only the first picture is promised.
       if (index === 0 && tryOn.results.length === 0) throw error;
-      logger.warn('A further picture was left out.', { tryOnId: tryOn.id, cause: causeOf(error) });
+      logger.warn('A further picture was left out.', {
+        tryOnId: tryOn.id,
+        cause: failureOf(error),
+      });
     }
   }
 }
@@ -85,7 +83,7 @@ async function drawAll(tryOn: TryOn): Promise<void> {
 async function render({ tryOnId }: { tryOnId: string }): Promise<void> {
   const tryOn = await find(tryOns, tryOnId);
   if (!tryOn || tryOn.deadlineAt === null) return;
-  const cause = await drawAll(tryOn).then((): RefusalCode => 'render_failed', causeOf);
+  const cause = await drawAll(tryOn).then((): RefusalCode => 'render_failed', failureOf);
   await endTryOn(tryOn, cause);
 }
 

@@ -5,10 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { ask, Button, Header, IconButton, Screen, showToast, Stack, Text } from '@/components';
 import type { ScreenProps } from '@/navigation/routes';
 import { useDeleteGarment, useGarment } from '@/queries/garments';
+import { useOutfitsWarning } from '../outfits/useOutfitsWarning';
 import { toastFailure } from '../shared/FailureNotice';
 import { QueryStateScreen } from '../shared/QueryState';
 import { SizeAdvicePanel } from '../size/SizeAdvicePanel';
+import { StylePieceRow } from '../stylist/StylePieceRow';
 import { CutoutPicture } from './CutoutPicture';
+import { FrontPhotoPrompt } from './FrontPhotoPrompt';
 import { GarmentFacts } from './GarmentFacts';
 
 export function GarmentScreen({ navigation, route }: ScreenProps<'Garment'>) {
@@ -16,6 +19,7 @@ export function GarmentScreen({ navigation, route }: ScreenProps<'Garment'>) {
   const { id } = route.params;
   const query = useGarment(id);
   const deletion = useDeleteGarment();
+  const outfitsWarning = useOutfitsWarning(id);
   // A garment being deleted stays on show until the screen has closed.
   const garment = query.data ?? deletion.variables;
   if (!garment) return <QueryStateScreen query={query} />;
@@ -23,7 +27,7 @@ export function GarmentScreen({ navigation, route }: ScreenProps<'Garment'>) {
   const confirmDeletion = async (doomed: Garment) => {
     const confirmed = await ask({
       title: t('delete.title'),
-      body: t('delete.body', { name: doomed.name }),
+      body: `${t('delete.body', { name: doomed.name })} ${outfitsWarning}`.trim(),
       confirmLabel: t('delete.confirm'),
       destructive: true,
     });
@@ -46,11 +50,15 @@ export function GarmentScreen({ navigation, route }: ScreenProps<'Garment'>) {
       testID="garment-screen"
       header={<Header onBack={() => navigation.goBack()} trailing={edit} />}
       footer={
-        <Button
-          label={t('tryOn')}
-          testID="garment-try-on"
-          onPress={() => navigation.navigate('TryOn', { garmentIds: [id] })}
-        />
+        garment.needsFrontPhoto ? (
+          <FrontPhotoPrompt garment={garment} />
+        ) : (
+          <Button
+            label={t('tryOn')}
+            testID="garment-try-on"
+            onPress={() => navigation.navigate('TryOn', { garmentIds: [id] })}
+          />
+        )
       }
     >
       <Stack gap="lg">
@@ -64,6 +72,7 @@ export function GarmentScreen({ navigation, route }: ScreenProps<'Garment'>) {
           </Text>
         </Stack>
         <SizeAdvicePanel garment={garment} />
+        <StylePieceRow garment={garment} />
         <GarmentFacts garment={garment} />
         <Button
           kind="quiet"

@@ -1,4 +1,4 @@
-import { colourNameOf, OCCASIONS } from '@hemline/domain';
+import { colourNameOf, type Garment, OCCASIONS } from '@hemline/domain';
 import { t } from 'i18next';
 
 /** An occasion that the owner typed is shown as they typed it. */
@@ -9,4 +9,14 @@ export function occasionLabel(occasion: string): string {
 
 export function colourLabel(hex: string): string {
   return t(`garment:colour.${colourNameOf(hex)}`);
+}
+
+/** Such as "Navy jumper". */
+export function plainName({
+  colours: [colour],
+  subtype,
+}: Pick<Garment, 'colours' | 'subtype'>): string {
+  const kind = t(`garment:subtype.${subtype}`);
+  const noun = kind.replace(/^\w\w/, start => start.toLowerCase());
+  return colour ? t('garment:plainName', { colour: colourLabel(colour), noun }) : kind;
 }

@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ask } from '@/components';
 
 /** Asks before a screen with unsaved changes closes. Call the result once they are saved. */
-export function useLeaveGuard(unsaved: boolean): () => void {
+export function useLeaveGuard(
+  unsaved: boolean,
+  wording?: Partial<Parameters<typeof ask>[0]>,
+): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const released = useRef(false);
@@ -16,6 +19,7 @@ export function useLeaveGuard(unsaved: boolean): () => void {
       confirmLabel: t('unsaved.leave'),
       cancelLabel: t('unsaved.stay'),
       destructive: true,
+      ...wording,
     });
 
   usePreventRemove(unsaved, ({ data }) => {

@@ -1,62 +1,64 @@
 import type { Garment } from '@hemline/domain';
-import { useNavigation } from '@react-navigation/native';
-import Shirt from 'lucide-react-native/icons/shirt';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { StateView, Sweep, TileFace, TileGrid } from '@/components';
+import { Tappable, TileGrid } from '@/components';
+import type { Addition } from '@/stores/deviceRecord';
+import { PendingTile } from '../adding/PendingTile';
 import { GarmentTile } from '../shared/GarmentTile';
-import type { PendingGarment } from './useAddByPhoto';
+import type { Browsing } from './browse';
 
-export function WardrobeGrid({
-  garments,
-  pending,
-}: {
+interface Props {
   garments: Garment[];
-  pending?: PendingGarment;
-}) {
-  const { t } = useTranslation('wardrobe');
-  const navigation = useNavigation();
-  const items = pending ? [pending, ...garments.filter(({ id }) => id !== pending.id)] : garments;
+  pending: Addition[];
+  browsing: Browsing;
+  header: ReactElement;
+}
 
-  if (items.length === 0) {
-    return (
-      <StateView
-        icon={Shirt}
-        title={t('emptyCategory.title')}
-        body={t('emptyCategory.body')}
-        testID="wardrobe-none"
-      />
-    );
-  }
+export function WardrobeGrid({ garments, pending, browsing, header }: Props) {
+  const list = useRef<FlashListRef<Garment | Addition>>(null);
+  useScrollToTop(list);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [browsing]);
+  const items = useMemo(() => {
+    const coming = new Set(pending.map(({ id }) => id));
+    return [...pending, ...garments.filter(({ id }) => !coming.has(id))];
+  }, [garments, pending]);
+
   return (
-    <TileGrid<Garment | PendingGarment>
+    <TileGrid
+      ref={list}
       testID="wardrobe-grid"
       items={items}
       columns={3}
-      renderTile={item =>
-        'sent' in item ? (
-          <PendingTile {...item} />
-        ) : (
-          <GarmentTile
-            garment={item}
-            testID="wardrobe-garment"
-            onPress={() => navigation.navigate('Garment', { id: item.id })}
-          />
-        )
-      }
+      ListHeaderComponent={header}
+      renderTile={item => <WardrobeTile item={item} />}
     />
   );
 }
 
-function PendingTile({ uri, sent }: PendingGarment) {
+const WardrobeTile = memo(function WardrobeTile({ item }: { item: Garment | Addition }) {
   const { t } = useTranslation('wardrobe');
-  const progress =
-    sent < 1 ? t('add.sending', { percent: Math.floor(sent * 100) }) : t('add.analysing');
+  const navigation = useNavigation();
+  if (!('name' in item)) {
+    return (
+      <Tappable
+        label={t('adding.title')}
+        testID="wardrobe-pending"
+        onPress={() => navigation.navigate('Adding')}
+      >
+        <PendingTile addition={item} />
+      </Tappable>
+    );
+  }
+  const { id, status, needsFrontPhoto } = item;
+  const standing = status === 'bought' || status === 'returned' ? t(`badge.${status}`) : undefined;
   return (
-    <View accessible role="progressbar" aria-label={progress} testID="wardrobe-pending">
-      <TileFace uri={uri} shows="photo" badge={progress}>
-        <Sweep />
-      </TileFace>
-    </View>
+    <GarmentTile
+      garment={item}
+      badge={needsFrontPhoto ? t('badge.needsPhoto') : standing}
+      testID="wardrobe-garment"
+      onPress={() => navigation.navigate('Garment', { id })}
+    />
   );
-}
+});

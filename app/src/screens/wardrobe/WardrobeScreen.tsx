@@ -1,35 +1,40 @@
-import type { Category } from '@hemline/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Screen } from '@/components';
+import { IconButton, Screen, Stack } from '@/components';
 import { useGarments } from '@/queries/garments';
-import { CategoryChips } from '../shared/CategoryChips';
+import { margin } from '@/theme';
+import { AddingNotice } from '../adding/AddingNotice';
+import { useAddPhotos } from '../adding/useAddPhotos';
+import { ScanNotice } from '../scan/ScanNotice';
+import { FailureNotice } from '../shared/FailureNotice';
 import { QueryState } from '../shared/QueryState';
 import { TabHeader } from '../shared/TabHeader';
-import { AddFailure } from './AddFailure';
 import { AddGarmentSheet } from './AddGarmentSheet';
+import { type Browsing, EVERYTHING } from './browse';
 import { EmptyWardrobe } from './EmptyWardrobe';
-import { useAddByPhoto } from './useAddByPhoto';
-import { WardrobeGrid } from './WardrobeGrid';
+import { WardrobeBrowser } from './WardrobeBrowser';
+
+const AS_OPENED: Browsing = { ...EVERYTHING, segment: 'owned', order: 'newest' };
 
 export function WardrobeScreen() {
   const { t } = useTranslation('wardrobe');
   const query = useGarments();
-  const adding = useAddByPhoto();
-  const [category, setCategory] = useState<Category | null>(null);
+  const picking = useAddPhotos();
+  const [browsing, setBrowsing] = useState(AS_OPENED);
   const [choosing, setChoosing] = useState(false);
-  const garments = query.data;
-  const empty = garments?.length === 0 && !adding.pending;
 
+  const choose = () => {
+    picking.reset();
+    setChoosing(true);
+  };
   const addButton = (
     <IconButton
       icon={Plus}
       kind="filled"
       label={t('add.title')}
       testID="wardrobe-add"
-      disabled={adding.pending !== undefined}
-      onPress={() => setChoosing(true)}
+      onPress={choose}
     />
   );
 
@@ -40,19 +45,29 @@ export function WardrobeScreen() {
       inTab
       header={<TabHeader title={t('title')} trailing={addButton} />}
     >
-      <AddFailure error={adding.error} onRetry={adding.retry} onDismiss={adding.dismiss} />
-      {!garments && <QueryState query={query} />}
-      {empty && <EmptyWardrobe onPhoto={adding.start} />}
-      {garments && !empty && (
-        <>
-          <CategoryChips value={category} onChange={setCategory} testID="wardrobe-category" />
-          <WardrobeGrid
-            garments={garments.filter(garment => !category || garment.category === category)}
-            pending={adding.pending}
-          />
-        </>
+      <Stack gap="xs" style={{ paddingHorizontal: margin.pictures }}>
+        <FailureNotice error={picking.error} testID="wardrobe-pick-error" />
+        <AddingNotice />
+        <ScanNotice />
+      </Stack>
+      {query.data ? (
+        <WardrobeBrowser
+          garments={query.data}
+          browsing={browsing}
+          onChange={changes => setBrowsing({ ...browsing, ...changes })}
+          empty={<EmptyWardrobe onPhoto={choose} />}
+        />
+      ) : (
+        <QueryState query={query} />
       )}
-      <AddGarmentSheet open={choosing} onClose={() => setChoosing(false)} onPhoto={adding.start} />
+      <AddGarmentSheet
+        open={choosing}
+        onClose={() => setChoosing(false)}
+        onPhoto={source => {
+          setBrowsing(AS_OPENED);
+          picking.mutate(source);
+        }}
+      />
     </Screen>
   );
 }

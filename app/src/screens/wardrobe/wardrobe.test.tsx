@@ -1,45 +1,44 @@
-import { analyseGarmentCall, garments, Refusal } from '@hemline/domain';
-import { aGarment, openApp, press, screen, server } from '../../../jest';
+import { garments } from '@hemline/domain';
+import { aGarment, fill, openApp, phone, press, screen, server, wait } from '../../../jest';
 
-const addGarment = ({ garmentId }) => server.put(garments, aGarment({ id: garmentId }));
+const JEANS = { name: 'Jeans', category: 'bottom', subtype: 'jeans', seasons: ['winter'] };
+const shown = () =>
+  screen.queryAllByTestId('wardrobe-garment').map(({ props }) => props.accessibilityLabel);
 
-test('a photographed garment opens for editing', async () => {
-  server.answer(analyseGarmentCall, addGarment);
-  await openApp();
-  await press('wardrobe-add');
-  await press('add-camera');
-
-  expect(await screen.findByTestId('garment-name')).toHaveDisplayValue('Navy T-shirt');
-  expect(server.uploads).toEqual(['garmentPhoto']);
-});
-
-test('a failed analysis is retried as the same garment', async () => {
-  const analyse = server.answer(analyseGarmentCall, addGarment);
-  analyse.mockRejectedValueOnce({ code: 'functions/unavailable' });
-  await openApp();
-  await press('wardrobe-empty-gallery');
-  await press('wardrobe-add-error-action');
-
-  expect(await screen.findByTestId('garment-edit-screen')).toBeOnTheScreen();
-  const [[first], [second]] = analyse.mock.calls;
-  expect(second.garmentId).toBe(first.garmentId);
-});
-
-test('a picture with no garment says so, and offers no pointless retry', async () => {
-  server.answer(analyseGarmentCall, () => Promise.reject(new Refusal('no_garment', '')));
-  await openApp();
-  await press('wardrobe-empty-gallery');
-
-  expect(await screen.findByText(/found no garment/)).toBeOnTheScreen();
-  expect(screen.queryByText('Try again')).toBeNull();
+beforeEach(() => {
+  server.put(garments, aGarment());
+  server.put(garments, aGarment(JEANS));
 });
 
 test('a category chip narrows the grid', async () => {
-  server.put(garments, aGarment());
-  server.put(garments, aGarment({ name: 'Jeans', category: 'bottom', subtype: 'jeans' }));
   await openApp();
   await press('wardrobe-category-bottom');
+  expect(shown()).toEqual(['Jeans']);
+});
 
-  expect(screen.getByLabelText('Jeans')).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Navy T-shirt')).toBeNull();
+test('filters and a search combine, and one tap undoes them when nothing matches', async () => {
+  await openApp();
+  await press('wardrobe-filters');
+  await press('filter-winter');
+  expect(screen.getByTestId('filters-show')).toHaveTextContent('Show one piece');
+  await press('filters-show');
+  expect(shown()).toEqual(['Jeans']);
+
+  await press('wardrobe-search-open');
+  await fill('wardrobe-search', 'shirt');
+  expect(shown()).toEqual([]);
+  await press('wardrobe-show-all');
+  expect(screen.getByTestId('wardrobe-count')).toHaveTextContent('2 pieces');
+});
+
+test('wished-for pieces have their own segment, and their pictures are kept before it is opened', async () => {
+  const thumbnailUrl = 'account/wished.webp';
+  server.put(garments, aGarment({ name: 'Coat', status: 'wishlist', owned: false, thumbnailUrl }));
+  await openApp();
+  await wait(2000);
+  expect(shown()).not.toContain('Coat');
+  expect(phone.documents().join()).toContain(thumbnailUrl);
+
+  await press('wardrobe-segment-wishlist');
+  expect(shown()).toEqual(['Coat']);
 });

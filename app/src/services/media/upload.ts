@@ -15,13 +15,30 @@ export interface Outgoing {
   onProgress?: (sent: number) => void;
 }
 
+/** How far an upload has got, for a caller that may stop it or carry it on after a failure. */
+export interface Transfer {
+  uploadId: string;
+  partsSent: number;
+  cancelled: boolean;
+}
+
+export const newTransfer = (): Transfer => ({
+  uploadId: randomUUID(),
+  partsSent: 0,
+  cancelled: false,
+});
+
 /** Sends a file in parts, and returns the id by which a function can ask for it. */
-export async function upload(kind: UploadKind, { bytes, onProgress }: Outgoing): Promise<string> {
+export async function upload(
+  kind: UploadKind,
+  { bytes, onProgress }: Outgoing,
+  transfer = newTransfer(),
+): Promise<string> {
   const { maxBytes, tooLarge } = UPLOAD_POLICIES[kind];
   if (bytes.length > maxBytes) throw new Failure(tooLarge);
 
-  const uploadId = randomUUID();
-  for (let part = 0; part < partCount(bytes.length); part++) {
+  const { uploadId } = transfer;
+  for (let part = transfer.partsSent; part < partCount(bytes.length); part++) {
     const { start, end } = partRange(bytes.length, part);
     await requestMedia({
       method: 'PUT',
@@ -29,6 +46,8 @@ export async function upload(kind: UploadKind, { bytes, onProgress }: Outgoing):
       body: await bytes.slice(start, end),
       onSent: sent => onProgress?.((start + sent) / bytes.length),
     });
+    transfer.partsSent = part + 1;
+    if (transfer.cancelled) throw new Failure('upload_missing');
   }
   onProgress?.(1);
   return uploadId;

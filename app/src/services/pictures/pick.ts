@@ -1,7 +1,11 @@
 import { Camera } from 'expo-camera';
 import { Platform } from 'react-native';
-import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { Failure } from '../failure';
+import {
+  type ImagePickerResponse,
+  launchCamera,
+  launchImageLibrary,
+} from 'react-native-image-picker';
+import { Failure, type FailureKind } from '../failure';
 import type { RawPicture } from './prepare';
 
 export type PictureSource = 'camera' | 'gallery';
@@ -9,7 +13,6 @@ export type PictureSource = 'camera' | 'gallery';
 const PICKER_FAILURES = {
   permission: 'camera_denied',
   camera_unavailable: 'camera_unavailable',
-  others: 'not_a_picture',
 } as const;
 
 /** The app declares Android's camera permission, so the picker too needs it granted. */
@@ -18,15 +21,25 @@ export async function requireCamera(): Promise<void> {
   if (!granted) throw new Failure('camera_denied');
 }
 
-/** Null where the user changes their mind. */
-export async function pickPicture(source: PictureSource): Promise<RawPicture | null> {
+/** What the picker gave. `unreadable` is the failure for a file that it could not open. */
+export function assetsOf({ assets = [], errorCode }: ImagePickerResponse, unreadable: FailureKind) {
+  if (errorCode)
+    throw new Failure(errorCode === 'others' ? unreadable : PICKER_FAILURES[errorCode]);
+  return assets.flatMap(({ uri, ...asset }) => (uri ? { ...asset, uri } : []));
+}
+
+/** Empty where the user changes their mind. The camera takes one at a time. */
+export async function pickPictures(source: PictureSource, most: number): Promise<RawPicture[]> {
   // The picker's browser camera loads a font from a third party, so the preview asks for a file.
   const shoots = source === 'camera' && Platform.OS !== 'web';
   if (shoots) await requireCamera();
-  const { assets, errorCode } = await (shoots
+  const response = await (shoots
     ? launchCamera({ mediaType: 'photo' })
-    : launchImageLibrary({ mediaType: 'photo', selectionLimit: 1 }));
-  if (errorCode) throw new Failure(PICKER_FAILURES[errorCode]);
-  const [asset] = assets ?? [];
-  return asset?.uri ? { ...asset, uri: asset.uri } : null;
+    : launchImageLibrary({ mediaType: 'photo', selectionLimit: most }));
+  return assetsOf(response, 'not_a_picture');
+}
+
+export async function pickPicture(source: PictureSource): Promise<RawPicture | null> {
+  const [picture] = await pickPictures(source, 1);
+  return picture ?? null;
 }

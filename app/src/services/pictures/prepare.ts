@@ -21,32 +21,34 @@ export interface PreparedPicture {
 }
 
 const LONG_SIDE = { person: RENDER_SIDE.hd, garment: 2048 };
+type Subject = keyof typeof LONG_SIDE;
 
-/** The raw copy is deleted, whether or not it could be read. */
-export async function preparePicture(
-  raw: RawPicture,
-  subject: keyof typeof LONG_SIDE,
-): Promise<PreparedPicture> {
-  try {
-    const { transparent } = await admit(raw);
-    const format = transparent && subject === 'garment' ? 'png' : 'jpeg';
-    const encoding = encode(raw.uri, { format, longSide: LONG_SIDE[subject], quality: 0.92 });
-    const { uri, width, height } = await encoding.catch((cause: unknown) => {
-      throw new Failure('not_a_picture', { cause });
-    });
-    return { uri, width, height, bytes: await readFile(uri) };
-  } finally {
-    discardCopy(raw.uri);
-  }
-}
-
-async function admit({ uri, width = 0, height = 0, fileSize = 0 }: RawPicture) {
+export function requireWithinLimits({ width = 0, height = 0, fileSize = 0 }: RawPicture): void {
   if (width * height > MAX_PICTURE_PIXELS || fileSize > MAX_PICTURE_BYTES) {
     throw new Failure('picture_too_large');
   }
-  const bytes = await readFile(uri);
-  if (bytes.length > MAX_PICTURE_BYTES) throw new Failure('picture_too_large');
+}
+
+async function admit(raw: RawPicture) {
+  requireWithinLimits(raw);
+  const bytes = await readFile(raw.uri);
+  requireWithinLimits({ ...raw, fileSize: bytes.length });
   const inspection = inspectPicture(bytes);
   if (inspection.cutShort) throw new Failure('picture_cut_short');
   return inspection;
+}
+
+export async function reencode(raw: RawPicture, subject: Subject): Promise<PreparedPicture> {
+  const { transparent } = await admit(raw);
+  const format = transparent && subject === 'garment' ? 'png' : 'jpeg';
+  const encoding = encode(raw.uri, { format, longSide: LONG_SIDE[subject], quality: 0.92 });
+  const { uri, width, height } = await encoding.catch((cause: unknown) => {
+    throw new Failure('not_a_picture', { cause });
+  });
+  return { uri, width, height, bytes: await readFile(uri) };
+}
+
+/** The raw copy is deleted, whether or not it could be read. */
+export function preparePicture(raw: RawPicture, subject: Subject): Promise<PreparedPicture> {
+  return reencode(raw, subject).finally(() => discardCopy(raw.uri));
 }

@@ -98,6 +98,7 @@ export const garment = {
     occasions: 'Occasions',
     worn: 'Worn',
   },
+  plainName: '{{colour}} {{noun}}',
   notSet: 'Not set',
   allYear: 'All year',
   guessed: '{{material}} (best guess)',
@@ -106,6 +107,11 @@ export const garment = {
   worn_other: '{{count}} times, last on {{date}}',
   tryOn: 'Try on',
   adjust: 'Adjust cut-out',
+  replacePhoto: 'Use another photo',
+  frontPhoto: {
+    action: 'Add a front photo',
+    why: 'The scan saw only part of this piece. Photograph its front to try it on.',
+  },
   edit: {
     action: 'Edit',
     title: 'Edit garment',

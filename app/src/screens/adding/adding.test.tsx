@@ -1,0 +1,79 @@
+import { analyseGarmentCall, garments, Refusal } from '@hemline/domain';
+import { launchImageLibrary } from 'react-native-image-picker';
+import { aGarment, JPEG, openApp, phone, press, screen, server, wait } from '../../../jest';
+
+const addGarment = ({ garmentId }) => server.put(garments, aGarment({ id: garmentId }));
+
+async function addFrom(source) {
+  await press('wardrobe-add');
+  await press(`add-${source}`);
+}
+
+function galleryHas(...photos) {
+  const assets = photos.map(photo => ({ uri: phone.writeTemporary(JPEG), ...photo }));
+  launchImageLibrary.mockResolvedValueOnce({ assets });
+}
+
+test('a photographed garment opens for editing, and leaves no copy of its photo', async () => {
+  server.answer(analyseGarmentCall, addGarment);
+  await openApp();
+  await addFrom('camera');
+
+  expect(await screen.findByTestId('garment-name')).toHaveDisplayValue('Navy T-shirt');
+  expect(server.uploads).toEqual(['garmentPhoto']);
+  expect([
+    ...phone.temporaryFiles(),
+    ...phone.documents().filter(uri => uri.includes('/adding/')),
+  ]).toEqual([]);
+});
+
+test('a failed analysis is retried as the same garment', async () => {
+  const analyse = server.answer(analyseGarmentCall, addGarment);
+  analyse.mockRejectedValueOnce({ code: 'functions/unavailable' });
+  await openApp();
+  await addFrom('gallery');
+  await press('wardrobe-add-error-action');
+
+  expect(await screen.findByTestId('garment-edit-screen')).toBeOnTheScreen();
+  const [[first], [second]] = analyse.mock.calls;
+  expect(second.garmentId).toBe(first.garmentId);
+});
+
+test('a picture with no garment says so, and offers no pointless retry', async () => {
+  server.answer(analyseGarmentCall, () => Promise.reject(new Refusal('no_garment', '')));
+  await openApp();
+  await addFrom('gallery');
+
+  expect(await screen.findByText(/found no garment/)).toBeOnTheScreen();
+  expect(screen.queryByText('Try again')).toBeNull();
+});
+
+test('photos picked offline wait, and are added when the connection returns', async () => {
+  server.answer(analyseGarmentCall, addGarment);
+  await openApp();
+  phone.setOnline(false);
+  galleryHas({}, {}, {});
+  await addFrom('gallery');
+  expect(screen.getByTestId('needs-connection')).toBeOnTheScreen();
+  expect(server.uploads).toEqual([]);
+
+  phone.setOnline(true);
+  expect(await screen.findByText('3 pieces added')).toBeOnTheScreen();
+  expect(server.uploads).toHaveLength(3);
+});
+
+test('the review grid names an oversized photo’s limit, and corrects a kind with its name', async () => {
+  server.answer(analyseGarmentCall, addGarment);
+  await openApp();
+  galleryHas({}, { width: 9000, height: 9000 });
+  await addFrom('gallery');
+  expect(await screen.findByTestId('addition-error')).toHaveTextContent(/64 megapixels/);
+
+  await press('addition-kind');
+  await press('garment-subtype-jumper');
+  await press('garment-kind-done');
+  expect(server.list(garments)).toMatchObject([{ name: 'Navy jumper', subtype: 'jumper' }]);
+  await press('adding-done');
+  await wait();
+  expect(screen.queryByTestId('wardrobe-adding')).toBeNull();
+});

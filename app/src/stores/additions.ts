@@ -1,0 +1,96 @@
+import { mediaPath } from '@hemline/domain';
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+import { currentProfileId } from '@/queries/cache/account';
+import { addGarment } from '@/queries/garments';
+import { Failure, failureOf } from '@/services/failure';
+import { discardCopy, readFile } from '@/services/pictures/files';
+import { type RawPicture, reencode, requireWithinLimits } from '@/services/pictures/prepare';
+import { adapters } from '@/services/settings';
+import { type Addition, changeDeviceRecord, useDeviceRecord } from './deviceRecord';
+
+const NONE: Addition[] = [];
+
+/** What is happening to a photo right now: being copied, or the share of it that has been sent. */
+export const useActivity = create<Partial<Record<string, 'copying' | number>>>(() => ({}));
+
+export const photoPathOf = (profileId: string, id: string) =>
+  mediaPath(profileId, 'adding', `${id}.jpg`);
+
+/** The photos on their way into the wardrobe, and the pieces that wait to be looked over. */
+export function useAdditions(): Addition[] {
+  return useDeviceRecord().additions ?? NONE;
+}
+
+function changeAll(profileId: string, change: (additions: Addition[]) => Addition[]): void {
+  changeDeviceRecord(profileId, ({ additions = NONE }) => ({ additions: change(additions) }));
+}
+
+export function changeAddition(
+  id: string,
+  changes: Partial<Addition>,
+  profileId = currentProfileId(),
+) {
+  changeAll(profileId, all => all.map(one => (one.id === id ? { ...one, ...changes } : one)));
+}
+
+const failed = (error: unknown) => ({ status: 'failed', failure: failureOf(error).kind }) as const;
+
+/** Each photo is copied to the app's own storage, where it outlasts a restart, and then waits. */
+export async function queuePhotos(photos: RawPicture[]): Promise<void> {
+  const profileId = currentProfileId();
+  const queued = photos.map(raw => ({ raw, id: randomUUID() }));
+  useActivity.setState(Object.fromEntries(queued.map(({ id }) => [id, 'copying' as const])));
+  changeAll(profileId, all => [
+    ...all,
+    ...queued.map(({ id }): Addition => ({ id, status: 'waiting', alone: photos.length === 1 })),
+  ]);
+
+  for (const { raw, id } of queued) {
+    try {
+      requireWithinLimits(raw);
+      await adapters.mediaStore.put(photoPathOf(profileId, id), await readFile(raw.uri));
+    } catch (error) {
+      changeAddition(id, failed(error), profileId);
+    }
+    useActivity.setState({ [id]: undefined });
+    discardCopy(raw.uri);
+  }
+}
+
+/** The addition's id becomes the garment's, so sending it again after a restart adds it once. */
+export async function sendAddition({ id }: Addition): Promise<void> {
+  const profileId = currentProfileId();
+  const path = photoPathOf(profileId, id);
+  const onProgress = (sent?: number) => useActivity.setState({ [id]: sent });
+  onProgress(0);
+  try {
+    const uri = await adapters.mediaStore.getUrl(path);
+    if (!uri) throw new Failure('photo_lost');
+    const photo = await reencode({ uri }, 'garment');
+    discardCopy(photo.uri);
+    const { name } = await addGarment(id, { bytes: photo.bytes, onProgress });
+    changeAddition(id, { status: 'added', suggestedName: name }, profileId);
+    await adapters.mediaStore.delete(path);
+  } catch (error) {
+    if (failureOf(error).kind !== 'offline') changeAddition(id, failed(error), profileId);
+  } finally {
+    onProgress(undefined);
+  }
+}
+
+/** Offers garments that arrived some other way for the same look over. */
+export function noteAdded(garments: { id: string; name: string }[]): void {
+  changeAll(currentProfileId(), all => [
+    ...all,
+    ...garments.map(({ id, name }): Addition => ({ id, status: 'added', suggestedName: name })),
+  ]);
+}
+
+/** Any garment that they have become stays. */
+export async function dropAdditions(dropped: Addition[]): Promise<void> {
+  const profileId = currentProfileId();
+  const ids = new Set(dropped.map(({ id }) => id));
+  changeAll(profileId, all => all.filter(({ id }) => !ids.has(id)));
+  await Promise.all([...ids].map(id => adapters.mediaStore.delete(photoPathOf(profileId, id))));
+}

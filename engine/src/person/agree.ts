@@ -1,6 +1,7 @@
 // The parser sees only so far, and can change its mind halfway down one piece of cloth.
 // Here each cell leans toward what the parser made of the same shade elsewhere on the body.
 import { REGION_COUNT, type Parse } from './parse';
+import { Region } from './reading';
 import { shadesOf } from './shades';
 
 const SHADES = 64;
@@ -9,6 +10,7 @@ const ROUNDS = 2;
 const TILE = 16;
 const FADE = { across: 0.9, down: 0.8 };
 const LEAST_CHANCE = 0.004;
+const MAX_SKIN_GAIN = 1.25;
 
 /** Changes the chances in place. */
 export function agreeOnShades({ view, chances }: Parse): void {
@@ -39,11 +41,16 @@ export function agreeOnShades({ view, chances }: Parse): void {
       const at = cells[i] * REGION_COUNT;
       let sum = 0;
       for (let region = 1; region < REGION_COUNT; region++) {
-        sum += chances[at + region] =
-          (original[at + region] + LEAST_CHANCE) * votes[slots[i] + region];
+        chances[at + region] = (original[at + region] + LEAST_CHANCE) * votes[slots[i] + region];
+        sum += chances[at + region];
       }
-      const share = (1 - chances[at]) / sum;
+      // Folds of pink cloth and tips of fair hair have the shades of skin, so skin gains little.
+      const person = 1 - chances[at];
+      const claim = chances[at + Region.skin];
+      const skin = Math.min((person * claim) / sum, MAX_SKIN_GAIN * original[at + Region.skin]);
+      const share = (person - skin) / (sum - claim + Number.EPSILON);
       for (let region = 1; region < REGION_COUNT; region++) chances[at + region] *= share;
+      chances[at + Region.skin] = skin;
     }
   }
 }

@@ -6,11 +6,11 @@ import { REGION_COUNT, type Parse } from './parse';
 const SURE = 0.85;
 const DOUBTFUL = 255;
 /** Lets a region reach a cell that the parser all but denied it. */
-const LEAST_CHANCE = 0.01;
+const LEAST_CHANCE = 0.03;
 /** The likeness granted to a region with no sure cell nearby, such as a strap or a narrow gap. */
 const UNSEEN = 0.06;
 /** Colours this alike tell nothing apart, so white cloth on a white wall is left to the parser. */
-const SAME = 0.3;
+const SAME = 0.4;
 
 /** A sunflower's spiral: dense near the middle, and reaching 14 cells. */
 const AROUND = Array.from({ length: 64 }, (_, i) => {

@@ -1,4 +1,4 @@
-import { quantile, range } from 'd3-array';
+import { mean, quantile, range } from 'd3-array';
 import { clamp, middleOf, OUTWARD, pairOf, SIDES, type Curve, type Side } from '../../geometry';
 import { Region } from '../../person/reading';
 import { valueAt } from '../../raster';
@@ -44,10 +44,15 @@ export function layTrousers(layout: Layout, upright: Upright): TrousersShape {
   const parting = (y: number) => (legs.left(y) + legs.right(y)) / 2;
   const fork = Math.round(Math.max(hips + 11 * cm, top + 25 * cm));
 
+  const endOf = (side: Side) => {
+    const isLeg = (y: number) => [0, 2].every(above => isCloth(legs[side](y), y - above * cm));
+    return firstWhere(regions.height, fork + 3 * cm, isLeg);
+  };
+  // The nearer foot looks lower.
+  const end = Math.round(mean(SIDES, endOf) ?? fork + 3 * cm);
+
   const tubes = pairOf(side => {
     const way = OUTWARD[side];
-    const isLeg = (y: number) => [0, 2].every(above => isCloth(legs[side](y), y - above * cm));
-    const end = firstWhere(regions.height, fork + 3 * cm, isLeg) ?? fork + 3 * cm;
     const outer = readOutseam(upright, side, [top, end - cm]);
     const innerAt = (y: number) => {
       const limit = parting(y) - way * 2 * cm;
@@ -55,14 +60,14 @@ export function layTrousers(layout: Layout, upright: Upright): TrousersShape {
       // Where one leg is behind the other, it is still as wide as a leg.
       return outer(y) - way * Math.max(way * (outer(y) - x), 7 * cm);
     };
-    return { end, outer, inner: edgeThrough([fork, end - cm], 1.5 * cm, innerAt, parting(fork)) };
+    return { outer, inner: edgeThrough([fork, end - cm], 1.5 * cm, innerAt, parting(fork)) };
   });
 
   for (let y = top; y < fork; y++) {
     layRow(layout, y, [tubes.left.outer(y), tubes.right.outer(y)], () => Part.body, isCloth);
   }
   for (const side of SIDES) {
-    const { end, outer, inner } = tubes[side];
+    const { outer, inner } = tubes[side];
     const part = side === 'left' ? Part.leftLimb : Part.rightLimb;
     for (let y = fork; y < end; y++) {
       const edges = [outer(y), inner(y)];
@@ -74,7 +79,7 @@ export function layTrousers(layout: Layout, upright: Upright): TrousersShape {
     waist: pairOf(side => ({ x: tubes[side].outer(top), y: top })),
     crotch: { x: parting(fork), y: fork },
     cuffs: pairOf(side => {
-      const { end, outer, inner } = tubes[side];
+      const { outer, inner } = tubes[side];
       return { outer: { x: outer(end), y: end }, inner: { x: inner(end), y: end } };
     }),
   };

@@ -1,7 +1,8 @@
 // Reads a sleeve along its arm, however that is bent, and lays it out straight beside the body.
-import { range } from 'd3-array';
+import { greatest, range } from 'd3-array';
 import { add, clamp, direction, lengthOf, mix, OUTWARD, pointAt, respace } from '../../geometry';
 import { scale, smoothPath, type Curve, type Path, type Point, type Side } from '../../geometry';
+import { pairOf, type Pair } from '../../geometry';
 import { Region } from '../../person/reading';
 import { valueAt } from '../../raster';
 import { Part, type Cuff } from '../reading';
@@ -12,6 +13,8 @@ import type { Upright } from './upright';
 /** Places on an arm are given by how far along it from the shoulder, and how far out from the bone. */
 export interface Sleeve {
   length: number;
+  /** How much bare arm shows below it. */
+  bare: number;
   outer: Curve;
   inner: Curve;
   at: (along: number, out: number) => Point;
@@ -20,7 +23,28 @@ export interface Sleeve {
 const SHORTEST_CM = 4;
 const LEAST_SPREAD = 0.24;
 
-export function readSleeve(upright: Upright, side: Side): Sleeve | null {
+/** Sleeves come in pairs, so one that is partly hidden is copied from the other. */
+export function readSleeves(upright: Upright): Pair<Sleeve> | null {
+  const { cm } = upright;
+  const found = pairOf(side => readSleeve(upright, side));
+  // A stretch of bare arm proves where a sleeve ends; a shorter one may be the other hand.
+  const best = greatest(Object.values(found), ({ bare, length }) =>
+    bare > 12 * cm ? 100 * bare : length,
+  );
+  if (!best || best.length < SHORTEST_CM * cm) return null;
+  return pairOf(side =>
+    Math.abs(found[side].length - best.length) < Math.max(4 * cm, 0.25 * best.length)
+      ? { ...found[side], length: best.length, at: stretched(found[side], best.length) }
+      : best,
+  );
+}
+
+const stretched =
+  ({ at, length }: Sleeve, wanted: number): Sleeve['at'] =>
+  (along, out) =>
+    at((along * length) / wanted, out);
+
+function readSleeve(upright: Upright, side: Side): Sleeve {
   const { pose, regions, cm, isCloth, isHidden } = upright;
   const joints: Path = [pose.shoulder[side], pose.elbow[side], pose.wrist[side]];
   const bone = smoothPath(respace(joints, 41), 5);
@@ -36,12 +60,13 @@ export function readSleeve(upright: Upright, side: Side): Sleeve | null {
       .map(out => at(along, out * cm))
       .filter(({ x, y }) => valueAt(regions, x, y) === Region.skin).length >= 2;
   const staysBare = (along: number) => [0, 1.5, 3].every(further => isBare(along + further * cm));
-  const length = firstWhere(0, arm + 3 * cm, staysBare) ?? arm;
-  const clothed = range(0, length, cm).filter(along => {
+  const cuff = firstWhere(0, arm + 3 * cm, staysBare) ?? arm;
+  const clothed = range(0, cuff, cm).filter(along => {
     const { x, y } = at(along, 1.5 * cm);
     return isCloth(x, y);
   });
-  if (clothed.length < SHORTEST_CM) return null;
+  const length = clothed.length < SHORTEST_CM ? 0 : cuff;
+  const bare = range(cuff, arm, cm).filter(isBare).length * cm;
 
   const reach = (along: number, way: number, limit: number) => {
     const isOn = (test: typeof isCloth) => (out: number) => {
@@ -58,13 +83,13 @@ export function readSleeve(upright: Upright, side: Side): Sleeve | null {
     const usual = Math.max(outer(along), mix(11, 7, along / arm) * cm - outer(along));
     return Math.max(reach(along, -1, usual + 1.5 * cm) ?? usual, 0.6 * usual);
   };
-  return { length, outer, inner: edgeThrough([0, end], cm, innerAt, 5 * cm), at };
+  return { length, bare, outer, inner: edgeThrough([0, end], cm, innerAt, 5 * cm), at };
 }
 
 /** Lays the sleeve clear of the side seam, on whatever the body has left free, and gives its cuff. */
 export function laySleeve(
   { picture, parts, seen }: Layout,
-  { photo, pose, cm, isCloth, isHidden }: Upright,
+  { photo, pose, cm, isCloth }: Upright,
   side: Side,
   { length, outer, inner, at }: Sleeve,
   seam: Curve,
@@ -82,19 +107,21 @@ export function laySleeve(
     y: shoulder.y + along * cos - out * sin,
   });
 
+  const isBody = (y: number) => valueAt(parts, shoulder.x, y) === Part.body;
+  const cap = clamp(shoulder.y - (firstWhere(0, shoulder.y, isBody) ?? shoulder.y), cm, 7 * cm);
   const part = side === 'left' ? Part.leftLimb : Part.rightLimb;
+  const seamRows = range(parts.height).map(seam);
   // Steps of less than a pixel leave none of the turned grid unvisited.
-  for (let along = -8 * cm; along < length; along += 0.6) {
+  for (let along = -cap; along < length; along += 0.7) {
     const [middle, beside] = [at(along, 0), at(along, 1)];
     // Near the armpit the sleeve runs on until it meets the body.
     const innermost = inner(along) + Math.max(0, 14 * cm - along);
-    for (let out = -innermost, outermost = outer(along); out < outermost; out += 0.6) {
+    for (let out = -innermost, outermost = outer(along); out < outermost; out += 0.7) {
       const spot = laid(along, out);
       const pixel = Math.round(spot.y) * parts.width + Math.round(spot.x);
-      if (parts.data[pixel] !== Part.none || way * (spot.x - seam(spot.y)) < -1) continue;
+      if (parts.data[pixel] !== Part.none || way * (spot.x - seamRows[spot.y | 0]) < -2) continue;
       const [x, y] = [mix(middle.x, beside.x, out), mix(middle.y, beside.y, out)];
-      const onCap = isCloth(x, y) || (isHidden(x, y) && Math.hypot(along, out) < outermost);
-      if (along < 0 && !onCap) continue;
+      if (along < 0 && (along / cap) ** 2 + (Math.max(0, out) / outermost) ** 2 > 1) continue;
       parts.data[pixel] = part;
       if (!isCloth(x, y)) continue;
       const source = (Math.round(y) * photo.width + Math.round(x)) * 4;

@@ -1,17 +1,19 @@
 import { range } from 'd3-array';
 import { middleOf, mix, OUTWARD, pairOf, SIDES, smoothstep, spanOf } from '../../geometry';
-import type { Curve, Pair, Side } from '../../geometry';
+import type { Curve, Side } from '../../geometry';
 import { Region } from '../../person/reading';
 import { armOf, strokes } from '../../person/skeleton';
 import { valueAt, type Mask } from '../../raster';
 import { Part, type TorsoShape } from '../reading';
 import { edgeThrough, firstWhere } from './edges';
 import { layRow, type Layout } from './layout';
-import { laySleeve, readSleeve, type Sleeve } from './sleeves';
+import { laySleeve, readSleeves } from './sleeves';
 import type { Upright } from './upright';
 import { readYoke, yokeCloth } from './yoke';
 
 const ARMHOLE_CM = 14;
+/** A top that goes into a waistband reaches at least this near the hip joints. */
+const TUCKED_HEM_CM = 9;
 
 /** Lays out a top, jacket or dress, whole where arms and hair were in front of it. */
 export function layTorso(layout: Layout, upright: Upright): TorsoShape {
@@ -31,7 +33,7 @@ export function layTorso(layout: Layout, upright: Upright): TorsoShape {
     return y => mix(tip, seams[side](y), smoothstep(from, armpitY, y));
   });
 
-  const inYoke = yokeCloth(upright, armpitY);
+  const inYoke = yokeCloth(upright, armpitY, sleeves !== null);
   const hemRows = range(regions.width).map(hem);
   const longSleeves = sleeves && Math.max(sleeves.left.length, sleeves.right.length) > 26 * cm;
   const isSeen = (x: number, y: number) =>
@@ -58,14 +60,6 @@ export function layTorso(layout: Layout, upright: Upright): TorsoShape {
   };
 }
 
-/** Sleeves come in pairs, so one that is hidden is copied from the other. */
-function readSleeves(upright: Upright): Pair<Sleeve> | null {
-  const { left, right } = pairOf(side => readSleeve(upright, side));
-  if (left && right) return { left, right };
-  const only = left ?? right;
-  return only && only.length > 9 * upright.cm ? { left: only, right: only } : null;
-}
-
 /** A neckline that dips below the armpits. */
 function isPlunge({ pose, regions, cm }: Upright, arms: Mask, x: number, y: number): boolean {
   const isSkin = (row: number) => valueAt(regions, x, row) === Region.skin;
@@ -75,7 +69,11 @@ function isPlunge({ pose, regions, cm }: Upright, arms: Mask, x: number, y: numb
   return range(pose.shoulder.left.y, y, cm).every(isSkin);
 }
 
-function readHem({ regions, cm, isCloth, isHidden }: Upright, arms: Mask, armpit: number): Curve {
+function readHem(
+  { pose, regions, cm, isCloth, isHidden }: Upright,
+  arms: Mask,
+  armpit: number,
+): Curve {
   const lowestAt = (x: number) => {
     const y = firstWhere(
       regions.height,
@@ -92,7 +90,12 @@ function readHem({ regions, cm, isCloth, isHidden }: Upright, arms: Mask, armpit
     const y = lowestAt(x);
     return y !== null && Math.abs(y - front(x)) < 0.13 * (front(x) - armpit) ? y : null;
   };
-  return edgeThrough(across(50), cm, onHem, front(regions.width / 2));
+  const middle = regions.width / 2;
+  const hem = edgeThrough(across(50), cm, onHem, front(middle));
+  const isTucked = valueAt(regions, middle, front(middle) + 2 * cm) === Region.lower;
+  const highest = isTucked ? middleOf(pose.hip).y - TUCKED_HEM_CM * cm : 0;
+  // A hem hitched up on one side is let down to match the other.
+  return x => Math.max(hem(x), hem(2 * middle - x), highest);
 }
 
 function readSeam(upright: Upright, arms: Mask, side: Side, [top, end]: [number, number]): Curve {

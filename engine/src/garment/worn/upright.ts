@@ -1,9 +1,10 @@
+import { sum } from 'd3-array';
 import { add, between, direction, middleOf, scale, subtract, type Point } from '../../geometry';
 import { standingScale } from '../../measure';
 import { Region, type PersonReading } from '../../person/reading';
 import { intoFrame, viewThrough, type Frame } from '../../pose/frame';
 import { movePose, torsoLength } from '../../pose/pose';
-import { blankMask, valueAt } from '../../raster';
+import { blankMask, dilate, maskWhere, valueAt, type Mask } from '../../raster';
 
 /** A wearer with their sway taken out, and their spine down the middle of the picture. */
 export interface Upright extends Omit<PersonReading, 'matte'> {
@@ -19,7 +20,8 @@ const MODEL_TORSO_CM = 51;
 /** Room for a full skirt and for sleeves laid out beside it. */
 const WIDTH_CM = 124;
 const ABOVE_SHOULDERS_CM = 24;
-const MAX_PIXELS_PER_CM = 10;
+const MAX_PIXELS_PER_CM = 9;
+const WISPS_CM = 1.4;
 
 export function uprightOf(person: PersonReading, cloth: readonly Region[]): Upright {
   const { pose, photo } = person;
@@ -56,8 +58,11 @@ export function uprightOf(person: PersonReading, cloth: readonly Region[]): Upri
       regions.data[pixel] = valueAt(person.regions, column, origin.y + across.y * x + down.y * y);
     }
   }
-  const isAnyOf = (wanted: readonly number[]) => (x: number, y: number) =>
-    wanted.includes(valueAt(regions, x, y));
+  spreadHair(regions, WISPS_CM * cm);
+  const isAnyOf = (wanted: readonly number[]) => {
+    const bits = sum(wanted, region => 1 << region);
+    return (x: number, y: number) => ((bits >> valueAt(regions, x, y)) & 1) === 1;
+  };
   return {
     photo: viewThrough(photo, frame),
     pose: movePose(pose, point => intoFrame(frame, point)),
@@ -66,4 +71,14 @@ export function uprightOf(person: PersonReading, cloth: readonly Region[]): Upri
     isCloth: isAnyOf(cloth),
     isHidden: isAnyOf([Region.hair, Region.carried, Region.hat]),
   };
+}
+
+/** Counts the cloth beside hair as hair, since stray strands lie over it. */
+function spreadHair({ width, height, data }: Mask, reach: number): void {
+  const rows = Math.min(height, Math.ceil(data.lastIndexOf(Region.hair) / width + reach));
+  const hair = maskWhere({ width, height: rows }, pixel => data[pixel] === Region.hair);
+  const near = dilate(hair, reach).data;
+  for (let pixel = 0; pixel < near.length; pixel++) {
+    if (near[pixel] && data[pixel] === Region.upper) data[pixel] = Region.hair;
+  }
 }

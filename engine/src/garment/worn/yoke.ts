@@ -18,8 +18,12 @@ function shoulderLine({ pose, cm }: Upright): (x: number) => number {
 }
 
 /** Whether there is cloth at a point above the armpits, be it in view or not. */
-export function yokeCloth(upright: Upright, armpit: number): (x: number, y: number) => boolean {
-  const { pose, regions, isCloth, isHidden } = upright;
+export function yokeCloth(
+  upright: Upright,
+  armpit: number,
+  sleeved: boolean,
+): (x: number, y: number) => boolean {
+  const { pose, regions, cm, isCloth, isHidden } = upright;
   const { width } = regions;
   const size = { width, height: Math.ceil(armpit) + 1 };
   const toCloth = distanceTo(maskWhere(size, at => isCloth(at % width, Math.floor(at / width))));
@@ -28,10 +32,14 @@ export function yokeCloth(upright: Upright, armpit: number): (x: number, y: numb
   const middle = middleOf(pose.shoulder).x;
 
   return (x, y) => {
-    if (!isHidden(x, y)) return isCloth(x, y);
+    const out = Math.abs(x - middle) / (spanOf(pose.shoulder) / 2);
+    if (isCloth(x, y)) return true;
+    if (sleeved && out > 0.75) return y > line(x) + (isHidden(x, y) ? 0 : 1.5 * cm);
+    if (!isHidden(x, y) || y < line(x)) return false;
     const mirrored = 2 * middle - x;
-    if (!isHidden(mirrored, y)) return isCloth(mirrored, y);
-    return y > line(x) && valueAt(toCloth, x, y) < 3 * valueAt(toSkin, x, y);
+    if (isCloth(mirrored, y)) return true;
+    if (valueAt(regions, mirrored, y) === Region.skin) return false;
+    return (sleeved && out > 0.5) || valueAt(toCloth, x, y) < 3 * valueAt(toSkin, x, y);
   };
 }
 

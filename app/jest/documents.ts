@@ -75,6 +75,15 @@ export const aGarment = ({ category = 'top', subtype = 'tee', ...changes } = {})
   ...changes,
 });
 
+export const anOutfit = (pieces, changes) => ({
+  ...owned(),
+  name: 'Friday',
+  itemIds: pieces.map(({ id }) => id),
+  source: 'manual',
+  createdAt: Date.now(),
+  ...changes,
+});
+
 export const aResult = (size, fit) => ({
   size,
   path: `${PROFILE_ID}/tryOns/${size}.jpg`,

@@ -50,9 +50,12 @@ export const doc = (_firestore, name, id) => ({ name, id });
 export const collection = (_firestore, name) => ({ name });
 export const where = (field, operator, value) => stored =>
   OPERATORS[operator](stored[field], value);
+export const orderBy = () => () => true;
+export const limit = () => () => true;
 export const query = ({ name }, ...filters) => ({ name, filters });
 
 export const setDoc = async ({ name, id }, fields) => store(name, id, fields);
+export const deleteDoc = async ({ name, id }) => store(name, id, null);
 export const updateDoc = async ({ name, id }, changes) =>
   store(name, id, { ...documentsOf(name).get(id), ...changes });
 

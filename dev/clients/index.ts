@@ -1,3 +1,4 @@
 export * from './admin';
 export * from './requests';
 export * from './shopper';
+export * from './planting';

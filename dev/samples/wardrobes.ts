@@ -157,6 +157,70 @@ const menswear = wardrobe([
   ],
 ]);
 
+const bright = wardrobe([
+  [
+    'top',
+    [
+      ['White poplin button-down', 'cotton', '#ffffff', 'all', 'work casual'],
+      ['Blush satin camisole', 'satin', '#eec4c4', 'mild', 'party'],
+      ['Mustard cardigan', 'wool blend', '#cc9f2b', 'cool', 'casual work'],
+      ['Charcoal cashmere V-neck', 'cashmere', '#3b3d42', 'cool', 'work casual'],
+      ['Ribbed tank', 'cotton', '#f3efe6', 'warm', 'casual beach'],
+      ['Varsity sweatshirt', 'fleece', '#1c4632', 'cool', 'casual home'],
+      ['Racerback', 'polyester', '#6c3d94', 'all', 'sport'],
+      ['Polka dot blouse', 'viscose', '#1e2a4a #ffffff', 'mild', 'work party'],
+    ],
+  ],
+  [
+    'bottom',
+    [
+      ['Mom jeans', 'denim', '#8aa4c0', 'all', 'casual'],
+      ['Navy cigarette pants', 'wool', '#1b2440', 'all', 'work formal'],
+      ['Leopard midi skirt', 'satin', '#b98a4e #1a1a1a', 'mild', 'casual party'],
+      ['Denim cut-offs', 'denim', '#7f9cbd', 'hot', 'casual beach'],
+      ['Yoga pants', 'spandex', '#1a1a1a', 'all', 'sport home'],
+    ],
+  ],
+  [
+    'dress',
+    [
+      ['Emerald maxi', 'silk', '#0f6b48', 'all', 'formal party'],
+      ['Cobalt shift dress', 'crepe', '#1f4fb8', 'all', 'work formal'],
+      ['Yellow gingham dress', 'cotton', '#f0ce3c #ffffff', 'warm', 'casual beach'],
+      ['Black jumpsuit', 'crepe', '#111111', 'all', 'party formal'],
+    ],
+  ],
+  [
+    'jacket',
+    [
+      ['Grey check blazer', 'wool', '#85868a', 'cool', 'work'],
+      ['Moto jacket', 'leather', '#121212', 'between', 'casual party'],
+      ['Camel wrap coat', 'wool', '#c19a6b', 'cold', 'work formal casual'],
+      ['Olive waterproof', 'nylon', '#5d6142', 'all', 'casual sport'],
+    ],
+  ],
+  [
+    'shoes',
+    [
+      ['Nude slingbacks', 'leather', '#d9b79c', 'mild', 'work formal party'],
+      ['Black ballet flats', 'leather', '#111111', 'all', 'work casual'],
+      ['Red cowboy boots', 'leather', '#a31c22', 'cool', 'casual party'],
+      ['Black lace-up boots', 'leather', '#141414', 'cool', 'casual'],
+      ['Grey Asics', 'mesh', '#9a9ca0', 'all', 'sport casual'],
+      ['Gold sandals', 'leather', '#c9a94a', 'hot', 'party beach'],
+    ],
+  ],
+  [
+    'accessory',
+    [
+      ['Black crossbody', 'leather', '#111111', 'all', 'casual work'],
+      ['Beaded clutch', 'beads', '#c9a94a', 'all', 'party formal'],
+      ['Gold hoops', 'metal', '#d4af37', 'all', 'casual party formal'],
+      ['Cream bobble hat', 'wool', '#efe7d4', 'cold', 'casual'],
+    ],
+  ],
+]);
+
 const CASUAL_ONLY = [
   'White tee',
   'Breton top',
@@ -170,5 +234,6 @@ const CASUAL_ONLY = [
 export const WARDROBES = {
   mixed,
   menswear,
+  bright,
   sparse: mixed.filter(({ name }) => CASUAL_ONLY.includes(name)),
 };

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { dayIn, shiftDay } from '@hemline/domain';
 import { test } from 'vitest';
-import { denied, onlyTheOwnerReads, onlyTheOwnerWrites, other, owner } from './harness';
+import { allowed, denied, onlyTheOwnerReads, onlyTheOwnerWrites, other, owner } from './harness';
 
 const make = (profileId, date = '2027-03-28') => ({
   id: `${profileId}_${date}`,
@@ -19,6 +20,7 @@ onlyTheOwnerWrites('planEntries', make);
 test.each([
   { outfitId: 'friday' },
   { worn: 'yes' },
+  { wornItemIds: [randomUUID()] },
   { wornItemIds: [...'abcdefgh'] },
   { date: '2027-03-29' },
 ])('%j is out of bounds', changes => denied(save({ ...make(owner.profileId), ...changes })));
@@ -26,6 +28,19 @@ test.each([
 test.each(['2027-13-01', '28.03.2027'])('%s is no date', date =>
   denied(save(make(owner.profileId, date))),
 );
+
+test('a day can be marked worn once it has begun somewhere, and only with its pieces', async () => {
+  const latest = dayIn('Pacific/Kiritimati', Date.now());
+  const worn = date => ({
+    ...make(owner.profileId, date),
+    worn: true,
+    wornItemIds: [randomUUID()],
+  });
+  await allowed(save(worn(latest)));
+  await allowed(save(worn('2020-09-08')));
+  await denied(save(worn(shiftDay(latest, 2))));
+  await denied(save({ ...worn(latest), wornItemIds: [] }));
+});
 
 test("nobody can occupy another account's day", () =>
   denied(save({ ...make(other.profileId), profileId: owner.profileId })));

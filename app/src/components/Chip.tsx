@@ -17,7 +17,12 @@ export function Chip({ selected, role = 'radio', leading, ...control }: Props) {
     <Tappable {...control} role={role} aria-checked={selected} style={styles.target}>
       <Row gap="sm" justify="center" style={[styles.chip, selected && styles.selected]}>
         {leading}
-        <Text preset="label" colour={selected ? 'onInk' : 'ink'} numberOfLines={1}>
+        <Text
+          preset="label"
+          colour={selected ? 'onInk' : 'ink'}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {control.label}
         </Text>
       </Row>
@@ -44,6 +49,7 @@ export function ChipGroup({ label, scrolls, children }: GroupProps) {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       style={styles.strip}
       contentContainerStyle={styles.stripContent}
     >
@@ -61,6 +67,7 @@ const useStyles = themedStyles(colours => ({
     borderRadius: radius.round,
     backgroundColor: colours.track,
   },
+  label: { flexShrink: 1 },
   selected: { backgroundColor: colours.ink },
   group: { columnGap: space.sm },
   strip: { flexGrow: 0, flexShrink: 0 },

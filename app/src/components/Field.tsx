@@ -16,11 +16,13 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
   trailing?: ReactNode;
   /** In a table, which shows the label and any error itself. */
   cell?: boolean;
+  /** Where the field's place says what it is for, as under a chat. The label is still spoken. */
+  labelHidden?: boolean;
   ref?: Ref<TextInput>;
 }
 
 export function Field(props: FieldProps) {
-  const { label, hint, error, trailing, cell, onFocus, onBlur, ...input } = props;
+  const { label, hint, error, trailing, cell, labelHidden, onFocus, onBlur, ...input } = props;
   const styles = useStyles();
   const colours = useColours();
   const [focused, setFocused] = useState(false);
@@ -28,7 +30,7 @@ export function Field(props: FieldProps) {
 
   return (
     <Stack gap="xs">
-      {!cell && <Text preset="label">{label}</Text>}
+      {!cell && !labelHidden && <Text preset="label">{label}</Text>}
       <Row style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
         <TextInput
           aria-label={label}
@@ -39,6 +41,7 @@ export function Field(props: FieldProps) {
             styles.input,
             trailing !== undefined && styles.beforeTrailing,
             cell && styles.cell,
+            input.numberOfLines !== undefined && styles.lines,
           ]}
           onFocus={event => {
             setFocused(true);
@@ -111,6 +114,12 @@ const useStyles = themedStyles(colours => ({
     outlineWidth: 0,
   },
   cell: { minHeight: size.touch, paddingHorizontal: 0, textAlign: 'center' },
+  lines: {
+    minHeight: 2 * size.field,
+    maxHeight: 4 * size.field,
+    paddingVertical: space.md,
+    verticalAlign: 'top',
+  },
   unit: { paddingRight: space.md },
   beforeTrailing: { paddingRight: space.xs },
   picker: { minHeight: size.field - 2 * BORDER, paddingHorizontal: space.lg },

@@ -21,6 +21,7 @@ import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { ResultScreen } from '@/screens/result/ResultScreen';
 import { ZoomScreen } from '@/screens/result/ZoomScreen';
 import { ScanScreen } from '@/screens/scan/ScanScreen';
+import { ShopImportScreen } from '@/screens/shop/ShopImportScreen';
 import { TryOnScreen } from '@/screens/tryOn/TryOnScreen';
 import { useDeviceRecord } from '@/stores/deviceRecord';
 import type { Routes } from './routes';
@@ -50,6 +51,7 @@ export function Screens() {
           <Stack.Screen name="GarmentEdit" component={GarmentEditScreen} />
           <Stack.Screen name="Adding" component={AddingScreen} />
           <Stack.Screen name="Scan" component={ScanScreen} />
+          <Stack.Screen name="ShopImport" component={ShopImportScreen} />
           <Stack.Screen name="Cutout" component={CutoutScreen} />
           <Stack.Screen name="TryOn" component={TryOnScreen} />
           <Stack.Screen name="Result" component={ResultScreen} options={{ animation: 'fade' }} />

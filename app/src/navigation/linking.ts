@@ -22,6 +22,7 @@ export const linking: LinkingOptions<Routes> = {
           Planner: 'planner',
         },
       },
+      ShopImport: 'shop',
       Garment: 'garments/:id',
       GarmentEdit: 'garments/:id/edit',
       Adding: 'adding',

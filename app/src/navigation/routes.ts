@@ -26,6 +26,7 @@ export type Routes = {
   GarmentEdit: { id: string; justAdded?: boolean };
   Adding: undefined;
   Scan: undefined;
+  ShopImport: undefined;
   Cutout: { id: string };
   TryOn: { garmentIds: string[] };
   Result: { id: string };

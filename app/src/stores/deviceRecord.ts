@@ -1,4 +1,4 @@
-import type { PlanEntry } from '@hemline/domain';
+import type { Day, PlanEntry } from '@hemline/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -32,6 +32,8 @@ interface DeviceRecord {
   /** Days planned or marked worn that the server has not confirmed. */
   unsentPlans?: PlanEntry[];
   additions?: Addition[];
+  /** Until this day, the reminder of purchases awaiting a verdict stays away. */
+  remindOfPurchasesOn?: Day;
 }
 
 const BLANK: DeviceRecord = { onboarded: false, photo: null, earlierPhotoIds: [] };

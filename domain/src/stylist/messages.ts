@@ -54,14 +54,17 @@ export const stylistRequestSchema = z
   .min(1, 'The request is empty.')
   .max(LIMITS.messageCharacters, `A request holds up to ${LIMITS.messageCharacters} characters.`);
 
+const questionSchema = z.strictObject({
+  requestId: idSchema,
+  text: stylistRequestSchema,
+  garmentId: idSchema.optional(),
+});
+export type StylistQuestion = z.infer<typeof questionSchema>;
+
 /** Returns the question and its answer. The caller chooses the question's id, so a retry asks once. */
 export const stylistCall = defineCall(
   'stylist',
-  z.strictObject({
-    requestId: idSchema,
-    text: stylistRequestSchema,
-    garmentId: idSchema.optional(),
-  }),
+  questionSchema,
   z.tuple([messageSchema, messageSchema]),
 );
 

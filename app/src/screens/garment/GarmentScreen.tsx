@@ -6,6 +6,7 @@ import { ask, Button, Header, IconButton, Screen, showToast, Stack, Text } from 
 import type { ScreenProps } from '@/navigation/routes';
 import { useDeleteGarment, useGarment } from '@/queries/garments';
 import { useOutfitsWarning } from '../outfits/useOutfitsWarning';
+import { PurchasePanel } from '../purchase/PurchasePanel';
 import { toastFailure } from '../shared/FailureNotice';
 import { QueryStateScreen } from '../shared/QueryState';
 import { SizeAdvicePanel } from '../size/SizeAdvicePanel';
@@ -72,6 +73,7 @@ export function GarmentScreen({ navigation, route }: ScreenProps<'Garment'>) {
           </Text>
         </Stack>
         <SizeAdvicePanel garment={garment} />
+        <PurchasePanel garment={garment} />
         <StylePieceRow garment={garment} />
         <GarmentFacts garment={garment} />
         <Button

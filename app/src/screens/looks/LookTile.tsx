@@ -1,11 +1,10 @@
 import type { TryOn } from '@hemline/domain';
 import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Portrait, Stack, Sweep, Text, Tile } from '@/components';
+import { Portrait, Sweep, Tile, TileCaption, type TileProps } from '@/components';
 import { usePicture } from '@/queries/pictures';
 import { usePhotoUri } from '@/stores/referencePhoto';
-import { space, TILE_ASPECT } from '@/theme';
+import { TILE_ASPECT } from '@/theme';
 import { describeLook } from '../result/useResultPicture';
 
 const BADGES: Partial<Record<TryOn['status'], 'drawing' | 'failed' | 'undecided'>> = {
@@ -15,7 +14,10 @@ const BADGES: Partial<Record<TryOn['status'], 'drawing' | 'failed' | 'undecided'
   done: 'undecided',
 };
 
-export function LookTile({ tryOn, onPress }: { tryOn: TryOn; onPress: () => void }) {
+export function LookTile({
+  tryOn,
+  ...tile
+}: { tryOn: TryOn } & Pick<TileProps, 'selected' | 'onPress'>) {
   const { t } = useTranslation('looks');
   const picture = usePicture(tryOn.resultUrl).data;
   const before = usePhotoUri(tryOn.resultUrl ? undefined : tryOn.photoId) ?? undefined;
@@ -36,21 +38,12 @@ export function LookTile({ tryOn, onPress }: { tryOn: TryOn; onPress: () => void
         label={describeLook(tryOn)}
         badge={badge && t(badge)}
         testID="looks-look"
-        onPress={onPress}
+        {...tile}
       >
         {wide && <Portrait uri={picture} recyclingKey={picture} framing={result} />}
         {badge === 'drawing' && <Sweep />}
       </Tile>
-      <Stack style={styles.caption}>
-        <Text preset="label" numberOfLines={1}>
-          {tryOn.pieces.map(({ name }) => name).join(', ')}
-        </Text>
-        <Text preset="caption" colour="muted">
-          {facts.filter(Boolean).join(' · ')}
-        </Text>
-      </Stack>
+      <TileCaption title={tryOn.pieces.map(({ name }) => name).join(', ')} facts={facts} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ caption: { padding: space.xs, paddingBottom: space.md } });

@@ -1,15 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
+import Columns from 'lucide-react-native/icons/columns-2';
 import Images from 'lucide-react-native/icons/images';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, StateView, TileGrid } from '@/components';
+import { StyleSheet, View } from 'react-native';
+import { Button, Notice, StateView, TileGrid } from '@/components';
 import { useTryOns } from '@/queries/tryOns';
+import { margin, space } from '@/theme';
 import { QueryState } from '../shared/QueryState';
 import { LookTile } from './LookTile';
 
 export function LooksGrid() {
-  const { t } = useTranslation('looks');
+  const { t } = useTranslation(['looks', 'common']);
   const navigation = useNavigation();
   const query = useTryOns();
+  const [comparing, setComparing] = useState<{ left?: string }>();
   if (!query.data) return <QueryState query={query} />;
 
   // A failure is shown only while it is the latest news.
@@ -25,14 +30,55 @@ export function LooksGrid() {
       </StateView>
     );
   }
+
+  const drawn = looks.filter(({ resultUrl }) => resultUrl);
+  const press = (id: string) => {
+    if (!comparing) return navigation.navigate('Result', { id });
+    const { left } = comparing;
+    if (!left || left === id) return setComparing({ left: left ? undefined : id });
+    setComparing(undefined);
+    navigation.navigate('Compare', { left, right: id });
+  };
+
   return (
-    <TileGrid
-      testID="looks-grid"
-      items={looks}
-      columns={2}
-      renderTile={tryOn => (
-        <LookTile tryOn={tryOn} onPress={() => navigation.navigate('Result', { id: tryOn.id })} />
+    <>
+      <TileGrid
+        testID="looks-grid"
+        items={comparing ? drawn : looks}
+        columns={2}
+        renderTile={tryOn => (
+          <LookTile
+            tryOn={tryOn}
+            selected={comparing && comparing.left === tryOn.id}
+            onPress={() => press(tryOn.id)}
+          />
+        )}
+      />
+      {(comparing ?? drawn.length > 1) && (
+        <View style={styles.compare}>
+          {comparing ? (
+            <Notice
+              icon={Columns}
+              message={t(comparing.left ? 'compare.second' : 'compare.first')}
+              testID="looks-comparing"
+              action={{ label: t('common:cancel'), onPress: () => setComparing(undefined) }}
+            />
+          ) : (
+            <Button
+              kind="outline"
+              compact
+              icon={Columns}
+              label={t('compare.action')}
+              testID="looks-compare"
+              onPress={() => setComparing({})}
+            />
+          )}
+        </View>
       )}
-    />
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  compare: { paddingHorizontal: margin.pictures, paddingTop: space.sm },
+});

@@ -1,9 +1,11 @@
 import { tryOns } from '@hemline/domain';
-import { aGarment, aTryOn, openApp, press, screen, server } from '../../../jest';
+import { userEvent } from '@testing-library/react-native';
+import { aGarment, aResult, aTryOn, openApp, press, screen, server } from '../../../jest';
 
 async function openLooks() {
   await openApp();
-  await press('tab-looks');
+  await press('tab-outfits');
+  await press('outfits-show-looks');
 }
 
 test('with no looks, it leads to the wardrobe', async () => {
@@ -21,4 +23,20 @@ test('an undecided look says when it will be deleted, and an old failure is left
   expect(screen.queryByText('Coat')).toBeNull();
   await press('looks-look');
   expect(await screen.findByTestId('result-keep')).toBeOnTheScreen();
+});
+
+test('two looks are compared side by side, each in any of its sizes', async () => {
+  const results = [aResult('M'), aResult('L', { fit: 'loose' })];
+  server.put(
+    tryOns,
+    aTryOn(aGarment({ name: 'Coat' }), { status: 'kept', sizes: ['M', 'L'], results }),
+  );
+  server.put(tryOns, aTryOn(aGarment()));
+  await openLooks();
+  await press('looks-compare');
+  for (const look of screen.getAllByTestId('looks-look')) await userEvent.press(look);
+
+  await press('compare-size-L');
+  expect(screen.getAllByTestId('compare-look')).toHaveLength(2);
+  expect(screen.getByText(/^Size L · Loose/)).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { type Garment, TRY_ON_COST } from '@hemline/domain';
+import { type Garment, togglePiece, TRY_ON_COST } from '@hemline/domain';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -15,7 +15,6 @@ import { useTryOnTerms } from '../shared/useTryOnTerms';
 import { Pairing } from './Pairing';
 import { PiecePicker } from './PiecePicker';
 import { PieceRow } from './PieceRow';
-import { togglePiece } from './pieces';
 import { TryOnProgress } from './TryOnProgress';
 import { useSubmission } from './useSubmission';
 
@@ -45,7 +44,8 @@ export function TryOnScreen({ navigation, route }: ScreenProps<'TryOn'>) {
 
   const toggle = (piece: Garment) => {
     submission.reset();
-    navigation.setParams({ garmentIds: togglePiece(pieces, piece).map(({ id }) => id) });
+    const garmentIds = togglePiece(pieces, piece).map(({ id }) => id);
+    if (garmentIds.length > 0) navigation.setParams({ garmentIds });
   };
   const submit = (photoId: string) =>
     submission.mutate(

@@ -1,6 +1,7 @@
 import type { Collection } from '@hemline/domain';
 import {
   collection,
+  deleteDoc,
   doc,
   type FieldValue,
   onSnapshot,
@@ -135,6 +136,10 @@ export function changeDocument<Doc>(
 ): Promise<void> {
   const stored = { ...changes, ...stampIf(stamped) };
   return confirmed(() => updateDoc<unknown, object>(doc(firestore, name, id), stored));
+}
+
+export function deleteDocument<Doc>({ name }: Collection<Doc>, id: string): Promise<void> {
+  return confirmed(() => deleteDoc(doc(firestore, name, id)));
 }
 
 /** Firestore would wait for the server for ever, and forget the write if the app were closed. */

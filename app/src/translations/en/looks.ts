@@ -5,6 +5,12 @@ export const looks = {
     body: 'Try a garment on and save the result. It will be here, in every size that was drawn.',
     action: 'Choose a garment',
   },
+  compare: {
+    title: 'Side by side',
+    action: 'Compare two',
+    first: 'Choose the first look',
+    second: 'Now choose the second',
+  },
   drawing: 'Drawing…',
   failed: 'Didn’t work',
   undecided: 'Undecided',

@@ -31,7 +31,7 @@ const ACCESSORY_GROUPS: Trait[] = ['bag', 'hat', 'glasses', 'jewellery', 'tie', 
 function jacketWorth(piece: Piece, need: Need): number {
   const { chill, formality, goesOut, likes } = need;
   if (!goesOut) return -9;
-  if (needsCover(need)) return 9;
+  if (needsCover(need)) return piece.traits.has('blazer') && (chill ?? MILD) > 3 ? 7 : 9;
   const finishes = piece.traits.has('blazer') && (likes.includes('tailored') || formality >= 3.4);
   if (finishes) return (chill ?? MILD) < 0.4 ? -2 : formality > 3.8 ? 0.5 : -0.8;
   if (chill === undefined)

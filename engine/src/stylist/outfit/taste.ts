@@ -25,7 +25,7 @@ export function tasteFor(brief: Brief, today: Day): (piece: Piece) => number {
   }
 
   function continuity(piece: Piece): number {
-    if (rejected.includes(piece)) return -9;
+    if (rejected.includes(piece)) return -6;
     const times = sum(offered, outfit => Number(outfit.includes(piece)));
     if (wishes.another) return -times * (isMain(piece) ? 1.6 : 0.5);
     if (!offered.at(-1)?.includes(piece)) return 0;

@@ -30,20 +30,20 @@ const SHORTHAND = new Map(
 );
 
 /** Mends a word that is neither English nor known, where a known one is a slip or two away. */
-export function speller(known: Set<string>): (typed: string, position: number) => string {
-  const candidates = [...known].filter(word => word.length > 2).flatMap(word => [word, `${word}s`]);
-
+export function speller(...known: Set<string>[]): (typed: string, position: number) => string {
   return (typed, position) => {
     const word = typed.toLowerCase();
     const short = SHORTHAND.get(word);
     if (short) return short;
     const isName = position > 0 && word.length < 7 && /^[A-Z][a-z]/.test(typed);
-    const isWord = isEnglish(word) || known.has(singular(word));
+    const isWord = isEnglish(word) || known.some(words => words.has(singular(word)));
     if (isWord || !/^[a-z]{3,20}$/.test(word)) return word;
 
     const allowed = word.length < 7 ? 1 : 2;
-    const near = candidates
-      .filter(other => other.startsWith(word[0]) && Math.abs(other.length - word.length) <= allowed)
+    const near = known
+      .flatMap(words => [...words].filter(other => other.startsWith(word[0]) && other.length > 2))
+      .flatMap(other => [other, `${other}s`])
+      .filter(other => Math.abs(other.length - word.length) <= allowed)
       .filter(other => !isName || other.endsWith('day'))
       .map(other => ({ other, ...editDistance(word, other) }))
       .filter(({ steps }) => steps <= allowed);

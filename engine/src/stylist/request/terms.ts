@@ -100,7 +100,7 @@ function markDenials(terms: Term[]): Term[] {
 
 /** `ownWords` are those of the wardrobe's names and labels, which are never taken for slips. */
 export function readTerms(request: string, ownWords: Set<string>) {
-  const mended = tokensOf(request).map(speller(new Set([...book.vocabulary, ...ownWords])));
+  const mended = tokensOf(request).map(speller(book.vocabulary, ownWords));
   const terms = book
     .read(mended.map(singular))
     .map(({ words, meanings }) => toTerm(words, meanings));

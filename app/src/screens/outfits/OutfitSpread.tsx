@@ -1,0 +1,23 @@
+import type { Garment } from '@hemline/domain';
+import { StyleSheet, View } from 'react-native';
+import { Row, Stack } from '@/components';
+import { Collage } from './Collage';
+import { PieceCard } from './PieceCard';
+
+/** A collage with its pieces listed beside it, as on a magazine's page. */
+export function OutfitSpread({ pieces }: { pieces: Garment[] }) {
+  return (
+    <Row gap="sm" align="flex-start">
+      <View style={styles.collage}>
+        <Collage pieces={pieces} />
+      </View>
+      <Stack fill gap="xs">
+        {pieces.map(piece => (
+          <PieceCard key={piece.id} garment={piece} />
+        ))}
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ collage: { width: '58%' } });

@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import {
+  type DayPlan,
+  type Garment,
+  garments,
+  type Outfit,
+  outfits,
+  planEntries,
+  planEntryFor,
+  SUBTYPES,
+} from '@hemline/domain';
+import type { WardrobeItem } from '@hemline/engine/stylist';
+import sharp from 'sharp';
+import type { Admin } from './admin';
+
+/** Stores described garments without analysing any photo. They share one grey picture. */
+export async function plantGarments(
+  admin: Admin,
+  profileId: string,
+  items: WardrobeItem[],
+): Promise<Garment[]> {
+  const size = { width: 30, height: 40 };
+  const picture = `${profileId}/garments/planted.png`;
+  const grey = sharp({ create: { ...size, channels: 3, background: 'grey' } });
+  await admin.mediaStore.put(picture, await grey.png().toBuffer());
+
+  const planted = items.map((item): Garment => {
+    const readAs = { category: item.category, subtype: item.subtype ?? SUBTYPES[item.category][0] };
+    return {
+      brand: null,
+      lastWornOn: null,
+      ...item,
+      ...readAs,
+      id: randomUUID(),
+      profileId,
+      readAs,
+      materialConfirmed: true,
+      sizeChart: [],
+      chartKind: 'garment',
+      imageUrl: picture,
+      thumbnailUrl: picture,
+      cutout: { ...size, handles: {}, placement: 'undrawable', wornPieces: [] },
+      corrections: {},
+      needsFrontPhoto: false,
+      source: 'photo',
+      productUrl: null,
+      owned: true,
+      status: 'owned',
+      boughtSize: null,
+      wearCount: 0,
+      createdAt: Date.now(),
+      updatedAt: Date.now(),
+    };
+  });
+  await Promise.all(planted.map(garment => admin.set(garments, garment)));
+  return planted;
+}
+
+export async function plantOutfit(
+  admin: Admin,
+  profileId: string,
+  name: string,
+  pieces: Garment[],
+): Promise<Outfit> {
+  const itemIds = pieces.map(({ id }) => id);
+  const outfit: Outfit = {
+    id: randomUUID(),
+    profileId,
+    name,
+    itemIds,
+    source: 'manual',
+    createdAt: Date.now(),
+  };
+  await admin.set(outfits, outfit);
+  return outfit;
+}
+
+export function plantDay(
+  admin: Admin,
+  outfit: Outfit,
+  date: DayPlan['date'],
+  worn = false,
+): Promise<void> {
+  const plan = { date, outfitId: outfit.id, wornItemIds: worn ? outfit.itemIds : [] };
+  return admin.set(planEntries, planEntryFor(outfit.profileId, plan));
+}

@@ -1,10 +1,11 @@
-import { readFile } from 'node:fs/promises';
-import { join, parse as parsePath } from 'node:path';
+
+import { join, parse } from 'node:path';
 import { categorySchema } from '@hemline/domain';
-import { parse } from 'csv-parse/sync';
+
 import { range, shuffler } from 'd3-array';
 import { randomLcg } from 'd3-random';
 import { z } from 'zod';
+import { readTable } from './tables';
 
 const personSchema = z.object({
   file: z.string(),
@@ -35,13 +36,11 @@ export async function choosePairs(dataFolder: string, { among, pairs, seed }: Ch
     index: string,
     schema: z.ZodType<Row>,
   ) {
-    const rows = schema
-      .array()
-      .parse(parse(await readFile(join(dataFolder, folder, index)), { columns: true }));
+    const rows = await readTable(join(dataFolder, folder, index), schema);
     return rows
       .map(row => ({
         ...row,
-        name: parsePath(row.file).name,
+        name: parse(row.file).name,
         path: join(dataFolder, folder, row.file),
       }))
       .filter(({ name }) => among?.includes(name) ?? true);

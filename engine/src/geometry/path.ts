@@ -1,6 +1,6 @@
 import { bisectRight, cumsum, mean } from 'd3-array';
 import { evenSteps, rolling } from './curve';
-import { between, distance, dot, subtract, type Point } from './point';
+import { between, distance, type Point } from './point';
 import { clamp } from './scalar';
 
 /** A polyline of at least two points. */
@@ -21,8 +21,7 @@ export function pointAt(path: Path, share: number): Point {
 }
 
 /** The share, as `pointAt` takes it, that lies `length` along the path. */
-export function shareAlong(path: Path, length: number): number {
-  const milestones = milestonesOf(path);
+export function shareAlong(path: Path, length: number, milestones = milestonesOf(path)): number {
   const i = clamp(bisectRight(milestones, length) - 1, 0, path.length - 2);
   const step = milestones[i + 1] - milestones[i];
   return (i + (step > 0 ? (length - milestones[i]) / step : 0)) / (path.length - 1);
@@ -33,7 +32,10 @@ export const pointAlong = (path: Path, length: number): Point =>
 
 /** The same path through evenly spaced points. */
 export function respace(path: Path, count: number): Point[] {
-  return evenSteps(0, lengthOf(path), count).map(length => pointAlong(path, length));
+  const milestones = milestonesOf(path);
+  return evenSteps(0, lengthOf(path), count).map(length =>
+    pointAt(path, shareAlong(path, length, milestones)),
+  );
 }
 
 /** Rounds corners and keeps both ends. */
@@ -51,9 +53,15 @@ export function smoothPath(path: Path, radius: number): Point[] {
 export function distanceToPath(point: Point, path: Path): number {
   let nearest = Infinity;
   for (let i = 1; i < path.length; i++) {
-    const step = subtract(path[i], path[i - 1]);
-    const share = clamp(dot(subtract(point, path[i - 1]), step) / (dot(step, step) || 1), 0, 1);
-    nearest = Math.min(nearest, distance(point, between(path[i - 1], path[i], share)));
+    const from = path[i - 1];
+    const stepX = path[i].x - from.x;
+    const stepY = path[i].y - from.y;
+    const x = point.x - from.x;
+    const y = point.y - from.y;
+    const share = clamp((x * stepX + y * stepY) / (stepX * stepX + stepY * stepY || 1), 0, 1);
+    const offX = x - share * stepX;
+    const offY = y - share * stepY;
+    nearest = Math.min(nearest, offX * offX + offY * offY);
   }
-  return nearest;
+  return Math.sqrt(nearest);
 }

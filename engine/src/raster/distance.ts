@@ -11,24 +11,36 @@ export function distanceTo(mask: Mask, part: 'inside' | 'outside' = 'inside'): F
   for (let pixel = 0; pixel < data.length; pixel++) {
     data[pixel] = mask.data[pixel] >= INSIDE ? inside : outside;
   }
-  for (const step of [1, -1]) {
-    for (let row = 0; row < height; row++) {
-      let pixel = step > 0 ? row * width : (height - row) * width - 1;
-      for (let column = 0; column < width; column++, pixel += step) {
-        let nearest = data[pixel];
-        if (nearest === 0) continue;
-        if (column > 0) nearest = Math.min(nearest, data[pixel - step] + 1);
-        if (row > 0) {
-          const behind = pixel - step * width;
-          nearest = Math.min(nearest, data[behind] + 1);
-          if (column > 0) nearest = Math.min(nearest, data[behind - step] + Math.SQRT2);
-          if (column < width - 1) nearest = Math.min(nearest, data[behind + step] + Math.SQRT2);
-        }
-        data[pixel] = nearest;
-      }
-    }
-  }
+  // Rows before the first source have nothing to learn on the way down.
+  const first = Math.floor(data.indexOf(0) / width);
+  if (first < 0) return field;
+  for (let y = first; y < height; y++) sweep(data, y * width, 1, width, y > 0);
+  for (let y = height; y > 0; y--) sweep(data, y * width - 1, -1, width, y < height);
   return field;
+}
+
+function sweep(
+  data: Float32Array,
+  start: number,
+  step: number,
+  width: number,
+  hasRowBehind: boolean,
+) {
+  const behind = hasRowBehind ? -step * width : 0;
+  let last = FAR;
+  let passed = FAR;
+  let level = data[start + behind];
+  for (let left = width, pixel = start; left > 0; left--, pixel += step) {
+    const ahead = left > 1 ? data[pixel + behind + step] : FAR;
+    const straight = (last < level ? last : level) + 1;
+    const diagonal = (passed < ahead ? passed : ahead) + Math.SQRT2;
+    last = data[pixel];
+    if (straight < last) last = straight;
+    if (diagonal < last) last = diagonal;
+    data[pixel] = last;
+    passed = level;
+    level = ahead;
+  }
 }
 
 export function dilate(mask: Mask, radius: number): Mask {

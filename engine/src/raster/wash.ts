@@ -42,8 +42,9 @@ function blankLevel(width: number, height: number): Level {
 function pushAndPull({ colours, weights }: Level): Field[] {
   const { width, height } = weights;
   const coarse = blankLevel(Math.ceil(width / 2), Math.ceil(height / 2));
-  weights.data.forEach((weight, at) => {
-    if (weight === 0) return;
+  for (let at = 0; at < width * height; at++) {
+    const weight = weights.data[at];
+    if (weight === 0) continue;
     const above = (Math.floor(at / width) >> 1) * coarse.weights.width + ((at % width) >> 1);
     const trust = Math.min(1, weight);
     coarse.weights.data[above] += trust;
@@ -51,17 +52,19 @@ function pushAndPull({ colours, weights }: Level): Field[] {
       colours[channel].data[at] /= weight;
       coarse.colours[channel].data[above] += colours[channel].data[at] * trust;
     }
-  });
+  }
   if (width * height === 1) return colours;
 
   const broad = pushAndPull(coarse);
-  weights.data.forEach((weight, at) => {
-    if (weight >= 1) return;
-    const [x, y] = [(at % width) / 2 - 0.25, Math.floor(at / width) / 2 - 0.25];
+  for (let at = 0; at < width * height; at++) {
+    const weight = weights.data[at];
+    if (weight >= 1) continue;
+    const x = (at % width) / 2 - 0.25;
+    const y = Math.floor(at / width) / 2 - 0.25;
     for (let channel = 0; channel < 3; channel++) {
       const { data } = colours[channel];
       data[at] = data[at] * weight + sampleAt(broad[channel], x, y) * (1 - weight);
     }
-  });
+  }
   return colours;
 }

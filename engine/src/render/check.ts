@@ -5,19 +5,21 @@ import { areaOf, valueAt, type Mask } from '../raster';
 import type { Body } from './body/body';
 import type { Draped } from './drape/draped';
 import type { Canvas } from './paint/canvas';
+import { strainedShare } from './strain';
 
 /** Beyond this, the garment was misread, or its chart is for something else. */
-const STRETCH = { min: 0.5, max: 1.6 };
+const MOST_STRAINED = 0.35;
 const LEAST_COVER = 0.7;
 const LEAST_VISIBLE_CM2 = 4;
 
 /** Refuses a garment that is pulled out of shape, or that leaves holes where it should cover. */
 export function checkDrape(
-  { stretch, cut, hem }: Draped,
+  { cut, hem, panels }: Draped,
+  parts: Mask,
   { levels, flanks }: Body,
   covered: Mask,
 ): void {
-  if (!(stretch > STRETCH.min && stretch < STRETCH.max)) {
+  if (strainedShare(panels, parts) > MOST_STRAINED) {
     throw new Refusal(
       'render_distorted',
       'The garment came out stretched. Check its category, its outline points and its size chart.',

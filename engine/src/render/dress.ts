@@ -31,7 +31,9 @@ export async function dressWearer(
     }),
   );
   const covered = coverageOf(layers.flat(), canvas, stage.photo);
-  for (const { draped } of outfit) if (draped) checkDrape(draped, body, covered);
+  for (const { draped, piece } of outfit) {
+    if (draped) checkDrape(draped, piece.garment.parts, body, covered);
+  }
 
   const undressed = undress(wearer, planChange(outfit, body, covered), covered);
   layPatch(canvas, undressed.patch);

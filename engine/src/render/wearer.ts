@@ -1,16 +1,16 @@
 import type { PersonReading } from '../person/reading';
-import type { Rgb } from '../pose/face';
+
 import type { Mask } from '../raster';
 import { modelBody, type Body } from './body/body';
 import { readLight, type Light } from './light';
 import type { KnownBody } from './request';
 import { stageOf, type Stage } from './stage';
 import { findArms, type SeenArms } from './undress/arms';
+import { readComplexion, type Complexion } from './undress/complexion';
 import { drawFigure, type Figure } from './undress/figure';
 import { findHead, type Head } from './undress/head';
 import { findHeld } from './undress/held';
 import { readOldClothes, type OldClothes } from './undress/oldClothes';
-import { readSkinTone } from './undress/skin';
 
 /** All that is worked out once about the person, whatever they then try on. */
 export interface Wearer {
@@ -22,14 +22,14 @@ export interface Wearer {
   arms: SeenArms;
   held: Mask;
   oldClothes: OldClothes;
-  skinTone: Rgb;
+  complexion: Complexion;
 }
 
 export function studyWearer(person: PersonReading, known: KnownBody): Wearer {
   const stage = stageOf(person);
   const body = modelBody(stage, known);
   const light = readLight(stage, body);
-  const figure = drawFigure(stage.photo, body, light);
+  const figure = drawFigure(stage.photo, body);
   const head = findHead(stage, body);
   return {
     stage,
@@ -40,6 +40,6 @@ export function studyWearer(person: PersonReading, known: KnownBody): Wearer {
     arms: findArms(stage, body, figure),
     held: findHeld(stage, body),
     oldClothes: readOldClothes(stage, body),
-    skinTone: readSkinTone(stage, head.face),
+    complexion: readComplexion(stage, body, light),
   };
 }

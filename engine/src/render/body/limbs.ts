@@ -90,7 +90,7 @@ function fitLimb(regions: Mask, joints: Path, side: Side, usualRadius: Curve): L
   return {
     outer: edge(1),
     inner: edge(-1),
-    bone: smoothPath(edge(0), 3),
+    bone: smoothPath(smoothPath(edge(0), 8), 4),
     outward,
     covering: bone.map(({ x, y }) => valueAt(regions, x, y)),
     bulk: median(sightings, sighting => sighting?.bulk ?? REACH) ?? 1,

@@ -12,7 +12,7 @@ import type { Stature } from './stature';
 const UP = { x: 0, y: -1 };
 
 /** Heights above the line through the shoulder joints, as shares of the span between them. */
-const RISE = { neck: 0.225, tip: 0.115, leeway: 0.05 };
+const RISE = { neck: 0.205, tip: 0.105, leeway: 0.05 };
 
 export function traceShoulders(
   { pose, regions }: PersonReading,
@@ -28,7 +28,7 @@ export function traceShoulders(
     const joint = pose.shoulder[side];
     const neckY = mix(middle.y, joint.y, 0.35) - RISE.neck * span;
     return {
-      neck: { x: throat + OUTWARD[side] * neckHalf, y: Math.max(neckY, levels.chin - span * 0.06) },
+      neck: { x: throat + OUTWARD[side] * neckHalf, y: Math.max(neckY, levels.chin - span * 0.02) },
       tip: { x: joint.x, y: joint.y - RISE.tip * span },
     };
   });

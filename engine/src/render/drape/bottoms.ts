@@ -8,7 +8,7 @@ import { cutToSize } from './cut';
 import type { Draped } from './draped';
 import { readPattern } from './pattern';
 import { spaceRows } from './rows';
-import { fallOutline, pinRows, sewTrunk, stretchOf, type Trunk } from './trunk';
+import { fallOutline, pinRows, sewTrunk, type Trunk } from './trunk';
 import { sewTube } from './tube';
 
 export function drapeSkirt(
@@ -32,7 +32,6 @@ export function drapeSkirt(
     outline,
     hem: trunk.rowY(pattern.hem),
     sleeves: 0,
-    stretch: stretchOf(trunk, pattern.top, pattern.hem),
   };
 }
 
@@ -90,6 +89,6 @@ export function drapeTrousers(
       widthScale: seatScale * 0.94,
     });
   });
-  const stretch = seatScale / ((hem - cut.top) / (pattern.hem - pattern.top));
-  return { panels: [seat, ...legs], cut, outline, hem, sleeves: 0, stretch };
+
+  return { panels: [seat, ...legs], cut, outline, hem, sleeves: 0 };
 }

@@ -12,6 +12,4 @@ export interface Draped {
   hem: number;
   /** The share of the arm that its sleeves cover. */
   sleeves: number;
-  /** How much wider than tall the cloth is drawn, against its photo. */
-  stretch: number;
 }

@@ -1,11 +1,20 @@
 import { greatest, leastIndex, mean, median } from 'd3-array';
 import { contours } from 'd3-contour';
-import { Part, type GarmentReading } from '../../garment/reading';
+import { Part, type Cuff, type GarmentReading } from '../../garment/reading';
 import type { SkirtShape, TorsoShape, TrousersShape } from '../../garment/reading';
-import { curveThrough, distance, evenSteps, lengthOf, middleOf, OUTWARD } from '../../geometry';
+import {
+  clamp,
+  curveThrough,
+  distance,
+  evenSteps,
+  lengthOf,
+  middleOf,
+  OUTWARD,
+} from '../../geometry';
 import { pairOf, respace, rolling, smoothPath } from '../../geometry';
 import type { Curve, Pair, Path, Point } from '../../geometry';
 import { valueAt, type Mask } from '../../raster';
+import { middleAt } from '../body/trunk';
 
 export type Clothing = GarmentReading<TorsoShape | TrousersShape | SkirtShape>;
 
@@ -20,9 +29,11 @@ export interface Pattern {
   /** The x of each side seam, without its wrinkles. */
   seams: Pair<Curve>;
   widthAt: Curve;
+  /** How far right of the seams' middle the centre front lies, on a model who is turned. */
+  turn: number;
 }
 
-export function readPattern({ shape, parts }: Clothing): Pattern {
+export function readPattern({ shape, parts, worn }: Clothing): Pattern {
   const starts = shape.kind === 'torso' ? shape.armpit : shape.waist;
   const seams = pairOf(side => {
     const start = starts[side];
@@ -35,7 +46,12 @@ export function readPattern({ shape, parts }: Clothing): Pattern {
       while (x >= 0 && x < parts.width && !wanted(valueAt(parts, x, y))) x -= OUTWARD[side];
       return x >= 0 && x < parts.width ? x : start.x;
     });
-    const smooth = rolling(rolling(edges, 1, median), 2, mean);
+    // Under the arm, a stray piece of sleeve would pass for a sudden widening.
+    const lean = (rows[1] - rows[0]) * 0.25;
+    for (let i = shape.kind === 'torso' ? 7 : -1; i >= 0; i--) {
+      edges[i] = clamp(edges[i], edges[i + 1] - lean, edges[i + 1] + lean);
+    }
+    const smooth = rolling(rolling(edges, 2, median), 2, mean);
     return curveThrough(rows.map((y, i) => [y, smooth[i]]));
   });
   const seamTop = middleOf(starts).y;
@@ -48,6 +64,10 @@ export function readPattern({ shape, parts }: Clothing): Pattern {
         : lowestRow(parts),
     seams,
     widthAt: y => Math.max(1, seams.right(y) - seams.left(y)),
+    turn:
+      worn && shape.kind === 'torso'
+        ? 0.8 * (middleOf(shape.neck).x - middleAt(seams, seamTop))
+        : 0,
   };
 }
 
@@ -63,8 +83,13 @@ function lowestRow({ width, height, data }: Mask): number {
 
 const OUTLINE_CELLS = 180;
 
-/** Gives the smooth stretch of a part's outline between any two points on it. */
-export function outlineOf(parts: Mask, part: Part): (from: Point, to: Point) => Path {
+/** The two smooth edges of a sleeve or leg, each from its seam to its cuff. */
+export function traceEdges(
+  parts: Mask,
+  part: Part,
+  seam: Cuff,
+  cuff: Cuff,
+): Record<keyof Cuff, Path> {
   const cell = Math.max(parts.width, parts.height) / OUTLINE_CELLS;
   const [columns, rows] = [Math.ceil(parts.width / cell), Math.ceil(parts.height / cell)];
   const cells = new Array<number>(columns * rows);
@@ -82,15 +107,20 @@ export function outlineOf(parts: Mask, part: Part): (from: Point, to: Point) => 
     y: y * cell,
   }));
 
-  return (from, to) => {
-    const [start, end] = [from, to].map(
-      end => leastIndex(ring, point => distance(point, end)) ?? 0,
-    );
+  const placeOf = (mark: Point) => leastIndex(ring, point => distance(point, mark)) ?? 0;
+  const trace = (from: Point, to: Point, opposite: Point) => {
+    const start = placeOf(from);
     const turned = [...ring.slice(start), ...ring.slice(0, start)];
-    const split = (end - start + ring.length) % ring.length;
-    const arc = split < ring.length / 2 ? turned.slice(0, split) : turned.slice(split).reverse();
+    const [split, avoided] = [to, opposite].map(
+      mark => (placeOf(mark) - start + ring.length) % ring.length,
+    );
+    const arc = avoided > split ? turned.slice(0, split) : turned.slice(split).reverse();
     const traced = [from, ...arc.slice(2, -2), to];
     const wanders = lengthOf(traced) > 1.9 * distance(from, to);
     return smoothPath(respace(wanders ? [from, to] : traced, 25), 2);
+  };
+  return {
+    outer: trace(seam.outer, cuff.outer, seam.inner),
+    inner: trace(seam.inner, cuff.inner, seam.outer),
   };
 }

@@ -16,24 +16,24 @@ const style = (easeCm: number, length: number, lengthSpread: number): Style => (
   lengthSpread,
 });
 
-const TEE = style(7, 0.385, 0.06);
+const TEE = style(7, 0.365, 0.06);
 
 const STYLES: Partial<Record<Subtype, Style>> = {
-  longSleeve: style(6, 0.375, 0.07),
-  shirt: style(11, 0.41, 0.06),
-  polo: style(7, 0.39, 0.05),
-  sleeveless: style(3, 0.365, 0.07),
-  jumper: style(11, 0.37, 0.07),
-  cardigan: style(11, 0.37, 0.1),
-  hoodie: style(16, 0.385, 0.06),
+  longSleeve: style(6, 0.355, 0.07),
+  shirt: style(11, 0.39, 0.06),
+  polo: style(7, 0.37, 0.05),
+  sleeveless: style(3, 0.345, 0.07),
+  jumper: style(11, 0.35, 0.07),
+  cardigan: style(11, 0.35, 0.1),
+  hoodie: style(16, 0.365, 0.06),
   trousers: style(2, 0.585, 0.035),
   jeans: style(2, 0.59, 0.035),
   leggings: style(-3, 0.55, 0.05),
   shorts: style(2, 0.255, 0.15),
   skirt: style(2, 0.36, 0.3),
-  miniDress: style(3, 0.52, 0.06),
-  midiDress: style(4, 0.65, 0.08),
-  maxiDress: style(4, 0.77, 0.05),
+  miniDress: style(3, 0.51, 0.09),
+  midiDress: style(4, 0.63, 0.13),
+  maxiDress: style(4, 0.77, 0.06),
   jacket: style(16, 0.395, 0.07),
   blazer: style(11, 0.42, 0.06),
   puffer: style(22, 0.4, 0.09),

@@ -34,7 +34,7 @@ export function drapeTop(
   const outline = fallOutline(cut, body, beneath, false);
   const trunk: Trunk = { pattern, cut, outline, rowY: placeRows(garment, pattern, cut, body) };
 
-  const yoke = pinYoke(shape, trunk, body);
+  const yoke = pinYoke(garment, trunk, body);
   const rows = evenSteps(pattern.seamTop, pattern.hem, 12);
   const warp = splineThrough([...pinRows(trunk, body, rows), ...yoke.pins]);
   const sleeves = sleeveReach(shape, cut, body);
@@ -71,7 +71,7 @@ export function drapeTop(
       }),
     );
   }
-  return { panels, cut, outline, hem: trunk.rowY(pattern.hem), sleeves, stretch };
+  return { panels, cut, outline, hem: trunk.rowY(pattern.hem), sleeves };
 }
 
 /** Spaces the rows by the cut, then eases the armholes to just under the wearer's arms. */
@@ -107,6 +107,6 @@ function sleeveReach({ neck, shoulder, cuffs }: TorsoShape, cut: Cut, body: Body
   const sleeveCm = (mean(SIDES, fromNape) ?? 0) * cut.cmPerPixel;
   const share = (sleeveCm - toArmCm) / (ARM_LENGTH * body.heightCm);
   // A sleeve this long is meant to reach the wrist, and any more bunches there.
-  const intended = share > 0.8 ? 1 : Math.max(share, 0.06);
-  return Math.min(1.04, intended * cut.grade);
+  const intended = share > 0.78 ? 1.03 : Math.max(share, 0.06);
+  return Math.min(1.08, intended * cut.grade);
 }

@@ -78,8 +78,9 @@ export function pinRows(trunk: Trunk, body: Body, rows: number[]): Pin[] {
     const curl = 0.075 * half * smoothstep(body.levels.chest, body.levels.hip, y);
     return evenSteps(-1, 1, 7).map(across => {
       const wrapped = atFront * across + (1 - atFront) * across ** 3;
+      const aside = (across * pattern.widthAt(row)) / 2 + pattern.turn * (1 - across ** 2);
       return {
-        from: { x: middleAt(pattern.seams, row) + (across * pattern.widthAt(row)) / 2, y: row },
+        from: { x: middleAt(pattern.seams, row) + aside, y: row },
         to: { x: middleAt(outline, y) + wrapped * half, y: y - curl * wrapped ** 2 },
       };
     });
@@ -100,8 +101,8 @@ export function sewTrunk({ pattern, cut, outline }: Trunk, body: Body, sewing: S
   const { cutout, warp, edges, end, armsFrom } = sewing;
   const { pixelsPerCm, levels } = body;
   const spare = spareOf(cut, body);
-  const rows = evenSteps(-2, end, Math.ceil(clamp((end * cut.cmPerPixel) / 0.8, 24, 110)));
-  const mesh = meshOver(rows, evenSteps(-2, cutout.width + 2, 48), (v, u) => {
+  const rows = evenSteps(-2, end, Math.ceil(clamp((end * cut.cmPerPixel) / 0.9, 24, 90)));
+  const mesh = meshOver(rows, evenSteps(-2, cutout.width + 2, 40), (v, u) => {
     const { x, y } = warp({ x: u, y: v });
     const [left, right] = [outline.left(y), outline.right(y)];
     const across = clamp((2 * x - left - right) / (right - left), -1, 1);

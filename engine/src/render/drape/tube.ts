@@ -6,7 +6,7 @@ import type { Mask } from '../../raster';
 import type { Limb } from '../body/limbs';
 import { meshOver, type Panel } from '../mesh';
 import { jointCreases } from './folds';
-import { outlineOf } from './pattern';
+import { traceEdges } from './pattern';
 import { CLOTH_CM } from './trunk';
 
 /** A sleeve or trouser leg, and the limb that goes through it. */
@@ -29,13 +29,12 @@ export interface Tube {
   armsFrom: number;
 }
 
-const STEPS = evenSteps(0, 1, 25);
+const STEPS = evenSteps(0, 1, 61);
 
 export function sewTube(tube: Tube): Panel {
   const { side, seam, cuff, reach, warp, pixelsPerCm } = tube;
   const part = side === 'left' ? Part.leftLimb : Part.rightLimb;
-  const trace = outlineOf(tube.parts, part);
-  const flat = { outer: trace(seam.outer, cuff.outer), inner: trace(seam.inner, cuff.inner) };
+  const flat = traceEdges(tube.parts, part, seam, cuff);
   const widthAt = (along: number) =>
     distanceToPath(pointAt(flat.inner, along), flat.outer) * tube.widthScale;
   const outer = hangEdge(tube, 'outer', widthAt);
@@ -43,7 +42,7 @@ export function sewTube(tube: Tube): Panel {
   const lengthCm = lengthOf(outer) / pixelsPerCm;
 
   // The grid overshoots the smoothed edges, so that their wrinkles are drawn too.
-  const rows = [-0.4 / lengthCm, ...evenSteps(0, 1, 49), 1 + 4 / lengthCm];
+  const rows = [-0.4 / lengthCm, ...STEPS, 1 + 4 / lengthCm];
   const mesh = meshOver(rows, [-0.2, ...evenSteps(0, 1, 13), 1.2], (along, inward) => {
     const [from, to] = [pointAt(outer, along), pointAt(inner, along)];
     const onSeam = warp(between(seam.outer, seam.inner, inward));
@@ -51,8 +50,10 @@ export function sewTube(tube: Tube): Panel {
     const source = between(pointAt(flat.outer, along), pointAt(flat.inner, along), inward);
     const across = OUTWARD[side] * clamp(1 - 2 * inward, -1, 1);
     const free = smoothstep(0, 9, along * lengthCm);
+    const { x, y } = add(between(from, to, inward), scale(bow, 1 - free));
     return {
-      ...add(between(from, to, inward), scale(bow, 1 - free)),
+      x,
+      y,
       u: source.x,
       v: source.y,
       // At the seam it turns from the light as the trunk beside it does.

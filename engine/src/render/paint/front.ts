@@ -11,7 +11,7 @@ export function inFrontOf(wearer: Wearer, arms: Mask, armsFrom: number): Mask {
   const chin = Math.round(wearer.body.levels.chin) * front.width;
   for (let pixel = 0; pixel < front.data.length; pixel++) {
     const hat = pixel < chin && stage.regions.data[pixel] === Region.hat ? 255 : 0;
-    let hides = Math.max(head.face.data[pixel], head.hair.data[pixel], held.data[pixel], hat);
+    let hides = Math.max(head.face.data[pixel], head.hair.alpha.data[pixel], held.data[pixel], hat);
     if (arms.data[pixel] > 0 && inFront[sideOf(pixel)]) {
       // Hands lie beyond the modelled arm, where its share is nought.
       const along = figure.arms.along.data[pixel] || 1.1;

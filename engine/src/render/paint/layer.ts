@@ -34,22 +34,17 @@ export function drawPanel(
   margin: number,
 ): Layer {
   const { zoom, offset } = canvas;
-  const [left = 0, right = 0] = extent(panel.mesh.flat(), vertex => vertex.x);
-  const [top = 0, bottom = 0] = extent(panel.mesh.flat(), vertex => vertex.y);
+  const vertices = panel.mesh.flat();
+  const [left = 0, right = 0] = extent(vertices, vertex => vertex.x);
+  const [top = 0, bottom = 0] = extent(vertices, vertex => vertex.y);
   const box = boxOnCanvas(canvas, { left, top, width: right - left, height: bottom - top }, margin);
-  const mesh = panel.mesh.map(row =>
-    row.map(vertex => ({
-      ...vertex,
-      x: vertex.x * zoom + offset.x - box.left,
-      y: vertex.y * zoom + offset.y - box.top,
-    })),
-  );
+  const frame = { ...box, zoom, offset: { x: offset.x - box.left, y: offset.y - box.top } };
   const picture = blankPicture(box);
   const casts = blankMask(box);
   const colour = new Float32Array(3);
   const range = (light.white - light.black) / 255;
 
-  rasterise(mesh, box, (pixel, { x, y, u, v, across, inset, relief, lift }) => {
+  rasterise(panel.mesh, frame, (pixel, { x, y, u, v, across, inset, relief, lift }) => {
     const part = valueAt(fabric.parts, u, v);
     const owned = part === panel.part ? 1 : clamp(inset + (part === Part.none ? 4 : 1), 0, 1);
     if (owned === 0) return;

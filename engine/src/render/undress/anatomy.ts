@@ -31,8 +31,8 @@ export function chestRelief(aside: number, belowChin: number, belowNotch: number
   const belowBone = belowNotch + 0.14 * aside;
   const alongBone = bump(aside, 7, 5.5);
   const collarbone =
-    (0.065 * bump(belowBone, 0.3, 0.8) - 0.085 * bump(belowBone, -1.3, 1)) * alongBone;
+    (0.09 * bump(belowBone, 0.3, 0.8) - 0.12 * bump(belowBone, -1.3, 1)) * alongBone;
   const notch = -0.09 * bump(aside, 0, 1.3) * bump(belowNotch, -0.9, 1.3);
   const tendon = 0.035 * bump(aside, 1.5 - 0.4 * belowNotch, 0.9) * bump(belowNotch, -3.5, 3);
-  return underJaw + collarbone + notch + tendon + 0.04 * bump(belowNotch, 6, 5);
+  return underJaw + collarbone + notch + tendon + 0.06 * bump(belowNotch, 5, 6);
 }

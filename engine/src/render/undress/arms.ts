@@ -1,18 +1,21 @@
 import { add, direction, distanceToPath, middleOf, pairOf, scale, SIDES } from '../../geometry';
 import type { Pair, Side } from '../../geometry';
 import { Region } from '../../person/reading';
-import { maskWhere, padBox, valueAt, type Mask } from '../../raster';
+import { blankMask, padBox, type Mask } from '../../raster';
 import type { Body } from '../body/body';
-import { shareAtLevel } from '../body/limbs';
+import type { Limb } from '../body/limbs';
 import type { Stage } from '../stage';
 import type { Figure } from './figure';
+import { matteAgainst, type Matted } from './matting';
 
 /** The arms as the photo shows them. */
 export interface SeenArms {
-  /** Bare arms and hands. */
+  /** Bare arms and hands, with any watch or bracelet. */
   bare: Mask;
-  /** The old top's sleeves. */
+  edges: Matted;
+  /** The old top's sleeves, and the share of the arm that they reach at most. */
   sleeves: Mask;
+  sleeveEnd: Pair<number>;
   /** False for an arm whose hand is in a pocket or behind the back. */
   inFront: Pair<boolean>;
   sideOf: (pixel: number) => Side;
@@ -21,81 +24,83 @@ export interface SeenArms {
 const HAND_CM = { length: 17, reach: 7, radius: 3.4 };
 const LEAST_HAND_CM2 = 22;
 
-export function findArms({ regions, pose }: Stage, body: Body, figure: Figure): SeenArms {
-  const { pixelsPerCm, arms, legs } = body;
-  const { width } = regions;
-  const [inset, along] = [figure.arms.inset.data, figure.arms.along.data];
-  const core = figure.core.inset.data;
+export function findArms(stage: Stage, body: Body, figure: Figure): SeenArms {
+  const { photo, regions, pose } = stage;
+  const { pixelsPerCm, arms } = body;
+  const [inset, along, core] = [
+    figure.arms.inset.data,
+    figure.arms.along.data,
+    figure.core.inset.data,
+  ];
   const spine = middleOf(pose.elbow).x;
-  const sideOf = (pixel: number): Side => (pixel % width < spine ? 'left' : 'right');
+  const sideOf = (pixel: number): Side => (pixel % photo.width < spine ? 'left' : 'right');
+  const sleeveEnd = pairOf(side => sleeveEndOf(arms[side]));
+  const slack = Math.max(...SIDES.map(side => arms[side].bulk - 0.6)) * 4 * pixelsPerCm;
 
-  const bare = maskWhere(regions, pixel => {
-    if (regions.data[pixel] !== Region.skin || along[pixel] < 0.1) return false;
-    return (
-      inset[pixel] > -2.5 * pixelsPerCm &&
-      (along[pixel] > 0.3 || inset[pixel] > Math.min(0, core[pixel]))
-    );
-  });
-  const inFront = pairOf(side => {
-    const wrist = pose.wrist[side];
-    const tip = add(
-      wrist,
-      scale(direction(wrist, pose.knuckles[side]), HAND_CM.length * pixelsPerCm),
-    );
-    const { bone, covering } = legs[side];
-    const thigh =
-      covering[
-        Math.round(
-          Math.min(1, shareAtLevel(bone, tip.y + HAND_CM.reach * pixelsPerCm)) *
-            (covering.length - 1),
-        )
-      ];
-    const legBareFrom =
-      thigh === Region.skin ? bone[covering.indexOf(Region.skin)].y - 4 * pixelsPerCm : Infinity;
-    const box = padBox(
-      { left: wrist.x, top: wrist.y, width: 1, height: 1 },
-      25 * pixelsPerCm,
-      regions,
-    );
-    let area = 0;
-    for (let y = box.top; y < box.top + box.height; y++) {
-      for (let x = box.left; x < box.left + box.width; x++) {
-        if (valueAt(regions, x, y) !== Region.skin) continue;
-        const overBareLeg = y > legBareFrom && core[y * width + x] > -pixelsPerCm;
-        const away = distanceToPath({ x, y }, [wrist, tip]) / pixelsPerCm;
-        if (overBareLeg ? away > HAND_CM.radius || y > tip.y : away > HAND_CM.reach) continue;
-        if (bare.data[y * width + x] === 0) area++;
-        bare.data[y * width + x] = 255;
-      }
-    }
-    return area > LEAST_HAND_CM2 * pixelsPerCm ** 2;
-  });
-
-  const sleeveEnd = pairOf(side => {
-    const { covering } = arms[side];
-    const bareFrom = covering.findIndex(
-      (region, i) => region === Region.skin && covering[i + 1] !== Region.upper && i > 2,
-    );
-    return bareFrom < 0 ? 1.06 : bareFrom / (covering.length - 1) + 0.06;
-  });
-  const slack = Math.max(...SIDES.map(side => arms[side].bulk - 0.8)) * 4 * pixelsPerCm;
-  const sleeves = maskWhere(
-    regions,
-    pixel =>
-      regions.data[pixel] === Region.upper &&
-      inset[pixel] > Math.max(-slack, Math.min(0, core[pixel])) &&
-      along[pixel] < sleeveEnd[sideOf(pixel)],
-  );
-  // Watches and bracelets stay on.
-  regions.data.forEach((region, pixel) => {
-    const atWrist = along[pixel] > Math.max(0.8, sleeveEnd[sideOf(pixel)]) && inset[pixel] > 0;
-    if (
-      atWrist &&
-      region !== Region.background &&
-      region !== Region.lower &&
-      inFront[sideOf(pixel)]
-    )
+  const [bare, sleeves, cloth] = [blankMask(photo), blankMask(photo), blankMask(photo)];
+  for (let pixel = 0; pixel < inset.length; pixel++) {
+    const region = regions.data[pixel];
+    if (region === Region.upper || region === Region.lower) cloth.data[pixel] = 255;
+    if (region === Region.background || along[pixel] === 0) continue;
+    const nearerThanTrunk = inset[pixel] > Math.min(0, core[pixel]);
+    if (region === Region.skin) {
+      const onArm =
+        along[pixel] > (nearerThanTrunk ? 0.1 : 0.3) && inset[pixel] > -2.5 * pixelsPerCm;
+      if (onArm) bare.data[pixel] = 255;
+    } else if (along[pixel] < sleeveEnd[sideOf(pixel)]) {
+      if (region === Region.upper && nearerThanTrunk && inset[pixel] > -slack)
+        sleeves.data[pixel] = 255;
+    } else if (along[pixel] > 0.6 && along[pixel] < 1 && inset[pixel] > 0.5 * pixelsPerCm) {
       bare.data[pixel] = 255;
-  });
-  return { bare, sleeves, inFront, sideOf };
+    }
+  }
+  const inFront = pairOf(
+    side => addHand(bare, stage, body, figure, side) > LEAST_HAND_CM2 * pixelsPerCm ** 2,
+  );
+  const edges = matteAgainst(photo, bare, cloth, pixelsPerCm);
+  return { bare, edges, sleeves, sleeveEnd, inFront, sideOf };
+}
+
+function sleeveEndOf({ covering }: Limb): number {
+  const bareFrom = covering.findIndex((_, i) =>
+    covering.slice(i, i + 4).every(region => region === Region.skin),
+  );
+  if (bareFrom === 0) return 0;
+  return bareFrom < 0 ? 1.06 : bareFrom / (covering.length - 1) + 0.08;
+}
+
+/** Adds the skin beyond a wrist to the mask, and returns its area. */
+function addHand(
+  bare: Mask,
+  { regions, pose }: Stage,
+  body: Body,
+  figure: Figure,
+  side: Side,
+): number {
+  const { pixelsPerCm, levels } = body;
+  const wrist = pose.wrist[side];
+  const tip = add(
+    wrist,
+    scale(direction(wrist, pose.knuckles[side]), HAND_CM.length * pixelsPerCm),
+  );
+  const { bone, covering } = body.legs[side];
+  const thigh = bone.find(({ y }, i) => y > levels.crotch && covering[i] === Region.skin);
+  const legBareFrom = (thigh?.y ?? Infinity) - 4 * pixelsPerCm;
+  const box = padBox(
+    { left: wrist.x, top: wrist.y, width: 1, height: 1 },
+    25 * pixelsPerCm,
+    regions,
+  );
+  let area = 0;
+  for (let y = box.top; y < box.top + box.height; y++) {
+    for (let x = box.left, pixel = y * bare.width + x; x < box.left + box.width; x++, pixel++) {
+      if (regions.data[pixel] !== Region.skin || bare.data[pixel] > 0) continue;
+      const overBareLeg = y > legBareFrom && figure.core.inset.data[pixel] > -pixelsPerCm;
+      const away = distanceToPath({ x, y }, [wrist, tip]) / pixelsPerCm;
+      if (overBareLeg ? away > HAND_CM.radius || y > tip.y : away > HAND_CM.reach) continue;
+      bare.data[pixel] = 255;
+      area++;
+    }
+  }
+  return area;
 }

@@ -1,11 +1,11 @@
 import { between, clamp, curveThrough, distance, distanceToPath, evenSteps } from '../../geometry';
 import { middleOf, mix, OUTWARD, pairOf, pointAt, respace, SIDES } from '../../geometry';
-import { smoothPath, smoothstep, type Side } from '../../geometry';
+import { add, scale, smoothPath, smoothstep, subtract, type Path, type Side } from '../../geometry';
 import { blankField, type Field, type Size } from '../../raster';
 import type { Body } from '../body/body';
 import type { Limb } from '../body/limbs';
 import { ARMPIT_SHARE, middleAt } from '../body/trunk';
-import { roundness, type Light } from '../light';
+
 import { meshOver } from '../mesh';
 import { rasterise } from '../rasterise';
 import { armRelief, chestRelief, legRelief, type LimbRelief } from './anatomy';
@@ -14,8 +14,9 @@ import { armRelief, chestRelief, legRelief, type LimbRelief } from './anatomy';
 export interface Flesh {
   /** Pixels inside its outline; negative just beyond, and `FAR_OUTSIDE` elsewhere. */
   inset: Field;
-  /** The brightness that its form gives, about 1. */
-  shade: Field;
+  /** These two are as on a `Vertex`. */
+  across: Field;
+  relief: Field;
   /** The share of the limb's length. */
   along: Field;
 }
@@ -26,35 +27,51 @@ export interface Figure {
   arms: Flesh;
 }
 
-const FAR_OUTSIDE = -1000;
-const ROUNDNESS = 0.36;
+type Edges = Pick<Limb, 'outer' | 'inner'>;
 
-export function drawFigure(frame: Size, body: Body, light: Light): Figure {
+const FAR_OUTSIDE = -1000;
+
+export function drawFigure(frame: Size, body: Body): Figure {
   const [core, arms] = [blankFlesh(frame), blankFlesh(frame)];
-  drawTrunk(core, body, light);
+  drawTrunk(core, body);
   for (const side of SIDES) {
-    drawLimb(core, body.legs[side], side, light, legRelief);
-    drawLimb(arms, body.arms[side], side, light, armRelief);
+    drawLimb(core, body.legs[side], side, legRelief);
+    drawLimb(core, footOf(body, side), side, () => 0);
+    drawLimb(arms, body.arms[side], side, armRelief);
   }
   return { core, arms };
 }
 
 function blankFlesh(frame: Size): Flesh {
-  const flesh = { inset: blankField(frame), shade: blankField(frame), along: blankField(frame) };
+  const blank = () => blankField(frame);
+  const flesh = { inset: blank(), across: blank(), relief: blank(), along: blank() };
   flesh.inset.data.fill(FAR_OUTSIDE);
-  flesh.shade.data.fill(1);
+
   return flesh;
 }
 
-function drawLimb(flesh: Flesh, limb: Limb, side: Side, light: Light, reliefAt: LimbRelief): void {
-  const columns = [-0.7, ...evenSteps(0, 1, 15), 1.7];
-  const mesh = meshOver(evenSteps(0, 1.06, 90), columns, (share, inward) => {
+/** The instep, which long trousers hide. */
+function footOf({ legs, pose }: Body, side: Side): Edges {
+  const ankle = pointAt(legs[side].bone, 1);
+  const step = scale(subtract(pose.toe[side], ankle), 0.8);
+  const edge = (path: Path) => [
+    pointAt(path, 1),
+    add(between(ankle, pointAt(path, 1), 1.35), step),
+  ];
+  return { outer: edge(legs[side].outer), inner: edge(legs[side].inner) };
+}
+
+function drawLimb(flesh: Flesh, limb: Edges, side: Side, reliefAt: LimbRelief): void {
+  const columns = [-0.7, ...evenSteps(0, 1, 11), 1.7];
+  const mesh = meshOver(evenSteps(0, 1.06, limb.outer.length * 2), columns, (share, inward) => {
     const [outer, inner] = [pointAt(limb.outer, share), pointAt(limb.inner, share)];
     const outward = clamp(1 - 2 * inward, -1, 1);
     // Where it joins the trunk, its inner side does not turn away.
     const turned = outward < 0 ? outward * smoothstep(0.06, ARMPIT_SHARE, share) : outward;
+    const { x, y } = between(outer, inner, inward);
     return {
-      ...between(outer, inner, inward),
+      x,
+      y,
       u: inward,
       v: share,
       across: OUTWARD[side] * turned,
@@ -66,12 +83,14 @@ function drawLimb(flesh: Flesh, limb: Limb, side: Side, light: Light, reliefAt: 
   rasterise(mesh, flesh.inset, (pixel, { v, across, inset, relief }) => {
     if (inset <= flesh.inset.data[pixel]) return;
     flesh.inset.data[pixel] = inset;
-    flesh.shade.data[pixel] = roundness(light, across, ROUNDNESS) + relief;
+    flesh.across.data[pixel] = across;
+    flesh.relief.data[pixel] = relief;
     flesh.along.data[pixel] = v;
   });
 }
 
-function drawTrunk({ inset, shade }: Flesh, body: Body, light: Light): void {
+function drawTrunk(flesh: Flesh, body: Body): void {
+  const { inset } = flesh;
   const { pose, levels, flanks, shoulders, arms, pixelsPerCm } = body;
   const ears = middleOf(pose.ear);
   const throat = between(shoulders.left[0], shoulders.right[0], 0.5);
@@ -107,7 +126,8 @@ function drawTrunk({ inset, shade }: Flesh, body: Body, light: Light): void {
           ? chestRelief(aside / pixelsPerCm, belowChin / pixelsPerCm, belowNotch / pixelsPerCm)
           : 0;
       inset.data[y * inset.width + x] = depth;
-      shade.data[y * inset.width + x] = roundness(light, across, ROUNDNESS) + relief;
+      flesh.across.data[y * inset.width + x] = across;
+      flesh.relief.data[y * inset.width + x] = relief;
     }
   }
 }

@@ -1,20 +1,29 @@
 import { clamp, direction, distance, dot, middleOf, mix, spanOf } from '../../geometry';
 import { Region } from '../../person/reading';
-import { blankMask, boxBlur, maskWhere, washOf, type Mask, type Wash } from '../../raster';
+import { blankMask, maskWhere, type Mask } from '../../raster';
 import type { Body } from '../body/body';
 import type { Stage } from '../stage';
+import { matteAgainst, type Matted } from './matting';
 
 /** What stays in front of any collar. */
 export interface Head {
   /** Skin down to the jaw. Its pixels never change. */
   face: Mask;
   /** Soft where strands lie over the old clothes. */
-  hair: Mask;
-  hairColour: Wash;
+  hair: Matted;
 }
 
+const STRANDS_CM = 1.2;
+
 export function findHead(stage: Stage, body: Body): Head {
-  return { face: findFace(stage, body), ...matteHair(stage, body) };
+  const { photo, regions } = stage;
+  const [hair, top] = [Region.hair, Region.upper].map(region =>
+    maskWhere(regions, pixel => regions.data[pixel] === region),
+  );
+  return {
+    face: findFace(stage, body),
+    hair: matteAgainst(photo, hair, top, STRANDS_CM * body.pixelsPerCm),
+  };
 }
 
 function findFace({ pose, regions }: Stage, { levels }: Body): Mask {
@@ -37,35 +46,4 @@ function findFace({ pose, regions }: Stage, { levels }: Body): Mask {
     }
   }
   return face;
-}
-
-const STRANDS_CM = 0.9;
-
-/** Near the edge of the hair, a pixel's colour says how much is hair and how much old cloth. */
-function matteHair({ photo, regions }: Stage, { pixelsPerCm }: Body): Omit<Head, 'face'> {
-  const { width } = regions;
-  const hair = maskWhere(regions, pixel => regions.data[pixel] === Region.hair);
-  const nearness = boxBlur(hair, STRANDS_CM * pixelsPerCm).data;
-  const top = maskWhere(regions, pixel => regions.data[pixel] === Region.upper);
-  const overTop = boxBlur(top, STRANDS_CM * pixelsPerCm).data;
-  const solid = maskWhere(regions, pixel => hair.data[pixel] > 0 && nearness[pixel] > 170);
-  const clear = maskWhere(regions, pixel => top.data[pixel] > 0 && nearness[pixel] < 20);
-  const hairColour = washOf(photo, solid, pixelsPerCm);
-  const clothColour = washOf(photo, clear, pixelsPerCm);
-
-  nearness.forEach((near, pixel) => {
-    if (near < 1 || overTop[pixel] < 1 || (hair.data[pixel] === 0 && top.data[pixel] === 0)) return;
-    const [x, y] = [pixel % width, Math.floor(pixel / width)];
-    let [toward, contrast] = [0, 0];
-    for (let channel = 0; channel < 3; channel++) {
-      const cloth = clothColour(x, y, channel);
-      const gap = hairColour(x, y, channel) - cloth;
-      toward += (photo.data[pixel * 4 + channel] - cloth) * gap;
-      contrast += gap * gap;
-    }
-    const byShape = clamp((near / 255 - 0.5) * 3 + 0.5, 0, 1);
-    const byColour = clamp((toward / (contrast + 1) - 0.2) / 0.65, 0, 1) * Math.min(1, near / 60);
-    hair.data[pixel] = 255 * mix(byShape, byColour, contrast / (contrast + 2500));
-  });
-  return { hair, hairColour };
 }

@@ -1,6 +1,6 @@
 import { middleOf, type Curve } from '../../geometry';
 import { Region } from '../../person/reading';
-import { blankMask, distanceTo, type Mask } from '../../raster';
+import { blankMask, type Mask } from '../../raster';
 import type { Flanks } from '../body/trunk';
 import type { Wearer } from '../wearer';
 import type { Plan } from './plan';
@@ -11,25 +11,25 @@ const never: Rule = () => false;
 const always: Rule = () => true;
 
 /** Everything in the photo that must not show once the new clothes are on. */
-export function markRemoved(wearer: Wearer, plan: Plan, covered: Mask): Mask {
+export function markRemoved(wearer: Wearer, plan: Plan): Mask {
   const { stage, body, figure, head, arms } = wearer;
   const { regions } = stage;
   const { levels, pixelsPerCm } = body;
   const core = figure.core.inset.data;
-  const fromCloth = distanceTo(covered).data;
+
   const hem = Math.max(plan.lower?.hem ?? 0, plan.upper?.hem ?? 0) - pixelsPerCm;
   const top = topRule(wearer, plan);
   const bottom = bottomRule(wearer, plan);
   const brim = middleOf(body.pose.eye).y - 4 * pixelsPerCm;
 
-  const pokesOut: Rule = (pixel, _, y) => {
-    if (Math.max(core[pixel], figure.arms.inset.data[pixel]) > 0.3 * pixelsPerCm) return false;
+  const pokesOut: Rule = (pixel, x, y) => {
     if (arms.bare.data[pixel]) {
       const along = figure.arms.along.data[pixel];
-      return along > 0 && along < Math.min(0.97, plan.sleeves - 0.03);
+      return along > 0 && along < Math.min(0.96, plan.sleeves - 0.07);
     }
+    if (core[pixel] > 0.3 * pixelsPerCm) return false;
     if (y > levels.armpit) return y < hem;
-    return plan.sleeves > 0 && y > body.shoulders.left[3].y && fromCloth[pixel] < 2 * pixelsPerCm;
+    return plan.sleeves > 0 && (x < body.shoulders.left[7].x || x > body.shoulders.right[7].x);
   };
   const rules: Record<number, Rule> = {
     [Region.background]: never,

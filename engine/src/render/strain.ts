@@ -1,0 +1,34 @@
+import { cross, subtract } from '../geometry';
+import { valueAt, type Mask } from '../raster';
+import type { Panel, Vertex } from './mesh';
+
+/** Cloth pulled this many times further one way than the other no longer looks like itself. */
+const MOST_UNEVEN = 2.1;
+
+/** The share of the drawn cloth that is smeared or turned over. */
+export function strainedShare(panels: Panel[], parts: Mask): number {
+  let [strained, all] = [0, 0];
+  for (const { mesh, part } of panels) {
+    for (let row = 1; row < mesh.length; row++) {
+      for (let column = 1; column < mesh[row].length; column++) {
+        const corner = mesh[row][column];
+        if (corner.inset <= 0 && valueAt(parts, corner.u, corner.v) !== part) continue;
+        const [beside, above] = [mesh[row][column - 1], mesh[row - 1][column]];
+        const area = Math.abs(cross(subtract(beside, corner), subtract(above, corner)));
+        all += area;
+        if (!(unevenness(corner, beside, above) < MOST_UNEVEN)) strained += area;
+      }
+    }
+  }
+  return all > 0 ? strained / all : 1;
+}
+
+/** The greatest stretch of a triangle over its least; infinite where it is mirrored. */
+function unevenness(a: Vertex, b: Vertex, c: Vertex): number {
+  const slope = (axis: 'x' | 'y', over: 'u' | 'v') =>
+    (b[axis] - a[axis]) * (c[over] - a[over]) - (c[axis] - a[axis]) * (b[over] - a[over]);
+  const [xu, xv, yu, yv] = [slope('x', 'v'), -slope('x', 'u'), slope('y', 'v'), -slope('y', 'u')];
+  const turned = Math.hypot(xu + yv, yu - xv);
+  const mirrored = Math.hypot(xu - yv, yu + xv);
+  return (turned + mirrored) / Math.max(0, turned - mirrored);
+}

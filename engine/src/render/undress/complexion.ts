@@ -1,0 +1,81 @@
+import { mean, median } from 'd3-array';
+import { between, curveThrough, evenSteps, mix, SIDES, type Point } from '../../geometry';
+import { Region } from '../../person/reading';
+import { faceColour } from '../../pose/face';
+import { valueAt } from '../../raster';
+import type { Body } from '../body/body';
+import { roundness, type Light } from '../light';
+import type { Stage } from '../stage';
+
+/** How the wearer's skin looks in this light. */
+export interface Complexion {
+  /** Red, green and blue. */
+  tone: number[];
+  /** A channel's brightness round a limb (`across`, from −1 to 1) where its form adds `relief`. */
+  shadeAt: (across: number, relief: number, channel: number) => number;
+}
+
+const CHANNELS = [0, 1, 2];
+const ACROSS = evenSteps(-0.86, 0.86, 9);
+const STEPS = 64;
+
+/** Light scatters under skin, so its shadows keep more red than blue. */
+const SCATTER = [0.86, 1.06, 1.18];
+const USUAL_TONE = [190, 145, 120];
+
+/** Learns from any bare arms and legs, and otherwise goes by the face. */
+export function readComplexion(stage: Stage, body: Body, light: Light): Complexion {
+  const face = faceColour(stage.photo, stage.pose) ?? USUAL_TONE;
+  const sections = bareSections(stage, body)
+    .map(colours => ({
+      colours,
+      tone: CHANNELS.map(channel => mean(colours, colour => colour[channel] + 1) ?? 1),
+    }))
+    .filter(({ tone }) => resembles(tone, 0, face));
+  const seen = sections.length / (sections.length + 5);
+
+  const shades = CHANNELS.map(channel => {
+    const lit = curveThrough(
+      ACROSS.map((across, i) => [
+        across,
+        median(sections, ({ colours, tone }) => colours[i][channel] / tone[channel]) ?? 1,
+      ]),
+    );
+    return Float32Array.from(evenSteps(-1, 1, 2 * STEPS + 1), across => {
+      const usual = 1 + (roundness(light, across, 0.42) - 0.96) * SCATTER[channel];
+      return mix(usual, lit(across) * (1 - 0.08 * across ** 8), 0.8 * seen);
+    });
+  });
+  return {
+    tone: CHANNELS.map(channel =>
+      mix(face[channel] * 0.94, median(sections, ({ tone }) => tone[channel]) ?? 0, 0.7 * seen),
+    ),
+    shadeAt: (across, relief, channel) =>
+      shades[channel][Math.round((across + 1) * STEPS)] + relief * SCATTER[channel],
+  };
+}
+
+/** The colours across each stretch of bare limb, from left to right. */
+function bareSections({ photo, regions }: Stage, { arms, legs }: Body): Uint8ClampedArray[][] {
+  const colourAt = ({ x, y }: Point) => {
+    const at = (Math.round(y) * photo.width + Math.round(x)) * 4;
+    return photo.data.subarray(at, at + 3);
+  };
+  return SIDES.flatMap(side => [arms[side], legs[side]]).flatMap(({ outer, inner }) =>
+    outer.slice(0, -2).flatMap((point, i) => {
+      const [left, right] = [point, inner[i]].sort((a, b) => a.x - b.x);
+      const points = ACROSS.map(across => between(left, right, (across + 1) / 2));
+      const bare = i > 5 && points.every(({ x, y }) => valueAt(regions, x, y) === Region.skin);
+      return bare ? [points.map(colourAt)] : [];
+    }),
+  );
+}
+
+/** Whether the colour at `data[at]` is like a tone. Tattoos, deep shadow and most cloth are not. */
+export function resembles(data: ArrayLike<number>, at: number, tone: readonly number[]): boolean {
+  const total = data[at] + data[at + 1] + data[at + 2] + 1;
+  const usual = tone[0] + tone[1] + tone[2] + 1;
+  const redder = data[at] / total - tone[0] / usual;
+  const bluer = data[at + 2] / total - tone[2] / usual;
+  return Math.abs(redder) + Math.abs(bluer) < 0.14 && total > usual * 0.5 && total < usual * 1.6;
+}

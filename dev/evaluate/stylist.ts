@@ -7,75 +7,75 @@ const TODAY = '2027-01-07';
 const REQUESTS: [keyof typeof WARDROBES, string][] = [
   [
     'bright',
-    `What should I wear to a job interview at a bank?
-    grandpa's memorial service, it's supposed to rain
-    Going to a garden wedding in June
-    second date, we're going bowling
-    What goes with my mustard cardigan?
-    it's 3 degrees and i'm cycling to work
-    Is there anything missing from my closet?
-    need an outfit for yoga
-    girls trip to Ibiza, dinner on the first night
-    giving a lecture to 200 students
-    farmers market saturday morning
-    I feel bloated but have to go to the office
-    what can I pair with the leopard skirt
-    birthday drinks, anything but a dress
-    weding reception tonight no heals
-    Hiking in Scotland
-    something cosy for a movie night at home
-    how can I dress up my mom jeans
-    charity ball
-    heatwave, going into town
-    work christmas party > too much > different shoes
-    what bag should I take with the emerald dress
-    taking the kids to the zoo, bit chilly
-    I have a citizenship ceremony and want to wear blue
-    do the red boots go with the leopard skirt?
-    meeting a client for coffee
-    what do i wear on a 10 hour train ride
-    Diwali party at my neighbour's
-    I'm bored of jeans. something for the weekend
-    snow day`,
+    `I'm a guest at an evening wedding in December
+    what should I wear on my first day as a receptionist
+    casual dinner at a friend's place
+    interview tomorrow and it's going to rain
+    what goes well with the polka dot blouse?
+    park run
+    mum's 60th birthday lunch
+    it's sweltering and I'm going shopping
+    going to a jazz bar, no jeans
+    what can I wear the moto jacket with
+    funeral in the summer
+    school play, my son is in it
+    new year's party but I'll be standing all night, no heels
+    museum and lunch, 12°C
+    thesis defence
+    cleaning out the garage
+    what top goes with the navy pants
+    romantic dinner > more colourful
+    do I have anything for a black tie event?
+    bussiness meeting
+    pumpkin picking with the kids
+    what's my wardrobe missing`,
   ],
   [
     'menswear',
-    `I'm the best man on Saturday
-    pitching to investors
-    lunch with my mum
-    what works with the yellow raincoat
-    stag do in Prague in February
-    hot and humid, got to be in the office
-    what shoes should I wear with the grey sweater
-    five-a-side after work
-    jury duty
-    bonfire night
-    taking my wife out for our anniversary
-    music festival, mud expected
-    flying to Dubai for a business trip
-    quiz night at the local > it's raining
-    how do I fix my bike`,
+    `wedding in August
+    regular day at the office
+    pub with friends, it's chilly
+    what should I wear with my oxford shirt
+    christening
+    date night at a steakhouse
+    it's raining, I'm just running errands
+    crossfit
+    beach weekend
+    meeting the in-laws
+    a comedy gig on Friday
+    formal dinner > no tie
+    which jacket goes with the chinos
+    mountain walk, cold and windy
+    is my wardrobe lacking anything for work?
+    who won the match last night`,
   ],
   [
     'mixed',
-    `baby shower on sunday afternoon
-    team offsite, smart casual, lots of walking
-    what to wear under the trench
-    I need to look professional but it's 30C
-    visiting my sister in hospital
-    salsa class
-    house party, don't want to be overdressed
-    networking breakfast, no skirts
-    ice skating date`,
+    `what to wear to a memorial
+    smart casual lunch
+    how do I style the black roll neck
+    girls' night out
+    hot day, sightseeing
+    business trip, I want to be comfortable
+    it's minus 8
+    engagement party, nothing red
+    yoga class
+    dinner with my boss
+    what goes with the floral dress
+    sunday at home
+    gallery date > warmer > different shoes
+    picnic by the river
+    exam tomorrow
+    wedding but I don't want to wear a dress`,
   ],
   [
     'sparse',
-    `what should I wear today?
-    fancy dinner with the in-laws
-    which basics do I still need?
-    hot day in the park
-    what goes with my striped top
-    do I need a coat`,
+    `going to the pub
+    I have a funeral to attend
+    what should I get next?
+    cold and rainy walk
+    what goes with my sneakers
+    ?`,
   ],
 ];
 

@@ -22,6 +22,7 @@ describe('situations', () => {
   test.each([
     ['funeral on Friday', 'Little black dress', 'Red slip dress'],
     ["first date, it's freezing", 'Charcoal coat', 'Tan sandals'],
+    ["it's minus 8", 'Charcoal coat', 'Tan sandals'],
     ['gym after work', 'Running shoes', 'Navy blazer'],
     ['beach wedding in July', 'Floral wrap dress', 'White sundress'],
     ['walking the dog in the rain', 'Trench coat', 'Black pumps'],

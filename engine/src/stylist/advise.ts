@@ -37,7 +37,9 @@ function hasSetting({ situations, tags, wishes }: Brief): boolean {
 function isAboutClothes(brief: Brief): boolean {
   const { wishes, around } = brief;
   return (
-    hasSetting(brief) || shapesOutfit(brief) || Boolean(wishes.asks ?? wishes.question ?? around)
+    (hasSetting(brief) && !wishes.offTopic) ||
+    shapesOutfit(brief) ||
+    Boolean(wishes.asks ?? wishes.question ?? around)
   );
 }
 

@@ -17,8 +17,8 @@ export interface Anchors {
 }
 
 /** "What shoes" asks for a slot to be filled, and names no piece. */
-export const isSlotOnly = ({ kinds, words }: Mention): boolean =>
-  words.length === 1 && kinds.some(kind => isGeneric(kind) && kind.category !== 'dress');
+export const isSlotOnly = ({ kinds, unqualified }: Mention): boolean =>
+  unqualified && kinds.some(kind => isGeneric(kind) && kind.category !== 'dress');
 
 /** A suit is two pieces, so each is required. */
 function listsFor(mention: Mention, found: Piece[]): Piece[][] {
@@ -40,15 +40,17 @@ export function anchorsOf(brief: Brief, wardrobe: Piece[]): Anchors {
     absent: [],
   };
   for (const mention of wanted) {
+    const isTheirs = brief.wishes.pairs ?? mention.after.includes('mine');
     const found = piecesMeant(mention, allowed);
     if (found.length > 0) anchors.required.push(...listsFor(mention, found));
-    const isParticular = found.length === 1 || (mention.kinds.length > 0 && brief.wishes.pairs);
-    if (isParticular && !isSlotOnly(mention)) anchors.named.push(...found);
+    const isParticular = found.length === 1 || (mention.kinds.length > 0 && isTheirs);
+    const isOpen =
+      isSlotOnly(mention) || (mention.unqualified && mention.after.includes('question'));
+    if (isParticular && !isOpen) anchors.named.push(...found);
     if (found.length > 0 || piecesMeant(mention, wardrobe).length > 0) continue;
     anchors.absent.push(mention);
     const kind = mention.kinds.at(0);
-    if (!kind || isSlotOnly(mention) || !(brief.wishes.pairs ?? mention.after.includes('mine')))
-      continue;
+    if (!kind || isSlotOnly(mention) || !isTheirs) continue;
     const piece = imagined(mention.text, kind.category);
     anchors.required.push([piece]);
     anchors.named.push(piece);

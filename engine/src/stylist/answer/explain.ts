@@ -78,11 +78,14 @@ const clashingOf = (pieces: Piece[]) =>
 
 function opening(proposal: Proposal): string {
   const { brief, outfit, focus, anchors, today } = proposal;
+  const { another, colder, dressier } = brief.wishes;
   const before = brief.offered.at(-1) ?? [];
   if (
     outfit.length > 0 &&
     areSamePieces(idsOf(before), idsOf(outfit.filter(piece => !anchors.unowned.includes(piece))))
   ) {
+    const isChange = brief.swapping.length > 0 || Boolean(another ?? colder ?? dressier);
+    if (!isChange) return `The same outfit still works: ${yours(before)}.`;
     return `Nothing else you own does that better, so I would stay with ${yours(before)}.`;
   }
   const fresh = outfit.filter(piece => !before.includes(piece) && !anchors.unowned.includes(piece));

@@ -39,6 +39,7 @@ export function colourReason(outfit: Piece[]): string | undefined {
   const bold = outfit.filter(piece => hasAny(piece, 'patterned') || !piece.traits.has('neutral'));
   if (bold.length === 1) {
     const [piece] = bold;
+    if (piece.category === 'jacket') return 'everything under the jacket stays plain';
     if (piece.traits.has('patterned'))
       return `plain pieces leave the pattern to the ${nameOf(piece)}`;
     return `${does(piece, 'bring')} the one note of colour`;
@@ -48,7 +49,8 @@ export function colourReason(outfit: Piece[]): string | undefined {
   if (clothes.every(({ colour }) => colour === first.colour))
     return 'one colour throughout looks deliberate';
   if (flatter(first, second)) return `${does(second, 'set')} off the ${nameOf(first)}`;
-  return bold.length === 0 ? 'the neutral colours all sit well together' : undefined;
+  if (bold.length === 0) return 'the neutral colours all sit well together';
+  return `the ${nameOf(bold[0])} and the ${nameOf(bold[1])} carry the look`;
 }
 
 export function wearReason(outfit: Piece[], today: Day): string | undefined {

@@ -5,7 +5,7 @@ import { hasAny, type Piece } from '../wardrobe/piece';
 import type { Trait } from '../wardrobe/traits';
 import { goTogether, harmony } from './harmony';
 import type { Need } from './need';
-import { needsCover, suitability, UNWEARABLE } from './suitability';
+import { isExercise, needsCover, suitability, UNWEARABLE } from './suitability';
 
 export interface Search {
   need: Need;
@@ -31,7 +31,8 @@ const ACCESSORY_GROUPS: Trait[] = ['bag', 'hat', 'glasses', 'jewellery', 'tie', 
 function jacketWorth(piece: Piece, need: Need): number {
   const { chill, formality, goesOut, likes } = need;
   if (!goesOut) return -9;
-  if (needsCover(need)) return piece.traits.has('blazer') && (chill ?? MILD) > 3 ? 7 : 9;
+  if (isExercise(need) && !hasAny(piece, 'sporty', 'rugged')) return -9;
+  if (needsCover(need)) return piece.traits.has('blazer') && (chill ?? MILD) > 3 ? 5.5 : 9;
   const finishes = piece.traits.has('blazer') && (likes.includes('tailored') || formality >= 3.4);
   if (finishes) return (chill ?? MILD) < 0.4 ? -2 : formality > 3.8 ? 0.5 : -0.8;
   if (chill === undefined)
@@ -40,18 +41,21 @@ function jacketWorth(piece: Piece, need: Need): number {
 }
 
 function hasPurpose(accessory: Piece, outfit: Piece[], need: Need): boolean {
-  const { chill = MILD, wet, formality, likes } = need;
+  const { chill = MILD, wet, formality } = need;
   const wears = (...traits: Trait[]) => outfit.some(piece => hasAny(piece, ...traits));
   const is = (trait: Trait) => accessory.traits.has(trait);
   if (is('underwear') || !need.goesOut) return false;
   if (is('rainproof') && !is('bag')) return wet;
   if (is('wintry')) return chill >= 2.8;
   if (is('sunny')) return !wet && !need.situation?.indoors && chill < 1;
-  if (is('tie')) return formality >= 3.85 && wears('shirt') && !wears('womenswear', 'denim');
+  if (is('tie'))
+    return (
+      formality >= 3.85 && wears('shirt') && wears('tailored') && !wears('womenswear', 'denim')
+    );
   if (is('belt')) return wears('trousers') && formality >= 2.8;
   if (is('hat') && formality < 3.6) return false;
   const isFor = accessory.occasions.includes(need.occasions[0]);
-  return isFor || (accessory.occasions.length === 0 && !likes.includes('sporty'));
+  return isFor || (accessory.occasions.length === 0 && !isExercise(need));
 }
 
 /** The best outfit that the pieces make: a dress or a top and bottom, shoes, and what else helps. */

@@ -6,7 +6,7 @@ import { isGeneric, type Piece } from '../wardrobe/piece';
 import { goTogether, harmony } from './harmony';
 import type { Need } from './need';
 import { STAPLES } from './staples';
-import { MAKESHIFT, needsCover, suitability } from './suitability';
+import { isExercise, MAKESHIFT, needsCover, suitability } from './suitability';
 
 /** Jeans are trousers and a trench is a coat, but neither does the job of every other. */
 function isSameThing(piece: Piece, staple: Piece): boolean {
@@ -37,7 +37,7 @@ function categoriesNeeded(outfit: Piece[], wardrobe: Piece[], need: Need): Categ
   return [
     ...(dressWillDo || prefersDress ? (['dress'] as const) : (['top', 'bottom'] as const)),
     ...(need.goesOut ? (['shoes'] as const) : []),
-    ...(needsCover(need) ? (['jacket'] as const) : []),
+    ...(needsCover(need) && !isExercise(need) ? (['jacket'] as const) : []),
   ];
 }
 

@@ -61,6 +61,10 @@ function colourHarmony(one: Piece, other: Piece): number {
   return one.traits.has('neutral') || other.traits.has('neutral') ? 0.15 : -1.8;
 }
 
+function areApart(some: string[], others: string[]): boolean {
+  return some.length > 0 && others.length > 0 && !some.some(label => others.includes(label));
+}
+
 /** How well two pieces sit together: about zero is fine, and a clash is well below. */
 export function harmony(one: Piece, other: Piece): number {
   let score = colourHarmony(one, other);
@@ -68,8 +72,8 @@ export function harmony(one: Piece, other: Piece): number {
     const meet = (a: Piece, b: Piece) => a.traits.has(first) && b.traits.has(second);
     if (meet(one, other) || meet(other, one)) score -= penalty;
   }
-  const haveSeasons = one.seasons.length > 0 && other.seasons.length > 0;
-  if (haveSeasons && !one.seasons.some(season => other.seasons.includes(season))) score -= 1.5;
+  if (areApart(one.seasons, other.seasons)) score -= 1.5;
+  if (areApart(one.occasions, other.occasions)) score -= 0.45;
   score -= Math.max(0, Math.abs(one.warmth - other.warmth) - 2.2);
   return score - Math.max(0, Math.abs(one.formality - other.formality) - 1.2) * 1.2;
 }

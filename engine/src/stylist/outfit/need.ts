@@ -47,10 +47,11 @@ function conditionsOf({ situations, wishes, when }: Asked, { today, forecast, la
   const where = latitude ?? (when?.exact === false ? NORTHERN_LATITUDE : undefined);
   const seasonal = where === undefined ? undefined : usualChill(day, where);
   const sunny = wishes.likes?.includes('sunny') ? 0.8 : undefined;
+  const takesLayer = wishes.wet ?? situations.some(({ exposed }) => exposed);
   // Most of a day is spent nearer its high than its low.
   const forecastChill = weather && chillAt(weather.maxC * 0.75 + weather.minC * 0.25);
   const chill =
-    stated ?? forecastChill ?? sunny ?? seasonal ?? (wishes.wet ? JACKET_WEATHER : undefined);
+    stated ?? forecastChill ?? sunny ?? seasonal ?? (takesLayer ? JACKET_WEATHER : undefined);
   return {
     weather,
     chill: wishes.colder ? clampChill((chill ?? MILD) + wishes.colder) : chill,

@@ -32,6 +32,9 @@ const LEEWAY: Record<Category, [short: number, over: number, costOfCold: number]
 const count = (piece: Piece, traits: Trait[]) =>
   traits.filter(trait => piece.traits.has(trait)).length;
 
+export const isExercise = ({ formality, occasions }: Need): boolean =>
+  formality <= 1 && occasions[0] === 'sport';
+
 export const needsCover = ({ chill = MILD, wet, goesOut }: Need): boolean =>
   goesOut && (wet || chill >= JACKET_WEATHER);
 
@@ -40,7 +43,9 @@ function formalityFit(piece: Piece, need: Need): number {
   const beyond = Math.max(0, Math.abs(gap) - 0.5);
   const penalty = Math.abs(gap) * 0.5 + beyond * 1.2 + beyond ** 2;
   const isShelter = piece.category === 'jacket' && !piece.traits.has('blazer') && needsCover(need);
-  return -penalty * (gap > 0 ? 0.7 : 1) * (isShelter ? 0.5 : piece.category === 'shoes' ? 0.75 : 1);
+  return (
+    -penalty * (gap > 0 ? 0.7 : 1) * (isShelter ? 0.65 : piece.category === 'shoes' ? 0.75 : 1)
+  );
 }
 
 function occasionFit({ occasions, situations, tags }: Piece, need: Need): number {
@@ -52,11 +57,15 @@ function occasionFit({ occasions, situations, tags }: Piece, need: Need): number
   return occasions.length > 0 ? -1.2 : 0;
 }
 
-function styleFit(piece: Piece, { likes, dislikes, forbids, formality, occasions }: Need): number {
+function styleFit(
+  piece: Piece,
+  { likes, dislikes, forbids, formality, occasions, situation }: Need,
+): number {
   const hasPurpose = SPECIAL.some(([trait]) => piece.traits.has(trait) && likes.includes(trait));
   const special = SPECIAL.find(([trait]) => piece.traits.has(trait) && !likes.includes(trait));
   const offPurpose = (special?.[1] ?? 0) * (hasPurpose && special?.[0] !== 'swim' ? 0.2 : 1);
-  const isEvening = likes.includes('evening') || formality > 4.2 || occasions[0] === 'party';
+  const isEvening =
+    likes.includes('evening') || (!situation && formality > 3.7) || occasions[0] === 'party';
   return (
     Math.min(2, count(piece, likes)) * 0.7 -
     Math.min(2, count(piece, dislikes)) * 1.6 -
@@ -78,7 +87,8 @@ function customFit(piece: Piece, { situation, onSand }: Need): number {
   if (traits.has('dark')) return traits.has('neutral') ? 0.5 : -1.5;
   const isQuiet = traits.has('grey') || (category === 'top' && hasAny(piece, 'white', 'lightBlue'));
   if (isQuiet) return -0.3;
-  return traits.has('neutral') ? -2.8 : -6;
+  if (!traits.has('neutral')) return -6;
+  return traits.has('coat') ? -1 : -2.8;
 }
 
 function warmthFit({ category, warmth, seasons }: Piece, { chill, situation }: Need): number {

@@ -1,7 +1,7 @@
 import type { Day } from '@hemline/domain';
 import { extent } from 'd3-array';
 import { chillAt, JACKET_WEATHER } from '../climate';
-import { type Situation, SITUATIONS } from '../situations';
+import { type Situation, SITUATIONS, situationsHintedBy } from '../situations';
 import { isGeneric, type Piece } from '../wardrobe/piece';
 import { covers, type Mention, readMentions } from './mentions';
 import { isClothes, readTerms, type Term } from './terms';
@@ -35,12 +35,18 @@ export interface Turn {
   around?: Piece;
 }
 
-function situationsOf(terms: Term[]): Situation[] {
+function situationsOf(terms: Term[], mentions: Mention[]): Situation[] {
   // "Nothing to wear to a wedding" still means a wedding, but "no work today" means no work.
   const isRuledOut = (index: number) =>
     terms.slice(0, index).findLast(({ role }) => role !== 'article')?.role === 'denial';
-  const named = terms.filter((_, index) => !isRuledOut(index)).map(({ situation }) => situation);
-  return SITUATIONS.filter(situation => named.includes(situation));
+  const meant = terms.filter((_, index) => !isRuledOut(index));
+  const named = SITUATIONS.filter(one => meant.some(({ situation }) => situation === one));
+  if (named.length > 0) return named;
+
+  const hinted = meant
+    .filter(({ text, cue }) => !cue && mentions.every(({ words }) => !words.includes(text)))
+    .flatMap(({ text }) => situationsHintedBy(text));
+  return SITUATIONS.filter(one => hinted.includes(one)).slice(0, 1);
 }
 
 function wishesOf(terms: Term[], text: string): Wishes {
@@ -62,7 +68,7 @@ function namesUnknownEvent(terms: Term[]): boolean {
     !isClothes(term);
   return terms.some(
     ({ text }, index) =>
-      /^(to|for|at)$/.test(text) &&
+      /^(to|for|at|on|as)$/.test(text) &&
       /^(a|an|the|my)$/.test(terms.at(index + 1)?.text ?? '') &&
       isUnknown(terms.at(index + 2)) &&
       terms[index + 2].text !== 'day',
@@ -84,7 +90,7 @@ export function briefReader(wardrobe: Piece[], today: Day): (turn: Turn) => Brie
     const refuses = terms.length <= 3 && terms.every(({ role }) => role) && terms[0]?.denied;
     const swaps = terms.some(({ role }) => role === 'swap');
     return {
-      situations: situationsOf(terms),
+      situations: situationsOf(terms, mentions),
       tags: terms
         .filter(term => !term.role && !term.denied && tags.has(term.text))
         .map(term => term.text),
@@ -96,7 +102,7 @@ export function briefReader(wardrobe: Piece[], today: Day): (turn: Turn) => Brie
       offered: [],
       rejected: [],
       swapping: [],
-      puzzling: namesUnknownEvent(terms),
+      puzzling: Boolean(wishes.goesSomewhere) || namesUnknownEvent(terms),
     };
   };
 }

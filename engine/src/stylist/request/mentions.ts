@@ -3,7 +3,7 @@ import { max } from 'd3-array';
 import { areNeighbours } from '../wardrobe/colours';
 import type { Feature } from '../wardrobe/features';
 import type { Kind } from '../wardrobe/kinds';
-import type { Piece } from '../wardrobe/piece';
+import { isGeneric, type Piece } from '../wardrobe/piece';
 import { wordsOf } from '../words';
 import { isClothes, type Role, type Term } from './terms';
 
@@ -17,6 +17,8 @@ export interface Mention {
   features: Feature[];
   /** Its words, to tell between pieces that otherwise fit alike. */
   words: string[];
+  /** True for a noun with nothing to narrow it. */
+  unqualified: boolean;
   denied: boolean;
   /** The small words just before it. */
   after: Role[];
@@ -39,6 +41,7 @@ function toMention(group: Term[], before: Term[], following: Term[]): Mention {
     colours: group.flatMap(({ colour }) => colour ?? []),
     features: group.flatMap(({ feature }) => feature ?? []),
     words: group.flatMap(({ text }) => text.split(' ')),
+    unqualified: group.length === 1,
     denied: group[0].denied || predicate.some(({ role }) => role === 'laterDenial'),
     after: nearby.flatMap(({ role }) => role ?? []),
   };
@@ -99,13 +102,21 @@ export function covers({ kinds, colours, features, words }: Mention, piece: Piec
   );
 }
 
-/** The pieces that are most likely meant. A wardrobe may not record the cloth that its owner names. */
+/** A piece's name may lack the cloth, or even the noun, that its owner calls it by. */
+function resembles(mention: Mention, piece: Piece): boolean {
+  const { kinds, colours, words } = mention;
+  if (!kinds.some(({ category }) => category === piece.category)) return false;
+  if (!isGeneric(piece.kind))
+    return colours.length > 0 && covers({ ...mention, features: [] }, piece);
+  if (colours.length > 0) return colourFit(piece, colours) > 0;
+  return words.some(word => piece.words.includes(word));
+}
+
+/** The pieces that are most likely meant. */
 export function piecesMeant(mention: Mention, wardrobe: Piece[]): Piece[] {
   const exact = wardrobe.filter(piece => covers(mention, piece));
-  const isSpecific = mention.kinds.length > 0 && mention.colours.length > 0;
-  const loose = () => wardrobe.filter(piece => covers({ ...mention, features: [] }, piece));
-  const found = exact.length === 0 && isSpecific ? loose() : exact;
-  if (mention.kinds.length === 0 || mention.words.length === 1) return found;
+  const found = exact.length > 0 ? exact : wardrobe.filter(piece => resembles(mention, piece));
+  if (mention.kinds.length === 0 || mention.unqualified) return found;
 
   const closeness = (piece: Piece) =>
     colourFit(piece, mention.colours) * 3 +

@@ -15,11 +15,12 @@ const GRAMMAR = {
   laterDenial: `in the wash, in the laundry, at the cleaners, at the dry cleaners, dirty, stained, broken, hurt,
     dont fit, doesnt fit, too tight, too small, not allowed, arent allowed, isnt allowed, banned, are out, is out`,
   pause:
-    'but, with, for, so, because, as, its, it is, im, what, when, just, only, maybe, prefer, at, and i',
+    'but, with, for, so, because, as, its, it is, im, when, just, only, maybe, prefer, at, and i',
   swap: 'other, another, different, change, swap, switch, replace, alternative',
+  question: 'what, which',
   mine: 'my, mine',
   pointer: 'the, that, those, these, this',
-  article: 'a, an, some, any, which, new, all, something, in, of',
+  article: 'a, an, some, any, new, all, something, in, of',
   link: 'and, or, nor',
   /** Listed so that they are neither read as clothes or places nor mended into them. */
   filler: `dont know, not sure, no idea, no clue, cant decide, dont mind, suit me, would suit, will suit, that suit,
@@ -81,7 +82,9 @@ function settleSense(term: Term, index: number, terms: Term[]): Term {
   const leadsToNoun = before?.role !== undefined && before.role !== 'filler';
   const isNoun =
     term.kinds.length > 0 && (leadsToNoun || isClothes(before) || Boolean(before?.cue));
-  return isNoun || isClothes(terms.at(index + 1)) ? term : toTerm([term.text], []);
+  return isNoun || isClothes(terms.at(index + 1))
+    ? term
+    : toTerm([term.text], term.text === 'dress' ? [{ cue: ['dress', { asks: true }] }] : []);
 }
 
 /** A denial lasts to the end of its clause, or of a list such as "no heels, skirts or dresses". */
@@ -92,7 +95,8 @@ function markDenials(terms: Term[]): Term[] {
     const continuesList = isClothes(ahead.at(0)) && ahead.some(({ text }) => /^n?or$/.test(text));
     const joinsOtherMatter = term.text === 'and' && !isClothes(ahead.at(0));
     const endsClause = /^[.;!?]$/.test(term.text) || (term.text === ',' && !continuesList);
-    if (term.role === 'pause' || endsClause || joinsOtherMatter) denied = false;
+    if (term.role === 'pause' || term.role === 'question' || endsClause || joinsOtherMatter)
+      denied = false;
     if (term.role === 'denial') denied = true;
     return { ...term, denied };
   });

@@ -14,6 +14,9 @@ export interface Wishes {
   onlyDay?: true;
   /** Asks whether a piece would do. */
   doubts?: true;
+  /** Opens like a question on any subject, so an occasion in it is not enough to go on. */
+  offTopic?: true;
+  goesSomewhere?: true;
   another?: true;
   unworn?: true;
   dressCode?: number;

@@ -66,6 +66,7 @@ export const CEREMONIES: Situation[] = [
       prayer, shrine, monastery, vatican, shabbat, worship`,
     formality: 3.2,
     occasions: ['work', 'formal', 'casual'],
+    dislikes: ['bright'],
     forbids: [...TOO_RELAXED, 'bare', 'sleeveless', 'sparkly'],
     aim: 'It is modest and tidy',
   },

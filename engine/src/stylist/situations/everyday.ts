@@ -23,6 +23,7 @@ export const FESTIVAL: Situation = {
   likes: ['denim', 'boots', 'patterned', 'comfy'],
   dislikes: ['open'],
   forbids: TOO_FINE,
+  exposed: true,
   aim: 'It will last a long day outside',
 };
 
@@ -36,6 +37,7 @@ export const SPECTATING: Situation = {
   occasions: ['casual'],
   likes: ['comfy', 'denim', 'flat'],
   forbids: TOO_FINE,
+  exposed: true,
   aim: 'It is comfortable for standing about',
 };
 

@@ -1,7 +1,9 @@
-import { phrasebook } from '../words';
+import { stemmer } from 'stemmer';
+import { phrasebook, wordsOf } from '../words';
 import { ACTIVE, BEACH } from './active';
 import { BLACK_TIE, CEREMONIES, FUNERAL, WEDDING } from './ceremonies';
 import { EVERYDAY, FESTIVAL, HOME, SPECTATING, TRAVEL } from './everyday';
+import { HINTS } from './hints';
 import type { Situation } from './situation';
 import { DAYTIME, EVENINGS, OUTINGS, PARTY, RELAXED_PARTY } from './social';
 import { BIG_DAY, HOME_OFFICE, INTERVIEW, WORK, WORK_EVENT } from './working';
@@ -43,3 +45,11 @@ const situationWords = phrasebook(SITUATIONS.map(situation => [situation.words, 
 export function situationsIn(words: string[]): Situation[] {
   return situationWords.read(words).flatMap(({ meanings }) => meanings.slice(0, 1));
 }
+
+const hinted = new Map(
+  Object.entries(HINTS).flatMap(([phrase, hints]) =>
+    wordsOf(hints).map(hint => [stemmer(hint), situationsIn(wordsOf(phrase))] as const),
+  ),
+);
+
+export const situationsHintedBy = (word: string): Situation[] => hinted.get(stemmer(word)) ?? [];

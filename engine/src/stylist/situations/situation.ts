@@ -17,6 +17,8 @@ export interface Situation {
   chill?: number;
   /** True where the weather outside does not decide what is worn. */
   indoors?: boolean;
+  /** True where hours are spent outside, so that a layer is taken unless it is known to be warm. */
+  exposed?: boolean;
   /** True where neither shoes nor a coat are called for. */
   staysIn?: boolean;
   /** What makes an outfit right for it. */

@@ -19,7 +19,8 @@ export const BIG_DAY: Situation = {
   ...BUSINESS,
   phrase: 'a big day at work',
   words: `presentation, presenting, pitch, pitching, board meeting, boardroom, the board, client,
-    investor, keynote, speech, giving a talk, public speaking, important meeting, big meeting,
+    investor, keynote, speech, giving a talk, giving a lecture, lecturing, speaking at,
+    public speaking, important meeting, big meeting,
     business meeting, ceo, executive, negotiation, performance review, promotion, headshot,
     thesis, defence, defense, debate, law firm, corporate, on tv, television, press conference`,
   formality: 3.9,
@@ -28,7 +29,7 @@ export const BIG_DAY: Situation = {
 
 export const WORK_EVENT: Situation = {
   phrase: 'a work event',
-  words: `conference, networking, trade show, trade fair, workshop, panel, summit, seminar, business trip, business lunch,
+  words: `conference, networking, trade show, trade fair, panel, summit, seminar, business trip, business lunch,
     business dinner, work dinner, client dinner, team dinner, team lunch, work drink, work event,
     work do, work trip, leaving do, offsite, away day, convention, expo, retirement party`,
   formality: 3.5,
@@ -56,7 +57,8 @@ export const WORK: Situation = {
   phrase: 'work',
   words: `work, working, office, job, meeting, workday, workwear, desk, commute, commuting, boss,
     colleague, coworker, manager, internship, teaching, teacher, parents evening, video call, zoom,
-    teams call, webinar, shift, nine to five, parent teacher conference, training day, training course`,
+    teams call, webinar, shift, nine to five, parent teacher conference,
+    cycle to work, cycling to work, biking to work, training day, training course`,
   formality: 3.5,
   occasions: ['work'],
   likes: ['shirt'],

@@ -65,15 +65,22 @@ export const isClothesWord = (word: string): boolean =>
 
 export const isGeneric = (kind: Kind): boolean => kind.family === kind.category;
 
+/** For a piece that goes by its brand alone. */
+function impliedSubtype({ category, material, occasions }: WardrobeItem): Trait | null {
+  if (category === 'bottom' && /denim/i.test(material)) return 'jeans';
+  return category === 'shoes' && occasions.includes('sport') ? 'trainers' : null;
+}
+
 /** A special kind says most, as in "pyjama trousers". Otherwise the last noun is the head. */
-function namedKind(named: Kind[], { category, subtype, material }: WardrobeItem): Kind | undefined {
+function namedKind(named: Kind[], item: WardrobeItem): Kind | undefined {
+  const { category } = item;
   const specific = named.filter(kind => !isGeneric(kind));
   const own = specific.filter(kind => kind.category === category);
   const head = own.at(-1);
   const narrower = own.find(
     ({ traits, family }) => !family && traits.some(trait => trait === head?.family),
   );
-  const family = subtype ?? (category === 'bottom' && /denim/i.test(material) ? 'jeans' : null);
+  const family = item.subtype ?? impliedSubtype(item);
   const recorded = KINDS.find(kind => kind.family === family && !isGeneric(kind));
   const borrowed = named.some(kind => kind.category === category) ? undefined : specific.at(-1);
   return (
@@ -127,7 +134,9 @@ export function readPiece(item: WardrobeItem): Piece {
 
   const adjusted = kind.formality + withinReach(sum(telling, ({ formality }) => formality));
   const byName = Math.max(adjusted, Math.min(kind.formality, 1));
-  const byUse = mean(use.occasions, occasion => OCCASION_FORMALITY[occasion]) ?? byName;
+  const isForBest = ['party,formal', 'formal,party'].includes(use.occasions.join());
+  const uses: Occasion[] = isForBest ? ['formal'] : use.occasions;
+  const byUse = mean(uses, occasion => OCCASION_FORMALITY[occasion]) ?? byName;
   const trustInName = known ? 0.7 : 0.4;
   const warmth = kind.warmth + withinReach(sum(telling, feature => feature.warmth));
   if (traits.has('scarf') && !traits.has('silky') && warmth > 3) traits.add('wintry');

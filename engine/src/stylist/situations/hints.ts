@@ -1,0 +1,35 @@
+/**
+ * Words that only suggest an occasion, under a phrase that names it. They count where a request
+ * names none, and in any inflection: "garden" alone means gardening, but not in "garden wedding".
+ */
+export const HINTS: Record<string, string> = {
+  funeral: 'wake grave graveside ashes grieve eulogy death',
+  'black tie': 'tuxedo gown oscar',
+  wedding: 'marry bridal aisle vow elope',
+  interview: 'hire recruit applicant candidate resume cv',
+  court: 'witness lawsuit magistrate custody immigration loan council mayor',
+  ceremony: 'baptise baptize christen godmother godfather diploma convocation prize honour honor',
+  church: 'pray pastor priest sermon congregation choir',
+  presentation: 'speak speaker demo stakeholder director shareholder customer sale contract tv',
+  conference: 'symposium workshop forum hackathon company team',
+  gym: 'weight lift squat deadlift sweat stretch circuit peloton dumbbell judo fencing gymnastic',
+  jog: 'sprint triathlon mile practice tournament lacrosse softball canoe',
+  ski: 'sled sleigh glacier chalet',
+  hike: 'nature moor fell canyon waterfall cabin tent cave wilderness hunt scout',
+  date: 'girlfriend boyfriend wife husband bumble flirt',
+  clubbing: 'dance dj nightlife vegas',
+  gig: 'band music singer arena rock metal',
+  barbecue: 'grill burger taco neighbour neighbor',
+  'family dinner': 'aunt uncle cousin relative family parent photo portrait',
+  theatre: 'show play shakespeare matinee pantomime cabaret poetry ticket',
+  dinner: 'dine eat food reservation wine rooftop evening night',
+  party: 'event gathering function invite invitation guest host',
+  beach: 'sea ocean coast sand sunbathe dive',
+  gardening: 'garden rake dig plant lawn shed attic tidy repair plumbing barn compost',
+  work: 'employer intern career staff reception classroom clinic',
+  'at home': 'home indoors nap sleep rest relax ill flu sick bake cook binge gaming',
+  flight: 'drive car jet',
+  sightseeing: 'city abroad wander sight fair paris london rome tokyo york barcelona amsterdam',
+  'catch up': 'friend mate sister brother dad visit',
+  errand: 'shop store pharmacy optician barber salon study revise chemist',
+};

@@ -8,6 +8,7 @@ export const JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xda, 0, 2, 7, 7, 0xff, 0xd9
 
 const AS_NEW = {
   cameraAllowed: true,
+  clipboard: '',
   /** What the camera takes and the gallery gives. */
   picture: { bytes: JPEG, width: 3000, height: 4000 },
   /** What the on-device checker says, or the error that it fails with. */

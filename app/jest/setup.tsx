@@ -23,6 +23,9 @@ jest.mock(
 // Ours, for the libraries that have none.
 jest.mock('@gorhom/bottom-sheet', () => require('./nativeModules').bottomSheet);
 jest.mock('expo-camera', () => require('./nativeModules').camera);
+jest.mock('expo-clipboard', () => ({
+  getStringAsync: async () => require('./phone').phone.clipboard,
+}));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-image-manipulator', () => require('./nativeModules').imageManipulator);
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));

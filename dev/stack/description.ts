@@ -15,6 +15,8 @@ export const stackFolder = (name: string) => path.join(ROOT, '.hemline/stacks', 
 /** The stack of `npm run test:stack`. */
 export const KEPT_FOLDER = stackFolder('kept');
 
+export const sampleShopUrl = ({ ports }: Stack, path = '') => `${urlOf(ports.sites)}/shop/${path}`;
+
 export const portsFile = (folder: string) => path.join(folder, 'ports.json');
 export const mediaFolder = ({ folder }: Stack) => path.join(folder, 'media');
 

@@ -1,2 +1,2 @@
-export { currentStack, mediaFolder, type Stack } from './description';
+export { currentStack, mediaFolder, sampleShopUrl, type Stack } from './description';
 export { LOCAL_PROJECT } from './settings';

@@ -2,7 +2,7 @@ import path from 'node:path';
 import { logFile, urlOf } from '@hemline/test/emulators';
 import { describeLogins } from '../seed';
 import { writeSamplePhotos } from '../seed/samplePhotos';
-import { ROOT, runningStack } from './description';
+import { ROOT, runningStack, sampleShopUrl } from './description';
 import { DEVELOPMENT_FOLDER, startDevelopmentStack } from './development';
 import { onStop, stopOnInterrupt } from './interrupt';
 import { servePreview } from './preview';
@@ -18,7 +18,7 @@ Hemline is running at ${urlOf(stack.ports.app)}
 
 ${describeLogins()}
 
-A sample shop, for links to paste: ${urlOf(stack.ports.sites)}/shop
+A sample shop, for links to paste: ${sampleShopUrl(stack)}
 Sample pictures are in ${samples}
 The server's log is ${logFile(stack.folder)}
 Ctrl-C stops it and keeps your data.`);

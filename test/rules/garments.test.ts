@@ -104,6 +104,10 @@ test.each([
 
 test('the owner marks a wished-for piece as bought, and the server gives the verdict', async () => {
   await allowed(edit({ status: 'bought', boughtSize: 'M' }, { status: 'wishlist' }));
+  await allowed(edit({ boughtSize: 'L' }, { status: 'bought' }));
+  await allowed(edit({ status: 'bought', boughtSize: 'x'.repeat(24) }, { status: 'returned' }));
+  await denied(edit({ status: 'bought', boughtSize: 'x'.repeat(25) }, { status: 'returned' }));
+  await denied(edit({ productUrl: 'https://shop.example/other' }, { status: 'wishlist' }));
   await denied(edit({ status: 'bought', boughtSize: 38 }, { status: 'wishlist' }));
   await denied(edit({ status: 'bought' }, { status: 'kept' }));
   await denied(edit({ boughtSize: 'L' }, { status: 'kept' }));

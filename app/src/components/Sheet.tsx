@@ -7,12 +7,13 @@ import {
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { margin, motion, overPhoto, radius, space, themedStyles } from '@/theme';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
+import { useAndroidBack } from './useAndroidBack';
 
 const TALL = ['88%'];
 
@@ -97,14 +98,7 @@ function usePresentation(open: boolean, onClose: () => void) {
     showing.current = open;
   }, [open]);
 
-  useEffect(() => {
-    if (!open || Platform.OS !== 'android') return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => back.remove();
-  }, [open, onClose]);
+  useAndroidBack(open, onClose);
 
   const onDismiss = () => {
     if (!showing.current) return;

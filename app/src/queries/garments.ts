@@ -32,7 +32,8 @@ export function useGarment(id: string) {
   return useLive(liveGarments, all => all.find(garment => garment.id === id) ?? null);
 }
 
-function show(garment: Garment): Garment {
+/** Puts a garment on screen without waiting for its snapshot. */
+export function show(garment: Garment): Garment {
   amendLive(liveGarments, garment.profileId, known => {
     const isThis = ({ id }: Garment) => id === garment.id;
     // A snapshot that came first is at least as new, and will not be sent again.

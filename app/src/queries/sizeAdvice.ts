@@ -2,25 +2,30 @@ import {
   advisedSize,
   adviseSize,
   brandFits,
-  brandOffset,
-  type ChartFit,
   chartFit,
+  findBrandFit,
   type Garment,
-  type SizeAdvice,
+  type SizedGarment,
 } from '@hemline/domain';
 import { liveList, useLive } from './cache/live';
 import { useMeasurements } from './measurements';
 
 const liveBrandFits = liveList(brandFits);
 
+/** A garment, or a shop's product that is not saved yet. */
+export type AdvisedPiece = SizedGarment & Pick<Garment, 'brand' | 'boughtSize'>;
+
 /** The size to choose, and the fit of the selected size, else the bought one, else the advised. */
-export function useSizeAdvice(
-  garment: Garment,
-  selectedSize?: string,
-): { advice: SizeAdvice; fit: ChartFit | null } {
+export function useSizeAdvice(piece: AdvisedPiece, selectedSize?: string) {
   const body = useMeasurements().data ?? null;
-  const offset = brandOffset(useLive(liveBrandFits).data ?? [], garment.brand);
-  const advice = adviseSize(garment, body, offset);
-  const size = selectedSize ?? garment.boughtSize ?? advisedSize(advice);
-  return { advice, fit: chartFit(garment, body, size) };
+  const brandFit = findBrandFit(useLive(liveBrandFits).data ?? [], piece.brand);
+  const advice = adviseSize(piece, body, brandFit?.offset ?? 0);
+  const advisedFit = chartFit(piece, body, advisedSize(advice));
+  return {
+    advice,
+    advisedFit,
+    fit: chartFit(piece, body, selectedSize ?? piece.boughtSize) ?? advisedFit,
+    brandFit,
+    isEstimated: body?.source === 'estimated',
+  };
 }

@@ -2,14 +2,12 @@ import { z } from 'zod';
 import { idSchema } from '../documents/collection';
 import { defineCall } from '../documents/contract';
 import { garmentDetailsSchema, garmentSchema } from '../garment/garment';
+import { categorySchema } from '../garment/vocabulary';
 import { LIMITS } from '../limits';
 import { verdictSchema } from '../size/brandFit';
 import { foundChartSchema } from './foundChart';
 
 export const MAX_PAGE_BYTES = LIMITS.pageMegabytes * 1024 * 1024;
-
-/** The least share of a screenshot's width or height that a crop may keep. */
-export const MIN_CROP = 0.05;
 
 const shareSchema = z.number().min(0).max(1);
 
@@ -22,12 +20,20 @@ export type Crop = z.infer<typeof cropSchema>;
 const addressSchema = z.url({ protocol: /^https?$/ }).max(LIMITS.pastedCharacters);
 const pastedSchema = z.strictObject({ text: z.string().max(LIMITS.pastedCharacters) });
 const uploadedSchema = z.strictObject({ uploadId: idSchema });
-const labelsSchema = z.object({ title: z.string().nullable(), brand: z.string().nullable() });
+const labelsSchema = z.object({
+  title: z.string().nullable(),
+  brand: z.string().nullable(),
+  /** As far as the title tells. */
+  category: categorySchema.nullable(),
+});
+
+/** A preview is a data address, so the phone never contacts the shop. */
+const pictureSchema = z.object({ url: addressSchema, preview: z.string() });
 
 const productSchema = labelsSchema.extend({
   productUrl: addressSchema,
-  /** The best for a try-on first. A preview is a data address, so the phone never contacts a shop. */
-  pictures: z.array(z.object({ url: addressSchema, preview: z.string() })).min(1),
+  /** The best for a try-on first. */
+  pictures: z.tuple([pictureSchema], pictureSchema),
   /** The likeliest for this product first. */
   charts: z.array(foundChartSchema),
 });

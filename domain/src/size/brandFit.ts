@@ -16,9 +16,12 @@ const brandFitSchema = z.object({
 export type BrandFit = z.infer<typeof brandFitSchema>;
 export const brandFits = defineCollection('brandFits', brandFitSchema);
 
-/** Brand names ignore case and spacing. */
+/** Brand names ignore case, spacing and the accents that reading a screenshot loses. */
 export function brandKey(brand: string): string {
-  return brand.normalize('NFKC').toLowerCase().replace(/\s+/g, '');
+  return brand
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\s\u0300-\u036f]+/g, '');
 }
 
 /** A name may hold any character, and a document id may not. */

@@ -4,6 +4,8 @@ import { LIMITS } from '../limits';
 
 export const CHART_BOUNDS_CM = { min: 5, max: 400 } as const;
 export const SIZE_NAME_CHARACTERS = 24;
+/** No size is this many times the one before it. */
+const FARTHEST_STEP = 1.25;
 
 const measureSchema = z.number().min(CHART_BOUNDS_CM.min).max(CHART_BOUNDS_CM.max).optional();
 
@@ -59,6 +61,25 @@ function bySize(a: SizeRow, b: SizeRow): number {
   // A size with no girth compares with no other, and would split the ordering if left in place.
   const unmeasuredLast = Number(hasGirth(b)) - Number(hasGirth(a));
   return unmeasuredLast || wider || longer;
+}
+
+/** Cells worth checking against the shop: a blank in a full column, or a girth out of step. */
+export function oddCells(rows: SizeRow[]): { size: string; measure: ChartMeasure }[] {
+  return CHART_MEASURES.flatMap(measure => {
+    const values = rows.map(row => row[measure]);
+    const given = values.filter(cm => cm !== undefined);
+    const isOdd = (cm: number | undefined, index: number) => {
+      if (cm === undefined) return given.length > rows.length / 2;
+      const beside = [values[index - 1], values[index + 1]].filter(other => other !== undefined);
+      const slack = beside.length === 2 ? 1 : FARTHEST_STEP;
+      return (
+        beside.length > 0 && (cm < Math.min(...beside) / slack || cm > Math.max(...beside) * slack)
+      );
+    };
+    return rows
+      .filter((row, index) => isOdd(row[measure], index))
+      .map(({ size }) => ({ size, measure }));
+  });
 }
 
 export function hasGirth(row: SizeRow): boolean {

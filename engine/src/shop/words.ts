@@ -34,18 +34,20 @@ export function fold(text: string): string {
 /** Letters and digits alone, for telling whether two texts say the same. */
 export const gist = (text: string): string => fold(text).replace(/[^\p{L}\p{N}]+/gu, '');
 
+const LETTER = '[a-zа-я]';
+
 /**
  * Matches any word of a list in folded text. `*` lets a word run on at that end, as compounds and
  * endings need, and `_` stands for a space, a hyphen or nothing.
  */
 export function anyOf(list: string): RegExp {
-  const patterns = list
-    .trim()
-    .split(/\s+/)
-    .map(word => {
-      const [before, after] = [word.startsWith('*'), word.endsWith('*')];
-      const letters = word.replaceAll('*', '').replaceAll('_', '[ -]?');
-      return `${before ? '' : '(?<![a-zа-я])'}${letters}${after ? '' : '(?![a-zа-я])'}`;
-    });
-  return new RegExp(patterns.join('|'));
+  const words = list.trim().split(/\s+/);
+  const either = (some: string[]) =>
+    some.map(word => word.replaceAll('*', '').replaceAll('_', '[ -]?')).join('|') || '[]';
+  const ended = (some: string[]) =>
+    `(?:${either(some.filter(word => !word.endsWith('*')))})(?!${LETTER})|${either(some.filter(word => word.endsWith('*')))}`;
+  const opening = words.filter(word => !word.startsWith('*'));
+  return new RegExp(
+    `(?<!${LETTER})(?:${ended(opening)})|${ended(words.filter(word => word.startsWith('*')))}`,
+  );
 }

@@ -1,10 +1,17 @@
 import { type HandleName, handleNameSchema, type Handles } from '@hemline/domain';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { fitWithin, Picture, type Size, Sweep, useLayoutSize } from '@/components';
+import {
+  DragHandle,
+  fitWithin,
+  Picture,
+  type Size,
+  type Spot,
+  Sweep,
+  useLayoutSize,
+} from '@/components';
 import { margin, overPhoto, radius, size, space, themedStyles } from '@/theme';
-import { Handle } from './Handle';
-import type { Spot } from './useCorrections';
 
 interface Props {
   label: string;
@@ -20,6 +27,7 @@ interface Props {
 const INSET = size.touch / 2 + space.xs;
 
 export function CutoutCanvas({ label, cutout, busy, handles, selected, onSelect, onMove }: Props) {
+  const { t } = useTranslation('cutout');
   const styles = useStyles();
   const [paper, onLayout] = useLayoutSize();
   const room = { width: paper.width - 2 * INSET, height: paper.height - 2 * INSET };
@@ -41,9 +49,10 @@ export function CutoutCanvas({ label, cutout, busy, handles, selected, onSelect,
           </View>
           <Seams points={Object.fromEntries(placed)} />
           {placed.map(([name, at]) => (
-            <Handle
+            <DragHandle
               key={name}
-              name={name}
+              label={t(`handle.${name}`)}
+              testID={`cutout-handle-${name}`}
               at={at}
               selected={name === selected}
               onSelect={() => onSelect(name)}

@@ -3,14 +3,13 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Header, IconButton, Notice, Screen, showToast } from '@/components';
+import { Button, Header, IconButton, Notice, NudgeBar, Screen, showToast } from '@/components';
 import type { ScreenProps } from '@/navigation/routes';
 import { useCorrectGarment, useGarment } from '@/queries/garments';
 import { ConnectionNotice, FailureNotice } from '../shared/FailureNotice';
 import { QueryStateScreen } from '../shared/QueryState';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { CutoutCanvas } from './CutoutCanvas';
-import { NudgeBar } from './NudgeBar';
 import { PieceChoice } from './PieceChoice';
 import { useCorrections } from './useCorrections';
 
@@ -51,9 +50,16 @@ function Corrector({ garment, onClose }: { garment: Garment; onClose: () => void
       />
     </>
   );
+  const at = selected && handles[selected];
   const controls = (
     <>
-      <NudgeBar handles={handles} selected={selected} onMove={draft.moveHandle} />
+      <NudgeBar
+        testID="cutout-nudge"
+        hint={t(Object.keys(handles).length > 0 ? 'hint' : 'hintWithoutHandles')}
+        selected={
+          at && { name: t(`handle.${selected}`), at, onMove: to => draft.moveHandle(selected, to) }
+        }
+      />
       <PieceChoice
         pieces={cutout.wornPieces}
         value={corrections.wornPiece ?? garment.category}

@@ -20,7 +20,7 @@ async function openCutout(cutout = aCutout()) {
 test('a dragged handle follows the finger, and stops at the edge of the picture', async () => {
   const save = await openCutout();
   act(() =>
-    fireGestureHandler(getByGestureTestId('cutout-drag-hemLeft'), [
+    fireGestureHandler(getByGestureTestId('cutout-handle-hemLeft-drag'), [
       { state: State.BEGAN, absoluteX: 100, absoluteY: 400 },
       { state: State.ACTIVE, absoluteX: 102, absoluteY: 402 },
       { state: State.ACTIVE, absoluteX: 130, absoluteY: 700 },

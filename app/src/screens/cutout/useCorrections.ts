@@ -1,9 +1,8 @@
 import type { Corrections, Garment, HandleName, Handles, WornPiece } from '@hemline/domain';
 import { useState } from 'react';
+import type { Spot } from '@/components';
 import { useCutoutPreview } from '@/queries/garments';
 import { usePicture } from '@/queries/pictures';
-
-export type Spot = NonNullable<Handles[HandleName]>;
 
 const withinPicture = (share: number) => Math.min(Math.max(share, 0), 1);
 

@@ -1,27 +1,24 @@
-import type { Garment } from '@hemline/domain';
+import { type Garment, isSized, orderedSizes } from '@hemline/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Panel, Rule, Stack, Text } from '@/components';
+import { Button, Panel, Rule } from '@/components';
 import { useSizeAdvice } from '@/queries/sizeAdvice';
+import { AdviceSummary } from './AdviceSummary';
 import { EaseRow } from './EaseRow';
 import { FitIndicator } from './FitIndicator';
-import { useAdviceText } from './useAdviceText';
+import { SizeChips } from './SizeChips';
 
 export function SizeAdvicePanel({ garment }: { garment: Garment }) {
   const { t } = useTranslation('size');
   const navigation = useNavigation();
-  const { advice, fit } = useSizeAdvice(garment);
-  const text = useAdviceText(advice);
-  if (!text) return null;
+  const [selected, setSelected] = useState<string>();
+  const { advice, fit } = useSizeAdvice(garment, selected);
+  if (!isSized(garment.category)) return null;
 
   return (
     <Panel testID="size-advice">
-      <Stack>
-        <Text preset="strong">{text.title}</Text>
-        <Text preset="small" colour="muted">
-          {text.body}
-        </Text>
-      </Stack>
+      <AdviceSummary piece={garment} />
       {advice.kind === 'noChart' && (
         <Button
           kind="outline"
@@ -31,18 +28,18 @@ export function SizeAdvicePanel({ garment }: { garment: Garment }) {
           onPress={() => navigation.navigate('GarmentEdit', { id: garment.id })}
         />
       )}
-      {advice.kind === 'noMeasurements' && (
-        <Button
-          kind="outline"
-          compact
-          label={t('advice.addMeasurements')}
-          testID="size-add-measurements"
-          onPress={() => navigation.navigate('Measurements')}
-        />
-      )}
       {fit && (
         <>
           <Rule />
+          {garment.sizeChart.length > 1 && (
+            <SizeChips
+              label={t('advice.compare')}
+              testID="size-compare"
+              rows={orderedSizes(garment).filter(row => row[fit.girth] !== undefined)}
+              value={fit.size}
+              onChange={setSelected}
+            />
+          )}
           <FitIndicator fit={fit.fit} />
           <EaseRow ease={fit.ease} />
         </>

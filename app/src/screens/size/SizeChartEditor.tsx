@@ -1,30 +1,18 @@
 import {
-  CHART_BOUNDS_CM,
   type ChartKind,
   chartKindSchema,
+  type ChartReading,
   LIMITS,
-  SIZE_NAME_CHARACTERS,
+  oddCells,
   type SizeRow,
 } from '@hemline/domain';
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import {
-  Button,
-  Field,
-  FieldError,
-  IconButton,
-  Row,
-  Section,
-  Segmented,
-  Stack,
-  Text,
-} from '@/components';
-import { size, space } from '@/theme';
-import { LengthField } from '../shared/LengthField';
+import { ask, Button, Notice, Section, Segmented, showToast, Stack, Text } from '@/components';
 import { useLengths } from '../shared/useLengths';
-import { type CellProblem, CHART_MEASURES, rowProblems } from './chartDraft';
+import { ChartImport } from './ChartImport';
+import { ChartTable } from './ChartTable';
 
 interface Props {
   rows: SizeRow[];
@@ -38,11 +26,27 @@ interface Props {
 export function SizeChartEditor({ rows, kind, onChangeRows, onChangeKind, showProblems }: Props) {
   const { t } = useTranslation(['size', 'common']);
   const { unit } = useLengths();
+  const [isTyped, setTyped] = useState(false);
+  const hasRows = rows.length > 0;
+  const odd = isTyped ? [] : oddCells(rows);
+
+  const type = (typed: SizeRow[]) => {
+    setTyped(true);
+    onChangeRows(typed);
+  };
+  const replace = async ({ sizeChart, chartKind, unit: listedIn }: ChartReading) => {
+    const question = t('import.replace', { returnObjects: true });
+    if (isTyped && rows.some(({ size }) => size) && !(await ask(question))) return;
+    setTyped(false);
+    onChangeRows(sizeChart);
+    onChangeKind(chartKind);
+    showToast(t('import.done', { count: sizeChart.length, unit: t(`import.unit.${listedIn}`) }));
+  };
 
   return (
     <Section title={t('chart.title')}>
       <Stack gap="sm">
-        {rows.length > 0 && (
+        {hasRows && (
           <Segmented
             label={t('chart.kindLabel')}
             testID="chart-kind"
@@ -55,114 +59,33 @@ export function SizeChartEditor({ rows, kind, onChangeRows, onChangeKind, showPr
           />
         )}
         <Text preset="small" colour="muted">
-          {rows.length > 0
-            ? t(`chart.kindHint.${kind}`, { unit: t(`common:unit.${unit}`) })
+          {hasRows
+            ? t(`chart.kindHint.${kind}`, { unit: t(`import.unit.${unit}`) })
             : t('chart.empty')}
         </Text>
-        {rows.length > 0 && <Headings />}
-        {rows.map((row, index) => (
-          <ChartRow
-            key={index}
-            number={index + 1}
-            row={row}
-            problems={showProblems ? rowProblems(row, rows) : {}}
-            onChange={changed => onChangeRows(rows.map(other => (other === row ? changed : other)))}
-            onRemove={() => onChangeRows(rows.filter(other => other !== row))}
+        {hasRows && <ChartTable rows={rows} onChange={type} showProblems={showProblems} />}
+        {odd.length > 0 && (
+          <Notice
+            tone="problem"
+            testID="chart-odd"
+            message={t('chart.odd', {
+              cells: odd
+                .map(({ size, measure }) => `${size} ${t(`measure.${measure}`).toLowerCase()}`)
+                .join(', '),
+            })}
           />
-        ))}
+        )}
         <Button
           kind="outline"
           compact
           icon={Plus}
-          label={t('chart.add')}
+          label={t(hasRows ? 'chart.add' : 'chart.type')}
           testID="chart-add"
           disabled={rows.length >= LIMITS.sizeChartRows}
-          onPress={() => onChangeRows([...rows, { size: '' }])}
+          onPress={() => type([...rows, { size: '' }])}
         />
+        <ChartImport onRead={reading => void replace(reading)} />
       </Stack>
     </Section>
   );
 }
-
-function Headings() {
-  const { t } = useTranslation('size');
-  const headings = [t('chart.size'), ...CHART_MEASURES.map(measure => t(`measure.${measure}`))];
-  return (
-    <Row aria-hidden gap="xs" style={styles.headings}>
-      {headings.map(heading => (
-        <Text
-          key={heading}
-          preset="tag"
-          colour="muted"
-          centred
-          numberOfLines={1}
-          style={styles.heading}
-        >
-          {heading}
-        </Text>
-      ))}
-    </Row>
-  );
-}
-
-interface RowProps {
-  number: number;
-  row: SizeRow;
-  problems: ReturnType<typeof rowProblems>;
-  onChange: (row: SizeRow) => void;
-  onRemove: () => void;
-}
-
-function ChartRow({ number, row, problems, onChange, onRemove }: RowProps) {
-  const { t } = useTranslation('size');
-  const { formatLength } = useLengths();
-  const bounds = { min: formatLength(CHART_BOUNDS_CM.min), max: formatLength(CHART_BOUNDS_CM.max) };
-  const describe = (problem?: CellProblem) => problem && t(`chart.${problem}`, bounds);
-  const firstProblem = describe(Object.values(problems)[0]);
-
-  return (
-    <Stack gap="xs">
-      <Row gap="xs" style={styles.row}>
-        <Stack fill>
-          <Field
-            cell
-            label={t('chart.cell', { measure: t('chart.size'), row: number })}
-            testID={`chart-${number}-size`}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            maxLength={SIZE_NAME_CHARACTERS}
-            value={row.size}
-            error={describe(problems.size)}
-            onChangeText={name => onChange({ ...row, size: name })}
-          />
-        </Stack>
-        {CHART_MEASURES.map(measure => (
-          <Stack key={measure} fill>
-            <LengthField
-              cell
-              label={t('chart.cell', { measure: t(`measure.${measure}`), row: number })}
-              testID={`chart-${number}-${measure.replace('Cm', '')}`}
-              cm={row[measure] ?? null}
-              error={describe(problems[measure])}
-              onChangeCm={cm => onChange({ ...row, [measure]: cm ?? undefined })}
-            />
-          </Stack>
-        ))}
-        <IconButton
-          kind="bare"
-          icon={X}
-          label={t('chart.remove', { row: number })}
-          testID={`chart-${number}-remove`}
-          onPress={onRemove}
-        />
-      </Row>
-      {firstProblem && <FieldError testID={`chart-${number}-error`} message={firstProblem} />}
-    </Stack>
-  );
-}
-
-const styles = StyleSheet.create({
-  row: { marginRight: -space.md },
-  headings: { marginRight: size.touch + space.xs - space.md },
-  heading: { flex: 1 },
-});

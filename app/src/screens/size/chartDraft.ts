@@ -1,7 +1,5 @@
-import { sizeChartSchema, type SizeRow, sizeRowSchema } from '@hemline/domain';
+import { CHART_MEASURES, sizeChartSchema, type SizeRow, sizeRowSchema } from '@hemline/domain';
 import { z } from 'zod';
-
-export const CHART_MEASURES = sizeRowSchema.keyof().exclude(['size']).options;
 
 export type CellProblem = 'nameMissing' | 'nameRepeated' | 'outOfRange';
 
@@ -28,8 +26,13 @@ export function rowProblems(
   };
 }
 
+/** The rows that advice can use while others are still being typed. */
+export function soundRows(rows: SizeRow[]): SizeRow[] {
+  return rows.filter(row => Object.keys(rowProblems(row, rows)).length === 0);
+}
+
 export const chartDraftSchema = z
   .custom<SizeRow[]>()
-  .refine(rows => rows.every(row => Object.keys(rowProblems(row, rows)).length === 0))
+  .refine(rows => soundRows(rows).length === rows.length)
   .transform(rows => rows.filter(row => !isBlank(row)))
   .pipe(sizeChartSchema);

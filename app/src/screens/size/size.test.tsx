@@ -1,5 +1,15 @@
-import { garments, measurements } from '@hemline/domain';
-import { aGarment, fill, openApp, press, screen, server, someMeasurements } from '../../../jest';
+import { brandFits, garments, measurements, readChartTextCall, Refusal } from '@hemline/domain';
+import {
+  aGarment,
+  fill,
+  openApp,
+  phone,
+  press,
+  PROFILE_ID,
+  screen,
+  server,
+  someMeasurements,
+} from '../../../jest';
 
 async function openGarment(changes) {
   server.put(measurements, someMeasurements({ chestCm: 97 }));
@@ -49,4 +59,56 @@ test('where no size is large enough, the shortfall is given', async () => {
     await screen.findByText('The largest, S, needs 5 cm more at the chest.'),
   ).toBeOnTheScreen();
   expect(screen.getByTestId('ease-chest')).toHaveTextContent(/Too tight by 3 cm/);
+});
+
+const GRADED = [
+  { size: 'M', chestCm: 100 },
+  { size: 'L', chestCm: 106 },
+];
+
+test('advice gives its reasons, and any size can be compared', async () => {
+  server.put(brandFits, {
+    id: 'fit',
+    profileId: PROFILE_ID,
+    brand: 'north loom',
+    offset: 0.5,
+    samples: 2,
+    lastKeptSize: 'M',
+  });
+  await openGarment({ brand: 'Northloom', sizeChart: GRADED });
+  server.put(measurements, someMeasurements({ chestCm: 97, source: 'estimated' }));
+
+  expect(await screen.findByText(/estimated from your photo/)).toBeOnTheScreen();
+  expect(
+    screen.getByText('L: chest +9 cm. One size up because you returned this brand as too small.'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('You last kept size M from this brand.')).toBeOnTheScreen();
+  expect(screen.getByTestId('fit-indicator')).toHaveTextContent('Loose fit');
+  await press('size-compare-M');
+  expect(screen.getByTestId('fit-indicator')).toHaveTextContent('Regular fit');
+});
+
+test('a pasted chart that cannot be read is kept for mending, and an ambiguous one is asked about', async () => {
+  const readings = ['garment', 'body'].map(chartKind => ({
+    chartKind,
+    unit: 'cm',
+    sizeChart: GRADED,
+  }));
+  server.answer(readChartTextCall, ({ text }) => {
+    if (!text.includes('Chest')) throw new Refusal('no_chart', 'No headings.');
+    return [{ title: null, readings }];
+  });
+  const id = await openGarment();
+  phone.clipboard = 'M 100\nL 106';
+  await press('size-add-chart');
+  await press('chart-from-clipboard');
+  expect(screen.getByTestId('chart-import-error')).toHaveTextContent(/headings/);
+  expect(screen.getByTestId('chart-text')).toHaveDisplayValue(phone.clipboard);
+
+  await fill('chart-text', `Size Chest\n${phone.clipboard}`);
+  await press('chart-from-field');
+  expect(screen.queryByTestId('chart-1-size')).toBeNull();
+  await press('chart-reading-body-cm');
+  await press('garment-save');
+  expect(server.get(garments, id)).toMatchObject({ chartKind: 'body', sizeChart: GRADED });
 });

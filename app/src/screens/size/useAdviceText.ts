@@ -1,11 +1,32 @@
-import type { SizeAdvice } from '@hemline/domain';
+import { girthsOf, offsetSteps, orderedSizes, type Girth } from '@hemline/domain';
 import { useTranslation } from 'react-i18next';
+import { type AdvisedPiece, useSizeAdvice } from '@/queries/sizeAdvice';
 import { useLengths } from '../shared/useLengths';
 
-/** Size advice in words. Null for shoes and accessories, which get none. */
-export function useAdviceText(advice: SizeAdvice): { title: string; body: string } | null {
+/** Size advice in words, with its reasons. Null for shoes and accessories, which get none. */
+export function useAdviceText(piece: AdvisedPiece): { title: string; body: string } | null {
   const { t } = useTranslation('size');
   const { formatLength } = useLengths();
+  const { advice, advisedFit, brandFit } = useSizeAdvice(piece);
+  const nameOf = (girth: Girth) => t(`measure.${girth}`).toLowerCase();
+
+  const roomIn = (size: string) => {
+    const listed = orderedSizes(piece).find(row => row.size === size) ?? {};
+    const measures = girthsOf(advisedFit?.ease ?? listed).map(({ girth, cm }) => {
+      const sign = cm < 0 ? '−' : '+';
+      return `${nameOf(girth)}\u00a0${advisedFit ? sign : ''}${formatLength(Math.abs(cm))}`;
+    });
+    return t(piece.chartKind === 'body' ? 'advice.madeFor' : 'advice.room', {
+      size,
+      measures: measures.join(', '),
+    });
+  };
+  const brandReason = (steps: number) => {
+    const wanted = offsetSteps(brandFit?.offset ?? 0);
+    if (wanted === 0) return '';
+    if (steps === 0) return t(wanted > 0 ? 'advice.noneLarger' : 'advice.noneSmaller');
+    return t(steps > 0 ? 'advice.brandUp' : 'advice.brandDown', { count: Math.abs(steps) });
+  };
 
   switch (advice.kind) {
     case 'notSized':
@@ -19,18 +40,13 @@ export function useAdviceText(advice: SizeAdvice): { title: string; body: string
         body: t('advice.noneLargeEnoughBody', {
           size: advice.size,
           length: formatLength(advice.shortfallCm),
-          girth: t(`measure.${advice.girth}`).toLowerCase(),
+          girth: nameOf(advice.girth),
         }),
       };
-    case 'recommended': {
-      const { size, brandSteps } = advice;
-      const shifted = t(brandSteps > 0 ? 'advice.brandUp' : 'advice.brandDown', {
-        count: Math.abs(brandSteps),
-      });
+    case 'recommended':
       return {
-        title: t('advice.recommended', { size }),
-        body: brandSteps === 0 ? t('advice.recommendedBody') : shifted,
+        title: t('advice.recommended', { size: advice.size }),
+        body: `${roomIn(advice.size)} ${brandReason(advice.brandSteps)}`.trim(),
       };
-    }
   }
 }

@@ -70,7 +70,7 @@ export function PieceRow({ garment, leads, onEdit, onAdjust, onRemove }: Props) 
 function useNotes(garment: Garment, leads: boolean): { text: string; colour: ColourRole }[] {
   const { t } = useTranslation('tryOn');
   const { advice } = useSizeAdvice(garment);
-  const adviceText = useAdviceText(advice);
+  const adviceText = useAdviceText(garment);
   const { placement } = garment.cutout;
 
   if (placement === 'undrawable') return [{ text: t('piece.undrawable'), colour: 'danger' }];

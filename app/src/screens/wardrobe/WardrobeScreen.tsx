@@ -6,6 +6,7 @@ import { useGarments } from '@/queries/garments';
 import { margin } from '@/theme';
 import { AddingNotice } from '../adding/AddingNotice';
 import { useAddPhotos } from '../adding/useAddPhotos';
+import { AwaitingVerdict } from '../purchase/AwaitingVerdict';
 import { ScanNotice } from '../scan/ScanNotice';
 import { FailureNotice } from '../shared/FailureNotice';
 import { QueryState } from '../shared/QueryState';
@@ -49,6 +50,7 @@ export function WardrobeScreen() {
         <FailureNotice error={picking.error} testID="wardrobe-pick-error" />
         <AddingNotice />
         <ScanNotice />
+        <AwaitingVerdict />
       </Stack>
       {query.data ? (
         <WardrobeBrowser

@@ -21,7 +21,6 @@ export const cutout = {
   piece: 'Which piece do you want?',
   hint: 'Drag any point that is out of place, or tap it and use the arrows. This is free.',
   hintWithoutHandles: 'Rotate it until it is upright. This is free.',
-  nudge: { left: 'Move left', up: 'Move up', down: 'Move down', right: 'Move right' },
   saved: 'Cut-out saved',
   needsConnection: 'Go online to change the cut-out.',
   undrawable:

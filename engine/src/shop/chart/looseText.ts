@@ -72,7 +72,10 @@ function headingsOf(words: string[], columns: number): string[] {
         isUnit(word) ||
         (!topic && !LEADS_ON.test(fold(word))) ||
         (QUALIFIER.test(fold(word)) && (before === 'size') === (topic === 'size')) ||
-        (joinsLength && topic === 'lengthCm' && (before === 'cut' || before === 'other'));
+        (joinsLength &&
+          !last.includes(' ') &&
+          topic === 'lengthCm' &&
+          (before === 'cut' || before === 'other'));
       return last && (isOpen || trails)
         ? headings.with(-1, `${last} ${word}`)
         : [...headings, word];

@@ -28,6 +28,7 @@ export function sizeName(cell: string): string {
 }
 
 const USUAL_RUN = ['XXS', 'XS', 'S', 'M', 'L', 'XL', 'XXL'];
+const MISREAD_LETTER = /^[xX×]*[158$7INW[]?$/;
 
 /** A lone letter is easily misread, and the sizes on either side of it say what it was. */
 export function mendRun(names: string[]): string[] {
@@ -36,6 +37,6 @@ export function mendRun(names: string[]): string[] {
   if (starts.length < Math.max(2, names.length / 2) || new Set(starts).size > 1) return names;
   const first = starts[0] + USUAL_RUN.indexOf('M');
   return names.map((name, index) =>
-    ranks[index] === null && name.length <= 2 ? (USUAL_RUN[first + index] ?? name) : name,
+    MISREAD_LETTER.test(name) ? (USUAL_RUN[first + index] ?? name) : name,
   );
 }

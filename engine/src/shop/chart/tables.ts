@@ -60,16 +60,19 @@ interface Section {
   rows: Grid;
 }
 
-function splitWhere(grid: Grid, startsAnother: (row: string[], rows: Grid) => boolean): Section[] {
+function splitWhere(
+  grid: Grid,
+  startsAnother: (row: string[], above: Grid, next: string[]) => boolean,
+): Section[] {
   const sections: Section[] = [];
   let captions: string[] = [];
-  for (const row of grid) {
+  for (const [index, row] of grid.entries()) {
     if (isNote(row)) {
       captions.push(...filled(row).slice(0, 1));
       continue;
     }
     const open = sections.at(-1);
-    if (open && !startsAnother(row, open.rows)) open.rows.push(row);
+    if (open && !startsAnother(row, open.rows, grid.at(index + 1) ?? [])) open.rows.push(row);
     else sections.push({ captions, rows: [row] });
     captions = [];
   }
@@ -96,12 +99,14 @@ function tablesDown(grid: Grid): Table[] {
 }
 
 function tablesAcross(grid: Grid): Table[] {
-  const listsSizesAgain = (row: string[], above: Grid) => {
-    const isLettered = (cells: string[]) => cells.filter(isLetterSize).length > 1;
-    const isRepeat = isLettered(row)
-      ? above.some(isLettered)
-      : topicOf(row[0]) === 'size' && !isTaille(row[0]) && row[0] === above[0][0];
-    return isRepeat && above.some(isMeasureRow);
+  const isLettered = (row: string[]) => row.filter(isLetterSize).length > 1;
+  const listsSizesAgain = (row: string[], above: Grid, next: string[]) => {
+    if (isMeasureRow(row) || (!isLettered(row) && !isMeasureRow(next))) return false;
+    const measured = above.filter(isMeasureRow);
+    const isRepeat =
+      (isLettered(row) && above.some(isLettered)) ||
+      (topicOf(row[0]) === 'size' && row[0] === above[0][0] && !isTaille(row[0]));
+    return measured.some(([label]) => isRepeat || label === next[0]);
   };
   return splitWhere(grid, listsSizesAgain).flatMap(({ captions, rows }) => {
     const starts = rows.filter(isMeasureRow).map(row => {

@@ -53,11 +53,16 @@ export function titleOf(page: Page, own: Declared[], brand: string | null): stri
   // A declared name often goes on to give the colour.
   const opensDeclared = (heading: string) =>
     declared.some(name => name.startsWith(`${heading} - `));
+  // A heading may add words for screen readers.
+  const isMostOfHeading = (text: string) =>
+    headings.some(heading => heading.includes(text) && heading.length < 2 * text.length);
+  const segments = announced.flatMap(title => title.split(SEPARATOR));
   const candidates = [
     ...headings.filter(opensDeclared),
-    ...declared.filter(isWithin([...announced, ...headings])),
-    ...headings.filter(isWithin(announced)),
-    ...announced.flatMap(title => title.split(SEPARATOR)),
+    ...[...declared, ...headings].filter(isWithin(announced)),
+    ...segments.filter(isMostOfHeading),
+    ...declared.filter(isWithin(headings)),
+    ...segments,
     ...declared,
     ...headings,
   ];

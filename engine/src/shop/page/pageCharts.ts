@@ -1,4 +1,11 @@
-import { CHART_MEASURES, hasGirth, isSized, Refusal, type FoundChart } from '@hemline/domain';
+import {
+  CHART_MEASURES,
+  hasGirth,
+  isSized,
+  Refusal,
+  type Category,
+  type FoundChart,
+} from '@hemline/domain';
 import { group, sort } from 'd3-array';
 import { isTag, isText, type AnyNode, type Element } from 'domhandler';
 import { clamp } from '../../geometry/scalar';
@@ -6,10 +13,9 @@ import { chartsIn, isWithinLimit, withoutRepeats } from '../chart/chartsIn';
 import { isMeasure, topicOf } from '../chart/headings';
 import { readChartText } from '../chart/readChartText';
 import type { Grid } from '../chart/tables';
-import { categoriesIn, kindOfTitle } from '../kindOfTitle';
+import { categoriesIn } from '../kindOfTitle';
 import { anyOf, fold } from '../words';
 import { ancestorsOf, attribute, closest, labelsOf, linesOf, textOf, type Page } from './markup';
-import { announcedTitles } from './naming';
 
 interface Placed {
   chart: FoundChart;
@@ -107,9 +113,7 @@ function agreement<Thing>(ours: Thing[], theirs: Thing[]): number {
 }
 
 /** A page may carry the shop's every chart, so the one for this wearer and garment is put first. */
-export function chartsOf(page: Page, title: string, brand: string | null): FoundChart[] {
-  const about = [title, ...announcedTitles(page)];
-  const category = about.map(text => kindOfTitle(text, brand).category).find(Boolean);
+export function chartsOf(page: Page, titles: string[], category: Category | null): FoundChart[] {
   if (category && !isSized(category)) return [];
   const wearersIn = (texts: string[]) =>
     WEARERS.filter(pattern => pattern.test(fold(texts.join(' '))));
@@ -121,7 +125,7 @@ export function chartsOf(page: Page, title: string, brand: string | null): Found
     ];
     const measures = CHART_MEASURES.filter(measure => measure in chart.readings[0].sizeChart[0]);
     return (
-      8 * agreement(wearersIn([...about, page.url]), wearersIn(around)) +
+      8 * agreement(wearersIn([...titles, page.url]), wearersIn(around)) +
       3 * agreement(category ? [category] : [], categoriesIn(chart.title ?? '')) +
       Number(measures.includes(category === 'bottom' ? 'waistCm' : 'chestCm')) +
       measures.length / 10

@@ -31,7 +31,7 @@ const NOT_A_PHOTO = /\.(?:svg|gif|ico)(?:$|\?)|sprite|favicon|placeholder|\/(?:l
 const WIDTH_PARAMETER = /([?&](?:w|wid|width|imwidth|sw)=)(\d+)/i;
 const FIXES_SIZE = /[?&](?:h|hei|height|sh|s|sig|signature)=/i;
 const SIZE_IN_PATH =
-  /[/,]w[_/](\d{2,4})(?=[/,])|[_/-](\d{2,4})x\d{0,4}(?=[._/@-])|\._\w*?[A-Z]{2}(\d{2,4})[\w,]*_(?=\.)|_(\d{1,2}[05]0|[4-9]0)(?=_[a-z]\.)/gi;
+  /[/,]w[_/](\d{2,4})(?=[/,])|[_/-](\d{2,4})x\d{0,4}(?=[._/@-])|\._\w*?[A-Z]{2}(\d{2,4})[\w,]*_(?=\.)|_(\d{1,2}[05]0|[4-9]0)(?=_[a-z]\.)|(?<=\/s)-l(\d+)/gi;
 const SIZE_WORD =
   /[_/-](thumb(?:nail)?s?|small|compact|medium|middle|grande|large|big|zoom|original)(?=[/.])/gi;
 const WORD_WIDTHS: Partial<Record<string, number>> = {
@@ -72,7 +72,11 @@ function sight(address: string, base: string, declaredWidth?: number): Sighting[
     ? ''
     : search.replace(/[?&](?:w|wid|width|h|hei|height|q|qlt)=\d+/gi, '');
   return [
-    { url: href, identity: file + query, width: max(widths) ?? declaredWidth ?? UNSTATED_WIDTH },
+    {
+      url: href,
+      identity: file.split('/').slice(-3).join('/') + query,
+      width: max(widths) ?? declaredWidth ?? UNSTATED_WIDTH,
+    },
   ];
 }
 

@@ -1,4 +1,5 @@
-import { Refusal, type FoundChart } from '@hemline/domain';
+import { Refusal, type Product } from '@hemline/domain';
+import { kindOfTitle } from '../kindOfTitle';
 import { anyOf, asName, fold } from '../words';
 import { declaredProducts } from './declared';
 import { attribute, parsePage, textOf, type Page } from './markup';
@@ -6,12 +7,7 @@ import { announcedTitles, brandOf, ownProducts, titleOf } from './naming';
 import { chartsOf } from './pageCharts';
 import { picturesOf, type PictureAddresses } from './pictures';
 
-export interface ProductPage {
-  title: string | null;
-  brand: string | null;
-  pictures: PictureAddresses[];
-  charts: FoundChart[];
-}
+type ProductPage = Omit<Product, 'productUrl' | 'pictures'> & { pictures: PictureAddresses[] };
 
 const BUY =
   anyOf(`add_to_(?:shopping.)?(?:cart|bag|basket) buy_(?:it.)?now in_den_warenkorb ajouter_au_panier anadir
@@ -51,5 +47,7 @@ export function readProductPage(bytes: Buffer, url: string, charset?: string): P
   const declared = own.find(({ images }) => images.length > 0)?.images ?? [];
   const pictures = picturesOf(page, declared, title ?? '');
   if (pictures.length === 0) throw noProduct(page);
-  return { title, brand, pictures, charts: chartsOf(page, title ?? '', brand) };
+  const titles = [title ?? '', ...announcedTitles(page)];
+  const category = titles.map(text => kindOfTitle(text, brand).category).find(Boolean) ?? null;
+  return { title, brand, category, pictures, charts: chartsOf(page, titles, category) };
 }

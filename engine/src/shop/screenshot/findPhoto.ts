@@ -8,6 +8,7 @@ import { bottomOf, rightOf, unionOf } from '../ocr/ink';
 const GLANCE_PIXELS = 90_000;
 /** A studio backdrop can be this close to a white page. */
 const SAME_COLOUR = 3;
+const HAIRLINE = 2;
 const MARGIN = 0.07;
 
 const scaled = ({ left, top, width, height }: Box, by: number): Box => ({
@@ -31,9 +32,8 @@ function commonestColour({ data }: Picture, pixels: number[]): number[] {
 const differs = ({ data }: Picture, pixel: number, colour: number[]) =>
   colour.some((level, channel) => Math.abs(data[pixel * 4 + channel] - level) > SAME_COLOUR);
 
-/** The solid patches of a mask, without its hairlines. */
 function patchesOf(mask: Mask) {
-  return islandsOf(dilate(erode(mask, 2), 2)).map(island => ({
+  return islandsOf(mask).map(island => ({
     ...boxAround(island, mask.width),
     area: island.length,
   }));
@@ -93,8 +93,10 @@ function aroundSubject(picture: Picture, photo: Box): Box {
   return { ...framed, left: framed.left + inner.left, top: framed.top + inner.top };
 }
 
-/** The product's photo among the buttons and prices of a screenshot. `text` is where it has words. */
-export async function findPhoto(screenshot: Picture, text: Box[]): Promise<Box> {
+/** The product's photo among the buttons and prices of a screenshot. */
+export async function findPhoto(screenshot: Picture, detected: Box[]): Promise<Box> {
+  // The flowers of a print pass for single letters.
+  const text = detected.filter(({ width, height }) => width > 1.8 * height);
   const whole = { left: 0, top: 0, width: screenshot.width, height: screenshot.height };
   if (text.length < 3) return whole;
   const scale = Math.min(1, Math.sqrt(GLANCE_PIXELS / (whole.width * whole.height)));
@@ -105,7 +107,8 @@ export async function findPhoto(screenshot: Picture, text: Box[]): Promise<Box> 
     [box.top, bottomOf(box) - 1].map(y => y * whole.width + box.left),
   );
   const page = commonestColour(screenshot, corners);
-  const patches = patchesOf(maskWhere(picture, pixel => differs(picture, pixel, page)));
+  const offPage = maskWhere(picture, pixel => differs(picture, pixel, page));
+  const patches = patchesOf(dilate(erode(offPage, HAIRLINE), HAIRLINE));
   const found = greatest(
     patches,
     ({ area, width, height }) => area * Math.min(1, (2 * height) / width),

@@ -1,5 +1,6 @@
 import type { Crop, ScreenshotReading } from '@hemline/domain';
 import { cropPicture, encodeJpeg, padBox } from '../../raster';
+import { kindOfTitle } from '../kindOfTitle';
 import { findText } from '../ocr/findText';
 import { bottomOf, centreOf, overlapOf, rightOf } from '../ocr/ink';
 import { decodeForReading, readBoxes } from '../ocr/readText';
@@ -16,9 +17,12 @@ export async function readScreenshot(bytes: Uint8Array): Promise<ScreenshotReadi
     box =>
       overlapOf(box, photo) < 0 || Math.abs(centreOf(box).y - centreOf(photo).y) > photo.height / 2,
   );
+  const { title, brand } = labelsAmong(await readBoxes(picture, outside), photo);
   const { width, height } = picture;
   return {
-    ...labelsAmong(await readBoxes(picture, outside), photo),
+    title,
+    brand,
+    category: kindOfTitle(title ?? '', brand).category ?? null,
     crop: {
       left: photo.left / width,
       top: photo.top / height,

@@ -36,6 +36,8 @@ export async function download(
       const code = TURNED_AWAY.includes(response.status) ? 'shop_blocked' : 'shop_unreachable';
       throw new Refusal(code, `The shop answered with status ${response.status}.`);
     }
+    // The library would follow a redirect into a data address.
+    if (!response.url.startsWith('http')) throw new Error('The redirect left the web.');
     const charset = /charset="?([\w-]+)/i.exec(response.headers.get('Content-Type') ?? '')?.[1];
     return { bytes: Buffer.from(await response.arrayBuffer()), url: response.url, charset };
   } catch (cause) {

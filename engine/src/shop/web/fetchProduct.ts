@@ -72,5 +72,6 @@ export async function fetchProduct(
     const preview = await toSharp(picture).webp({ quality: 72, effort: 1 }).toBuffer();
     return { url, preview: `data:image/webp;base64,${preview.toString('base64')}` };
   });
-  return { ...page, productUrl, pictures: await Promise.all(pictures) };
+  const [best, ...others] = await Promise.all(pictures);
+  return { ...page, productUrl, pictures: [best, ...others] };
 }

@@ -1,14 +1,17 @@
-import type { HandleName } from '@hemline/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
-import { Tappable } from '@/components';
 import { overPhoto, radius, shadow, size } from '@/theme';
-import type { Spot } from './useCorrections';
+import { Tappable } from './Tappable';
+
+export interface Spot {
+  x: number;
+  y: number;
+}
 
 interface Props {
-  name: HandleName;
+  label: string;
+  testID: string;
   /** In points from the parent's corner. */
   at: Spot;
   selected: boolean;
@@ -16,12 +19,11 @@ interface Props {
   onMove: (to: Spot) => void;
 }
 
-export function Handle({ name, at, selected, onSelect, onMove }: Props) {
-  const { t } = useTranslation('cutout');
+export function DragHandle({ label, testID, at, selected, onSelect, onMove }: Props) {
   // From the finger to the handle, on the screen: the handle's own frame moves with the drag.
   const grip = useSharedValue({ x: 0, y: 0 });
   const drag = Gesture.Pan()
-    .withTestId(`cutout-drag-${name}`)
+    .withTestId(`${testID}-drag`)
     .runOnJS(true)
     .minDistance(2)
     .onBegin(({ absoluteX, absoluteY }) => {
@@ -38,8 +40,8 @@ export function Handle({ name, at, selected, onSelect, onMove }: Props) {
         <Tappable
           role="radio"
           aria-checked={selected}
-          label={t(`handle.${name}`)}
-          testID={`cutout-handle-${name}`}
+          label={label}
+          testID={testID}
           style={styles.target}
           onPress={onSelect}
         >

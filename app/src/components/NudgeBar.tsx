@@ -1,12 +1,13 @@
-import type { HandleName, Handles } from '@hemline/domain';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconButton, Row, Text } from '@/components';
-import type { Spot } from './useCorrections';
+import type { Spot } from './DragHandle';
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
+import { Text } from './Text';
 
 const STEP = 0.01;
 
@@ -18,36 +19,35 @@ const ARROWS = [
 ] as const;
 
 interface Props {
-  handles: Handles;
-  selected: HandleName | undefined;
-  onMove: (name: HandleName, to: Spot) => void;
+  testID: string;
+  /** Shown until a handle is selected. */
+  hint: string;
+  /** Its place is in shares of the picture's width and height. */
+  selected: { name: string; at: Spot; onMove: (to: Spot) => void } | undefined;
 }
 
 /** Moves the selected handle without a gesture, and more finely than a finger can. */
-export function NudgeBar({ handles, selected, onMove }: Props) {
-  const { t } = useTranslation('cutout');
-  const spot = selected && handles[selected];
-  const hint = t(Object.keys(handles).length > 0 ? 'hint' : 'hintWithoutHandles');
-
+export function NudgeBar({ testID, hint, selected }: Props) {
+  const { t } = useTranslation();
   return (
     <Row gap="xs" style={styles.bar}>
       <Text
-        preset={spot ? 'label' : 'small'}
-        colour={spot ? 'ink' : 'muted'}
-        centred={!spot}
+        preset={selected ? 'label' : 'small'}
+        colour={selected ? 'ink' : 'muted'}
+        centred={!selected}
         style={styles.text}
       >
-        {spot ? t(`handle.${selected}`) : hint}
+        {selected?.name ?? hint}
       </Text>
-      {spot &&
+      {selected &&
         ARROWS.map(({ way, icon, x, y }) => (
           <IconButton
             key={way}
             kind="flat"
             icon={icon}
             label={t(`nudge.${way}`)}
-            testID={`cutout-nudge-${way}`}
-            onPress={() => onMove(selected, { x: spot.x + x, y: spot.y + y })}
+            testID={`${testID}-${way}`}
+            onPress={() => selected.onMove({ x: selected.at.x + x, y: selected.at.y + y })}
           />
         ))}
     </Row>

@@ -1,0 +1,85 @@
+import { advisedSize } from '@hemline/domain';
+import { useNavigation } from '@react-navigation/native';
+import Ruler from 'lucide-react-native/icons/ruler';
+import { useTranslation } from 'react-i18next';
+import { Button, Icon, Row, Stack, Text } from '@/components';
+import { type AdvisedPiece, useSizeAdvice } from '@/queries/sizeAdvice';
+import { radius, size, space, themedStyles } from '@/theme';
+import { useAdviceText } from './useAdviceText';
+
+/** The size to order, why, and what the advice rests on. */
+export function AdviceSummary({ piece }: { piece: AdvisedPiece }) {
+  const { t } = useTranslation('size');
+  const navigation = useNavigation();
+  const { advice, brandFit, isEstimated } = useSizeAdvice(piece);
+  const text = useAdviceText(piece);
+  if (!text) return null;
+
+  const restsOnEstimate = isEstimated && advisedSize(advice) !== null;
+  const lines = [
+    text.body,
+    brandFit?.lastKeptSize && t('advice.lastKept', { size: brandFit.lastKeptSize }),
+    restsOnEstimate && t('advice.estimated'),
+  ];
+  return (
+    <>
+      <Row gap="md" align="flex-start">
+        <SizeLabel name={advice.kind === 'recommended' ? advice.size : null} />
+        <Stack fill>
+          <Text preset="strong">{text.title}</Text>
+          {lines.filter(Boolean).map((line, index) => (
+            <Text key={index} preset="small" colour="muted">
+              {line}
+            </Text>
+          ))}
+        </Stack>
+      </Row>
+      {(advice.kind === 'noMeasurements' || restsOnEstimate) && (
+        <Button
+          kind="outline"
+          compact
+          label={t(restsOnEstimate ? 'advice.checkMeasurements' : 'advice.addMeasurements')}
+          testID="size-add-measurements"
+          onPress={() => navigation.navigate('Measurements')}
+        />
+      )}
+    </>
+  );
+}
+
+const LABEL_CHARACTERS = 4;
+
+/** Like the label stitched into a collar. */
+function SizeLabel({ name }: { name: string | null }) {
+  const styles = useStyles();
+  return (
+    <Stack
+      aria-hidden
+      align="center"
+      justify="center"
+      style={[styles.label, name !== null && styles.advised]}
+    >
+      {name !== null && name.length <= LABEL_CHARACTERS ? (
+        <Text preset="heading" colour="positive">
+          {name}
+        </Text>
+      ) : (
+        <Icon glyph={Ruler} colour={name === null ? 'muted' : 'positive'} />
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(colours => ({
+  label: {
+    minWidth: size.touch,
+    minHeight: size.touch,
+    paddingHorizontal: space.sm,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colours.border,
+    borderRadius: radius.sm,
+    backgroundColor: colours.raised,
+  },
+  advised: { borderColor: colours.positive },
+}));

@@ -1,20 +1,9 @@
-import { sum } from 'd3-array';
 import { between, middleOf, SIDES, type Point } from '../geometry';
+import { meanColour, type Rgb } from '../raster/colour';
 import { lumaAt, type Picture } from '../raster/raster';
 import { torsoLength, type Pose } from './pose';
 
-export type Rgb = readonly [red: number, green: number, blue: number];
-
-export function meanColour({ data }: Picture, pixels: ArrayLike<number>): Rgb {
-  let [red, green, blue] = [0, 0, 0];
-  for (let i = 0; i < pixels.length; i++) {
-    red += data[pixels[i] * 4];
-    green += data[pixels[i] * 4 + 1];
-    blue += data[pixels[i] * 4 + 2];
-  }
-  const count = Math.max(1, pixels.length);
-  return [red / count, green / count, blue / count];
-}
+export { colourGap, meanColour, type Rgb } from '../raster/colour';
 
 /** The skin of the cheeks and nose, or null where the face is out of the picture. */
 export function faceColour(picture: Picture, pose: Pose): Rgb | null {
@@ -42,13 +31,3 @@ export function pixelsAround(
   const rows = steps.map(step => Math.round(centre.y + step)).filter(within(height));
   return rows.flatMap(y => columns.map(x => y * width + x)).filter(at => data[at * 4 + 3] > 0);
 }
-
-/** How far apart two colours are once brightness is set aside. One person's skin stays under 0.06. */
-export function hueGap(a: Rgb, b: Rgb): number {
-  const shares = (colour: Rgb) => colour.map(value => (value + 8) / (sum(colour) + 24));
-  const [first, second] = [shares(a), shares(b)];
-  return Math.hypot(...first.map((share, channel) => share - second[channel]));
-}
-
-export const colourGap = (a: Rgb, b: Rgb): number =>
-  Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);

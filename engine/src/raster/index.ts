@@ -1,6 +1,7 @@
 export * from './blur';
 export * from './box';
 export * from './codec';
+export * from './colour';
 export * from './distance';
 export * from './fill';
 export * from './islands';

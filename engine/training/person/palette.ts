@@ -1,5 +1,5 @@
 import { mix } from '../../src/geometry';
-import type { Rgb } from '../../src/pose/face';
+import type { Rgb } from '../../src/raster';
 import type { Dice } from '../common/dice';
 
 /** As cameras record them, darkest first. Half of the range is dark, which the photos lack. */

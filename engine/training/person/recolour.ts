@@ -1,8 +1,7 @@
 // Gives skin, hair and each garment new colours, keeping their shading.
 import { between, middleOf } from '../../src/geometry';
-import { meanColour, type Rgb } from '../../src/pose/face';
 import { torsoLength } from '../../src/pose/pose';
-import { lumaAt, type Picture } from '../../src/raster';
+import { lumaAt, meanColour, type Picture, type Rgb } from '../../src/raster';
 import type { Dice } from '../common/dice';
 import { CLOTH, IGNORED, type Kind } from './labels';
 import { clothTone, hairTone, near, skinTone } from './palette';

@@ -1,7 +1,6 @@
 import { middleOf, mix } from '../../src/geometry';
-import type { Rgb } from '../../src/pose/face';
 import { torsoLength } from '../../src/pose/pose';
-import { boxBlur, maskWhere, valueAt } from '../../src/raster';
+import { boxBlur, maskWhere, valueAt, type Rgb } from '../../src/raster';
 import type { Dice } from '../common/dice';
 import { IGNORED } from './labels';
 import { anyTone, near, skinTone } from './palette';

@@ -2,8 +2,7 @@
 import { converter } from 'culori';
 import { Region } from '../../src/person/reading';
 import { readFigure } from '../../src/person/readPerson';
-import { meanColour } from '../../src/pose/face';
-import type { Mask, Picture } from '../../src/raster';
+import { meanColour, type Mask, type Picture } from '../../src/raster';
 import { ANY_REGION, regionsOf } from './labels';
 import { loadPhotos } from './photos';
 import { pixelsByItem, tan } from './recolour';

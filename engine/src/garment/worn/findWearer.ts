@@ -4,11 +4,10 @@ import { distance, evenSteps, middleOf, mix } from '../../geometry';
 import { poseNetworks } from '../../models/litert';
 import { Region, type PersonReading } from '../../person/reading';
 import { readFigure } from '../../person/readPerson';
-import { colourGap, meanColour } from '../../pose/face';
 import { findHeadlessFigure, findPeople } from '../../pose/findPeople';
 import type { Figure } from '../../pose/locate';
 import { movePose, torsoLength } from '../../pose/pose';
-import { boundsOf, type Picture } from '../../raster';
+import { boundsOf, colourGap, meanColour, type Picture } from '../../raster';
 import { piecesOf } from './pieces';
 import { pixelsOf } from './swatch';
 

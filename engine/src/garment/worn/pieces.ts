@@ -4,9 +4,8 @@ import { mean, median, sum } from 'd3-array';
 import { curveThrough, evenSteps, middleOf, mix, SIDES } from '../../geometry';
 import { pairOf, type Curve, type Pair } from '../../geometry';
 import { Region, type PersonReading } from '../../person/reading';
-import { hueGap, meanColour } from '../../pose/face';
 import { torsoLength, type Pose } from '../../pose/pose';
-import { lumaAt, valueAt } from '../../raster';
+import { hueGap, lumaAt, meanColour, valueAt } from '../../raster';
 import { overlapOf, paletteOf, pixelsOf } from './swatch';
 
 export function piecesOf(person: PersonReading): WornPiece[] {

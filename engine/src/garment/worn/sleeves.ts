@@ -1,5 +1,5 @@
 // Reads a sleeve along its arm, however that is bent, and lays it out straight beside the body.
-import { greatest, range } from 'd3-array';
+import { greatest, quantile, range } from 'd3-array';
 import { add, clamp, direction, lengthOf, mix, OUTWARD, pointAt, respace } from '../../geometry';
 import { scale, smoothPath, type Curve, type Path, type Point, type Side } from '../../geometry';
 import { pairOf, type Pair } from '../../geometry';
@@ -77,7 +77,10 @@ function readSleeve(upright: Upright, side: Side): Sleeve {
     return edge && !isOn(isHidden)(edge + 1) ? edge : null;
   };
   const end = Math.max(length - 2 * cm, SHORTEST_CM * cm);
-  const outer = edgeThrough([0, end], cm, along => reach(along, 1, 13 * cm), 5 * cm);
+  // A forearm held across the body has cloth all around it, so the upper arm sets a limit.
+  const upperArm = range(0, Math.min(end, 22 * cm), cm);
+  const widest = 1.5 * (quantile(upperArm, 0.7, along => reach(along, 1, 13 * cm)) ?? 5 * cm);
+  const outer = edgeThrough([0, end], cm, along => reach(along, 1, widest), 5 * cm);
   // Where the sleeve rests on the body its inner edge is lost, but a sleeve is about as wide each way.
   const innerAt = (along: number) => {
     const usual = Math.max(outer(along), mix(11, 7, along / arm) * cm - outer(along));

@@ -1,15 +1,14 @@
 import { sum } from 'd3-array';
-import type { Region } from '../../person/reading';
 import type { Mask, Picture } from '../../raster';
 
 const STRIDE = 3;
 
-/** An even scattering of the pixels that lie in any of some regions. */
-export function pixelsOf({ width, height, data }: Mask, regions: readonly Region[]): number[] {
+/** An even scattering of the pixels that hold any of some labels. */
+export function pixelsOf({ width, height, data }: Mask, labels: readonly number[]): number[] {
   const pixels: number[] = [];
   for (let y = 0; y < height; y += STRIDE) {
     for (let pixel = y * width; pixel < (y + 1) * width; pixel += STRIDE) {
-      if (regions.includes(data[pixel] as Region)) pixels.push(pixel);
+      if (labels.includes(data[pixel])) pixels.push(pixel);
     }
   }
   return pixels;

@@ -9,7 +9,7 @@ import { edgeThrough, firstWhere } from './edges';
 import { layRow, type Layout } from './layout';
 import { laySleeve, readSleeves } from './sleeves';
 import type { Upright } from './upright';
-import { readYoke, yokeCloth } from './yoke';
+import { readYoke, sleevedYoke, sleevelessYoke } from './yoke';
 
 const ARMHOLE_CM = 14;
 /** A top that goes into a waistband reaches at least this near the hip joints. */
@@ -33,7 +33,7 @@ export function layTorso(layout: Layout, upright: Upright): TorsoShape {
     return y => mix(tip, seams[side](y), smoothstep(from, armpitY, y));
   });
 
-  const inYoke = yokeCloth(upright, armpitY, sleeves !== null);
+  const inYoke = (sleeves ? sleevedYoke : sleevelessYoke)(upright, armpitY);
   const hemRows = range(regions.width).map(hem);
   const longSleeves = sleeves && Math.max(sleeves.left.length, sleeves.right.length) > 26 * cm;
   const isSeen = (x: number, y: number) =>

@@ -5,7 +5,7 @@ import type { Pair, Point } from '../../geometry';
 import { Region } from '../../person/reading';
 import { distanceTo, maskWhere, valueAt, type Mask } from '../../raster';
 import { Part, type TorsoShape } from '../reading';
-import { firstWhere } from './edges';
+import { edgeThrough, firstWhere } from './edges';
 import type { Upright } from './upright';
 
 const NECK_RADIUS_CM = 6;
@@ -17,29 +17,40 @@ function shoulderLine({ pose, cm }: Upright): (x: number) => number {
   return x => middle.y - cm * mix(8, 4, (Math.abs(x - middle.x) - NECK_RADIUS_CM * cm) / run);
 }
 
-/** Whether there is cloth at a point above the armpits, be it in view or not. */
-export function yokeCloth(
-  upright: Upright,
-  armpit: number,
-  sleeved: boolean,
-): (x: number, y: number) => boolean {
+type ClothTest = (x: number, y: number) => boolean;
+
+/** With sleeves, all is cloth below one smooth line, and each side stands in for the other. */
+export function sleevedYoke(upright: Upright, armpit: number): ClothTest {
   const { pose, regions, cm, isCloth, isHidden } = upright;
+  const usual = shoulderLine(upright);
+  const middle = middleOf(pose.shoulder).x;
+  const seenAt = (x: number) => {
+    const y = firstWhere(0, armpit, row => isCloth(x, row) && isCloth(x, row + cm)) ?? armpit;
+    const isOnShoulder = Math.abs(x - middle) > 0.38 * spanOf(pose.shoulder);
+    return isHidden(x, y - 0.5 * cm) || (isOnShoulder && y > usual(x) + 4 * cm) ? null : y;
+  };
+  const topAt = (x: number) =>
+    seenAt(x) ?? seenAt(2 * middle - x) ?? (Math.abs(x - middle) > 9 * cm ? usual(x) : null);
+  const across = [pose.shoulder.left.x - cm, pose.shoulder.right.x + cm] as const;
+  const tops = range(regions.width).map(edgeThrough(across, 0.5 * cm, topAt, usual(middle)));
+  return (x, y) => y > tops[x];
+}
+
+/** Straps and armholes are taken as they are seen. Under hair, the other side decides. */
+export function sleevelessYoke(upright: Upright, armpit: number): ClothTest {
+  const { pose, regions, isCloth, isHidden } = upright;
   const { width } = regions;
   const size = { width, height: Math.ceil(armpit) + 1 };
-  const toCloth = distanceTo(maskWhere(size, at => isCloth(at % width, Math.floor(at / width))));
+  const toCloth = distanceTo(maskWhere(size, at => regions.data[at] === Region.upper));
   const toSkin = distanceTo(maskWhere(size, at => regions.data[at] === Region.skin));
   const line = shoulderLine(upright);
   const middle = middleOf(pose.shoulder).x;
 
   return (x, y) => {
-    const out = Math.abs(x - middle) / (spanOf(pose.shoulder) / 2);
-    if (isCloth(x, y)) return true;
-    if (sleeved && out > 0.75) return y > line(x) + (isHidden(x, y) ? 0 : 1.5 * cm);
-    if (!isHidden(x, y) || y < line(x)) return false;
+    if (!isHidden(x, y) || y < line(x)) return isCloth(x, y);
     const mirrored = 2 * middle - x;
-    if (isCloth(mirrored, y)) return true;
-    if (valueAt(regions, mirrored, y) === Region.skin) return false;
-    return (sleeved && out > 0.5) || valueAt(toCloth, x, y) < 3 * valueAt(toSkin, x, y);
+    if (!isHidden(mirrored, y)) return isCloth(mirrored, y);
+    return valueAt(toCloth, x, y) < 3 * valueAt(toSkin, x, y);
   };
 }
 

@@ -1,7 +1,8 @@
 import type { PhotoAdvice } from '@hemline/domain';
 import { between, middleOf, mix, OUTWARD, SIDES, type Point, type Side } from '../../geometry';
+import { colourGap, hueGap, meanColour } from '../../raster/colour';
 import type { Picture } from '../../raster/raster';
-import { colourGap, faceColour, hueGap, meanColour, pixelsAround } from '../face';
+import { faceColour, pixelsAround } from '../face';
 import { covers, type Figure } from '../locate';
 import { torsoLength } from '../pose';
 

@@ -4,7 +4,13 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const untyped = ['**/*.test.{ts,tsx}', 'test/!(emulators)/**', 'app/jest/**', '**/*.{js,cjs,mjs}'];
+const untyped = [
+  '**/*.test.{ts,tsx}',
+  'test/!(emulators)/**',
+  'app/jest/**',
+  'settings/**',
+  '**/*.{js,cjs,mjs}',
+];
 
 export default defineConfig(
   globalIgnores(['**/build/', '.hemline/', 'app/ios/', 'app/android/']),

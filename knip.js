@@ -1,6 +1,5 @@
 export default {
   ignoreExportsUsedInFile: true,
-  ignoreBinaries: ['adb'],
   // The bundlers resolve these from the settings.
   ignoreDependencies: ['@adapters/.+', '@settings/.+'],
   workspaces: {
@@ -12,8 +11,18 @@ export default {
     domain: { entry: ['**/*.test.ts'], includeEntryExports: true },
     engine: { entry: ['scripts/*.ts', 'training/*/*.ts', '**/*.test.ts'] },
     functions: { entry: ['src/index.ts', '**/*.test.ts'] },
-    app: { entry: ['adapters/index.ts', 'web/main.ts', '**/*.web.{ts,tsx}'] },
-    dev: { entry: ['adapters/{server,app/index}.ts', '**/*.web.{ts,tsx}', '**/*.test.ts'] },
-    test: { entry: ['**/*.{test,spec}.ts', 'browser/playwright.config.ts'] },
+    app: {
+      entry: ['metro.config.js', 'checker/page.ts', 'jest/*', '**/*.web.{ts,tsx}'],
+      // Knip assumes that every Expo app updates over the air.
+      ignoreDependencies: ['expo-updates'],
+      // It comes with Jest.
+      ignoreUnresolved: ['babel-jest'],
+    },
+    dev: { entry: ['adapters/{server,app/index}.ts', 'checks/ruff.ts', '**/*.test.ts'] },
+    test: {
+      entry: ['**/*.{test,spec}.ts', 'browser/playwright.config.ts'],
+      // The launcher runs its command by path.
+      ignoreDependencies: ['firebase-tools'],
+    },
   },
 };

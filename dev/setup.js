@@ -44,15 +44,18 @@ function installPrograms(programs) {
   }
 }
 
+// No package needs its install script, and that of the optional re2 compiles for minutes.
+const NPM_OPTIONS = ['--ignore-scripts', '--no-audit', '--no-fund'];
+
 function installPackages() {
   const record = 'node_modules/.package-lock.json';
-  if (!existsSync('node_modules')) return run('npm', 'ci', '--no-audit', '--no-fund');
+  if (!existsSync('node_modules')) return run('npm', 'ci', ...NPM_OPTIONS);
   const packagesIn = file => JSON.parse(readFileSync(file, 'utf8')).packages;
   const installed = existsSync(record) ? packagesIn(record) : {};
   const isMissing = ([folder, { version, optional, devOptional }]) =>
     folder && !optional && !devOptional && installed[folder]?.version !== version;
   if (Object.entries(packagesIn('package-lock.json')).some(isMissing)) {
-    run('npm', 'install', '--no-audit', '--no-fund');
+    run('npm', 'install', ...NPM_OPTIONS);
   }
 }
 

@@ -3,6 +3,7 @@ import {
   type Profile,
   profileIdFor,
   profiles,
+  Refusal,
   STARTER_CREDITS,
 } from '@hemline/domain';
 import { getAuth } from 'firebase-admin/auth';

@@ -10,4 +10,4 @@ declare module 'firebase/auth' {
   export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
 }
 
-export const keptLogin: Persistence = getReactNativePersistence(AsyncStorage);
+export const keptLogin = getReactNativePersistence(AsyncStorage);

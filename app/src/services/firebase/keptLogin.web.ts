@@ -1,3 +1,1 @@
-import { browserLocalPersistence, type Persistence } from 'firebase/auth';
-
-export const keptLogin: Persistence = browserLocalPersistence;
+export { browserLocalPersistence as keptLogin } from 'firebase/auth';

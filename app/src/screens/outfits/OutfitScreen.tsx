@@ -96,7 +96,7 @@ function Details({
             {name}
           </Text>
           <Text preset="small" colour="muted" centred>
-            {facts.join(' · ')}
+            {facts.slice(0, 2).join(' · ')}
           </Text>
         </Stack>
         <Row gap="sm">

@@ -1,4 +1,4 @@
-import type { Category, Garment, Subtype } from '@hemline/domain';
+import { type Category, type Garment, slotOf, type Subtype } from '@hemline/domain';
 
 type Piece = Pick<Garment, 'category' | 'subtype'> & { cutout: Size };
 
@@ -23,7 +23,9 @@ export const PAPER: Size = { width: 99, height: 132 };
 
 const BORDER = 7;
 const MOST_ENLARGED = 1.45;
-const STEP = 3;
+const STEP = 4;
+/** The paper left showing around an accessory. */
+const GAP = 4;
 
 /** The room that each piece may take, which keeps them in proportion to one another. */
 // prettier-ignore
@@ -42,6 +44,8 @@ function sizeOf({ category, subtype, cutout }: Piece): Size {
   return { width: cutout.width * scale, height: cutout.height * scale };
 }
 
+const areaOf = ({ width, height }: Size) => width * height;
+
 function boundsOf(boxes: Box[]): Box {
   const left = Math.min(...boxes.map(box => box.left));
   const top = Math.min(...boxes.map(box => box.top));
@@ -51,8 +55,8 @@ function boundsOf(boxes: Box[]): Box {
 
 function overlap(one: Box, other: Box): number {
   const both = boundsOf([one, other]);
-  const across = one.width + other.width - both.width;
-  return Math.max(0, across) * Math.max(0, one.height + other.height - both.height);
+  const across = one.width + other.width + GAP - both.width;
+  return Math.max(0, across) * Math.max(0, one.height + other.height + GAP - both.height);
 }
 
 const scaleToFit = ({ width, height }: Size) =>
@@ -72,8 +76,8 @@ function layClothes<Item extends Piece>(pieces: Item[]): Placed<Item>[] {
   const beside = (outer?: Item, inner?: Item) => -(halfWidth(outer) + halfWidth(inner)) * 0.74;
 
   if (dress) {
-    lay(jacket, beside(jacket, dress), top ? 30 : 3, -4);
     lay(top, beside(top, dress), 0, -3);
+    lay(jacket, beside(jacket, dress), top ? 30 : 3, -4);
     lay(dress, 0, 0, (jacket ?? top) ? 2 : 0);
   } else {
     lay(jacket, beside(jacket, top), 5, -4);
@@ -83,54 +87,52 @@ function layClothes<Item extends Piece>(pieces: Item[]): Placed<Item>[] {
   return placed;
 }
 
-/** The free spot nearest to where the piece is worn, that leaves the whole as large as it can be. */
+/** Shoes stand to the left of the lowest hem, and below whatever hangs there. */
+function standShoes<Item extends Piece>(piece: Item, clothes: Placed<Item>[]): Placed<Item> {
+  const size = sizeOf(piece);
+  const lower = clothes.find(other => slotOf(other.piece.category) === 'bottom');
+  const left = lower ? lower.left - size.width * 0.95 : -size.width / 2;
+  const tops = clothes.map(
+    other => other.top + other.height + (other === lower ? 4 - size.height : 4),
+  );
+  return { piece, ...size, left, top: Math.max(0, ...tops), turn: -5 };
+}
+
+/** The freest spot that leaves the whole as large as it can be, and near the middle. */
 function tuckIn<Item extends Piece>(piece: Item, placed: Placed<Item>[]): Placed<Item> {
   const size = sizeOf(piece);
-  const turn = placed.length % 2 === 0 ? -5 : 5;
-  if (placed.length === 0) return { piece, ...size, left: 0, top: 0, turn: 0 };
+  let best = { box: { left: 0, top: 0, ...size }, cost: Infinity };
+  if (placed.length === 0) return { piece, ...best.box, turn: 0 };
 
   const all = boundsOf(placed);
-  const down = piece.category === 'shoes' ? 1 : piece.subtype === 'bag' ? 0.65 : 0.15;
-  const home = {
-    left: all.left + (down > 0.5 ? 4 : all.width - size.width),
-    top: all.top + (all.height - size.height) * down,
-  };
   const cost = (box: Box) => {
-    const airy = {
-      left: box.left - 2,
-      top: box.top - 2,
-      width: box.width + 4,
-      height: box.height + 4,
-    };
     const covered = placed.reduce(
-      (sum, other) =>
-        sum + overlap(airy, other) / Math.min(box.width * box.height, other.width * other.height),
+      (sum, other) => sum + overlap(box, other) / Math.min(areaOf(box), areaOf(other)),
       0,
     );
-    const strayed = Math.hypot(box.left - home.left, box.top - home.top) / PAPER.height;
-    return (
-      covered * 3 + strayed * (down > 0.9 ? 1.5 : 0.4) - scaleToFit(boundsOf([all, box])) * 2.5
-    );
+    const across = box.left - all.left - (all.width - box.width) / 2;
+    const down = box.top - all.top - (all.height - box.height) / 2;
+    return covered * 1.2 + Math.hypot(across, down) / 1000 - scaleToFit(boundsOf([all, box])) * 4;
   };
-
-  let best = { box: { ...home, ...size }, cost: Infinity };
-  for (let left = all.left - size.width - STEP; left <= all.left + all.width + STEP; left += STEP) {
-    for (let top = all.top; top <= all.top + all.height + STEP; top += STEP) {
+  for (let left = all.left - size.width - GAP; left <= all.left + all.width + GAP; left += STEP) {
+    for (let top = all.top - size.height - GAP; top <= all.top + all.height + GAP; top += STEP) {
       const box = { left, top, ...size };
       const candidate = { box, cost: cost(box) };
       if (candidate.cost < best.cost) best = candidate;
     }
   }
-  return { piece, ...best.box, turn };
+  return { piece, ...best.box, turn: placed.length % 2 === 0 ? -5 : 5 };
 }
 
 /** Arranges an outfit as a stylist would on a table, in drawing order. */
 export function flatLay<Item extends Piece>(pieces: Item[]): Placed<Item>[] {
   const placed = layClothes(pieces);
-  const area = (piece: Item) =>
-    piece.category === 'shoes' ? PAPER.width ** 2 : sizeOf(piece).width * sizeOf(piece).height;
-  const loose = pieces.filter(piece => placed.every(other => other.piece !== piece));
-  for (const piece of loose.sort((a, b) => area(b) - area(a))) placed.push(tuckIn(piece, placed));
+  const shoes = pieces.find(({ category }) => category === 'shoes');
+  if (shoes) placed.push(standShoes(shoes, placed));
+  const loose = pieces
+    .filter(piece => placed.every(other => other.piece !== piece))
+    .sort((a, b) => areaOf(sizeOf(b)) - areaOf(sizeOf(a)));
+  for (const piece of loose) placed.push(tuckIn(piece, placed));
 
   const all = boundsOf(placed);
   const scale = scaleToFit(all);

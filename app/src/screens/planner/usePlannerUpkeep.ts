@@ -1,10 +1,12 @@
 import { useOutfits } from '@/queries/outfits';
 import { usePlanDelivery, usePlanEntries } from '@/queries/planEntries';
+import { useForecast } from '@/queries/weather';
 import { toastFailure } from '../shared/FailureNotice';
 
-/** Keeps outfits and the plan on the phone for offline use, and sends what was marked meanwhile. */
+/** Keeps the planner's data on the phone for offline use, and sends what was marked meanwhile. */
 export function usePlannerUpkeep(): void {
   useOutfits();
   usePlanEntries();
+  useForecast();
   usePlanDelivery(toastFailure);
 }

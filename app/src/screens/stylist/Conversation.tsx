@@ -1,8 +1,8 @@
 import type { StylistMessage } from '@hemline/domain';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { Stack } from '@/components';
+import { FlatList, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { Stack, useLayoutSize } from '@/components';
 import { useAskStylist, type useUnansweredQuestion } from '@/queries/stylist';
 import { margin, space } from '@/theme';
 import { FailureNotice } from '../shared/FailureNotice';
@@ -19,8 +19,17 @@ export function Conversation({ messages, unanswered }: Props) {
   const { t } = useTranslation(['stylist', 'common']);
   const { mutate: askAgain } = useAskStylist();
   const list = useRef<FlatList<StylistMessage>>(null);
-  const latestId = unanswered?.question.requestId ?? messages[0]?.id;
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [latestId]);
+  const [room, onLayout] = useLayoutSize();
+  const askedId = unanswered?.question.requestId;
+  useEffect(() => {
+    if (askedId) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [askedId]);
+
+  // An answer that is taller than the screen is read from its start.
+  const showStart = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    const offset = Math.max(0, layout.height - room.height);
+    if (room.height > 0) list.current?.scrollToOffset({ offset, animated: false });
+  };
 
   const waiting = unanswered && (
     <Stack gap="md" aria-live="polite" style={styles.message}>
@@ -41,14 +50,15 @@ export function Conversation({ messages, unanswered }: Props) {
       ref={list}
       testID="stylist-chat"
       inverted
+      onLayout={onLayout}
       data={messages}
       initialNumToRender={4}
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={waiting}
-      renderItem={({ item }) => (
-        <View style={styles.message}>
+      renderItem={({ item, index }) => (
+        <View style={styles.message} onLayout={index === 0 && !unanswered ? showStart : undefined}>
           <Message message={item} />
         </View>
       )}

@@ -59,7 +59,7 @@ export const planner = {
   alert: {
     rain: {
       title: 'Rain likely',
-      body: 'There’s a {{rainChance}}% chance of rain and this outfit has no jacket.',
+      body: 'A {{rainChance}}% chance, and no jacket in this outfit.',
       remedy: 'Add a jacket',
     },
     cooler: {

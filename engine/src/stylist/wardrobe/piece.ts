@@ -130,6 +130,7 @@ export function readPiece(item: WardrobeItem): Piece {
   if (isOnlyFor('home')) traits.add('lounge');
   if (category === 'dress') traits.add('womenswear');
   if (!traits.has('patterned')) traits.add('plain');
+  else if (category === 'top' && traits.has('colourful')) traits.add('bright');
   if (traits.has('heels')) traits.delete('flat');
 
   const adjusted = kind.formality + withinReach(sum(telling, ({ formality }) => formality));

@@ -1,4 +1,3 @@
-
 import { join, parse } from 'node:path';
 import { categorySchema } from '@hemline/domain';
 

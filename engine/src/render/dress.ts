@@ -35,14 +35,13 @@ export async function dressWearer(
     if (draped) checkDrape(draped, piece.garment.parts, body, covered);
   }
 
-  const undressed = undress(wearer, planChange(outfit, body, covered), covered);
+  const undressed = undress(wearer, planChange(outfit, wearer, covered), covered);
   layPatch(canvas, undressed.patch);
 
   const known = new Map<number | null, Surroundings>();
   /** With no `armsFrom`, nothing is in front. */
   const surroundingsOf = (armsFrom: number | null) => {
-    const inFront =
-      armsFrom === null ? blankMask(covered) : inFrontOf(wearer, undressed.arms, armsFrom);
+    const inFront = armsFrom === null ? blankMask(covered) : inFrontOf(wearer, undressed, armsFrom);
     return {
       beneath: undressed.person,
       inFront,

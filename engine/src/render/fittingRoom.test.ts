@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { colourShift } from '../../../dev/evaluate/renderMeasures';
 import { Part } from '../garment/reading';
-import { alphaOf, areaOf, boundsOf, decodePicture, maskWhere } from '../raster';
+import { alphaOf, areaOf, boundsOf, cropPicture, decodePicture, maskWhere } from '../raster';
 import { openFittingRoom } from '.';
 
 const PIXELS_PER_CM = 1280 / 198;
@@ -191,7 +191,8 @@ describe('the check on every render', () => {
 });
 
 function accessory(subtype, category = 'accessory') {
-  const cutout = accessoryCutout(subtype);
+  const drawn = accessoryCutout(subtype);
+  const cutout = cropPicture(drawn, boundsOf(alphaOf(drawn)));
   const parts = alphaOf(cutout);
   parts.data = parts.data.map(alpha => (alpha > 0 ? Part.body : Part.none));
   return { category, subtype, cutout, parts, shape: { kind: 'solid' }, worn: null };

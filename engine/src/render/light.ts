@@ -59,6 +59,6 @@ function sideLight({ photo, regions }: Stage, { arms, legs }: Body): number {
 export function roundness({ fromRight }: Light, across: number, depth: number): number {
   const squared = across * across;
   return (
-    1 + fromRight * across + depth * (0.14 - 0.45 * squared - 0.55 * squared * squared * squared)
+    1 + fromRight * across + depth * (0.22 - 0.45 * squared - 0.55 * squared * squared * squared)
   );
 }

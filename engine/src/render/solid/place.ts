@@ -41,9 +41,9 @@ function placeHat(cutout: Picture, body: Body): Placed {
   const crown = spanAt(cutout, cutout.height * 0.45);
   const scale = (headWidth(body) * 1.16) / Math.max(crown.width, cutout.width * 0.42);
   // Photographed from above, a hat looks taller than it stands.
-  const tall = Math.min(scale, (17 * pixelsPerCm) / cutout.height);
+  const tall = Math.min(scale, (15 * pixelsPerCm) / cutout.height);
   const eyes = { x: middleOf(pose.ear).x, y: middleOf(pose.eye).y };
-  const brow = add(eyes, rotate({ x: 0, y: -1.8 * pixelsPerCm }, tiltOf(body)));
+  const brow = add(eyes, rotate({ x: 0, y: -0.8 * pixelsPerCm }, tiltOf(body)));
   const warp = pinnedAt(
     { x: crown.x, y: cutout.height },
     brow,

@@ -42,7 +42,7 @@ export function readComplexion(stage: Stage, body: Body, light: Light): Complexi
       ]),
     );
     return Float32Array.from(evenSteps(-1, 1, 2 * STEPS + 1), across => {
-      const usual = 1 + (roundness(light, across, 0.42) - 0.96) * SCATTER[channel];
+      const usual = 1 + (roundness(light, across, 0.42) - 1) * SCATTER[channel];
       return mix(usual, lit(across) * (1 - 0.08 * across ** 8), 0.8 * seen);
     });
   });

@@ -1,15 +1,22 @@
+import { range } from 'd3-array';
 import { distance, SIDES } from '../../geometry';
 import { Region } from '../../person/reading';
-import { blankMask, islandsOf, maskWhere, type Mask } from '../../raster';
+import { blankMask, colourGap, islandsOf, maskWhere, meanColour, type Mask } from '../../raster';
 import type { Body } from '../body/body';
 import type { Stage } from '../stage';
 
 const LEAST_CM2 = 120;
 const GRIP_CM = 22;
+/** A full skirt held out by the hands can be misread as a bag. */
+const SAME_CLOTH = 14;
 
 /** Bags and the like that hang from a hand, and so stay whatever is worn. */
-export function findHeld({ regions, pose }: Stage, { levels, pixelsPerCm }: Body): Mask {
+export function findHeld({ photo, regions, pose }: Stage, { levels, pixelsPerCm }: Body): Mask {
   const held = blankMask(regions);
+  const lower = range(0, regions.data.length, 41).filter(
+    pixel => regions.data[pixel] === Region.lower,
+  );
+  const skirt = meanColour(photo, lower);
   const pointOf = (pixel: number) => ({
     x: pixel % regions.width,
     y: Math.floor(pixel / regions.width),
@@ -22,6 +29,7 @@ export function findHeld({ regions, pose }: Stage, { levels, pixelsPerCm }: Body
   )) {
     const slung = pointOf(island[0]).y < levels.chest;
     if (slung || island.length < LEAST_CM2 * pixelsPerCm ** 2 || !island.some(inHand)) continue;
+    if (colourGap(meanColour(photo, island), skirt) < SAME_CLOTH) continue;
     for (const pixel of island) held.data[pixel] = 255;
   }
   return held;

@@ -1,5 +1,5 @@
 import { max, mean, median } from 'd3-array';
-import { curveThrough, evenSteps, OUTWARD, pairOf, rolling, SIDES } from '../../geometry';
+import { curveThrough, evenSteps, mix, OUTWARD, pairOf, rolling, SIDES } from '../../geometry';
 import { Region } from '../../person/reading';
 import { valueAt } from '../../raster';
 import type { Body } from '../body/body';
@@ -12,6 +12,8 @@ export interface OldClothes {
   hips: Flanks;
   /** The y where their trousers or skirt end. */
   hem: number;
+  /** A jumper or jacket that hangs to the hips, which nobody would tuck in. */
+  wornOut: boolean;
 }
 
 const MAX_BULK_CM = 2.5;
@@ -34,5 +36,12 @@ export function readOldClothes({ regions }: Stage, body: Body): OldClothes {
     const { bone, covering } = legs[side];
     return bone.findLast((_, i) => covering[i] === Region.lower)?.y;
   });
-  return { hips, hem: lowest ?? levels.midThigh };
+  const topAt = (y: number) =>
+    SIDES.every(
+      side => valueAt(regions, mix(flanks[side](y), middleAt(flanks, y), 0.4), y) === Region.upper,
+    );
+  const longSleeves = SIDES.some(side => body.arms[side].covering.at(-8) === Region.upper);
+  const wornOut =
+    longSleeves && topAt(mix(levels.waistband, levels.hip, 0.5)) && !topAt(levels.midThigh);
+  return { hips, hem: lowest ?? levels.midThigh, wornOut };
 }

@@ -1,11 +1,12 @@
 import { greatest, max } from 'd3-array';
 import { evenSteps, mix } from '../../geometry';
 import { INSIDE, valueAt, type Mask } from '../../raster';
-import type { Body } from '../body/body';
+
 import { middleAt } from '../body/trunk';
 import type { Draped } from '../drape/draped';
 import type { Worn } from '../outfit';
 import { solidPlacement } from '../solid/placement';
+import type { Wearer } from '../wearer';
 
 /** What becomes of the clothes in the photo. */
 export interface Plan {
@@ -21,7 +22,7 @@ export interface Plan {
   sleeves: number;
 }
 
-export function planChange(outfit: Worn[], body: Body, covered: Mask): Plan {
+export function planChange(outfit: Worn[], { body, oldClothes }: Wearer, covered: Mask): Plan {
   const { levels, flanks } = body;
   const garments = outfit.map(({ piece, draped }) => ({ ...piece.garment, draped }));
   const torsos = garments.filter(({ shape }) => shape.kind === 'torso');
@@ -50,7 +51,7 @@ export function planChange(outfit: Worn[], body: Body, covered: Mask): Plan {
   );
 
   return {
-    top: replacesTop ? 'off' : upper ? 'under' : lower ? 'tucked' : 'kept',
+    top: replacesTop ? 'off' : upper ? 'under' : lower && !oldClothes.wornOut ? 'tucked' : 'kept',
     bottom: lower || longDress ? 'off' : 'kept',
     shoes: shod ? 'off' : 'kept',
     hat: garments.some(({ subtype }) => subtype === 'hat') ? 'off' : 'kept',

@@ -70,7 +70,7 @@ function topRule({ stage, body, figure, arms }: Wearer, plan: Plan): Rule {
       return y > end || figure.core.inset.data[pixel] < (y < neck ? -pixelsPerCm : 0);
     };
   }
-  if (!lower) return never;
+  if (!lower || plan.top === 'kept') return never;
   const waist = lower.cut.top;
   const blouses: Curve = y =>
     Math.sqrt(Math.max(0, waist - y) * pixelsPerCm) * 0.7 +

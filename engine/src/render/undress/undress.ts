@@ -18,6 +18,8 @@ export interface Undressed {
   person: Mask;
   /** Their arms, real and new, with any sleeves that stay on. */
   arms: Mask;
+  /** An old top that hangs over the new bottoms. */
+  overhang: Mask;
 }
 
 /** The background beside a garment takes its colour for about this far. */
@@ -67,7 +69,13 @@ export function undress(wearer: Wearer, plan: Plan, covered: Mask): Undressed {
     allArms.data[pixel] = Math.min(255, stays.data[pixel] + sleeve + newArms.data[pixel]);
     person.data[pixel] = Math.min(255, untouched + newSkin.data[pixel] + allArms.data[pixel]);
   }
-  return { patch, person, arms: allArms };
+  const hangsOver = plan.top === 'kept' && plan.lower !== undefined;
+  const overhang = hangsOver
+    ? softMask(matte, pixel =>
+        regions.data[pixel] === Region.upper ? 1 - erased.data[pixel] / 255 : 0,
+      )
+    : blankMask(matte);
+  return { patch, person, arms: allArms, overhang };
 }
 
 /** The stretch of each arm that the old sleeve hid and the new one does not. */

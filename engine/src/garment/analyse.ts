@@ -1,17 +1,9 @@
 import type { Corrections, Handles, Placement, WornPiece } from '@hemline/domain';
-import {
-  alphaOf,
-  areaOf,
-  boundsOf,
-  decodePicture,
-  resizeMask,
-  toPicture,
-  toSharp,
-} from '../raster';
+import { alphaOf, decodePicture, resizeMask, toPicture, toSharp } from '../raster';
 import type { Mask, Picture } from '../raster';
 import { cropped, cutOut } from './cutout/placed';
 import { refineMask } from './cutout/refine';
-import { findSubject, noGarment, subjectWithin } from './cutout/subject';
+import { findSubject, isOblong, noGarment, subjectWithin } from './cutout/subject';
 import type { Hints } from './describe';
 import { applyHandles, handlesOf } from './handles';
 import { placementOf } from './placement';
@@ -41,12 +33,6 @@ function onWhite(picture: Picture, side: number): Promise<Picture> {
       .flatten({ background: '#fff' })
       .resize(side, side, { fit: 'inside', withoutEnlargement: true }),
   );
-}
-
-/** Transparent margins or rounded corners around a photo don't make it a cut-out. */
-function isCutOut(alpha: Mask): boolean {
-  const bounds = boundsOf(alpha);
-  return !bounds || areaOf(alpha) < 0.96 * bounds.width * bounds.height;
 }
 
 function conclude(
@@ -85,7 +71,7 @@ export async function analyseGarment(
 
   const mayTurn = quarterTurns === 0;
   const alpha = await resizeMask(alphaOf(photo), small);
-  const hasOwnOutline = isCutOut(alpha);
+  const hasOwnOutline = !isOblong(alpha);
   const subject = hasOwnOutline
     ? await subjectWithin(small, { mask: alpha, isCertain: true }, mayTurn)
     : await findSubject(small, mayTurn);

@@ -46,6 +46,16 @@ function paint(mask: Mask, patches: Int32Array[], value: number): void {
   for (const patch of patches) for (const pixel of patch) mask.data[pixel] = value;
 }
 
+function openSlits(picture: Picture, mask: Mask, slits: Int32Array[]): void {
+  const opened = blankMask(mask);
+  paint(opened, slits, 255);
+  boxBlur(opened, 2).data.forEach((share, pixel) => {
+    if (share > 1 && mask.data[pixel]) mask.data[pixel] = UNDECIDED;
+  });
+  paint(mask, slits, 0);
+  growToEdges(picture, mask);
+}
+
 /** Where cloth and backdrop are much alike, the edge that was found follows noise. */
 function calmFaintEdges(mask: Mask, rough: Mask, contrast: Field, faint: number): void {
   const smooth = boxBlur(mask, Math.max(mask.width, mask.height) / 140).data;
@@ -77,6 +87,7 @@ export async function refineMask(picture: Picture, rough: Mask): Promise<Outline
 
   const box = boundsOf(mask);
   if (box) paint(mask, findFalseHoles(mask, rough, alike, box), 255);
-  if (box && alike) paint(mask, findSlits(backdrop, nearby, alike, mask, box), 0);
+  const slits = box && alike ? findSlits(backdrop, nearby, alike, mask, box) : [];
+  if (slits.length > 0) openSlits(picture, mask, slits);
   return { mask, isCertain: backdrop.texture <= PLAIN };
 }

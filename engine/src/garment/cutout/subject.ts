@@ -1,22 +1,30 @@
 import { Refusal } from '@hemline/domain';
-import { areaOf, boundsOf, cropPicture, maskWhere, type Mask, type Picture } from '../../raster';
+import { areaOf, boundsOf, cropPicture, padBox, type Mask, type Picture } from '../../raster';
 import { glanceAt, type Glance } from '../parts/glance';
 import { offPlainBackdrop } from './backdrop';
 import { refineMask, type Outline } from './refine';
 import { salientMask } from './saliency';
+import { lookHarder, lookPast, lookWithin } from './secondLook';
 
 export interface Subject extends Outline {
   glance: Glance;
 }
 
-/** As a share of the picture. */
+// As shares of the picture.
 const LEAST_AREA = 0.008;
+const LARGEST_PRINT = 0.15;
 
-const GARMENT_LIKE = 0.6;
+const GARMENT_LIKE = 0.55;
 
 export const noGarment = () => new Refusal('no_garment', 'No garment was found in the picture.');
 
-/** Null where the outline holds too little to be anything. */
+/** Such as a photo within a border, a page or a print. No garment fills its box so well. */
+export function isOblong(mask: Mask): boolean {
+  const bounds = boundsOf(mask);
+  return bounds !== null && areaOf(mask) > 0.965 * bounds.width * bounds.height;
+}
+
+/** Null where the outline can't be that of anything to wear. */
 export async function subjectWithin(
   picture: Picture,
   outline: Outline,
@@ -31,28 +39,49 @@ export async function subjectWithin(
 }
 
 /** The share of a soft mask that is neither clearly in nor clearly out. */
-function vaguenessOf(mask: Mask): number {
-  const above = (level: number) => areaOf(maskWhere(mask, pixel => mask.data[pixel] > level));
-  return 1 - above(230) / Math.max(1, above(25));
+function vaguenessOf({ data }: Mask): number {
+  let [touched, sure] = [1, 0];
+  for (let pixel = 0; pixel < data.length; pixel++) {
+    if (data[pixel] > 25) touched++;
+    if (data[pixel] > 230) sure++;
+  }
+  return 1 - sure / touched;
 }
 
-/** U²-Net can keep only the print of a white top, so a plain backdrop gets a say too. */
+const sizeOf = (subject: Subject | null) => (subject ? areaOf(subject.mask) : 0);
+const likenessOf = (subject: Subject | null) => subject?.glance.likeness ?? 0;
+
+/** A little more may be only a shadow, and must look better. Much more need only look right. */
+function better(held: Subject | null, rival: Subject | null): Subject | null {
+  const isMuchMore = sizeOf(rival) > 1.5 * sizeOf(held);
+  const toBeat = Math.max(GARMENT_LIKE, isMuchMore ? 0 : likenessOf(held) + 0.15);
+  return likenessOf(rival) > toBeat ? rival : held;
+}
+
+/** Takes U²-Net's subject, unless another way of looking finds something more like a garment. */
 export async function findSubject(picture: Picture, mayTurn: boolean): Promise<Subject | null> {
   const [salient, standingOut] = await Promise.all([
     salientMask(picture),
     offPlainBackdrop(picture),
   ]);
-  const subjectOf = async (rough: Mask) =>
-    subjectWithin(picture, await refineMask(picture, rough), mayTurn);
-  const first = await subjectOf(salient);
-  const likeness = first?.glance.likeness ?? 0;
+  const subjectOf = async (rough: Mask) => {
+    if (isOblong(rough)) return null;
+    const subject = await subjectWithin(picture, await refineMask(picture, rough), mayTurn);
+    return subject?.isCertain || likenessOf(subject) > vaguenessOf(rough) - 0.35 ? subject : null;
+  };
 
-  const gain = standingOut ? areaOf(standingOut) / (first ? areaOf(first.mask) : 1) : 0;
-  if (standingOut && gain > (likeness > GARMENT_LIKE ? 1.3 : 1.08)) {
-    // A little more may be only a shadow, and must look better. Much more need only look right.
-    const second = await subjectOf(standingOut);
-    const toBeat = Math.max(GARMENT_LIKE, gain > 1.5 ? 0 : likeness + 0.15);
-    if (second && second.glance.likeness > toBeat) return second;
-  }
-  return likeness < 0.2 && vaguenessOf(salient) > 0.6 ? null : first;
+  const bounds = boundsOf(salient);
+  const isSmall = areaOf(salient) < LARGEST_PRINT * salient.data.length;
+  if (bounds && !isSmall && isOblong(salient))
+    return subjectOf(await lookWithin(picture, padBox(bounds, -4, picture)));
+
+  let best = await subjectOf(salient);
+  const isMissed = (rival: Mask) =>
+    areaOf(rival) > (likenessOf(best) > GARMENT_LIKE ? 1.3 : 1.08) * sizeOf(best);
+  const mayHaveMissed = !standingOut || isMissed(standingOut);
+  if (isSmall && mayHaveMissed)
+    best = better(best, await subjectOf(await lookPast(picture, salient)));
+  else if (likenessOf(best) < GARMENT_LIKE && vaguenessOf(salient) > 0.25)
+    best = better(best, await subjectOf(await lookHarder(picture)));
+  return standingOut && isMissed(standingOut) ? better(best, await subjectOf(standingOut)) : best;
 }

@@ -54,7 +54,12 @@ export async function readParts(
     height: Math.ceil(small.height * shrink),
   });
   const chances = chancesOver(cover, small, surveys);
-  tidyLabels({ chances, cover, shape: moveShape(shape, point => scale(point, shrink)) }, isCertain);
+  const opening = tidyLabels(
+    { chances, cover, shape: moveShape(shape, point => scale(point, shrink)) },
+    isCertain,
+  );
+
+  if (shape.kind === 'torso') shape = { ...shape, neckline: scale(opening, 1 / shrink) };
 
   const parts = labelsAt(cutout, chances);
   const fullSize = moveShape(shape, point => scale(point, cutout.width / small.width));

@@ -87,9 +87,9 @@ function findOpening({ chances, cover, shape }: Sheet): Opening {
  * Redraws the neck or waist as one curve. Elsewhere a band of another colour looks much like the back
  * showing, so only what the network is sure of stays.
  */
-function tidyInside(sheet: Sheet): void {
+function tidyInside(sheet: Sheet, opening: Opening): void {
   const { chances, cover, shape } = sheet;
-  const opening = findOpening(sheet);
+
   const [inside, body] = [chances[Label.innerBack].data, chances[Label.body].data];
   const least = 0.002 * areaOf(cover);
   const rowOf = (cell: number) => cell / cover.width;
@@ -114,8 +114,8 @@ function tidyInside(sheet: Sheet): void {
   carveOpening(chances, opening);
 }
 
-/** Rules out the labels that no garment of this shape could have. */
-export function tidyLabels(sheet: Sheet, isCertain: boolean): void {
+/** Rules out the labels that no garment of this shape could have, and gives its neck or waist. */
+export function tidyLabels(sheet: Sheet, isCertain: boolean): Opening {
   const { chances, shape } = sheet;
   tidyBackdrop(sheet, isCertain);
   tidyHanger(sheet);
@@ -126,9 +126,11 @@ export function tidyLabels(sheet: Sheet, isCertain: boolean): void {
     if (shape.kind === 'skirt' || !shape.cuffs) chances[limb].data.fill(0);
     else keepOnly(sheet, limb, (_, sureness, rank) => rank === 0 || sureness > 0.8);
   }
-  tidyInside(sheet);
+  const opening = findOpening(sheet);
+  tidyInside(sheet, opening);
 
   // Whatever is left with no label at all is body.
   const body = chances[Label.body].data;
   for (let cell = 0; cell < body.length; cell++) body[cell] += 1e-3;
+  return opening;
 }

@@ -1,0 +1,12 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Hemline's design system</title>
+  </head>
+  <body>
+    <main id="app"></main>
+    <script type="module" src="/main.tsx"></script>
+  </body>
+</html>

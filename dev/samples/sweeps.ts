@@ -47,7 +47,7 @@ export async function hangOnRail(
     (all, { width }, i) => [...all, Math.round(all[i] + step * width)],
     [margin],
   );
-  const width = Math.max(2 * height, ...sized.map((piece, i) => lefts[i] + piece.width + margin));
+  const width = Math.max(height, ...sized.map((piece, i) => lefts[i] + piece.width + margin));
   const pen = createCanvas(width, height).getContext('2d');
   const pieces = blankMask({ width, height });
   pen.fillStyle = wall;

@@ -3,6 +3,7 @@ import type { Field } from '../raster';
 
 const TILE = 6;
 const LEVELS = 32;
+const LEAST_CLOTH = 0.5;
 
 /** Two patches are one piece unless the line between them is, on average, this likely an outline. */
 const LEAST_OUTLINE = 0.3;
@@ -19,7 +20,7 @@ function floodPatches(cloth: Field, edge: Field): Int32Array {
   const patches = new Int32Array(data.length);
   const levels = Array.from({ length: LEVELS + 1 }, (): number[] => []);
   const claim = (pixel: number, patch: number, level: number) => {
-    if (patches[pixel] !== 0 || cloth.data[pixel] < 0.5) return;
+    if (patches[pixel] !== 0 || cloth.data[pixel] < LEAST_CLOTH) return;
     patches[pixel] = patch;
     levels[Math.max(level, Math.floor(data[pixel] * LEVELS))].push(pixel);
   };
@@ -29,7 +30,7 @@ function floodPatches(cloth: Field, edge: Field): Int32Array {
       let [seed, calmest] = [-1, LEAST_OUTLINE];
       for (let y = top; y < Math.min(height, top + TILE); y++) {
         for (let x = left, pixel = y * width + x; x < Math.min(width, left + TILE); x++, pixel++) {
-          if (cloth.data[pixel] >= 0.5 && data[pixel] < calmest)
+          if (cloth.data[pixel] >= LEAST_CLOTH && data[pixel] < calmest)
             [seed, calmest] = [pixel, data[pixel]];
         }
       }

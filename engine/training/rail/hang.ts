@@ -1,6 +1,5 @@
 import { clamp, mix, smoothstep, type Point } from '../../src/geometry';
-import type { Rgb } from '../../src/pose/face';
-import { sampleAt, type Picture, type Size } from '../../src/raster';
+import { sampleAt, type Picture, type Size, type Rgb } from '../../src/raster';
 import type { Dice } from '../common/dice';
 import { clouds } from '../garment/photograph';
 import { dab, darken, type Scene } from './scene';
@@ -52,7 +51,8 @@ function paint(scene: Scene, hanging: Hanging, surface: Surface, dice: Dice): nu
   const [sway, phase] = [height * dice.within(0, 0.012), dice.within(0, 7)];
   const [exposure, sideLight] = [dice.within(0.8, 1.3), dice.around(folds * 1.3)];
   const reaches = [-1, 1].map(way => way * (2 + height * 0.07 * dice.roll() ** 2));
-  const flatness = dice.within(15, 110);
+  // Shops iron their garments, so some are painted with hardly a crease.
+  const flatness = 20 * 40 ** dice.roll();
   const texel = new Float32Array(4);
   const colour: [number, number, number] = [0, 0, 0];
   let area = 0;

@@ -1,6 +1,5 @@
-import type { Point } from '../../src/geometry';
-import type { Rgb } from '../../src/pose/face';
-import { blankMask, blankPicture, type Size } from '../../src/raster';
+import { mix, type Point } from '../../src/geometry';
+import { blankMask, blankPicture, type Size, type Rgb } from '../../src/raster';
 import { HUNG_CATEGORIES } from '../../src/scan/vocabulary';
 import type { Dice } from '../common/dice';
 import { clothTone, near } from '../person/palette';
@@ -33,10 +32,10 @@ export interface Rail extends Scene {
 }
 
 function arrange(size: Size, how: Arrangement, wall: Rgb, { cloths }: Stock, dice: Dice) {
-  const isCloseUp = how !== 'edgeOn' && dice.chance(0.05);
+  const isCloseUp = how !== 'edgeOn' && dice.chance(0.02);
   const length = isCloseUp
     ? dice.within(350, 600)
-    : (how === 'edgeOn' ? 100 : 62) * 3.6 ** dice.roll();
+    : (how === 'edgeOn' ? 100 : 58) * 3.3 ** dice.roll();
   const spare = size.height - length;
   const level = dice.within(Math.min(spare, 0) - 15, Math.max(spare, 0) + 45);
   const slope = dice.around(dice.chance(0.2) ? 0.3 : 0.05);
@@ -46,14 +45,14 @@ function arrange(size: Size, how: Arrangement, wall: Rgb, { cloths }: Stock, dic
   const slimness = dice.within(0.11, 0.3);
   const shadow = isFlat ? dice.sometimes(0.55, 0.05, 0.5) : dice.sometimes(0.9, 0.15, 0.85);
   const alike = dice.sometimes(0.35, 0.2, 0.7);
-  const drop = length * dice.within(0.04, 0.16);
+  const drop = length * dice.within(0.04, isFlat ? 0.16 : 0.26);
   const isEven = dice.chance(0.3);
 
   const hung: Hung[] = [];
   for (let x = -length * dice.within(0.2, 0.9); how !== 'empty' && x < size.width + length / 3;) {
     const twin = dice.chance(alike) ? hung.at(-1) : undefined;
     const cloth = twin && dice.chance(0.5) ? twin.cloth : dice.pick(cloths);
-    const ownDye = dice.chance(0.4) ? (dice.chance(0.15) ? wall : clothTone(dice)) : null;
+    const ownDye = dice.chance(0.5) ? (dice.chance(0.08) ? wall : clothTone(dice)) : null;
     const dye = twin ? twin.dye : ownDye;
     const shape = cloth.bounds.width / cloth.bounds.height;
     const height = length * (isEven ? 1 : dice.within(0.85, 1.1) * (0.8 / shape) ** 0.5);
@@ -116,9 +115,9 @@ export function randomRail(size: Size, stock: Stock, dice: Dice): Rail {
   if (hasHangers)
     bar(scene, [railAt(0), railAt(size.width)], length * dice.within(0.01, 0.04), metal, 0.3);
 
+  const [rise, thickness] = [dice.within(0.2, 0.6), length * dice.within(0.008, 0.04)];
   const paintHanger = ({ top, width }: Hanging, fall: number) => {
-    const neck = { x: top.x, y: (top.y * 2 + railAt(top.x).y) / 3 };
-    const thickness = length * dice.within(0.008, 0.028);
+    const neck = { x: top.x, y: mix(top.y, railAt(top.x).y, rise) };
     bar(scene, [railAt(top.x + dice.around(3)), neck], length * 0.006, metal);
     for (const way of how === 'edgeOn' ? [dice.around(0.5)] : [-1, 1]) {
       const tip = { x: top.x + way * width * 0.24, y: top.y + length * fall };

@@ -1,5 +1,4 @@
-import type { Rgb } from '../../src/pose/face';
-import type { Picture } from '../../src/raster';
+import type { Picture, Rgb } from '../../src/raster';
 import type { Dice } from '../common/dice';
 import { clouds } from '../garment/photograph';
 import { anyTone, darkTone, near, paleTone, skinTone as woodTone } from '../person/palette';
@@ -24,17 +23,19 @@ function paper({ view }: Scene, strip: Picture, dice: Dice): void {
 /** What is behind a rail: a wall with doors, posts, shelves and drawers. */
 export function paintRoom(scene: Scene, wall: Rgb, surroundings: Picture[], dice: Dice): void {
   const { width, height } = scene.view;
-  if (dice.chance(0.22)) paper(scene, dice.pick(surroundings), dice);
+  if (dice.chance(0.16)) paper(scene, dice.pick(surroundings), dice);
   else for (let pixel = 0; pixel < width * height; pixel++) dab(scene, pixel, wall, 1);
 
-  const furniture = dice.chance(0.5) ? wall : furnitureTone(dice);
+  const furniture = dice.chance(0.7) ? wall : furnitureTone(dice);
   const tone = (): Rgb => {
     const light = dice.chance(0.15) ? dice.within(0.1, 0.6) : dice.within(0.7, 1.15);
-    const [red, green, blue] = dice.chance(0.8) ? near(furniture, 0.02, dice) : furnitureTone(dice);
+    const [red, green, blue] = dice.chance(0.93)
+      ? near(furniture, 0.02, dice)
+      : furnitureTone(dice);
     return [red * light, green * light, blue * light];
   };
-  const thickness = () => 0.5 + dice.roll() ** 3 * width * 0.5;
-  for (let count = dice.chance(0.3) ? 0 : dice.whole(2, 14); count > 0; count--) {
+  const thickness = () => 0.5 + dice.roll() ** 5 * width * 0.45;
+  for (let count = dice.chance(0.4) ? 0 : dice.whole(1, 11); count > 0; count--) {
     const [x, y] = [dice.within(0, width), dice.within(0, height)];
     const reach = width * (dice.chance(0.6) ? 2 : dice.within(0.15, 0.6));
     const [across, down] = dice.chance(0.55) ? [dice.around(0.06), 1] : [1, dice.around(0.7)];

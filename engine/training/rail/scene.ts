@@ -1,6 +1,5 @@
 import { mix, type Point } from '../../src/geometry';
-import type { Rgb } from '../../src/pose/face';
-import type { Mask, Picture } from '../../src/raster';
+import type { Mask, Picture, Rgb } from '../../src/raster';
 
 /** A picture being painted from back to front, and which piece shows at each pixel (0 for none). */
 export interface Scene {

@@ -2,6 +2,7 @@
 
 import sys
 from argparse import ArgumentParser
+from collections import deque
 from collections.abc import Iterator
 
 import torch
@@ -24,10 +25,14 @@ def build() -> nn.Module:
 
 
 def read_batches() -> Iterator[tuple[Tensor, Tensor]]:
+    """Painting costs half as much as learning, so each batch comes round again, mirrored."""
+    earlier: deque[Tensor] = deque()
     while True:
         data = bytearray(sys.stdin.buffer.read(BATCH * 6 * SIDE * SIDE))
-        planes = torch.frombuffer(data, dtype=torch.uint8).view(BATCH, -1, SIDE, SIDE)
-        yield planes[:, :3].float().div_(255), planes[:, 3:]
+        fresh = torch.frombuffer(data, dtype=torch.uint8).view(BATCH, -1, SIDE, SIDE)
+        earlier.append(fresh)
+        for planes in [fresh, earlier.popleft().flip(3)] if len(earlier) > 50 else [fresh]:
+            yield planes[:, :3].float().div_(255), planes[:, 3:]
 
 
 def edges_of(pieces: Tensor) -> Tensor:

@@ -30,9 +30,10 @@ export function WardrobeBrowser({ garments, browsing, onChange, empty }: Props) 
   const { segment, category, order } = browsing;
   const all = useMemo(() => inSegment(garments, segment), [garments, segment]);
   const shown = useMemo(() => browse(all, browsing), [all, browsing]);
+  const showsAll = segment === 'owned' && shown.length === all.length;
   const pending = useMemo(
-    () => additions.filter(({ status }) => segment === 'owned' && status !== 'added').reverse(),
-    [additions, segment],
+    () => (showsAll ? additions.filter(({ status }) => status === 'waiting').reverse() : []),
+    [additions, showsAll],
   );
   const isBare = all.length + pending.length === 0;
   if (isBare && segment === 'owned' && garments.length === 0) return empty;

@@ -4,15 +4,15 @@ export const scan = {
     drawing: 'A phone moving along a rail of clothes',
     spread: {
       title: 'Turn pieces to face you',
-      body: 'Those can be tried on at once. Pieces seen from the side are added too, and need a photo later.',
+      body: 'Any seen from the side are added too, but need a photo before a try-on.',
     },
     frame: {
       title: 'Step back, in good light',
-      body: 'Keep everything from hanger to hem in the picture.',
+      body: 'Show each piece from hanger to hem.',
     },
     sweep: {
       title: 'Sweep slowly, one way',
-      body: 'Walk the phone along the rail, for up to {{videoSeconds}} seconds.',
+      body: 'Film for up to {{videoSeconds}} seconds.',
     },
   },
   privacy: 'The video is deleted once it has been analysed.',

@@ -1,7 +1,15 @@
 import { greatest, least, max, min, quantile } from 'd3-array';
 import sharp from 'sharp';
 import { SIDES, subtract, type Side } from '../geometry';
-import { blankMask, blankPicture, maskWhere, toMask, toPicture, toSharp } from '../raster';
+import {
+  blankMask,
+  blankPicture,
+  maskWhere,
+  resizeMask,
+  toMask,
+  toPicture,
+  toSharp,
+} from '../raster';
 import type { Box, Mask, Picture } from '../raster';
 import type { Track } from './follow';
 import type { Sighting } from './sightings';
@@ -10,12 +18,15 @@ import type { Sighting } from './sightings';
 export interface CloseUp {
   picture: Picture;
   mask: Mask;
+  neighbours: Mask;
+  /** The share of its sides that touches other pieces. */
+  crowding: number;
   /** False where the piece runs out of the picture. */
   isWhole: boolean;
 }
 
 /** In the view's pixels. */
-const MARGIN = 8;
+const MARGIN = 14;
 
 /** How much of a side of the frame a piece runs into, as a share of the piece's own extent. */
 function cutAt({ frame: { labels }, label, bounds }: Sighting, side: Side | 'top' | 'bottom') {
@@ -68,14 +79,27 @@ function boxAround(sightings: Sighting[]): Box {
 }
 
 async function atFullSize({ frame: { path, labels }, label }: Sighting) {
-  const own = maskWhere(labels, pixel => labels.data[pixel] === label);
-  const [picture, soft] = await Promise.all([toPicture(sharp(path)), toMask(toSharp(own).blur(1))]);
-  return {
-    picture,
-    mask: await toMask(
-      toSharp(soft).resize(picture.width, picture.height, { fit: 'fill', kernel: 'linear' }),
-    ),
+  const picture = await toPicture(sharp(path));
+  const enlarged = async (holds: (other: number) => boolean) => {
+    const hard = maskWhere(labels, pixel => holds(labels.data[pixel]));
+    return resizeMask(await toMask(toSharp(hard).blur(1)), picture);
   };
+  const [mask, neighbours] = await Promise.all([
+    enlarged(other => other === label),
+    enlarged(other => other !== label && other !== 0),
+  ]);
+  return { picture, mask, neighbours };
+}
+
+function crowdingOf({ frame: { labels }, label }: Sighting): number {
+  let [outline, shared] = [0, 0];
+  labels.data.forEach((here, pixel) => {
+    const next = labels.data[pixel + 1];
+    if ((here === label) === (next === label)) return;
+    outline++;
+    if (here > 0 && next > 0) shared++;
+  });
+  return shared / outline || 0;
 }
 
 /** Copies a raster on to another, whose corner lies at `left` and `top` of the first. */
@@ -104,14 +128,15 @@ export async function closeUpOf(track: Track): Promise<CloseUp> {
   const down = layers[0].picture.height / best.frame.view.height;
   const box = boxAround(sightings);
   const size = { width: Math.floor(box.width * across), height: Math.floor(box.height * down) };
-  const [picture, mask] = [blankPicture(size), blankMask(size)];
+  const [picture, mask, neighbours] = [blankPicture(size), blankMask(size), blankMask(size)];
 
   for (const [index, { frame }] of [...sightings.entries()].reverse()) {
     const { x, y } = subtract(frame.origin, best.frame.origin);
     const [left, top] = [Math.floor((box.left - x) * across), Math.floor((box.top - y) * down)];
     paste(layers[index].picture, picture, left, top);
     paste(layers[index].mask, mask, left, top);
+    paste(layers[index].neighbours, neighbours, left, top);
   }
   const isWhole = ends.length === SIDES.length && cutAt(best, 'top') + cutAt(best, 'bottom') < 0.3;
-  return { picture, mask, isWhole };
+  return { picture, mask, neighbours, isWhole, crowding: crowdingOf(best) };
 }

@@ -1,9 +1,10 @@
-import { greatestIndex, sum } from 'd3-array';
-import { analyseMasked, describeGarment, type GarmentAnalysis } from '../garment';
+import { maxIndex, sum } from 'd3-array';
+import { analyseMasked, describeGarment, strictEmbedding, type GarmentAnalysis } from '../garment';
 import { cropped, cutOut } from '../garment/cutout/placed';
 import { refineMask } from '../garment/cutout/refine';
+import { salientMask } from '../garment/cutout/saliency';
 import { asOnePart } from '../garment/readLoose';
-import { resizeMask, toPicture, toSharp } from '../raster';
+import { areaOf, INSIDE, maskWhere, resizeMask, toPicture, toSharp, type Mask } from '../raster';
 import { closeUpOf, type CloseUp } from './closeUp';
 import type { Track } from './follow';
 import { HUNG_CATEGORIES } from './vocabulary';
@@ -13,7 +14,8 @@ export interface ScannedPiece extends GarmentAnalysis {
   needsFrontPhoto: boolean;
 }
 
-const LEAST_SHOWN = 0.8;
+/** How much of its front a piece must show: where it hangs free, and where others may cover it. */
+const LEAST_SHOWN = { free: 0.5, crowded: 0.8 };
 const OUTLINE_SIDE = 512;
 
 /** Larger sightings count for more. */
@@ -21,19 +23,36 @@ function weighed(track: Track, valueOf: (sighting: Track[number]) => number): nu
   return sum(track, seen => seen.area * valueOf(seen)) / sum(track, ({ area }) => area);
 }
 
-/** A sliver would pass for a tie or a scarf, so the rail network says what kind of thing it is. */
+/** U²-Net outlines a whole garment more finely, so long as it has picked the same one. */
+async function readFront({ picture, mask, neighbours }: CloseUp): Promise<GarmentAnalysis> {
+  const salient = await salientMask(picture);
+  neighbours.data.forEach((cover, pixel) => (salient.data[pixel] *= 1 - cover / 255));
+  const both = areaOf(
+    maskWhere(mask, pixel => Math.min(mask.data[pixel], salient.data[pixel]) >= INSIDE),
+  );
+  const agrees = both > 0.92 * areaOf(mask) && both > 0.6 * areaOf(salient);
+  return analyseMasked(picture, agrees ? salient : mask);
+}
+
+/** A sliver would pass for a tie or a scarf, so there the rail network says what kind it is. */
 async function readGlimpse(track: Track, { picture, mask }: CloseUp): Promise<GarmentAnalysis> {
-  const scores = HUNG_CATEGORIES.map((_, i) => weighed(track, seen => seen.categoryScores[i]));
-  const category = HUNG_CATEGORIES[greatestIndex(scores) ?? 0];
   const small = await toPicture(
     toSharp(picture).resize(OUTLINE_SIDE, OUTLINE_SIDE, { fit: 'inside' }),
   );
   const outline = await refineMask(small, await resizeMask(mask, small));
   const { cutout } = cropped(await cutOut(picture, outline.mask));
-  const description = await describeGarment(cutout, { category });
+
+  const scores = HUNG_CATEGORIES.map((_, i) => weighed(track, seen => seen.categoryScores[i]));
+  const isSliver = cutout.width < 0.36 * cutout.height;
+  const unaided = isSliver ? null : await describeGarment(cutout);
+  const description =
+    unaided && HUNG_CATEGORIES.includes(unaided.category)
+      ? unaided
+      : await describeGarment(cutout, { category: HUNG_CATEGORIES[maxIndex(scores)] });
+  const { category, subtype, embedding } = description;
   return {
-    description,
-    reading: { category, subtype: description.subtype, cutout, ...asOnePart(cutout), worn: null },
+    description: { ...description, embedding: isSliver ? strictEmbedding(embedding) : embedding },
+    reading: { category, subtype, cutout, ...asOnePart(cutout), worn: null },
     photoMask: outline.mask,
     handles: {},
     wornPieces: [],
@@ -43,9 +62,8 @@ async function readGlimpse(track: Track, { picture, mask }: CloseUp): Promise<Ga
 
 export async function readPiece(track: Track): Promise<ScannedPiece> {
   const closeUp = await closeUpOf(track);
-  const facesCamera = closeUp.isWhole && weighed(track, ({ shown }) => shown) > LEAST_SHOWN;
-  const analysis = await (facesCamera
-    ? analyseMasked(closeUp.picture, closeUp.mask)
-    : readGlimpse(track, closeUp));
+  const leastShown = LEAST_SHOWN[closeUp.crowding < 0.1 ? 'free' : 'crowded'];
+  const facesCamera = closeUp.isWhole && weighed(track, ({ shown }) => shown) > leastShown;
+  const analysis = await (facesCamera ? readFront(closeUp) : readGlimpse(track, closeUp));
   return { ...analysis, needsFrontPhoto: analysis.placement === 'undrawable' };
 }

@@ -48,6 +48,9 @@ export function embeddingOf(likeness: number[], shades: Shade[]): number[] {
   ];
 }
 
+/** Slivers of cloth all look alike, so without the constant share only a near copy matches. */
+export const strictEmbedding = (embedding: number[]): number[] => embedding.with(-1, 0);
+
 /** The cosine between two embeddings. */
 export function similarity(one: readonly number[], other: readonly number[]): number {
   return sum(one, (value, i) => value * other[i]) / (Math.hypot(...one) * Math.hypot(...other));

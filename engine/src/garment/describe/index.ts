@@ -1,4 +1,4 @@
 export { colourName } from './colourNames';
 export { describeGarment, type GarmentDescription } from './describeGarment';
-export { similarity } from './embedding';
+export { similarity, strictEmbedding } from './embedding';
 export type { Hints } from './recognise';

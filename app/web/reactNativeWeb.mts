@@ -48,7 +48,8 @@ const platform: Plugin = {
     optimizeDeps: {
       rolldownOptions: { moduleTypes, resolve: { extensions }, plugins: [emptyDeclarations] },
     },
-    build: { rolldownOptions: { moduleTypes } },
+    // Expo uses eval only on paths that the preview never takes.
+    build: { rolldownOptions: { moduleTypes, checks: { eval: false } } },
   }),
 };
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView } from 'react-native';
+import { Keyboard, Modal, ScrollView } from 'react-native';
 import { create } from 'zustand';
 import { overPhoto, radius, shadow, space, themedStyles } from '@/theme';
 import { Button } from './Button';
@@ -27,6 +27,7 @@ function answer(confirmed: boolean) {
 /** Asks in the one `DialogHost`, and resolves to whether the user agreed. */
 export function ask(question: Question): Promise<boolean> {
   answer(false);
+  Keyboard.dismiss();
   return new Promise(resolve => useDialog.setState({ question, resolve }));
 }
 

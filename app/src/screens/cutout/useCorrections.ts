@@ -1,4 +1,4 @@
-import type { Corrections, Garment, HandleName, Handles, WornPiece } from '@hemline/domain';
+import type { Corrections, Garment, HandleName, WornPiece } from '@hemline/domain';
 import { useState } from 'react';
 import type { Spot } from '@/components';
 import { useCutoutPreview } from '@/queries/garments';

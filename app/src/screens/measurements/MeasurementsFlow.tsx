@@ -14,7 +14,7 @@ import { MeasurementsForm } from './MeasurementsForm';
 import { useMeasurementsForm } from './useMeasurementsForm';
 
 interface Props {
-  header: ReactNode;
+  renderHeader: (unsaved: boolean) => ReactNode;
   /** Begins by offering an estimate, even where measurements are saved. */
   fromNewPhoto?: boolean;
   onSaved: () => void;
@@ -25,14 +25,14 @@ export function MeasurementsFlow(props: Props) {
   const query = useMeasurements();
   if (query.data !== undefined) return <Steps {...props} saved={query.data} />;
   return (
-    <Screen testID="state-screen" layout="fill" header={props.header}>
+    <Screen testID="state-screen" layout="fill" header={props.renderHeader(false)}>
       <QueryState query={query} />
     </Screen>
   );
 }
 
 function Steps({
-  header,
+  renderHeader,
   fromNewPhoto,
   onSaved,
   saved,
@@ -43,6 +43,7 @@ function Steps({
   const [askingHeight, setAskingHeight] = useState(fromNewPhoto ?? !saved);
   const saving = useSaveMeasurements();
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const header = renderHeader(form.formState.isDirty);
 
   const startEstimate = (photoId: string) => {
     saving.reset();

@@ -67,7 +67,7 @@ export function MeasurementsForm({ control, estimate, onEstimate }: Props) {
       )}
       {onEstimate && (
         <Button
-          kind="quiet"
+          kind="outline"
           compact
           label={t('height.estimate')}
           testID="measurements-estimate"

@@ -7,7 +7,7 @@ export function MeasurementsScreen({ navigation, route }: ScreenProps<'Measureme
   const { t } = useTranslation('measurements');
   return (
     <MeasurementsFlow
-      header={<Header title={t('title')} onBack={() => navigation.goBack()} />}
+      renderHeader={() => <Header title={t('title')} onBack={() => navigation.goBack()} />}
       fromNewPhoto={route.params?.fromNewPhoto}
       onSaved={() => {
         showToast(t('form.saved'));

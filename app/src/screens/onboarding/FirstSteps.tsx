@@ -7,6 +7,7 @@ import { changeDeviceRecord } from '@/stores/deviceRecord';
 import { margin, radius, space, themedStyles } from '@/theme';
 import { MeasurementsFlow } from '../measurements/MeasurementsFlow';
 import { PhotoFlow } from '../photo/PhotoFlow';
+import { leaveIfAgreed } from '../shared/useLeaveGuard';
 
 const STEPS = [1, 2];
 
@@ -18,11 +19,19 @@ export function FirstPhotoScreen({ navigation }: ScreenProps<'FirstPhoto'>) {
 }
 
 export function FirstMeasurementsScreen({ navigation }: ScreenProps<'FirstMeasurements'>) {
-  const header = <StepHeader step={2} onBack={() => navigation.popTo('FirstPhoto')} />;
-  return <MeasurementsFlow header={header} fromNewPhoto onSaved={finish} />;
+  const renderHeader = (unsaved: boolean) => (
+    <StepHeader step={2} unsaved={unsaved} onBack={() => navigation.popTo('FirstPhoto')} />
+  );
+  return <MeasurementsFlow renderHeader={renderHeader} fromNewPhoto onSaved={finish} />;
 }
 
-function StepHeader({ step, onBack }: { step: number; onBack?: () => void }) {
+interface HeaderProps {
+  step: number;
+  unsaved?: boolean;
+  onBack?: () => void;
+}
+
+function StepHeader({ step, unsaved, onBack }: HeaderProps) {
   const { t } = useTranslation('onboarding');
   const styles = useStyles();
   return (
@@ -36,7 +45,7 @@ function StepHeader({ step, onBack }: { step: number; onBack?: () => void }) {
             compact
             label={t('later')}
             testID="onboarding-later"
-            onPress={finish}
+            onPress={unsaved ? () => void leaveIfAgreed(finish) : finish}
           />
         }
       />

@@ -38,18 +38,16 @@ function Tag(props: { x: number; y: number; width: number; text: string; chosen?
   const { x, y, width, text, chosen } = props;
   const { ink, onInk, thumb, thread } = useColours();
   return (
-    <G>
+    <G transform={`translate(${x} ${y})`}>
       <Rect
-        x={x - width / 2}
-        y={y - 15}
+        transform={`translate(${-width / 2} -15)`}
         width={width}
         height={30}
         rx={15}
         fill={chosen ? thread : thumb}
       />
       <Text
-        x={x}
-        y={y + 5}
+        transform="translate(0 5)"
         textAnchor="middle"
         fontFamily={type.label.fontFamily}
         fontSize={15}

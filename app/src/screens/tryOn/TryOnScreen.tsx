@@ -12,6 +12,7 @@ import { CreditBalance } from '../shared/CreditBalance';
 import { ConnectionNotice, FailureNotice } from '../shared/FailureNotice';
 import { QueryStateScreen } from '../shared/QueryState';
 import { useTryOnTerms } from '../shared/useTryOnTerms';
+import { AssumedHeightNotice } from './AssumedHeightNotice';
 import { Pairing } from './Pairing';
 import { PiecePicker } from './PiecePicker';
 import { PieceRow } from './PieceRow';
@@ -39,8 +40,9 @@ export function TryOnScreen({ navigation, route }: ScreenProps<'TryOn'>) {
   const header = (
     <Header title={t('title')} onBack={() => navigation.goBack()} trailing={<CreditBalance />} />
   );
-  if (sent !== null)
+  if (sent !== null) {
     return <TryOnProgress header={header} uri={photo?.uri} sent={sent} stage={null} />;
+  }
 
   const toggle = (piece: Garment) => {
     submission.reset();
@@ -107,6 +109,7 @@ export function TryOnScreen({ navigation, route }: ScreenProps<'TryOn'>) {
             />
           )}
         </Stack>
+        {photo && <AssumedHeightNotice />}
       </Stack>
       <PiecePicker
         open={picking}

@@ -101,6 +101,13 @@ test('with no credits the photo is not sent', async () => {
   expect(submit).not.toHaveBeenCalled();
 });
 
+test('without a height, it says which one the lengths are drawn for', async () => {
+  await openTryOn();
+  expect(await screen.findByTestId('try-on-height')).toHaveTextContent(/170 cm/);
+  await press('try-on-height-action');
+  expect(await screen.findByText('How tall are you?')).toBeOnTheScreen();
+});
+
 test('offline, it needs a connection', async () => {
   await openTryOn();
   phone.setOnline(false);

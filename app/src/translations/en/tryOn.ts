@@ -19,6 +19,7 @@ export const tryOn = {
     adjust: 'Adjust the cut-out of {{name}}',
     remove: 'Remove {{name}}',
   },
+  height: { assumed: 'Lengths are drawn for a height of {{height}}.', add: 'Add yours' },
   add: {
     action: 'Add more pieces',
     body: 'A whole outfit costs the same as one piece.',

@@ -1,12 +1,16 @@
-import { blankMask, blur, type Picture } from '../raster';
+import memoize from 'memoize';
+import { Part } from '../garment/reading';
+import type { Picture } from '../raster';
 import { checkChanged, checkDrape } from './check';
 import { describeFit } from './drape/fit';
+import type { Behind } from './mesh';
 import { putOn } from './outfit';
 import { canvasOver, layPatch } from './paint/canvas';
-import { layDown, SHADOW_CM, type Surroundings } from './paint/composite';
+import { layDown, SHADOW_CM } from './paint/composite';
 import { fabricOf } from './paint/fabric';
-import { inFrontOf } from './paint/front';
+
 import { coverageOf, drawPanel } from './paint/layer';
+import { surroundingsOf } from './paint/surroundings';
 import type { Piece, Render } from './request';
 import { planChange } from './undress/plan';
 import { undress } from './undress/undress';
@@ -20,17 +24,22 @@ export async function dressWearer(
   zoom: number,
 ): Promise<Render> {
   const { stage, body, light } = wearer;
-  const { pixelsPerCm } = body;
+
   const canvas = canvasOver(photo, stage.origin, zoom);
   const outfit = putOn(pieces, wearer);
-  const shadowReach = SHADOW_CM * pixelsPerCm;
-  const layers = await Promise.all(
-    outfit.map(async ({ piece, panels, scale }) => {
-      const fabric = await fabricOf(piece.garment, scale * zoom * (0.4 + light.sharpness));
-      return panels.map(panel => drawPanel(panel, fabric, light, canvas, 1.5 * shadowReach));
-    }),
-  );
-  const covered = coverageOf(layers.flat(), canvas, stage.photo);
+
+  const drawn = outfit.flatMap(({ piece, panels, scale }) => {
+    const without = (part: Part) =>
+      fabricOf(piece.garment, scale * zoom * (0.4 + light.sharpness), part);
+    const outside = without(Part.innerBack);
+    return panels.map(async panel => {
+      const fabric = await (panel.part === Part.innerBack ? without(Part.none) : outside);
+      return drawPanel(panel, fabric, light, canvas, 1.5 * SHADOW_CM * body.pixelsPerCm);
+    });
+  });
+  const layers = await Promise.all(drawn);
+  const outer = layers.filter(({ panel }) => panel.behind !== 'person');
+  const covered = coverageOf(outer, canvas, stage.photo);
   for (const { draped, piece } of outfit) {
     if (draped) checkDrape(draped, piece.garment.parts, body, covered);
   }
@@ -38,26 +47,8 @@ export async function dressWearer(
   const undressed = undress(wearer, planChange(outfit, wearer, covered), covered);
   layPatch(canvas, undressed.patch);
 
-  const known = new Map<number | null, Surroundings>();
-  /** With no `armsFrom`, nothing is in front. */
-  const surroundingsOf = (armsFrom: number | null) => {
-    const inFront = armsFrom === null ? blankMask(covered) : inFrontOf(wearer, undressed, armsFrom);
-    return {
-      beneath: undressed.person,
-      inFront,
-      overhang: blur(inFront, shadowReach),
-      pixelsPerCm,
-    };
-  };
-  outfit.forEach(({ piece }, i) => {
-    const onHead = ['hat', 'glasses'].includes(piece.garment.subtype);
-    for (const layer of layers[i]) {
-      const armsFrom = onHead ? null : layer.panel.armsFrom;
-      const surroundings = known.get(armsFrom) ?? surroundingsOf(armsFrom);
-      known.set(armsFrom, surroundings);
-      layDown(canvas, layer, surroundings);
-    }
-  });
+  const surroundings = memoize((behind: Behind) => surroundingsOf(wearer, undressed, behind));
+  for (const layer of layers) layDown(canvas, layer, surroundings(layer.panel.behind));
   checkChanged(canvas, body);
 
   const fits = pieces.map(piece => {

@@ -19,12 +19,14 @@ export interface Vertex extends Point {
 /** A grid of vertices, row by row. */
 export type Mesh = Vertex[][];
 
+/** What hides a panel. A number means the head, and the arms from that share of their length on. */
+export type Behind = 'nothing' | 'head' | number | 'person';
+
 /** One piece of cloth. */
 export interface Panel {
   part: Part;
   mesh: Mesh;
-  /** From this share of their length on, the arms are in front of it. */
-  armsFrom: number;
+  behind: Behind;
 }
 
 export function meshOver(
@@ -34,6 +36,3 @@ export function meshOver(
 ): Mesh {
   return rows.map(row => columns.map(column => vertexAt(row, column)));
 }
-
-/** The `armsFrom` of a panel that nothing of the arm or hand hides. */
-export const OVER_ARMS = 2;

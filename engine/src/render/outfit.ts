@@ -1,7 +1,7 @@
 import type { Category, Subtype } from '@hemline/domain';
 import { max, sort } from 'd3-array';
 import type { GarmentReading } from '../garment/reading';
-import { OUTWARD, pairOf } from '../geometry';
+import { OUTWARD, pairOf, SIDES } from '../geometry';
 import type { Flanks } from './body/trunk';
 import { middleAt } from './body/trunk';
 import { drapeSkirt, drapeTrousers } from './drape/bottoms';
@@ -75,5 +75,5 @@ function drape({ garment, size }: Piece, { body }: Wearer, beneath: Flanks): Dra
 function withoutHiddenSleeves(worn: Worn, outer: Worn[]): Worn {
   const sleeves = worn.draped?.sleeves ?? 0;
   const hidden = sleeves > 0 && outer.some(({ draped }) => (draped?.sleeves ?? 0) > sleeves * 0.9);
-  return hidden ? { ...worn, panels: worn.panels.slice(0, 1) } : worn;
+  return hidden ? { ...worn, panels: worn.panels.slice(0, -SIDES.length) } : worn;
 }

@@ -30,16 +30,16 @@ export function studyWearer(person: PersonReading, known: KnownBody): Wearer {
   const body = modelBody(stage, known);
   const light = readLight(stage, body);
   const figure = drawFigure(stage.photo, body);
-  const head = findHead(stage, body);
+  const complexion = readComplexion(stage, body, light);
   return {
     stage,
     body,
     light,
     figure,
-    head,
-    arms: findArms(stage, body, figure),
+    head: findHead(stage, body),
+    arms: findArms(stage, body, figure, complexion.tone),
     held: findHeld(stage, body),
     oldClothes: readOldClothes(stage, body),
-    complexion: readComplexion(stage, body, light),
+    complexion,
   };
 }

@@ -49,7 +49,7 @@ export function fitFlanks(
       return [y, spine(y) + OUTWARD[side] * (seen ?? usual)];
     });
     const toArm = Math.abs(pointAt(arms[side].inner, ARMPIT_SHARE).x - spine(levels.armpit));
-    const armpit = spine(levels.armpit) + OUTWARD[side] * clamp(toArm, chest * 0.9, chest * 1.12);
+    const armpit = spine(levels.armpit) + OUTWARD[side] * clamp(toArm, chest * 0.78, chest * 1.12);
     return curveThrough([[levels.armpit, armpit], ...knots]);
   });
 }

@@ -74,7 +74,7 @@ export function drapeTrousers(
       warp,
       limb,
       pixelsPerCm,
-      armsFrom,
+      behind: armsFrom,
       seam: {
         outer: { x: pattern.seams[side](shape.crotch.y), y: shape.crotch.y },
         inner: shape.crotch,

@@ -1,12 +1,12 @@
 import type { SizeToDraw } from '@hemline/domain';
 import { mean } from 'd3-array';
-import type { GarmentReading, TorsoShape } from '../../garment/reading';
+import { Part, type GarmentReading, type TorsoShape } from '../../garment/reading';
 import { clamp, curveThrough, distance, evenSteps, lengthOf, mix, pairOf } from '../../geometry';
 import { SIDES, splineThrough, type Curve } from '../../geometry';
 import type { Body } from '../body/body';
 import { shareAtLevel } from '../body/limbs';
 import { ARMPIT_SHARE, type Flanks } from '../body/trunk';
-import { OVER_ARMS } from '../mesh';
+import type { Panel } from '../mesh';
 import { cutToSize, type Cut } from './cut';
 import type { Draped } from './draped';
 import { readPattern, type Pattern } from './pattern';
@@ -47,7 +47,8 @@ export function drapeTop(
     return (row: number) => (row < armpit.y ? armhole(row) : pattern.seams[side](row));
   });
   const armsFrom = Math.max(ARMPIT_SHARE, Math.min(sleeves - 0.08, 0.5));
-  const panels = [sewTrunk(trunk, body, { cutout, warp, edges, end: cutout.height + 2, armsFrom })];
+  const front = sewTrunk(trunk, body, { cutout, warp, edges, end: cutout.height + 2, armsFrom });
+  const panels = yoke.standsUp ? [liningOf(front, pattern.top), front] : [front];
 
   const stretch = stretchOf(trunk, pattern.seamTop, pattern.hem);
   const { cuffs } = shape;
@@ -67,11 +68,21 @@ export function drapeTop(
         lead: yoke.leads[side],
         reach: { outerFrom: 0, innerFrom, to: sleeves },
         widthScale: cut.cmPerPixel * pixelsPerCm * cut.grade * clamp(stretch, 0.68, 0.95),
-        armsFrom: OVER_ARMS,
+        behind: 'head',
       }),
     );
   }
   return { panels, cut, outline, hem: trunk.rowY(pattern.hem), sleeves };
+}
+
+/** The inside of a hood or collar, which lies behind the neck. */
+function liningOf({ mesh }: Panel, lastRow: number): Panel {
+  const rows = mesh.slice(0, mesh.findIndex(([{ v }]) => v > lastRow) + 3);
+  return {
+    part: Part.innerBack,
+    mesh: rows.map(row => row.map(vertex => ({ ...vertex, relief: -0.15, lift: 0 }))),
+    behind: 'person',
+  };
 }
 
 /** Spaces the rows by the cut, then eases the armholes to just under the wearer's arms. */

@@ -120,7 +120,7 @@ export function sewTrunk({ pattern, cut, outline }: Trunk, body: Body, sewing: S
       lift: 1,
     };
   });
-  return { part: Part.body, mesh, armsFrom };
+  return { part: Part.body, mesh, behind: armsFrom };
 }
 
 /** How much wider than tall the cloth between two rows is drawn, against its photo. */

@@ -4,7 +4,7 @@ import { mix, OUTWARD, pointAt, respace, scale, smoothPath, smoothstep } from '.
 import { dot, subtract, type Path, type Point, type Side, type Warp } from '../../geometry';
 import type { Mask } from '../../raster';
 import type { Limb } from '../body/limbs';
-import { meshOver, type Panel } from '../mesh';
+import { meshOver, type Behind, type Panel } from '../mesh';
 import { jointCreases } from './folds';
 import { traceEdges } from './pattern';
 import { CLOTH_CM } from './trunk';
@@ -26,7 +26,7 @@ export interface Tube {
   /** Photo pixels of drawn width to each pixel of width in the cut-out. */
   widthScale: number;
   pixelsPerCm: number;
-  armsFrom: number;
+  behind: Behind;
 }
 
 const STEPS = evenSteps(0, 1, 61);
@@ -63,7 +63,7 @@ export function sewTube(tube: Tube): Panel {
       lift: free,
     };
   });
-  return { part, mesh, armsFrom: tube.armsFrom };
+  return { part, mesh, behind: tube.behind };
 }
 
 /** Clings to the limb where the cloth is narrow, and hangs along the bone where it is wide. */
@@ -84,6 +84,7 @@ function hangEdge(tube: Tube, edge: keyof Cuff, widthAt: (along: number) => numb
     1,
   );
   const toSeam = subtract(tube.warp(tube.seam[edge]), path[0]);
-  const lengthCm = lengthOf(path) / pixelsPerCm;
-  return path.map((point, i) => add(point, scale(toSeam, smoothstep(24, 0, STEPS[i] * lengthCm))));
+  // However short it is, its end goes round the limb.
+  const eased = Math.min(1.3, (24 * pixelsPerCm) / lengthOf(path));
+  return path.map((point, i) => add(point, scale(toSeam, smoothstep(eased, 0, STEPS[i]))));
 }

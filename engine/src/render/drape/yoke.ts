@@ -9,6 +9,8 @@ import { CLOTH_CM, type Trunk } from './trunk';
 
 export interface Yoke {
   pins: Pin[];
+  /** Whether a hood or collar stands up, so that its inside shows beside the neck. */
+  standsUp: boolean;
   /** What is left of each shoulder's outline beyond the garment's seam, for the sleeve to follow. */
   leads: Pair<Path>;
 }
@@ -26,10 +28,11 @@ export function pinYoke(
   const lines = pairOf(side =>
     body.shoulders[side].map(({ x, y }, i, { length }) => ({
       x: x + OUTWARD[side] * CLOTH_CM * pixelsPerCm * (i / length),
-      y: y - CLOTH_CM * pixelsPerCm * (shape.cuffs ? 2 - (1.5 * i) / length : 0.5),
+      y: y - CLOTH_CM * pixelsPerCm * (shape.cuffs ? 2.5 - (2.5 * i) / length : 0.5),
     })),
   );
-  if (shape.hangsFrom === 'bust') return { pins: [], leads: pairOf(side => lines[side].slice(-2)) };
+  if (shape.hangsFrom === 'bust')
+    return { pins: [], standsUp: false, leads: pairOf(side => lines[side].slice(-2)) };
 
   const { pattern, cut, outline, rowY } = trunk;
   const trueScale = cut.cmPerPixel * pixelsPerCm;
@@ -74,6 +77,7 @@ export function pinYoke(
     to: { x: (middleOf(neck).x + middleAt(outline, body.levels.armpit)) / 2, y: rowY(row) },
   };
   return {
+    standsUp: collar > 2.5 * pixelsPerCm && shape.hangsFrom === 'shoulders',
     pins: [
       ...onShoulders,
       ...(collar > pixelsPerCm && shape.hangsFrom !== 'straps' ? aboveNeck : []),
@@ -87,8 +91,10 @@ export function pinYoke(
   };
 }
 
-/** A shoulder can sag below the straight line between its ends. */
+/** A shoulder can sag below the straight line between its ends, or bulge above it. */
 function ontoCloth(parts: Mask, { x, y }: Point): Point {
-  const rows = evenSteps(y, y + parts.width * 0.06, 20);
-  return { x, y: rows.find(row => valueAt(parts, x, row) !== Part.none) ?? y };
+  const rows = evenSteps(y - parts.width * 0.03, y + parts.width * 0.06, 30);
+  const edge = rows.findIndex(row => valueAt(parts, x, row) !== Part.none);
+  // Cloth from the first row on is a collar or a puffed sleeve, which should stand above.
+  return { x, y: edge > 0 ? rows[edge] : y };
 }

@@ -1,7 +1,7 @@
-import { Part, type GarmentReading } from '../../garment/reading';
+import type { GarmentReading, Part } from '../../garment/reading';
 import { resizePicture, type Mask, type Picture } from '../../raster';
 
-/** A garment's outside, reduced to about the size it is drawn at so that fine patterns don't shimmer. */
+/** A garment's cloth, reduced to about the size it is drawn at so that fine patterns don't shimmer. */
 export interface Fabric {
   picture: Picture;
   /** Its pixels to each pixel of the cut-out. */
@@ -9,15 +9,19 @@ export interface Fabric {
   parts: Mask;
 }
 
-export async function fabricOf({ cutout, parts }: GarmentReading, scale: number): Promise<Fabric> {
-  const outside = { ...cutout, data: cutout.data.slice() };
+export async function fabricOf(
+  { cutout, parts }: GarmentReading,
+  scale: number,
+  hidden: Part,
+): Promise<Fabric> {
+  const shown = { ...cutout, data: cutout.data.slice() };
   for (let pixel = 0; pixel < parts.data.length; pixel++) {
-    if (parts.data[pixel] === Part.innerBack) outside.data[pixel * 4 + 3] = 0;
+    if (parts.data[pixel] === hidden) shown.data[pixel * 4 + 3] = 0;
   }
   const reduce = (length: number) => Math.max(2, Math.round(length * Math.min(1, scale)));
   const size = { width: reduce(cutout.width), height: reduce(cutout.height) };
   return {
-    picture: await resizePicture(outside, size),
+    picture: await resizePicture(shown, size),
     scale: { x: size.width / cutout.width, y: size.height / cutout.height },
     parts,
   };

@@ -50,14 +50,14 @@ function placeHat(cutout: Picture, body: Body): Placed {
     { x: scale, y: tall },
     tiltOf(body),
   );
-  return { panels: [sheetOf(whole(cutout), warp)], scale };
+  return { panels: [sheetOf(whole(cutout), warp, 'nothing')], scale };
 }
 
 function placeGlasses(cutout: Picture, body: Body): Placed {
   const scale = (headWidth(body) * 0.98) / cutout.width;
   const bridge = { x: cutout.width / 2, y: cutout.height * 0.45 };
   const warp = pinnedAt(bridge, middleOf(body.pose.eye), scale, tiltOf(body));
-  return { panels: [sheetOf(whole(cutout), warp)], scale };
+  return { panels: [sheetOf(whole(cutout), warp, 'nothing')], scale };
 }
 
 /** The chain above its widest point goes behind the neck. */

@@ -1,7 +1,7 @@
 import { Part } from '../../garment/reading';
 import { add, evenSteps, rotate, type Point, type Warp } from '../../geometry';
 import type { Box } from '../../raster';
-import { meshOver, OVER_ARMS, type Panel } from '../mesh';
+import { meshOver, type Behind, type Panel } from '../mesh';
 
 /** A shoe or accessory in its place. */
 export interface Placed {
@@ -11,13 +11,13 @@ export interface Placed {
 }
 
 /** A part of the cut-out, drawn with the light it was photographed in. */
-export function sheetOf(box: Box, warp: Warp, armsFrom = OVER_ARMS): Panel {
+export function sheetOf(box: Box, warp: Warp, behind: Behind = 'head'): Panel {
   const rows = evenSteps(box.top - 1, box.top + box.height, 5);
   const columns = evenSteps(box.left - 1, box.left + box.width, 25);
   const mesh = meshOver(rows, columns, (v, u) => {
     return { ...warp({ x: u, y: v }), u, v, across: 0, inset: 1, relief: 0, lift: 0.7 };
   });
-  return { part: Part.body, mesh, armsFrom };
+  return { part: Part.body, mesh, behind };
 }
 
 /** Takes one point of the cut-out to one of the stage, scaling and turning the rest about it. */

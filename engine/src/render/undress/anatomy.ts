@@ -34,5 +34,5 @@ export function chestRelief(aside: number, belowChin: number, belowNotch: number
     (0.09 * bump(belowBone, 0.3, 0.8) - 0.12 * bump(belowBone, -1.3, 1)) * alongBone;
   const notch = -0.09 * bump(aside, 0, 1.3) * bump(belowNotch, -0.9, 1.3);
   const tendon = 0.035 * bump(aside, 1.5 - 0.4 * belowNotch, 0.9) * bump(belowNotch, -3.5, 3);
-  return underJaw + collarbone + notch + tendon + 0.06 * bump(belowNotch, 5, 6);
+  return underJaw + collarbone + notch + tendon + 0.09 * bump(belowNotch, 5, 7) * bump(aside, 5, 9);
 }

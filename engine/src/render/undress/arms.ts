@@ -1,10 +1,20 @@
-import { add, direction, distanceToPath, middleOf, pairOf, scale, SIDES } from '../../geometry';
+import {
+  add,
+  clamp,
+  direction,
+  distanceToPath,
+  middleOf,
+  pairOf,
+  scale,
+  SIDES,
+} from '../../geometry';
 import type { Pair, Side } from '../../geometry';
 import { Region } from '../../person/reading';
-import { blankMask, padBox, type Mask } from '../../raster';
+import { blankMask, boxBlur, padBox, type Mask } from '../../raster';
 import type { Body } from '../body/body';
 import type { Limb } from '../body/limbs';
 import type { Stage } from '../stage';
+import { resembles } from './complexion';
 import type { Figure } from './figure';
 import { matteAgainst, type Matted } from './matting';
 
@@ -24,7 +34,7 @@ export interface SeenArms {
 const HAND_CM = { length: 17, reach: 7, radius: 3.4 };
 const LEAST_HAND_CM2 = 22;
 
-export function findArms(stage: Stage, body: Body, figure: Figure): SeenArms {
+export function findArms(stage: Stage, body: Body, figure: Figure, skinTone: number[]): SeenArms {
   const { photo, regions, pose } = stage;
   const { pixelsPerCm, arms } = body;
   const [inset, along, core] = [
@@ -46,7 +56,12 @@ export function findArms(stage: Stage, body: Body, figure: Figure): SeenArms {
     if (region === Region.skin) {
       const onArm =
         along[pixel] > (nearerThanTrunk ? 0.1 : 0.3) && inset[pixel] > -2.5 * pixelsPerCm;
-      if (onArm) bare.data[pixel] = 255;
+      // The hem of a sleeve, and the dark inside it, are often misread as skin.
+      const atCuff = along[pixel] < sleeveEnd[sideOf(pixel)] && nearerThanTrunk;
+      const isCuff =
+        atCuff &&
+        (inset[pixel] < -0.3 * pixelsPerCm || !resembles(photo.data, pixel * 4, skinTone));
+      if (onArm) (isCuff && along[pixel] < 0.95 ? sleeves : bare).data[pixel] = 255;
     } else if (along[pixel] < sleeveEnd[sideOf(pixel)]) {
       if (region === Region.upper && nearerThanTrunk && inset[pixel] > -slack)
         sleeves.data[pixel] = 255;
@@ -58,6 +73,14 @@ export function findArms(stage: Stage, body: Body, figure: Figure): SeenArms {
     side => addHand(bare, stage, body, figure, side) > LEAST_HAND_CM2 * pixelsPerCm ** 2,
   );
   const edges = matteAgainst(photo, bare, cloth, pixelsPerCm);
+  // Stripes and frills leave a ragged edge, which the arm's smooth outline overrules.
+  const overCloth = boxBlur(cloth, pixelsPerCm).data;
+  for (let pixel = 0; pixel < inset.length; pixel++) {
+    if (overCloth[pixel] < 20 || along[pixel] > 0.95 || along[pixel] < 0.2) continue;
+    const most = 255 * clamp(inset[pixel] * 0.7 + 0.6, 0, 1);
+    const least = along[pixel] > sleeveEnd[sideOf(pixel)] ? most : 0;
+    edges.alpha.data[pixel] = clamp(edges.alpha.data[pixel], least, most);
+  }
   return { bare, edges, sleeves, sleeveEnd, inFront, sideOf };
 }
 

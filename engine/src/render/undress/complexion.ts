@@ -48,7 +48,7 @@ export function readComplexion(stage: Stage, body: Body, light: Light): Complexi
   });
   return {
     tone: CHANNELS.map(channel =>
-      mix(face[channel] * 0.94, median(sections, ({ tone }) => tone[channel]) ?? 0, 0.7 * seen),
+      mix(face[channel] * 1.02, median(sections, ({ tone }) => tone[channel]) ?? 0, 0.7 * seen),
     ),
     shadeAt: (across, relief, channel) =>
       shades[channel][Math.round((across + 1) * STEPS)] + relief * SCATTER[channel],

@@ -17,13 +17,15 @@ const STRANDS_CM = 1.2;
 
 export function findHead(stage: Stage, body: Body): Head {
   const { photo, regions } = stage;
-  const [hair, top] = [Region.hair, Region.upper].map(region =>
-    maskWhere(regions, pixel => regions.data[pixel] === region),
+  const face = findFace(stage, body);
+  const hair = maskWhere(regions, pixel => regions.data[pixel] === Region.hair);
+  const under = maskWhere(
+    regions,
+    pixel =>
+      regions.data[pixel] === Region.upper ||
+      (regions.data[pixel] === Region.skin && !face.data[pixel]),
   );
-  return {
-    face: findFace(stage, body),
-    hair: matteAgainst(photo, hair, top, STRANDS_CM * body.pixelsPerCm),
-  };
+  return { face, hair: matteAgainst(photo, hair, under, STRANDS_CM * body.pixelsPerCm) };
 }
 
 function findFace({ pose, regions }: Stage, { levels }: Body): Mask {

@@ -48,7 +48,9 @@ export function markRemoved(wearer: Wearer, plan: Plan): Mask {
   const removed = blankMask(regions);
   for (let y = 0, pixel = 0; y < regions.height; y++) {
     for (let x = 0; x < regions.width; x++, pixel++) {
-      const region = arms.bare.data[pixel] ? Region.skin : regions.data[pixel];
+      let region = regions.data[pixel];
+      if (arms.bare.data[pixel]) region = Region.skin;
+      else if (arms.sleeves.data[pixel]) region = Region.upper;
       if (region === Region.background || head.face.data[pixel] > 0) continue;
       if (rules[region](pixel, x, y)) removed.data[pixel] = 255;
     }

@@ -53,7 +53,7 @@ export function paintSkin(
     const yCm = y / pixelsPerCm;
     const mottle = 0.028 * ripple(xCm / 2.6, yCm / 4.5) + 0.014 * ripple(xCm * 1.3, yCm);
     const grain = (wearer.light.grain + 1) * speckle(x, y);
-    const remote = smoothstep(1, 12, fromTrusted[pixel] / pixelsPerCm);
+    const remote = smoothstep(1, 9, fromTrusted[pixel] / pixelsPerCm);
     for (let channel = 0, at = pixel * 4; channel < 3; channel++, at++) {
       const colour =
         remote < 1 ? mix(nearbyTone(x, y, channel), tone[channel], remote) : tone[channel];

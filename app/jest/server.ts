@@ -24,7 +24,7 @@ export const server = {
   uploads: [],
 
   put(collection, document) {
-    const stored = collection.write(document);
+    const stored = JSON.parse(JSON.stringify(collection.write(document)));
     // Read once, so that a test's invalid document fails here and not inside a listener.
     collection.read(stored);
     store(collection.name, document.id, stored);

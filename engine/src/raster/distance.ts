@@ -2,20 +2,33 @@ import { blankField, INSIDE, maskWhere, type Field, type Mask } from './raster';
 
 const FAR = 1e6;
 
-/** Each pixel's distance to the nearest one inside (or outside) the mask, by a two-pass chamfer. */
-export function distanceTo(mask: Mask, part: 'inside' | 'outside' = 'inside'): Field {
+/**
+ * Each pixel's distance to the nearest one inside (or outside) the mask, by a two-pass chamfer.
+ * Beyond `reach` it may be overstated, which saves time.
+ */
+export function distanceTo(
+  mask: Mask,
+  part: 'inside' | 'outside' = 'inside',
+  reach = Infinity,
+): Field {
   const { width, height } = mask;
   const field = blankField(mask);
   const { data } = field;
-  const [inside, outside] = part === 'inside' ? [0, FAR] : [FAR, 0];
+  data.fill(FAR);
+  const wanted = part === 'inside';
+  let [first, last] = [-1, -1];
   for (let pixel = 0; pixel < data.length; pixel++) {
-    data[pixel] = mask.data[pixel] >= INSIDE ? inside : outside;
+    if (mask.data[pixel] >= INSIDE !== wanted) continue;
+    data[pixel] = 0;
+    if (first < 0) first = pixel;
+    last = pixel;
   }
-  // Rows before the first source have nothing to learn on the way down.
-  const first = Math.floor(data.indexOf(0) / width);
   if (first < 0) return field;
-  for (let y = first; y < height; y++) sweep(data, y * width, 1, width, y > 0);
-  for (let y = height; y > 0; y--) sweep(data, y * width - 1, -1, width, y < height);
+  const top = Math.floor(first / width);
+  const bottom = Math.min(height, Math.floor(last / width + reach) + 1);
+  for (let y = top; y < bottom; y++) sweep(data, y * width, 1, width, y > 0);
+  for (let y = bottom; y > Math.max(0, top - reach); y--)
+    sweep(data, y * width - 1, -1, width, y < height);
   return field;
 }
 

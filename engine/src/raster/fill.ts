@@ -31,6 +31,9 @@ export function fillFrom(source: Picture, target: Picture, filling: Filling): vo
   };
 
   for (let line = 0; line < lines; line++) {
+    let unwanted = 0;
+    while (unwanted < length && wanted.data[line * lineStep + unwanted * step] === 0) unwanted++;
+    if (unwanted === length) continue;
     const pixelAt = (i: number) => line * lineStep + i * step;
     const isKnown = (i: number) => i >= 0 && i < length && known.data[pixelAt(i)] >= INSIDE;
     /** Maps a depth into the gap to a known pixel, going to and fro over the run beside it. */

@@ -7,19 +7,27 @@ import { dressWearer } from './dress';
 import type { FittingRoom, KnownBody } from './request';
 import { studyWearer } from './wearer';
 
+/** About four pixels to a centimetre of body. Only the new cloth gains from more. */
+const READING_HEIGHT = 864;
+
 /** Reads the person in a photo, or refuses one that is unreadable, explicit or empty. */
 export async function openFittingRoom(
   photoBytes: Uint8Array,
   known: KnownBody,
 ): Promise<FittingRoom> {
   const photo = await decodePicture(photoBytes, RENDER_SIDE.standard);
-  await assertSafe(photo);
-  const wearer = studyWearer(await readPerson(photo), known);
+  const height = Math.min(photo.height, READING_HEIGHT);
+  const small = await resizePicture(photo, {
+    width: Math.ceil((photo.width * height) / photo.height),
+    height,
+  });
+  await assertSafe(small);
+  const wearer = studyWearer(await readPerson(small), known);
   const hdPhoto = loadOnce(() => decodePicture(photoBytes, RENDER_SIDE.hd));
   return {
     async dress(pieces, quality) {
       const base = quality === 'hd' ? await hdPhoto() : photo;
-      return dressWearer(wearer, pieces, base, base.height / photo.height);
+      return dressWearer(wearer, pieces, base, base.height / height);
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { BodyMeasures } from '@hemline/domain';
 import { mean, median } from 'd3-array';
-import { add, clamp, direction, mix, OUTWARD, scale } from '../../geometry';
+import { add, between, clamp, direction, mix, OUTWARD, scale } from '../../geometry';
 import type { Point, Side } from '../../geometry';
 import { curveThrough, evenSteps, rolling, type Curve, type Knot } from '../../geometry';
 import { pointAt, smoothPath, type Path } from '../../geometry';
@@ -45,7 +45,9 @@ export function fitArm(
 ): Limb {
   const build = clamp(chestCm / 95, 0.6, 1.45);
   const radius = (share: number) => ARM_RADIUS(share) * mix(build, 1, share / 2) * pixelsPerCm;
-  return fitLimb(regions, [pose.shoulder[side], pose.elbow[side], pose.wrist[side]], side, radius);
+  // The joint is found near the top of the deltoid, where the arm has not reached its full width.
+  const root = between(pose.shoulder[side], pose.elbow[side], 0.07);
+  return fitLimb(regions, [root, pose.elbow[side], pose.wrist[side]], side, radius);
 }
 
 export function fitLeg(

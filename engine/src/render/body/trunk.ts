@@ -13,7 +13,7 @@ import type { Stature } from './stature';
 export type Flanks = Pair<Curve>;
 
 /** Where on the arm the armpit is. */
-export const ARMPIT_SHARE = 0.17;
+export const ARMPIT_SHARE = 0.15;
 
 /** Half the width seen from the front, over the circumference. */
 const HALF_WIDTH = { chest: 0.158, waist: 0.168, hip: 0.174 };

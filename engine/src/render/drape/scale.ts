@@ -8,8 +8,8 @@ import { styleOf } from './styles';
 /** A width in a product photo over its circumference: 0.5 laid flat, 0.35 on a mannequin. */
 export const WIDTH_PER_GIRTH = 0.41;
 
-/** From the shoulder joint to the wrist, as a share of height. */
-export const ARM_LENGTH = 0.315;
+/** From the deltoid to the wrist, as a share of height. */
+export const ARM_LENGTH = 0.303;
 
 /** A length in the cut-out whose size in cm is roughly known, to within a relative spread. */
 interface Clue {

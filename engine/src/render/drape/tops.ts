@@ -46,7 +46,12 @@ export function drapeTop(
     ]);
     return (row: number) => (row < armpit.y ? armhole(row) : pattern.seams[side](row));
   });
-  const armsFrom = Math.max(ARMPIT_SHARE, Math.min(sleeves - 0.08, 0.5));
+  const armholes = pairOf(side =>
+    clamp(shareAtLevel(body.arms[side].inner, warp(shape.armpit[side]).y), 0.1, 0.4),
+  );
+  const armsFrom = shape.cuffs
+    ? Math.max(armholes.left, armholes.right, Math.min(sleeves - 0.04, 0.5)) + 0.02
+    : ARMPIT_SHARE;
   const front = sewTrunk(trunk, body, { cutout, warp, edges, end: cutout.height + 2, armsFrom });
   const panels = yoke.standsUp ? [liningOf(front, pattern.top), front] : [front];
 
@@ -54,19 +59,18 @@ export function drapeTop(
   const { cuffs } = shape;
   for (const side of SIDES) {
     if (!cuffs) break;
-    const limb = body.arms[side];
-    const innerFrom = clamp(shareAtLevel(limb.inner, warp(shape.armpit[side]).y), 0.1, 0.4);
+
     panels.push(
       sewTube({
         side,
         parts,
         warp,
-        limb,
+        limb: body.arms[side],
         pixelsPerCm,
         seam: { outer: shape.shoulder[side], inner: shape.armpit[side] },
         cuff: cuffs[side],
         lead: yoke.leads[side],
-        reach: { outerFrom: 0, innerFrom, to: sleeves },
+        reach: { outerFrom: 0, innerFrom: armholes[side], to: sleeves },
         widthScale: cut.cmPerPixel * pixelsPerCm * cut.grade * clamp(stretch, 0.68, 0.95),
         behind: 'head',
       }),

@@ -2,6 +2,7 @@ import { clamp, direction, distance, dot, middleOf, mix, spanOf } from '../../ge
 import { Region } from '../../person/reading';
 import { blankMask, maskWhere, type Mask } from '../../raster';
 import type { Body } from '../body/body';
+import { ripple } from '../noise';
 import type { Stage } from '../stage';
 import { matteAgainst, type Matted } from './matting';
 
@@ -25,7 +26,21 @@ export function findHead(stage: Stage, body: Body): Head {
       regions.data[pixel] === Region.upper ||
       (regions.data[pixel] === Region.skin && !face.data[pixel]),
   );
-  return { face, hair: matteAgainst(photo, hair, under, STRANDS_CM * body.pixelsPerCm) };
+  const matted = matteAgainst(photo, hair, under, STRANDS_CM * body.pixelsPerCm);
+  thinEnds(matted.alpha, body);
+  return { face, hair: matted };
+}
+
+/** Hair ends in wisps, where its label ends in a line. */
+function thinEnds({ width, height, data }: Mask, { levels, pixelsPerCm }: Body): void {
+  for (let x = 0; x < width; x++) {
+    const wisp = (1.6 + 0.9 * ripple((x * 2.2) / pixelsPerCm, 0)) * pixelsPerCm;
+    let run = 0;
+    for (let y = Math.min(height - 1, Math.round(levels.waist)); y > levels.shoulder; y--) {
+      run = data[y * width + x] > 0 ? run + 1 : 0;
+      data[y * width + x] *= Math.min(1, run / wisp);
+    }
+  }
 }
 
 function findFace({ pose, regions }: Stage, { levels }: Body): Mask {

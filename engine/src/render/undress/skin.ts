@@ -8,6 +8,9 @@ import type { Flesh } from './figure';
 /** Old hems leave shadows on the skin beside them, which new skin fades out over. */
 const BLEND_CM = { from: 0.5, to: 3 };
 
+/** From here on, real skin says no more about the colour than the wearer's usual tone does. */
+const REMOTE_CM = 9;
+
 export interface SkinPatch {
   flesh: Flesh;
   /** How fully each pixel needs new skin. */
@@ -25,11 +28,12 @@ export function paintSkin(
   const { pixelsPerCm } = wearer.body;
   const { tone, shadeAt } = wearer.complexion;
   const [inset, across, relief] = [flesh.inset.data, flesh.across.data, flesh.relief.data];
-  const fromBared = distanceTo(bared).data;
+  const fromBared = distanceTo(bared, 'inside', REMOTE_CM * pixelsPerCm).data;
 
   const trusted = blankMask(photo);
   const unlit = blankPicture(photo);
   for (let pixel = 0; pixel < inset.length; pixel++) {
+    if (fromBared[pixel] > REMOTE_CM * pixelsPerCm) continue;
     if (real.data[pixel] === 0 || inset[pixel] < 0.4 * pixelsPerCm) continue;
     if (fromBared[pixel] < 1.6 * pixelsPerCm || !resembles(photo.data, pixel * 4, tone)) continue;
     trusted.data[pixel] = 255;
@@ -38,9 +42,10 @@ export function paintSkin(
     }
   }
   const nearbyTone = washOf(unlit, trusted, 1.2 * pixelsPerCm);
-  const fromTrusted = distanceTo(trusted).data;
+  const fromTrusted = distanceTo(trusted, 'inside', REMOTE_CM * pixelsPerCm).data;
 
   for (let pixel = 0; pixel < inset.length; pixel++) {
+    if (fromBared[pixel] > BLEND_CM.to * pixelsPerCm) continue;
     let alpha = bared.data[pixel] / 255;
     if (real.data[pixel] > 0) {
       const fade = smoothstep(BLEND_CM.to, BLEND_CM.from, fromBared[pixel] / pixelsPerCm);
@@ -53,7 +58,7 @@ export function paintSkin(
     const yCm = y / pixelsPerCm;
     const mottle = 0.028 * ripple(xCm / 2.6, yCm / 4.5) + 0.014 * ripple(xCm * 1.3, yCm);
     const grain = (wearer.light.grain + 1) * speckle(x, y);
-    const remote = smoothstep(1, 9, fromTrusted[pixel] / pixelsPerCm);
+    const remote = smoothstep(1, REMOTE_CM, fromTrusted[pixel] / pixelsPerCm);
     for (let channel = 0, at = pixel * 4; channel < 3; channel++, at++) {
       const colour =
         remote < 1 ? mix(nearbyTone(x, y, channel), tone[channel], remote) : tone[channel];

@@ -10,3 +10,11 @@ export function softMask(within: Mask, shareAt: (pixel: number) => number): Mask
   }
   return mask;
 }
+
+export function sumOf(a: Mask, b: Mask, c: Mask): Mask {
+  const sum = blankMask(a);
+  for (let pixel = 0; pixel < sum.data.length; pixel++) {
+    sum.data[pixel] = Math.min(255, a.data[pixel] + b.data[pixel] + c.data[pixel]);
+  }
+  return sum;
+}

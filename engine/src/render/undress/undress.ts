@@ -8,7 +8,7 @@ import { mendClothes } from './mend';
 import type { Plan } from './plan';
 import { markRemoved } from './removal';
 import { paintSkin } from './skin';
-import { softMask } from './softMask';
+import { softMask, sumOf } from './softMask';
 
 /** The person with the old clothes out of the way, in the stage's pixels. */
 export interface Undressed {
@@ -30,52 +30,76 @@ const FRINGE_PIXELS = 2;
 export function undress(wearer: Wearer, plan: Plan, covered: Mask): Undressed {
   const { stage, body, figure, head, arms } = wearer;
   const { photo, regions, matte } = stage;
-  const removed = markRemoved(wearer, plan);
-  const fromRemoved = distanceTo(removed).data;
   const halo = Math.max(3, HALO_CM * body.pixelsPerCm);
+  const removed = markRemoved(wearer, plan);
+  const fromRemoved = distanceTo(removed, 'inside', 2 * halo).data;
+  const erased = withFringe(wearer, fromRemoved, halo);
+  const shown = notDeepUnder(covered, erased);
+
+  const patch = { ...photo, data: photo.data.slice() };
+  fillBackdrop(patch, wearer, shown, halo);
+  const core = figure.core.inset.data;
+  const newSkin = softMask(shown, pixel => core[pixel] * 0.7 + 0.5);
+  const real = softMask(matte, pixel =>
+    Number(regions.data[pixel] === Region.skin && !arms.bare.data[pixel] && !head.face.data[pixel]),
+  );
+  paintSkin(patch, wearer, { flesh: figure.core, bared: newSkin, real });
+  mendClothes(patch, wearer, plan, { erased: shown, fromRemoved });
+
+  const realArms = softMask(arms.edges.alpha, pixel =>
+    Number(!(arms.bare.data[pixel] && removed.data[pixel])),
+  );
+  restoreFringe(patch, { ...arms.edges, alpha: realArms }, erased, covered);
+  const newArms = uncoveredArms(wearer, plan, erased);
+  if (areaOf(newArms) > 0)
+    paintSkin(patch, wearer, { flesh: figure.arms, bared: newArms, real: arms.bare });
+  if (plan.hat === 'kept') restoreFringe(patch, head.hair, erased, covered);
+  clearUnchanged(patch, photo, shown);
+
+  const untouched = softMask(matte, pixel => 1 - erased.data[pixel] / 255);
+  const keptSleeves = softMask(arms.sleeves, pixel => untouched.data[pixel] / 255);
+  const allArms = sumOf(realArms, newArms, keptSleeves);
+  const hangsOver = plan.top === 'kept' && plan.lower !== undefined;
+  return {
+    patch,
+    person: sumOf(untouched, newSkin, allArms),
+    arms: allArms,
+    overhang: hangsOver
+      ? softMask(untouched, pixel => Number(regions.data[pixel] === Region.upper))
+      : blankMask(matte),
+  };
+}
+
+/** What was removed, and the pixels round it that took some of its colour. */
+function withFringe(
+  { stage: { regions }, head }: Wearer,
+  fromRemoved: Float32Array,
+  halo: number,
+): Mask {
   const erased = blankMask(regions);
   for (let pixel = 0; pixel < fromRemoved.length; pixel++) {
     if (fromRemoved[pixel] >= halo || head.face.data[pixel] > 0) continue;
     const reach = regions.data[pixel] === Region.background ? halo : FRINGE_PIXELS;
     erased.data[pixel] = 255 * clamp(reach - fromRemoved[pixel], 0, 1);
   }
+  return erased;
+}
 
-  const patch = { ...photo, data: photo.data.slice() };
-  fillBackdrop(patch, wearer, erased, halo);
-
-  const core = figure.core.inset.data;
-  const newSkin = softMask(erased, pixel => core[pixel] * 0.7 + 0.5);
-  const real = softMask(matte, pixel =>
-    Number(regions.data[pixel] === Region.skin && !arms.bare.data[pixel] && !head.face.data[pixel]),
+/** Nothing well inside the new cloth needs painting. */
+function notDeepUnder({ width, data }: Mask, mask: Mask): Mask {
+  const [across, down] = [3, 3 * width];
+  return softMask(mask, at =>
+    Number(
+      (data[at] & data[at - across] & data[at + across] & data[at - down] & data[at + down]) < 255,
+    ),
   );
-  paintSkin(patch, wearer, { flesh: figure.core, bared: newSkin, real });
-  mendClothes(patch, wearer, plan, { erased, fromRemoved });
+}
 
-  const stays = softMask(arms.edges.alpha, pixel =>
-    Number(!(arms.bare.data[pixel] && removed.data[pixel])),
-  );
-  restoreFringe(patch, { ...arms.edges, alpha: stays }, erased, covered);
-  const newArms = uncoveredArms(wearer, plan, erased);
-  if (areaOf(newArms) > 0)
-    paintSkin(patch, wearer, { flesh: figure.arms, bared: newArms, real: arms.bare });
-  if (plan.hat === 'kept') restoreFringe(patch, head.hair, erased, covered);
-
-  const [person, allArms] = [blankMask(regions), blankMask(regions)];
-  const [before, after] = [photo, patch].map(({ data }) => new Uint32Array(data.buffer));
+function clearUnchanged(patch: Picture, photo: Picture, except: Mask): void {
+  const [before, after] = [photo, patch].map(({ data }) => new Int32Array(data.buffer));
   for (let pixel = 0; pixel < before.length; pixel++) {
-    if (before[pixel] === after[pixel] && !erased.data[pixel]) patch.data[pixel * 4 + 3] = 0;
-    const untouched = Math.min(matte.data[pixel], 255 - erased.data[pixel]);
-    const sleeve = arms.sleeves.data[pixel] && untouched;
-    allArms.data[pixel] = Math.min(255, stays.data[pixel] + sleeve + newArms.data[pixel]);
-    person.data[pixel] = Math.min(255, untouched + newSkin.data[pixel] + allArms.data[pixel]);
+    if (before[pixel] === after[pixel] && except.data[pixel] === 0) after[pixel] = 0;
   }
-  const hangsOver = plan.top === 'kept' && plan.lower !== undefined;
-  const overhang = hangsOver
-    ? softMask(matte, pixel =>
-        regions.data[pixel] === Region.upper ? 1 - erased.data[pixel] / 255 : 0,
-      )
-    : blankMask(matte);
-  return { patch, person, arms: allArms, overhang };
 }
 
 /** The stretch of each arm that the old sleeve hid and the new one does not. */

@@ -65,7 +65,7 @@ export function findArms(stage: Stage, body: Body, figure: Figure, skinTone: num
     } else if (along[pixel] < sleeveEnd[sideOf(pixel)]) {
       if (region === Region.upper && nearerThanTrunk && inset[pixel] > -slack)
         sleeves.data[pixel] = 255;
-    } else if (along[pixel] > 0.6 && along[pixel] < 1 && inset[pixel] > 0.5 * pixelsPerCm) {
+    } else if (along[pixel] > 0.82 && along[pixel] < 1 && inset[pixel] > 0.5 * pixelsPerCm) {
       bare.data[pixel] = 255;
     }
   }
@@ -76,7 +76,13 @@ export function findArms(stage: Stage, body: Body, figure: Figure, skinTone: num
   // Stripes and frills leave a ragged edge, which the arm's smooth outline overrules.
   const overCloth = boxBlur(cloth, pixelsPerCm).data;
   for (let pixel = 0; pixel < inset.length; pixel++) {
-    if (overCloth[pixel] < 20 || along[pixel] > 0.95 || along[pixel] < 0.2) continue;
+    if (
+      overCloth[pixel] < 20 ||
+      regions.data[pixel] === Region.background ||
+      along[pixel] > 0.95 ||
+      along[pixel] < 0.2
+    )
+      continue;
     const most = 255 * clamp(inset[pixel] * 0.7 + 0.6, 0, 1);
     const least = along[pixel] > sleeveEnd[sideOf(pixel)] ? most : 0;
     edges.alpha.data[pixel] = clamp(edges.alpha.data[pixel], least, most);
@@ -88,8 +94,9 @@ function sleeveEndOf({ covering }: Limb): number {
   const bareFrom = covering.findIndex((_, i) =>
     covering.slice(i, i + 4).every(region => region === Region.skin),
   );
-  if (bareFrom === 0) return 0;
-  return bareFrom < 0 ? 1.06 : bareFrom / (covering.length - 1) + 0.08;
+  if (bareFrom < 0) return 1.06;
+  // A strap can lie over the very top of a bare arm.
+  return bareFrom < 3 ? 0 : bareFrom / (covering.length - 1) + 0.08;
 }
 
 /** Adds the skin beyond a wrist to the mask, and returns its area. */

@@ -72,14 +72,14 @@ export function undress(wearer: Wearer, plan: Plan, covered: Mask): Undressed {
 
 /** What was removed, and the pixels round it that took some of its colour. */
 function withFringe(
-  { stage: { regions }, head }: Wearer,
+  { stage: { regions, matte }, head }: Wearer,
   fromRemoved: Float32Array,
   halo: number,
 ): Mask {
   const erased = blankMask(regions);
   for (let pixel = 0; pixel < fromRemoved.length; pixel++) {
     if (fromRemoved[pixel] >= halo || head.face.data[pixel] > 0) continue;
-    const reach = regions.data[pixel] === Region.background ? halo : FRINGE_PIXELS;
+    const reach = matte.data[pixel] === 0 ? halo : FRINGE_PIXELS;
     erased.data[pixel] = 255 * clamp(reach - fromRemoved[pixel], 0, 1);
   }
   return erased;

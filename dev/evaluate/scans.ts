@@ -80,7 +80,9 @@ function matchUp(found: ScannedPiece[], { picture, pieces }: Rail, count: number
         const place = row * pieces.width + (pixel % alpha.width) + x - centre.x;
         if (cover < INSIDE || pieces.data[place] !== index + 1) return;
         const gap = (channel: number) =>
-          Math.abs(cutout.data[pixel * 4 + channel] - picture.data[place * 4 + channel]);
+          Math.abs(
+            (cutout.data[pixel * 4 + channel] ?? 0) - (picture.data[place * 4 + channel] ?? 0),
+          );
         shared++;
         alike += Math.exp(-(gap(0) + gap(1) + gap(2)) / 90);
       });
@@ -115,7 +117,8 @@ async function sweepRow(
 /** Rows of shop garments that the network has never seen, each row with two of them twice. */
 export async function evaluateRows(garments: Known[], folder: string): Promise<void> {
   const shuffle = shuffler(randomLcg(1));
-  const [apart, overlapping]: Awaited<ReturnType<typeof sweepRow>>[] = [[], []];
+  const apart: Awaited<ReturnType<typeof sweepRow>> = [];
+  const overlapping: typeof apart = [];
   const marked: Record<'repeat' | 'different', boolean[]> = { repeat: [], different: [] };
 
   for (const [i, setting] of SETTINGS.entries()) {

@@ -35,19 +35,15 @@ export async function hangOnRail(
   cutouts: Picture[],
   { height = 800, step = 1.15, wall = '#d9d3ca' }: Hanging = {},
 ): Promise<Rail> {
-  const [rail, top, side, margin] = [0.12, 0.19, 0.62, 0.15].map(share =>
-    Math.round(share * height),
-  );
-  const sized = await Promise.all(
-    cutouts.map(cutout =>
-      toPicture(toSharp(cutout).resize(Math.round(0.8 * side), side, { fit: 'inside' })),
-    ),
-  );
-  const lefts = sized.reduce(
-    (all, { width }, i) => [...all, Math.round(all[i] + step * width)],
-    [margin],
-  );
-  const width = Math.max(height, ...sized.map((piece, i) => lefts[i] + piece.width + margin));
+  const part = (share: number) => Math.round(share * height);
+  const [rail, top, margin] = [part(0.12), part(0.19), part(0.15)];
+  const row: (Picture & { left: number })[] = [];
+  for (const cutout of cutouts) {
+    const before = row.at(-1);
+    const piece = await toPicture(toSharp(cutout).resize(part(0.5), part(0.62), { fit: 'inside' }));
+    row.push({ ...piece, left: before ? Math.round(before.left + step * before.width) : margin });
+  }
+  const width = Math.max(height, ...row.map(piece => piece.left + piece.width + margin));
   const pen = createCanvas(width, height).getContext('2d');
   const pieces = blankMask({ width, height });
   pen.fillStyle = wall;
@@ -61,15 +57,15 @@ export async function hangOnRail(
     shadowOffsetY: height / 200,
   });
 
-  for (const [i, piece] of sized.entries()) {
+  for (const [i, piece] of row.entries()) {
     const layer = createCanvas(piece.width, piece.height);
     layer.getContext('2d').putImageData(new ImageData(piece.data, piece.width), 0, 0);
-    drawHanger(pen, lefts[i] + piece.width / 2, rail, top - height / 100, piece.width / 5);
-    pen.drawImage(layer, lefts[i], top);
+    drawHanger(pen, piece.left + piece.width / 2, rail, top - height / 100, piece.width / 5);
+    pen.drawImage(layer, piece.left, top);
     for (let pixel = 0; pixel < piece.width * piece.height; pixel++) {
       const place =
-        (top + Math.floor(pixel / piece.width)) * width + lefts[i] + (pixel % piece.width);
-      if (piece.data[pixel * 4 + 3] >= INSIDE) pieces.data[place] = i + 1;
+        (top + Math.floor(pixel / piece.width)) * width + piece.left + (pixel % piece.width);
+      if ((piece.data[pixel * 4 + 3] ?? 0) >= INSIDE) pieces.data[place] = i + 1;
     }
   }
   return { picture: { width, height, data: pen.getImageData(0, 0, width, height).data }, pieces };
@@ -106,9 +102,9 @@ export async function filmSweep(scene: Picture, filming: Filming = {}): Promise<
   try {
     await toSharp(scene).png({ compressionLevel: 0 }).toFile(join(cwd, 'scene.png'));
     await ffmpeg(`-framerate ${rate} -i scene.png -vf ${filters.join()} -t ${seconds}
-      -c:v ${codec} -preset superfast -colorspace bt709 level.mp4`);
-    if (!onItsSide) return await readFile(join(cwd, 'level.mp4'));
-    return turnedUpright(await readFile(join(cwd, 'level.mp4')));
+      -c:v ${codec} -preset superfast -colorspace bt709 sweep.mp4`);
+    const video = await readFile(join(cwd, 'sweep.mp4'));
+    return onItsSide ? turnedUpright(video) : video;
   } finally {
     await rm(cwd, { recursive: true });
   }

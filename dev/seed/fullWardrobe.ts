@@ -1,4 +1,4 @@
-import { dayOf, type Garment, garments, shiftDay } from '@hemline/domain';
+import { type Garment, garments } from '@hemline/domain';
 import type { Admin, Shopper } from '../clients';
 import { ACCESSORY_NAMES, sampleAccessory } from '../samples/accessories';
 import { type GarmentName, sampleGarment } from '../samples/garments';
@@ -27,14 +27,11 @@ const CLOTHES: [GarmentName, colour: string, brand?: string][] = [
   ['tee', '#c8553d', 'Common Thread'],
 ];
 
-/** Drawn pieces of every category, each through the real analysis. Most have been worn. */
+/** Drawn pieces of every category, each through the real analysis. */
 export async function giveFullWardrobe(shopper: Shopper, admin: Admin): Promise<void> {
-  let count = 0;
   async function add(photo: Buffer, brand: Garment['brand'] = null) {
     const { id } = await shopper.addGarment(photo);
-    const wearCount = (++count * 7) % 12;
-    const lastWornOn = wearCount > 0 ? shiftDay(dayOf(new Date()), -1 - ((count * 13) % 80)) : null;
-    await admin.update(garments, id, { brand, wearCount, lastWornOn });
+    await admin.update(garments, id, { brand });
   }
   for (const name of ACCESSORY_NAMES) await add(await sampleAccessory(name));
   for (const [name, colour, brand] of CLOTHES) {

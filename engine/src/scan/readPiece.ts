@@ -4,7 +4,7 @@ import { cropped, cutOut } from '../garment/cutout/placed';
 import { refineMask } from '../garment/cutout/refine';
 import { salientMask } from '../garment/cutout/saliency';
 import { asOnePart } from '../garment/readLoose';
-import { areaOf, INSIDE, maskWhere, resizeMask, toPicture, toSharp, type Mask } from '../raster';
+import { areaOf, INSIDE, maskWhere, resizeMask, toPicture, toSharp } from '../raster';
 import { closeUpOf, type CloseUp } from './closeUp';
 import type { Track } from './follow';
 import { HUNG_CATEGORIES } from './vocabulary';

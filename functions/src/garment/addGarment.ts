@@ -9,7 +9,7 @@ import {
 } from '@hemline/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import { adapters, find, ownedBy, requireProfile, table, transact } from '../platform';
-import { readGarment } from './readGarment';
+import { type ReadGarment, readGarment } from './readGarment';
 import { withRevision } from './revision';
 
 type GarmentKey = Pick<Garment, 'id' | 'profileId'>;

@@ -46,7 +46,7 @@ export async function setAside(job: ScanJob, piece: ScannedPiece) {
   return { id, name, category, needsFrontPhoto, imageUrl: files.thumbnail };
 }
 
-async function readFile(path: string): Promise<Buffer> {
+async function readFile(path: string) {
   const bytes = await adapters.mediaStore.read(path);
   if (!bytes) throw new Refusal('not_found', 'The scan has ended.');
   return Buffer.from(bytes);

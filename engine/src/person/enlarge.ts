@@ -2,7 +2,7 @@
 import { smoothstep } from '../geometry';
 import { intoFrame, outOfFrame } from '../pose/frame';
 import { blankMask, INSIDE, padBox, type Mask, type Picture } from '../raster';
-import { likeness } from './likeness';
+import { CLAIMS, likeness } from './likeness';
 import { REGION_COUNT, type Parse } from './parse';
 import { Region, type PersonReading } from './reading';
 
@@ -32,8 +32,8 @@ export function enlargeRegions(photo: Picture, { frame, view }: Parse, cells: Ma
       }
     }
     let person = 0;
-    for (let region = 1; region < REGION_COUNT; region++) person += votes[region];
-    matte.data[pixel] = 255 * smoothstep(0.25, 0.7, person / (person + votes[Region.background]));
+    for (let region = 1; region < REGION_COUNT; region++) person += votes[region] *= CLAIMS[region];
+    matte.data[pixel] = 255 * smoothstep(0.3, 0.75, person / (person + votes[Region.background]));
     regions.data[pixel] = person > 0 ? winnerOf(votes) : Region.background;
     polled.push(pixel);
   }

@@ -1,3 +1,10 @@
+import { Region } from './reading';
+
+/** By region. Cloth wins close calls, since a rim of the old garment shows in a try-on. */
+export const CLAIMS = Float32Array.from(Object.values(Region), region =>
+  region === Region.upper || region === Region.lower ? 2.2 : 1,
+);
+
 /** Differences below this are the camera's noise. */
 const NOISE = 60;
 /** A shadow changes brightness and leaves hue, so hue counts for more. */

@@ -17,10 +17,12 @@ export interface Parse extends Scene {
 }
 
 /** The scales that the parser was trained at: a whole body, and the closest crop. */
-const BODY_CELLS = 280;
-const MAX_TORSO_CELLS = 116;
+const BODY_CELLS = 334;
+const MAX_TORSO_CELLS = 142;
 const MARGIN_CELLS = { across: 32, down: 18 };
 const SIDE_MULTIPLE = 32;
+/** A logit this far behind the highest is not worth an exponential. */
+const NO_CHANCE = 7;
 
 const parser = onnxNetwork('person-parser.onnx');
 
@@ -49,9 +51,14 @@ function chancesOf(logits: Float32Array): Float32Array {
   const area = logits.length / REGION_COUNT;
   const chances = new Float32Array(logits.length);
   for (let cell = 0, at = 0; cell < area; cell++, at += REGION_COUNT) {
+    let highest = logits[cell];
+    for (let from = cell + area; from < logits.length; from += area) {
+      if (logits[from] > highest) highest = logits[from];
+    }
     let sum = 0;
     for (let region = 0; region < REGION_COUNT; region++) {
-      sum += chances[at + region] = Math.exp(logits[region * area + cell]);
+      const lag = highest - logits[region * area + cell];
+      if (lag < NO_CHANCE) sum += chances[at + region] = Math.exp(-lag);
     }
     for (let region = 0; region < REGION_COUNT; region++) chances[at + region] /= sum;
   }

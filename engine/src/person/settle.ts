@@ -1,6 +1,6 @@
 // Moves the parser's doubtful cells to whichever nearby region has their colour.
 import { blankMask, type Mask } from '../raster';
-import { likeness } from './likeness';
+import { CLAIMS, likeness } from './likeness';
 import { REGION_COUNT, type Parse } from './parse';
 
 const SURE = 0.85;
@@ -56,7 +56,7 @@ export function settleByColour(parse: Parse, regions: Mask): Mask {
         const chance =
           parse.chances[cell * REGION_COUNT + region] + (counts[region] && LEAST_CHANCE);
         const fit = counts[region] ? sums[region] / counts[region] : UNSEEN * UNSEEN;
-        const score = chance * Math.sqrt(chance) * fit;
+        const score = chance * Math.sqrt(chance) * fit * CLAIMS[region];
         if (score <= best) continue;
         best = score;
         settled.data[cell] = region;

@@ -19,6 +19,9 @@ const SMALLEST: Record<Region, number> = {
   [Region.carried]: 140,
 };
 
+/** A fold in pale cloth can pass for a gap in it. */
+const LARGEST_FOLD = 200;
+
 /** Changes `regions` in place. */
 export function removeStrays(regions: Mask, parse: Parse): void {
   const { data } = regions;
@@ -51,15 +54,16 @@ function anatomyOf({ view, pose, chances }: Parse) {
   return (region: Region, island: Int32Array): boolean => {
     const top = { x: island[0] % view.width, y: island[0] / view.width };
     const bottom = () => (max(island) ?? 0) / view.width;
-    const isDoubted = () =>
-      (mean(island, cell => chances[cell * REGION_COUNT + region]) ?? 0) < 0.75;
+    const chance = () => mean(island, cell => chances[cell * REGION_COUNT + region]) ?? 0;
     switch (region) {
+      case Region.background:
+        return island.length < LARGEST_FOLD && chance() < 0.5;
       case Region.hair:
         return distance(top, middleOf(pose.ear)) > 0.7 * torso;
       case Region.hat:
         return top.y > middleOf(pose.eye).y;
       case Region.skin:
-        return isDoubted() && !island.some(cell => bones.data[cell] > 0);
+        return chance() < 0.75 && !island.some(cell => bones.data[cell] > 0);
       case Region.upper:
         return top.y > middleOf(pose.knee).y;
       case Region.lower:

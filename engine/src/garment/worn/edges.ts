@@ -28,3 +28,14 @@ export function firstWhere(from: number, to: number, test: (at: number) => boole
   for (let at = from; (to - at) * step > 0; at += step) if (test(at)) return at;
   return null;
 }
+
+/** Fills the dents that a hand or a bag leaves in a skirt's width, from the first of the rows down. */
+export function withoutDents(width: Curve, rows: readonly number[]): Curve {
+  if (rows.length < 2) return width;
+  const widths = rows.map(width);
+  const filled = widths.map((_, i) =>
+    Math.min(Math.max(...widths.slice(0, i + 1)), Math.max(...widths.slice(i))),
+  );
+  const smooth = curveThrough(rolling(filled, 5, mean).map((value, i) => [rows[i], value]));
+  return y => (y < rows[0] ? width(y) : smooth(y));
+}

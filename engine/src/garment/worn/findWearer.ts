@@ -1,13 +1,14 @@
 import type { WornPiece } from '@hemline/domain';
 import { mean, range } from 'd3-array';
-import { distance, evenSteps, middleOf, mix } from '../../geometry';
+import { evenSteps, middleOf } from '../../geometry';
 import { poseNetworks } from '../../models/litert';
 import { Region, type PersonReading } from '../../person/reading';
 import { readFigure } from '../../person/readPerson';
+import { stanceFailures } from '../../pose/checks/stance';
 import { findHeadlessFigure, findPeople } from '../../pose/findPeople';
 import type { Figure } from '../../pose/locate';
-import { movePose, torsoLength } from '../../pose/pose';
 import { boundsOf, colourGap, meanColour, type Picture } from '../../raster';
+import { completeFromLegs } from './legsOnly';
 import { piecesOf } from './pieces';
 import { pixelsOf } from './swatch';
 
@@ -21,32 +22,31 @@ const MIN_CONFIDENCE = 0.9;
 /** The model in a product photo, or null where the garment lies flat, hangs or fills a mannequin. */
 export async function findWearer(picture: Picture): Promise<Wearer | null> {
   const networks = await poseNetworks();
-  const figure =
+  const found =
     (await findPeople(picture, networks))?.main ??
     (runsOffTheTop(picture) ? await findHeadlessFigure(picture, networks) : null);
-  if (!figure || figure.confidence < MIN_CONFIDENCE) return null;
+  const figure = found && completeFromLegs(found, picture);
+  if (!figure || !isPosing(figure, picture)) return null;
 
-  const person = await readFigure(picture, withWholeTorso(figure));
-  const pieces = isFlesh(person) ? piecesOf(person) : [];
+  const person = await readFigure(picture, figure);
+  const pieces = isFlesh(person) || isWholeOutfit(person) ? piecesOf(person) : [];
   return pieces.length > 0 ? { ...person, pieces } : null;
 }
 
-/** Whether something at least as wide as a neck crosses the picture's top edge. */
-function runsOffTheTop(picture: Picture): boolean {
-  const colourAt = (share: number) => meanColour(picture, [Math.floor(share * picture.width)]);
-  const standsOut = (share: number) =>
-    [0.02, 0.98].every(corner => colourGap(colourAt(share), colourAt(corner)) > 14);
-  return (mean(evenSteps(0.2, 0.8, 60), share => Number(standsOut(share))) ?? 0) > 0.08;
+function isPosing({ pose, confidence }: Figure, { width }: Picture): boolean {
+  const isCentral = Math.abs(middleOf(pose.shoulder).x / width - 0.5) < 0.3;
+  const isUpright = !stanceFailures(pose, false).includes('not_standing');
+  return confidence > MIN_CONFIDENCE && isCentral && isUpright;
 }
 
-/** From the waist down, the landmark model squeezes the body that it cannot see. The legs know better. */
-function withWholeTorso(figure: Figure): Figure {
-  const { pose } = figure;
-  const hips = middleOf(pose.hip);
-  const stretch = (0.63 * distance(hips, middleOf(pose.ankle))) / torsoLength(pose);
-  if (pose.nose.y > 0 || stretch < 1.25) return figure;
-  const raised = (y: number) => Math.min(y, mix(hips.y, y, stretch));
-  return { ...figure, pose: movePose(pose, ({ x, y }) => ({ x, y: raised(y) })) };
+/** Whether something at least as wide as a neck crosses the top edge of an even backdrop. */
+function runsOffTheTop(picture: Picture): boolean {
+  const colourAt = (share: number) => meanColour(picture, [Math.floor(share * picture.width)]);
+  const corners = [colourAt(0.02), colourAt(0.98)] as const;
+  if (colourGap(...corners) > 60) return false;
+  const standsOut = (share: number) =>
+    corners.every(corner => colourGap(colourAt(share), corner) > 14);
+  return (mean(evenSteps(0.2, 0.8, 60), share => Number(standsOut(share))) ?? 0) > 0.08;
 }
 
 /** The networks also see people in empty coats and in prints. A real one is tall and shows skin. */
@@ -63,4 +63,15 @@ function isFlesh({ photo, regions, matte }: PersonReading): boolean {
   return (
     skin.length > 0.012 * cloth.length && red > green + 8 && red > blue + 12 && (alike ?? 1) < 0.4
   );
+}
+
+/** With head and hands out of sight: a top that runs out of the picture, a bottom and shoes. */
+function isWholeOutfit({ photo, regions, pose }: PersonReading): boolean {
+  const lower = pixelsOf(regions, [Region.lower]);
+  const standsOut = (region: Region) => {
+    const pixels = pixelsOf(regions, [region]);
+    const gap = colourGap(meanColour(photo, pixels), meanColour(photo, lower));
+    return pixels.length > 0.03 * lower.length && gap > 40;
+  };
+  return middleOf(pose.shoulder).y < 0 && standsOut(Region.upper) && standsOut(Region.shoes);
 }

@@ -5,7 +5,7 @@ import { Region } from '../../person/reading';
 import { armOf, strokes } from '../../person/skeleton';
 import { valueAt, type Mask } from '../../raster';
 import { Part, type TorsoShape } from '../reading';
-import { edgeThrough, firstWhere } from './edges';
+import { edgeThrough, firstWhere, withoutDents } from './edges';
 import { layRow, type Layout } from './layout';
 import { laySleeve, readSleeves } from './sleeves';
 import type { Upright } from './upright';
@@ -117,5 +117,6 @@ function readSeam(upright: Upright, arms: Mask, side: Side, [top, end]: [number,
     return Math.min(outline, Math.max(edge, Math.min(usual, edge + 1.5 * cm)));
   };
   const halfWidth = edgeThrough([top, end - 2 * cm], 1.5 * cm, halfWidthAt, usual);
-  return y => xAt(halfWidth(y));
+  const whole = withoutDents(halfWidth, range(pose.hip[side].y - 10 * cm, end, cm));
+  return y => xAt(whole(y));
 }

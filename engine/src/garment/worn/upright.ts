@@ -1,5 +1,14 @@
 import { sum } from 'd3-array';
-import { add, between, direction, middleOf, scale, subtract, type Point } from '../../geometry';
+import {
+  add,
+  between,
+  direction,
+  middleOf,
+  scale,
+  subtract,
+  type Point,
+  type Side,
+} from '../../geometry';
 import { standingScale } from '../../measure';
 import { Region, type PersonReading } from '../../person/reading';
 import { intoFrame, viewThrough, type Frame } from '../../pose/frame';
@@ -34,13 +43,11 @@ export function uprightOf(person: PersonReading, cloth: readonly Region[]): Upri
 
   const hangsFromShoulders = cloth.includes(Region.upper);
   const [shoulders, hips] = [middleOf(pose.shoulder), middleOf(pose.hip)];
-  const level = (side: 'left' | 'right') =>
-    between(pose.shoulder[side], pose.hip[side], hangsFromShoulders ? 0.15 : 1);
+  const share = cloth.filter(region => region === Region.lower).length / cloth.length;
+  const level = (side: Side) => between(pose.shoulder[side], pose.hip[side], Math.max(0.15, share));
   const across = scale(direction(level('left'), level('right')), step);
-  const down = scale(
-    hangsFromShoulders ? direction(shoulders, hips) : direction(hips, middleOf(pose.ankle)),
-    step,
-  );
+  const foot = cloth.includes(Region.lower) ? between(hips, middleOf(pose.ankle), 0.6) : hips;
+  const down = scale(direction(hangsFromShoulders ? shoulders : hips, foot), step);
   const top = subtract(
     hangsFromShoulders ? shoulders : hips,
     scale(down, (hangsFromShoulders ? ABOVE_SHOULDERS_CM : 34) * cm),

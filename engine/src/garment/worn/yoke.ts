@@ -33,6 +33,13 @@ export function sleevedYoke(upright: Upright, armpit: number): ClothTest {
     seenAt(x) ?? seenAt(2 * middle - x) ?? (Math.abs(x - middle) > 9 * cm ? usual(x) : null);
   const across = [pose.shoulder.left.x - cm, pose.shoulder.right.x + cm] as const;
   const tops = range(regions.width).map(edgeThrough(across, 0.5 * cm, topAt, usual(middle)));
+  // A neckline only rises from its middle, and any dip beside it is a collar that was missed.
+  for (const way of [-1, 1]) {
+    for (let out = 2 * cm; out < 10 * cm; out++) {
+      const x = Math.round(middle + way * out);
+      tops[x] = Math.min(tops[x], tops[x - way] + (out > 7 * cm ? 0.5 : 0));
+    }
+  }
   return (x, y) => y > tops[x];
 }
 

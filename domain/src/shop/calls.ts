@@ -6,6 +6,7 @@ import { categorySchema } from '../garment/vocabulary';
 import { LIMITS } from '../limits';
 import { verdictSchema } from '../size/brandFit';
 import { foundChartSchema } from './foundChart';
+import { addressSchema } from './link';
 
 export const MAX_PAGE_BYTES = LIMITS.pageMegabytes * 1024 * 1024;
 
@@ -17,7 +18,6 @@ const cropSchema = z
   .refine(crop => crop.left < crop.right && crop.top < crop.bottom, 'The crop is empty.');
 export type Crop = z.infer<typeof cropSchema>;
 
-const addressSchema = z.url({ protocol: /^https?$/ }).max(LIMITS.pastedCharacters);
 const pastedSchema = z.strictObject({ text: z.string().max(LIMITS.pastedCharacters) });
 const uploadedSchema = z.strictObject({ uploadId: idSchema });
 const labelsSchema = z.object({
@@ -27,8 +27,15 @@ const labelsSchema = z.object({
   category: categorySchema.nullable(),
 });
 
+/** The colour at a picture's sides. */
+const backdropSchema = z.string();
+
 /** A preview is a data address, so the phone never contacts the shop. */
-const pictureSchema = z.object({ url: addressSchema, preview: z.string() });
+const pictureSchema = z.object({
+  url: addressSchema,
+  preview: z.string(),
+  backdrop: backdropSchema,
+});
 
 const productSchema = labelsSchema.extend({
   productUrl: addressSchema,
@@ -41,7 +48,7 @@ export type Product = z.infer<typeof productSchema>;
 
 export const fetchProductCall = defineCall('fetchProduct', pastedSchema, productSchema);
 
-const screenshotReadingSchema = labelsSchema.extend({ crop: cropSchema });
+const screenshotReadingSchema = labelsSchema.extend({ crop: cropSchema, backdrop: backdropSchema });
 export type ScreenshotReading = z.infer<typeof screenshotReadingSchema>;
 
 export const readScreenshotCall = defineCall(

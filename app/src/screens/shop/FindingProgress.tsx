@@ -30,10 +30,13 @@ export function FindingProgress({ link, uri, sent, onCancel }: Props) {
       }
     >
       <Stack fill gap="sm">
-        <Stack fill>
-          {uri ? <PhotoStage uri={uri} label={t('crop.screenshot')} /> : <ShopDrawing />}
-          <Sweep />
-        </Stack>
+        {uri ? (
+          <PhotoStage uri={uri} label={t('crop.screenshot')}>
+            <Sweep />
+          </PhotoStage>
+        ) : (
+          <ShopDrawing />
+        )}
         <Panel>
           <Steps steps={steps} current={uri && sent >= 1 ? 1 : 0} testID="shop-progress" />
         </Panel>

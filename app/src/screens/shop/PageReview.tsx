@@ -2,7 +2,7 @@ import type { ChartReading, FoundChart, Product } from '@hemline/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ask, PhotoStage, PickerField, Stack, Text } from '@/components';
+import { ask, PickerField, Picture, Stack, Text } from '@/components';
 import { ReadingQuestion } from '../size/ReadingQuestion';
 import { sizesIn, sureReading, useChartChoice } from '../size/useChartChoice';
 import { PictureStrip } from './PictureStrip';
@@ -42,8 +42,8 @@ export function PageReview({ product }: { product: Product }) {
       category={category}
       pictures={
         <>
-          <ProductStage busy={saving.isPending}>
-            <PhotoStage uri={picture.preview} label={t('review.picture')} />
+          <ProductStage backdrop={picture.backdrop} busy={saving.isPending}>
+            <Picture contentFit="contain" uri={picture.preview} label={t('review.picture')} />
           </ProductStage>
           {pictures.length > 1 && (
             <PictureStrip pictures={pictures} chosen={picture} onChoose={setPicture} />

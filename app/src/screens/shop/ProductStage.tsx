@@ -4,12 +4,19 @@ import { View } from 'react-native';
 import { Badge, Sweep } from '@/components';
 import { radius, space, themedStyles } from '@/theme';
 
-/** The paper that a product's picture lies on while it is checked and cut out. */
-export function ProductStage({ busy, children }: { busy: boolean; children: ReactNode }) {
+interface Props {
+  /** The picture's own, so that one of any shape seems to fill the stage. */
+  backdrop: string;
+  busy: boolean;
+  children: ReactNode;
+}
+
+/** Holds a product's picture while it is checked and cut out. */
+export function ProductStage({ backdrop, busy, children }: Props) {
   const { t } = useTranslation('shop');
   const styles = useStyles();
   return (
-    <View style={styles.stage}>
+    <View style={[styles.stage, { backgroundColor: backdrop }]}>
       {children}
       {busy && (
         <>
@@ -27,7 +34,8 @@ const useStyles = themedStyles(colours => ({
   stage: {
     aspectRatio: 1.1,
     borderRadius: radius.lg,
-    backgroundColor: colours.track,
+    borderWidth: 1,
+    borderColor: colours.track,
     overflow: 'hidden',
   },
   status: { position: 'absolute', bottom: space.md, alignSelf: 'center' },

@@ -28,7 +28,7 @@ export function ScreenshotReview({ finding }: { finding: ScreenshotFinding }) {
 
   const [across, down] = [crop.right - crop.left, crop.bottom - crop.top];
   const cropped = (
-    <ProductStage busy={product.saving.isPending}>
+    <ProductStage backdrop={finding.backdrop} busy={product.saving.isPending}>
       <AspectFit
         testID="shop-cropped"
         aspect={(across * screenshot.width) / (down * screenshot.height)}

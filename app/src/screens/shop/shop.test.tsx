@@ -32,6 +32,7 @@ const PRODUCT = {
   pictures: ['front', 'back'].map(view => ({
     url: `${productUrl}/${view}.jpg`,
     preview: 'data:,',
+    backdrop: '#ffffff',
   })),
   charts: [chartOf('Shirts', 'garment')],
 };
@@ -80,6 +81,7 @@ test('an ambiguous chart gives no size until it is explained, and another chart 
   await press('dialog-cancel');
   expect(imported).not.toHaveBeenCalled();
 
+  expect(screen.getByTestId('chart-question')).toHaveTextContent(/size M it says “chest 100”/);
   await press('chart-reading-body-cm');
   expect(screen.getByText('Recommended size: M')).toBeOnTheScreen();
   await press('shop-which-chart');
@@ -92,7 +94,13 @@ test('after a failed link, a screenshot is cropped without gestures and leaves n
   expect(await screen.findByTestId('shop-error')).toHaveTextContent(/screenshot/);
 
   const crop = { left: 0, top: 0.25, right: 1, bottom: 0.75 };
-  server.answer(readScreenshotCall, () => ({ title: null, brand: null, category: null, crop }));
+  server.answer(readScreenshotCall, () => ({
+    title: null,
+    brand: null,
+    category: null,
+    backdrop: '#ffffff',
+    crop,
+  }));
   await press('shop-screenshot');
   await press('shop-crop');
   await layOut('crop-canvas', 300, 400);

@@ -10,38 +10,43 @@ import { useAdviceText } from './useAdviceText';
 /** The size to order, why, and what the advice rests on. */
 export function AdviceSummary({ piece }: { piece: AdvisedPiece }) {
   const { t } = useTranslation('size');
+  const styles = useStyles();
   const navigation = useNavigation();
   const { advice, brandFit, isEstimated } = useSizeAdvice(piece);
   const text = useAdviceText(piece);
   if (!text) return null;
 
-  const restsOnEstimate = isEstimated && advisedSize(advice) !== null;
-  const lines = [
-    text.body,
-    brandFit?.lastKeptSize && t('advice.lastKept', { size: brandFit.lastKeptSize }),
-    restsOnEstimate && t('advice.estimated'),
-  ];
+  const lastKept = brandFit?.lastKeptSize && t('advice.lastKept', { size: brandFit.lastKeptSize });
+  const toMeasurements = {
+    compact: true,
+    testID: 'size-add-measurements',
+    onPress: () => navigation.navigate('Measurements'),
+  };
   return (
     <>
       <Row gap="md" align="flex-start">
         <SizeLabel name={advice.kind === 'recommended' ? advice.size : null} />
         <Stack fill>
           <Text preset="strong">{text.title}</Text>
-          {lines.filter(Boolean).map((line, index) => (
+          {[text.body, lastKept].filter(Boolean).map((line, index) => (
             <Text key={index} preset="small" colour="muted">
               {line}
             </Text>
           ))}
         </Stack>
       </Row>
-      {(advice.kind === 'noMeasurements' || restsOnEstimate) && (
-        <Button
-          kind="outline"
-          compact
-          label={t(restsOnEstimate ? 'advice.checkMeasurements' : 'advice.addMeasurements')}
-          testID="size-add-measurements"
-          onPress={() => navigation.navigate('Measurements')}
-        />
+      {advice.kind === 'noMeasurements' && (
+        <Button {...toMeasurements} kind="outline" label={t('advice.addMeasurements')} />
+      )}
+      {isEstimated && advisedSize(advice) !== null && (
+        <Row style={styles.estimate}>
+          <Stack fill>
+            <Text preset="caption" colour="muted">
+              {t('advice.estimated')}
+            </Text>
+          </Stack>
+          <Button {...toMeasurements} kind="quiet" label={t('advice.checkMeasurements')} />
+        </Row>
       )}
     </>
   );
@@ -79,6 +84,12 @@ const useStyles = themedStyles(colours => ({
     borderStyle: 'dashed',
     borderColor: colours.border,
     borderRadius: radius.sm,
+    backgroundColor: colours.raised,
+  },
+  estimate: {
+    paddingLeft: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.md,
     backgroundColor: colours.raised,
   },
   advised: { borderColor: colours.positive },

@@ -14,7 +14,7 @@ interface Props {
 
 /** Asks what an ambiguous chart means, by one of its own numbers. */
 export function ReadingQuestion({ chart: { readings }, onAnswer }: Props) {
-  const { t } = useTranslation(['size', 'common']);
+  const { t } = useTranslation('size');
   const [{ sizeChart, unit: listedIn }] = readings;
   const row = sizeChart[0];
   const measure = CHART_MEASURES.find(candidate => row?.[candidate]) ?? 'chestCm';
@@ -23,7 +23,7 @@ export function ReadingQuestion({ chart: { readings }, onAnswer }: Props) {
   return (
     <Stack testID="chart-question">
       <Text preset="small" colour="muted">
-        {t('question.body', {
+        {t('question.quote', {
           size: row?.size,
           measure: t(`measure.${measure}`).toLowerCase(),
           value,
@@ -34,7 +34,7 @@ export function ReadingQuestion({ chart: { readings }, onAnswer }: Props) {
           key={index}
           icon={ICONS[reading.chartKind]}
           label={t(`question.${reading.chartKind}.label`, {
-            length: t(`common:length.${reading.unit}`, { value }),
+            length: t(`question.length.${reading.unit}`, { value }),
           })}
           description={t(`question.${reading.chartKind}.hint`)}
           testID={`chart-reading-${reading.chartKind}-${reading.unit}`}

@@ -43,6 +43,18 @@ export function SizeChartEditor({ rows, kind, onChangeRows, onChangeKind, showPr
     showToast(t('import.done', { count: sizeChart.length, unit: t(`import.unit.${listedIn}`) }));
   };
 
+  const addRow = (
+    <Button
+      kind="quiet"
+      compact
+      icon={Plus}
+      label={t(hasRows ? 'chart.add' : 'chart.type')}
+      testID="chart-add"
+      disabled={rows.length >= LIMITS.sizeChartRows}
+      onPress={() => type([...rows, { size: '' }])}
+    />
+  );
+
   return (
     <Section title={t('chart.title')}>
       <Stack gap="sm">
@@ -75,16 +87,9 @@ export function SizeChartEditor({ rows, kind, onChangeRows, onChangeKind, showPr
             })}
           />
         )}
-        <Button
-          kind="outline"
-          compact
-          icon={Plus}
-          label={t(hasRows ? 'chart.add' : 'chart.type')}
-          testID="chart-add"
-          disabled={rows.length >= LIMITS.sizeChartRows}
-          onPress={() => type([...rows, { size: '' }])}
-        />
+        {hasRows && addRow}
         <ChartImport onRead={reading => void replace(reading)} />
+        {!hasRows && addRow}
       </Stack>
     </Section>
   );

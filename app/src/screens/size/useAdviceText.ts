@@ -13,13 +13,11 @@ export function useAdviceText(piece: AdvisedPiece): { title: string; body: strin
   const roomIn = (size: string) => {
     const listed = orderedSizes(piece).find(row => row.size === size) ?? {};
     const measures = girthsOf(advisedFit?.ease ?? listed).map(({ girth, cm }) => {
-      const sign = cm < 0 ? '−' : '+';
-      return `${nameOf(girth)}\u00a0${advisedFit ? sign : ''}${formatLength(Math.abs(cm))}`;
+      const length = formatLength(Math.abs(cm));
+      if (advisedFit) return `${nameOf(girth)}\u00a0${cm < 0 ? '−' : '+'}${length}`;
+      return `${nameOf(girth)} ${piece.chartKind === 'body' ? t('advice.upTo', { length }) : length}`;
     });
-    return t(piece.chartKind === 'body' ? 'advice.madeFor' : 'advice.room', {
-      size,
-      measures: measures.join(', '),
-    });
+    return t('advice.room', { size, measures: measures.join(', ') });
   };
   const brandReason = (steps: number) => {
     const wanted = offsetSteps(brandFit?.offset ?? 0);

@@ -4,14 +4,14 @@ export const shop = {
   offline: 'Reading a shop’s page or a screenshot needs the internet.',
   link: {
     label: 'Product link',
-    placeholder: 'Paste what the shop shared',
+    placeholder: 'Paste the shop’s link',
     submit: 'Get the product',
     paste: 'Paste link',
     screenshot: 'Use a screenshot',
   },
   help: {
     copy: 'In the shop, tap Share, then Copy link.',
-    paste: 'Paste it here. We fetch the photos and size chart.',
+    paste: 'Paste it here for its photos and size chart.',
     see: 'See it on yourself, in the size to order.',
   },
   progress: {

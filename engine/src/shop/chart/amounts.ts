@@ -10,7 +10,7 @@ export interface Amount {
 }
 
 const FRACTION = String.raw`(?:[ -][1357][/⁄][248](?!\d)| ?[¼-¾⅛-⅞])`;
-const NUMBER = String.raw`\d+(?:[.,]\d+)?${FRACTION}?`;
+const NUMBER = String.raw`(?<!\d)\d+(?:[.,]\d+)?(?:e\+\d+)?${FRACTION}?`;
 const UNIT = String.raw`(?: ?(?:(?:cms?|см|mm|inch(?:es)?|ins?|zoll)(?![a-z])\.?|["”″]|['′’]{2}))`;
 const JOINER = String.raw` ?(?:[-‐-―−~/]|\.{2,3}|to|bis|[aà]|tot|do) ?`;
 const SPAN = `${NUMBER}${UNIT}?(?:${JOINER}${NUMBER}${UNIT}?){0,3}`;
@@ -35,7 +35,7 @@ export function amountOf(cell: string): Amount | null {
     value: amountIn(match[1].replace('-', ' ')) * (text === spelt ? 1 : 2),
     unit: unitOf(matches.slice(index).find(later => later[2])?.[0] ?? ''),
   }));
-  if (numbers.length === 0 || numbers.some(({ value }) => Number.isNaN(value))) return null;
+  if (numbers.length === 0 || numbers.some(({ value }) => !Number.isFinite(value))) return null;
 
   const largest = numbers.reduce((most, next) => (next.value > most.value ? next : most));
   const isInInchesToo = numbers.some(

@@ -3,10 +3,13 @@ import { listingOf } from './listing';
 import { readingsOf } from './readings';
 import { isNote, tablesIn, type Grid } from './tables';
 
+/** Above the limit on sizes, so that a chart past that limit is refused and not cut short. */
+export const MOST_COLUMNS = 100;
+
 /** The charts in a grid. `above` is any text that leads up to it, the nearest last. */
 export function chartsIn(grid: Grid, above: string[] = []): FoundChart[] {
   const margin = Math.min(...grid.map(row => row.findIndex(Boolean)).filter(index => index >= 0));
-  const rows = grid.map(row => row.slice(margin));
+  const rows = grid.map(row => row.slice(margin, margin + MOST_COLUMNS));
   const everyNote = rows.filter(isNote).map(row => row.at(0) ?? '');
   return tablesIn(rows).flatMap(({ columns, captions }) => {
     const listing = listingOf(columns);

@@ -11,6 +11,7 @@ const WIDTH =
 
 /** The first match decides, so "sleeve length" is no length and "tour de taille" no size. */
 const TOPICS: [Topic, RegExp][] = [
+  ['lengthCm', anyOf('(?:shoulder|waist|neck|top)_to_hem')],
   [
     'cut',
     anyOf(`sleeve* cuff* hem_width opening sweep rise armhole armel* manche* manga* manica maniche
@@ -32,23 +33,23 @@ const TOPICS: [Topic, RegExp][] = [
     'chestCm',
     anyOf(`*chest* bust* breast pit_to_pit p2p ptp armpit* underarm* brust* oberweite poitrine pecho
       torace petto seno peito torax borst* bovenwijdte biust* biuscie klatk* klatce brost* byst*
-      bryst* rinta rinnan* hrud* prsa piept груд* гръд* гърди бюст 胸*`),
+      bryst* rinta rinnan* hrud* prsa piept груд* гръд* гърди бюст *胸围*`),
   ],
   [
     'waistCm',
     anyOf(`*waist* taillen* bund* de_taille tour_taille largeur_taille ceinture cintura vita girovita
       tailleo* taillew* talia talii talie pas pasa pasie pasu midj* talje* liv livvidde vyotaro*
-      тали* 腰*`),
+      тали* *腰围*`),
   ],
   [
     'hipsCm',
     anyOf(`hip hips* seat huft* hueft* gesass* hanche* bassin cadera* fianchi bacino anca ancas
-      quadri* heup* biod* hoft* stuss* lantio* boky boku sold solduri hansh бед* ханш 臀*`),
+      quadri* heup* biod* hoft* stuss* lantio* boky boku sold solduri hansh бед* ханш *臀围*`),
   ],
   [
     'lengthCm',
     anyOf(`*length* lenght long outseam *lange *laenge longueur largo longitud lunghezza comprimento
-      *lengte dlugosc *langd *laengde *lengde pituus delka lungime длина дължина *长`),
+      *lengte dlugosc *langd *laengde *lengde pituus delka lungime длина дължина *[衣裙裤]长*`),
   ],
   [
     'cut',

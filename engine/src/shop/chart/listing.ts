@@ -23,6 +23,9 @@ export interface Listing {
 
 type Topical = Column & { topic: Topic | null };
 
+/** Blank, or the last row of a spreadsheet. */
+const NO_SIZE = /^(?:totals?|sum|average|tolerance)?$/i;
+
 const shareOf = (cells: string[], holds: (cell: string) => unknown) =>
   mean(cells, cell => Number(Boolean(holds(cell)))) ?? 0;
 
@@ -104,7 +107,7 @@ export function listingOf(table: Column[]): Listing | null {
   if (series.length === 0) return null;
   const names = namesOf(columns);
   const rows = range(names.length).filter(
-    row => names[row] && series.some(({ amounts }) => amounts[row]),
+    row => !NO_SIZE.test(names[row]) && series.some(({ amounts }) => amounts[row]),
   );
   const sizes = groups(rows, row => names[row]);
   if (sizes.length === 0) return null;

@@ -1,4 +1,4 @@
-import { mode, range } from 'd3-array';
+import { mode, range, rollup } from 'd3-array';
 import { anyOf, fold } from '../words';
 import { AMOUNT_PATTERN, amountOf } from './amounts';
 import { isMeasure, isUnit, topicOf } from './headings';
@@ -9,15 +9,39 @@ const PAIR = new RegExp(
   String.raw`(\dX+[SL]?|\p{L}[^\d:=,;|]{0,40}?)[:= -]+(${AMOUNT_PATTERN})(?!X)`,
   'giu',
 );
-const LABELLED = /^[-•*· ]*(?:size:? )?([^:]{1,24}(?=:(?! ?\d+[^\dX]))|[^\s:]+)[:\s–=-]+(.*)$/i;
+const LABELLED = /^[-•*· ]*(?:size[: ]+)?([^:]{1,24}(?=:(?! ?\d+[^\dX]))|[^\s:]+)[:\s–=-]+(.*)$/i;
+
+const NUMBER_FIRST = new RegExp(String.raw`(${AMOUNT_PATTERN}) (\p{L}[\p{L} ]{0,40})`, 'giu');
+
+/** Each name with its number, from "bust 92 cm" or "92 cm bust". */
+function pairsIn(text: string) {
+  const ordered = /^\d(?!X)/i.test(text) ? text.replace(NUMBER_FIRST, '$2 $1 ') : text;
+  return Array.from(ordered.matchAll(PAIR), ([, name, amount]) => [name.trim(), amount] as const);
+}
+
+/** The measures of a single piece, as a second-hand listing gives them. */
+export function oneSizeGrid(lines: string[]): Grid {
+  const pairs = lines.flatMap(pairsIn);
+  const digitsIn = (texts: string[]) => texts.join('').replace(/\D/g, '');
+  const [names, amounts] = [pairs.map(([name]) => name), pairs.map(([, amount]) => amount)];
+  const measures = names.map(topicOf).filter(isMeasure);
+  const isWhole =
+    new Set(measures).size === measures.length &&
+    digitsIn(amounts) === digitsIn(lines) &&
+    !names.some(isLetterSize);
+  return isWhole
+    ? [
+        ['', ...names],
+        ['OS', ...amounts],
+      ]
+    : [];
+}
 
 /** Lines that name each number: "M: bust 92 cm, length 61 cm", or "Bust: S 88, M 92". */
 export function labelledGrid(lines: string[]): Grid {
   const rows = lines.map(line => {
     const [, label = '', rest = ''] = LABELLED.exec(line) ?? [];
-    const pairs = [...rest.matchAll(PAIR)].map(
-      ([, name, amount]) => [name.trim(), amount] as const,
-    );
+    const pairs = pairsIn(rest);
     const isOfMeasure = isMeasure(topicOf(label));
     const isOfSize = isLetterSize(label) || /^(?:[a-z]{1,3} ?)?\d+$|^one size$/i.test(label);
     const isRow = pairs.some(([name]) =>
@@ -39,7 +63,7 @@ export function labelledGrid(lines: string[]): Grid {
 }
 
 const TOKEN = new RegExp(
-  String.raw`(?:${AMOUNT_PATTERN})(?= |$)|(?:extra |x+ (?=[sl]))*[^\s(]+(?: ?\([^)]*\))?`,
+  String.raw`(?:${AMOUNT_PATTERN})(?= |$)|(?:extra |x+ (?=[sl])|inside |(?:\w*pit|shoulder|waist) to (?=\w*pit|hem)){0,3}[^\s(]+(?: ?\([^)]*\))?`,
   'gi',
 );
 const tokensOf = (line: string) => line.match(TOKEN) ?? [];
@@ -88,14 +112,15 @@ function headingsOf(words: string[], columns: number): string[] {
 /** Cells that only single spaces part, as typing or copying from a PDF leaves them. */
 export function spacedGrid(lines: string[]): Grid {
   const tokenised = lines.map(tokensOf);
+  const openings = rollup(
+    tokenised.filter(tokens => tokens.some(isValue)),
+    ({ length }) => length,
+    ([first]) => first,
+  );
   const rows = tokenised.map(tokens => {
     let start = tokens.findLastIndex(token => !isValue(token)) + 1;
     // "UK 8", "UK 10": a word that opens several rows is part of each size's name.
-    const isPrefix = start === 1 && topicOf(tokens[0] ?? '') === 'size';
-    if (
-      isPrefix &&
-      tokenised.filter(other => other[0] === tokens[0] && other.some(isValue)).length > 1
-    )
+    if (start === 1 && topicOf(tokens[0] ?? '') === 'size' && (openings.get(tokens[0]) ?? 0) > 1)
       start++;
     const cells = [tokens.slice(0, start).join(' '), ...tokens.slice(start)].filter(Boolean);
     const isRow =

@@ -33,6 +33,9 @@ test.each(
       'Size;Chest;Length\nS;36.4" (92.5 cm);68cm/26.8in\nM;100/39.4;70cm / 27.6"',
     'both units in columns':
       'Size\tChest\t\tLength\t\n\tin\tcm\tin\tcm\nS\t36.4\t92.5\t26.8\t68\nM\t39.4\t100\t27.6\t70',
+    'numbers before their names': 'Size:S 92.5cm bust, 68cm long\nSize:M 100cm bust, 70cm long',
+    'a sheet with totals':
+      'Size,Chest,Shoulder to hem\n**S**,92.5,68.0\nM,100,70.0\nTotal,192.5,138',
     millimetres: 'Size,Chest (mm),Length (mm)\nS,925,680\nM,1000,700',
     German: 'Größe;Brustumfang;Ärmellänge;Gesamtlänge\nS;92,5;60;68\nM;100;61;70',
     Spanish: 'Talla;Contorno de pecho;Largo de manga;Largo\nS;92,5;60;68\nM;100;61;70',
@@ -74,6 +77,9 @@ test.each([
   ['Body measurements\nSize,Chest\nS,92\nM,98', ['body cm']],
   ['Size,To fit chest,Garment chest\nS,88,96\nM,94,102', ['garment cm']],
   ['Size,Chest,Waist,Hips\nS,88,70,94\nM,94,76,100', ['body cm', 'garment cm']],
+  ['Chest (to fit):\nS 35/37"\nM 38/40"', ['body in']],
+  ['Size Pit to pit Length\nS 18" 27 1/2"', ['flat in']],
+  ['Pit to pit: 52 cm\nLength: 70 cm', ['flat cm']],
   ['Size,Chest\nS,42\nM,44', ['garment in', 'body in', 'flat cm']],
 ])('%j can mean %j', (text, expected) => expect(meanings(text)).toEqual(expected));
 
@@ -148,13 +154,11 @@ test('any graded chart reads back, whichever way it runs and however it is parte
   });
   fc.assert(
     fc.property(shapes, ({ chest, step, count, gap, point, across }) => {
-      const sizeChart = ['XS', 'S', 'M', 'L', 'XL', '2XL']
-        .slice(0, count)
-        .map((size, rank) => ({
-          size,
-          chestCm: (chest + rank * step) / 10,
-          waistCm: (chest - 170 + rank * step) / 10,
-        }));
+      const sizeChart = ['XS', 'S', 'M', 'L', 'XL', '2XL'].slice(0, count).map((size, rank) => ({
+        size,
+        chestCm: (chest + rank * step) / 10,
+        waistCm: (chest - 170 + rank * step) / 10,
+      }));
       const rows = [['Size', 'Chest', 'Waist'], ...sizeChart.map(Object.values)];
       const text = (across ? transpose(rows) : rows).map(row => row.join(gap)).join('\n');
       expect(readings(text.replaceAll('.', point))[0].sizeChart).toEqual(sizeChart);

@@ -4,11 +4,13 @@ import { tidy } from '../words';
 import { amountOf } from './amounts';
 import { chartsIn, requireCharts } from './chartsIn';
 import { isMeasure, topicOf } from './headings';
-import { labelledGrid, spacedGrid, stackedGrid } from './looseText';
+import { labelledGrid, oneSizeGrid, spacedGrid, stackedGrid } from './looseText';
 import { isLetterSize } from './sizeNames';
 import { isNote, type Grid } from './tables';
 
 const DELIMITERS = ['\t', ';', '|', ','];
+/** Enough for the longest chart with each cell on a line of its own. */
+const MOST_LINES = 500;
 
 interface Layout {
   grid: Grid;
@@ -17,7 +19,9 @@ interface Layout {
 }
 
 function* layoutsOf(text: string): Generator<Layout> {
-  const rawLines = text.split(/\r\n|[\n\r\u2028]/);
+  const rawLines = text.split(/[\n\r\u2028]/).filter(line => /[^\s,;]/.test(line));
+  if (rawLines.length > MOST_LINES)
+    throw new Refusal('chart_too_long', `The text is over ${MOST_LINES} lines.`);
   const lines = rawLines.map(tidy);
   const isEven = (cells: number, headings: number) => cells === headings;
   yield { grid: labelledGrid(lines), allows: isEven };
@@ -37,6 +41,7 @@ function* layoutsOf(text: string): Generator<Layout> {
   };
   yield { grid: spacedGrid(lines), allows: isEven };
   yield { grid: stackedGrid(lines), allows: isEven };
+  yield { grid: oneSizeGrid(lines), allows: isEven };
 }
 
 const lengthOf = (row: string[]) => row.findLastIndex(Boolean) + 1;
@@ -50,6 +55,17 @@ function headerOf(grid: Grid): number {
   );
   const first = grid.findIndex((row, index) => index >= measured && hasAmounts(row));
   return grid.findLastIndex((row, index) => index < first && !isNote(row));
+}
+
+/** "Chest:" above a list of sizes heads their one column. */
+function withLoneHeading(grid: Grid): Grid {
+  const at = grid.findIndex(hasAmounts) - 1;
+  const isLone =
+    at >= 0 &&
+    isNote(grid[at]) &&
+    lengthOf(grid[at + 1]) === 2 &&
+    isMeasure(topicOf(grid[at].at(0) ?? ''));
+  return isLone ? grid.with(at, ['', grid[at][0]]) : grid;
 }
 
 /** Copying a table drops its empty top left cell. */
@@ -69,7 +85,7 @@ export function readChartText(text: string): FoundChart[] {
   }
   let uneven: string[] | undefined;
   for (const layout of layoutsOf(text)) {
-    const grid = withCorner(layout.grid);
+    const grid = withCorner(withLoneHeading(layout.grid));
     const charts = chartsIn(grid);
     if (charts.length === 0) continue;
     const header = Math.max(0, headerOf(grid));

@@ -59,7 +59,10 @@ function likelyGuesses(listing: Listing, notes: string[]): Guess[] {
   const girths = girthsIn(listing);
   const headedFlat = girths.filter(({ kind }) => kind === 'flat');
   const isSaidFlat = headedFlat.length > 0 || notes.flatMap(kindsIn).includes('flat');
-  const isUnlikelyFlat = listsRanges(listing) || girths.some(({ kind }) => kind === 'body');
+  const isUnlikelyFlat =
+    listsRanges(listing) ||
+    listing.topics.includes('wearer') ||
+    girths.some(({ kind }) => kind === 'body');
   const stated = listing.series.flatMap(({ amounts }) =>
     amounts.flatMap(amount => (amount ? [amount.unit] : [])),
   );

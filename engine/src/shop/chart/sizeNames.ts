@@ -22,7 +22,7 @@ export function letterRank(name: string): number | null {
 export const isLetterSize = (name: string): boolean => letterRank(name) !== null;
 
 export function sizeName(cell: string): string {
-  const name = cell.replace(/^size:? (?=.)|:$/gi, '');
+  const name = cell.normalize('NFKC').replace(/^size:? (?=.)|:$|\.0$|\*/gi, '');
   const isInitials = isLetterSize(name) && /^[\dxsml/]+$/i.test(latin(name));
   return (isInitials ? latin(name).toUpperCase() : name).slice(0, SIZE_NAME_CHARACTERS).trim();
 }

@@ -33,7 +33,7 @@ async function figureAt(
   const corner = { width: 0.5 * width, height: 0.58 * height };
   const origin =
     side < 0 ? { left: 0, top: 0 } : { left: width - corner.width, top: height - corner.height };
-  return (await recognise(patch, { ...corner, ...origin }, allowed)).at(0)?.letter ?? '';
+  return (await recognise(patch, [{ ...corner, ...origin }], allowed)).flat().at(0)?.letter ?? '';
 }
 
 /** The network knows no ½ and reads it as %, so the two small figures are read on their own. */

@@ -13,6 +13,7 @@ export interface Phrase extends Box {
 const READING_SIDE = 2560;
 /** As a share of the text's height. */
 const WORD_GAP = 0.24;
+const MIN_HEIGHT = 5;
 const MIN_CONFIDENCE = 0.35;
 /** Enough for 40 sizes in a dozen columns. A page of prose is cut short. */
 const MOST_PHRASES = 500;
@@ -45,18 +46,8 @@ function spell(letters: Letter[], marks: Box[]): string {
   return tidy(spelt.join(''));
 }
 
-async function readMarks(picture: Picture, marks: Box[]): Promise<Phrase[]> {
-  const box = unionOf(marks);
-  if (box.height < 5) return [];
-  const letters = await recognise(picture, box);
-  const isSure = (mean(letters, ({ confidence }) => confidence) ?? 0) > MIN_CONFIDENCE;
-  return isSure
-    ? [{ ...box, text: spell(await withFractions(picture, letters, marks), marks) }]
-    : [];
-}
-
 /** Two boxes on one line may each reach the same marks. */
-function joinOverlapping(runs: Box[][]): Box[][] {
+function joinOverlapping(runs: Box[][]) {
   let joined: { marks: Box[]; box: Box }[] = [];
   for (const run of runs) {
     const box = unionOf(run);
@@ -68,15 +59,26 @@ function joinOverlapping(runs: Box[][]): Box[][] {
     const marks = sort([...run, ...met.flatMap(other => other.marks)], ({ left }) => left);
     joined = [...joined.filter(other => !met.includes(other)), { marks, box: unionOf(marks) }];
   }
-  return joined.map(({ marks }) => marks);
+  return joined;
 }
 
 export async function readBoxes(picture: Picture, boxes: Box[]): Promise<Phrase[]> {
   const runs = boxes.slice(0, MOST_PHRASES).flatMap(box => runsIn(picture, box));
-  const reading = joinOverlapping(runs.slice(0, MOST_PHRASES)).map(marks =>
-    readMarks(picture, marks),
+  const legible = joinOverlapping(runs.slice(0, MOST_PHRASES)).filter(
+    ({ box }) => box.height >= MIN_HEIGHT,
   );
-  return (await Promise.all(reading)).flat();
+  const read = await recognise(
+    picture,
+    legible.map(({ box }) => box),
+  );
+  const phrases = legible
+    .map((run, index) => ({ ...run, letters: read[index] }))
+    .filter(({ letters }) => (mean(letters, ({ confidence }) => confidence) ?? 0) > MIN_CONFIDENCE)
+    .map(async ({ box, marks, letters }) => ({
+      ...box,
+      text: spell(await withFractions(picture, letters, marks), marks),
+    }));
+  return Promise.all(phrases);
 }
 
 /** From top to bottom, and each from left to right. */

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { max, range, sort } from 'd3-array';
 import { loadOnce } from '../../models/once';
 import { onnxNetwork } from '../../models/onnx';
 import { modelPath } from '../../models/paths';
@@ -24,8 +25,11 @@ const alphabet = loadOnce(async () => {
     .filter(({ letter }) => /^[ -~À-ž’”″]?$/u.test(letter));
 });
 
-/** The box alone, on a margin of its own paper, so that no neighbour or rule is read with it. */
-async function lineOf(picture: Picture, box: Box) {
+type Alphabet = Awaited<ReturnType<typeof alphabet>>;
+
+/** The ink alone, on a margin of its own paper, so that no neighbour or rule is read with it. */
+async function lineOf(picture: Picture, ink: Box) {
+  const box = padBox(ink, Math.max(1.5, 0.06 * ink.height), picture);
   const patch = cropPicture(picture, box);
   const { margin } = LINE;
   const height = LINE.height - 2 * margin;
@@ -34,47 +38,70 @@ async function lineOf(picture: Picture, box: Box) {
     Math.ceil((LINE.stretch * box.width * height) / box.height),
   );
   const [r, g, b] = patch.data;
-  const margins = { top: margin, bottom: margin, left: margin, right: margin + LINE.tail };
-  const line = await toPicture(
-    toSharp(patch)
-      .resize(width, height, { fit: 'fill' })
-      .extend({ ...margins, background: { r, g, b } }),
-  );
-  for (let end = line.width; end <= line.width * line.height; end += line.width) {
-    line.data.fill(128, 4 * (end - LINE.tail), 4 * end);
-  }
-  return {
-    line,
-    toPictureX: (share: number) =>
-      box.left + ((share * line.width - margins.left) * box.width) / width,
+  const margins = {
+    top: margin,
+    bottom: margin,
+    left: margin,
+    right: margin,
+    background: { r, g, b },
   };
+  const line = await toPicture(
+    toSharp(patch).resize(width, height, { fit: 'fill' }).extend(margins),
+  );
+  return { ...line, toPictureX: (x: number) => box.left + ((x - margin) * box.width) / width };
+}
+type Line = Awaited<ReturnType<typeof lineOf>>;
+
+async function readTogether(lines: Line[], choices: Alphabet): Promise<Letter[][]> {
+  const width = (max(lines, line => line.width) ?? 0) + LINE.tail;
+  const rows = 3 * LINE.height;
+  const input = new Float32Array(lines.length * rows * width);
+  for (const [index, line] of lines.entries()) {
+    const { data } = toPlanes(line);
+    for (let row = 0; row < rows; row++) {
+      input.set(
+        data.subarray(row * line.width, (row + 1) * line.width),
+        (index * rows + row) * width,
+      );
+    }
+  }
+  const { data, dims } = await reader({ data: input, dims: [lines.length, 3, LINE.height, width] });
+  const [, steps, classes] = dims;
+
+  return lines.map((line, index) =>
+    range(steps)
+      .map(step => {
+        const chances = data.subarray((index * steps + step) * classes);
+        const best = choices.reduce((most, next) =>
+          chances[next.index] > chances[most.index] ? next : most,
+        );
+        return {
+          letter: best.letter,
+          x: line.toPictureX(((step + 0.5) * width) / steps),
+          confidence: chances[best.index],
+        };
+      })
+      // A letter is repeated for as long as it lasts, and a blank parts a double one.
+      .filter(
+        ({ letter }, step, all) => letter !== '' && (step === 0 || letter !== all[step - 1].letter),
+      ),
+  );
 }
 
-/** Reads the ink in a tight box as one line, using only the letters that `allowed` matches. */
-export async function recognise(picture: Picture, ink: Box, allowed = /./): Promise<Letter[]> {
-  const { line, toPictureX } = await lineOf(
-    picture,
-    padBox(ink, Math.max(1.5, 0.06 * ink.height), picture),
-  );
-  const [{ data, dims }, classes] = await Promise.all([reader(toPlanes(line)), alphabet()]);
-  const choices = classes.filter(({ letter }) => letter === '' || allowed.test(letter));
-  const [, steps, stride] = dims;
-
-  const letters: Letter[] = [];
-  let previous = choices[0];
-  for (let step = 0; step < steps; step++) {
-    const chances = data.subarray(step * stride);
-    const best = choices.reduce((most, next) =>
-      chances[next.index] > chances[most.index] ? next : most,
+/** Reads the ink in each tight box as one line, using only the letters that `allowed` matches. */
+export async function recognise(picture: Picture, inks: Box[], allowed = /./): Promise<Letter[][]> {
+  const lines = await Promise.all(inks.map(ink => lineOf(picture, ink)));
+  const choices = (await alphabet()).filter(({ letter }) => letter === '' || allowed.test(letter));
+  const read = new Map<Line, Letter[]>();
+  for (const waiting = sort(lines, ({ width }) => -width); waiting.length > 0;) {
+    const { width } = waiting[0];
+    const alike = waiting.filter(line => line.width > 0.7 * width).length;
+    const batch = waiting.splice(
+      0,
+      Math.min(alike, Math.ceil(LINE.maxWidth / (width + LINE.tail))),
     );
-    if (best !== previous && best.letter !== '') {
-      letters.push({
-        letter: best.letter,
-        x: toPictureX((step + 0.5) / steps),
-        confidence: chances[best.index],
-      });
-    }
-    previous = best;
+    for (const [index, letters] of (await readTogether(batch, choices)).entries())
+      read.set(batch[index], letters);
   }
-  return letters;
+  return lines.map(line => read.get(line) ?? []);
 }

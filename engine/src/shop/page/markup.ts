@@ -18,6 +18,7 @@ export interface Page {
 const MAX_DEPTH = 600;
 /** Shops often put their scripts before their charset. */
 const SNIFFED_BYTES = 16_384;
+const LONGEST_META = 2000;
 
 class ElementLister extends DomHandler {
   elements: Element[] = [];
@@ -49,7 +50,7 @@ export function parsePage(bytes: Buffer, url: string, charset?: string): Page {
   const meta = (...keys: string[]) =>
     keys
       .flatMap(key => metas.get(key) ?? [])
-      .map(found => tidy(attribute(found, 'content')))
+      .map(found => tidy(attribute(found, 'content').slice(0, LONGEST_META)))
       .filter(Boolean);
   return { url, elements: lister.elements, named, meta };
 }

@@ -22,7 +22,7 @@ export function announcedTitles(page: Page): string[] {
     .named('title')
     .slice(0, 1)
     .map(title => textOf(title));
-  return [...page.meta('og:title', 'twitter:title'), ...tab].filter(Boolean);
+  return [...page.meta('og:title', 'twitter:title').slice(0, 4), ...tab].filter(Boolean);
 }
 
 const headingsOf = (page: Page) =>

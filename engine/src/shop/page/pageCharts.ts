@@ -9,7 +9,7 @@ import {
 import { group, sort } from 'd3-array';
 import { isTag, isText, type AnyNode, type Element } from 'domhandler';
 import { clamp } from '../../geometry/scalar';
-import { chartsIn, isWithinLimit, withoutRepeats } from '../chart/chartsIn';
+import { chartsIn, isWithinLimit, MOST_COLUMNS, withoutRepeats } from '../chart/chartsIn';
 import { isMeasure, topicOf } from '../chart/headings';
 import { readChartText } from '../chart/readChartText';
 import type { Grid } from '../chart/tables';
@@ -22,7 +22,7 @@ interface Placed {
   element: Element;
 }
 
-const MOST = { charts: 12, tables: 150, textBlocks: 8, rows: 80, columns: 60, characters: 4000 };
+const MOST = { charts: 12, tables: 150, textBlocks: 8, rows: 80, characters: 4000 };
 
 const WEARERS = [
   anyOf('women* woman ladies damen femmes? mujer donna mulher senhora dames damsk* женск* дамск*'),
@@ -39,12 +39,12 @@ const isRow = hasRole(['tr'], ['row']);
 function gridOf(rows: Element[]): Grid {
   const grid = rows.map((): (string | undefined)[] => []);
   const span = (cell: Element, name: string) =>
-    clamp(Number(attribute(cell, name)) || 1, 1, MOST.columns);
+    clamp(Number(attribute(cell, name)) || 1, 1, MOST_COLUMNS);
   for (const [top, row] of rows.entries()) {
     let left = 0;
     for (const cell of row.children.filter(isTag)) {
       while (grid[top][left] !== undefined) left++;
-      if (left >= MOST.columns) break;
+      if (left >= MOST_COLUMNS) break;
       const text = textOf(cell);
       for (const covered of grid.slice(top, top + span(cell, 'rowspan'))) {
         for (let across = 0; across < span(cell, 'colspan'); across++)

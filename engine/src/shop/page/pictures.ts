@@ -15,6 +15,7 @@ interface Sighting {
   element?: Element;
 }
 
+const MOST_DECLARED = 60;
 const FULL_WIDTH = 1600;
 /** An address that names no size is usually the original's. */
 const UNSTATED_WIDTH = 900;
@@ -121,7 +122,8 @@ function addressesOf(sightings: Sighting[]): PictureAddresses {
 export function picturesOf(page: Page, declared: string[], title: string): PictureAddresses[] {
   const baseTag = page.named('base').at(0);
   const base = URL.parse(baseTag ? attribute(baseTag, 'href') : '', page.url)?.href ?? page.url;
-  const sightAll = (addresses: string[]) => addresses.flatMap(address => sight(address, base));
+  const sightAll = (addresses: string[]) =>
+    addresses.slice(0, MOST_DECLARED).flatMap(address => sight(address, base));
   const shared = sightAll(page.meta('og:image', 'og:image:secure_url', 'twitter:image'));
   const stated = sightAll(declared);
   const shown = ['img', 'source', 'a']

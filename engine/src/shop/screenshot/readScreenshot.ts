@@ -1,5 +1,6 @@
 import type { Crop, ScreenshotReading } from '@hemline/domain';
 import { cropPicture, encodeJpeg, padBox } from '../../raster';
+import { backdropOf } from '../backdrop';
 import { kindOfTitle } from '../kindOfTitle';
 import { findText } from '../ocr/findText';
 import { bottomOf, centreOf, overlapOf, rightOf } from '../ocr/ink';
@@ -23,6 +24,7 @@ export async function readScreenshot(bytes: Uint8Array): Promise<ScreenshotReadi
     title,
     brand,
     category: kindOfTitle(title ?? '', brand).category ?? null,
+    backdrop: backdropOf(cropPicture(picture, photo)),
     crop: {
       left: photo.left / width,
       top: photo.top / height,

@@ -1,6 +1,7 @@
 import { findLink, MAX_PAGE_BYTES, MAX_PICTURE_BYTES, Refusal, LIMITS } from '@hemline/domain';
 import type { Product } from '@hemline/domain';
 import { decodePicture, toPicture, toSharp } from '../../raster';
+import { backdropOf } from '../backdrop';
 import type { PictureAddresses } from '../page/pictures';
 import { readProductPage } from '../page/readProductPage';
 import { download } from './download';
@@ -70,7 +71,11 @@ export async function fetchProduct(
     throw new Refusal('shop_blocked', 'The shop would not send its pictures.');
   const pictures = (await bestFirst(loaded)).map(async ({ url, picture }) => {
     const preview = await toSharp(picture).webp({ quality: 72, effort: 1 }).toBuffer();
-    return { url, preview: `data:image/webp;base64,${preview.toString('base64')}` };
+    return {
+      url,
+      backdrop: backdropOf(picture),
+      preview: `data:image/webp;base64,${preview.toString('base64')}`,
+    };
   });
   const [best, ...others] = await Promise.all(pictures);
   return { ...page, productUrl, pictures: [best, ...others] };

@@ -1,8 +1,7 @@
 import { mean, range, sort } from 'd3-array';
 import { poseNetworks } from '../../models/litert';
 import { detectPeople } from '../../pose/detect';
-import { colourGap, meanColour } from '../../pose/face';
-import type { Picture } from '../../raster';
+import { colourGap, meanColour, type Picture } from '../../raster';
 
 const RIM_SAMPLES = 40;
 const SURE_OF_A_FACE = 0.7;

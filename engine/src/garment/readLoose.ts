@@ -1,8 +1,8 @@
 import { alphaOf, cropMask, type Mask, type Picture } from '../raster';
-
 import { closeBox, cropped, intoBox, maskIn, turned, type Placed } from './cutout/placed';
 import type { Subject } from './cutout/subject';
-import { describeGarment, type GarmentDescription, type Hints } from './describe';
+import type { GarmentDescription, Hints } from './describe';
+import { identify, kindOf } from './identify';
 import { moveShape } from './moveShape';
 import { readParts } from './parts/readParts';
 import { confirmTilt } from './parts/tilt';
@@ -19,30 +19,14 @@ export interface Found {
 const LEAST_TILT = 0.035;
 
 /** Below this a garment is folded, crumpled or badly cut out, and its parts would be guesses. */
-const LEAST_LIKENESS = 0.05;
+const LEAST_LIKENESS = 0.01;
 
-function kindOf({ category, subtype }: GarmentDescription): Shape['kind'] {
-  if (category === 'shoes' || category === 'accessory') return 'solid';
-  if (category !== 'bottom') return 'torso';
-  return subtype === 'skirt' ? 'skirt' : 'trousers';
-}
-
-export function asOnePart(cutout: Picture): { parts: Mask; shape: Shape } {
+function asOnePart(cutout: Picture): { parts: Mask; shape: Shape } {
   const { data, ...size } = alphaOf(cutout);
   return {
     parts: { ...size, data: data.map(cover => (cover ? Part.body : Part.none)) },
     shape: { kind: 'solid' },
   };
-}
-
-/** Only clothes are turned: shoes on their side can pass for shorts. */
-async function identify(placed: Placed, { glance }: Subject, hints: Hints) {
-  if (glance.quarterTurns > 0) {
-    const upright = await turned(placed, (glance.quarterTurns * Math.PI) / 2);
-    const description = await describeGarment(upright.cutout, hints);
-    if (kindOf(description) !== 'solid') return { upright, description };
-  }
-  return { upright: placed, description: await describeGarment(placed.cutout, hints) };
 }
 
 /** Reads a garment that nobody is wearing: flat, on a hanger or on a ghost mannequin. */
@@ -53,7 +37,7 @@ export async function readLoose(
   hints: Hints,
 ): Promise<Found> {
   const { tilt: suggestedTilt, likeness } = subject.glance;
-  const { upright, description } = await identify(placed, subject, hints);
+  const { upright, description } = await identify(placed, subject.glance, hints);
   const kind = likeness < LEAST_LIKENESS ? 'solid' : kindOf(description);
   const tilt = kind === 'solid' ? 0 : confirmTilt(upright.cutout, suggestedTilt);
   const level = Math.abs(tilt) > LEAST_TILT ? await turned(upright, tilt) : upright;

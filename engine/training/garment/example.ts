@@ -109,7 +109,7 @@ function decoyExample(garment: Sketch, dice: Dice): Example {
 }
 
 export function randomExample(dice: Dice): Example {
-  const isAtHome = dice.chance(0.45);
+  const isAtHome = dice.chance(0.4);
   const isHung = dice.chance(isAtHome ? 0.35 : 0.07);
   const isFlat = dice.chance(isHung ? 0.3 : isAtHome ? 0.9 : 0.3);
   const cut = randomCut(isFlat, dice);

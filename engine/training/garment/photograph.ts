@@ -41,8 +41,11 @@ function randomBackdrop(frame: Frame, isAtHome: boolean, dice: Dice): Picture {
 function raggedMask(garment: Picture, isAtHome: boolean, dice: Dice): Mask {
   const mask = alphaOf(garment);
   if (dice.chance(0.3)) {
-    const radius = dice.within(1, isAtHome ? 6 : 3);
-    const closed = erode(dilate(mask, radius), radius + 0.5);
+    const radius = dice.within(1, isAtHome ? 6 : 3) + dice.sometimes(isAtHome ? 0.3 : 0, 2, 14);
+    const grown = dilate(mask, radius);
+    for (const start of [0, mask.data.length - mask.width])
+      grown.data.fill(0, start, start + mask.width);
+    const closed = erode(grown, radius + 0.5);
     mask.data.set(mask.data.map((cover, pixel) => Math.max(cover, closed.data[pixel])));
   }
   if (!isAtHome || dice.chance(0.4)) return mask;

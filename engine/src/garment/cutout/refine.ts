@@ -3,6 +3,7 @@ import type { Field, Mask, Picture } from '../../raster';
 import { PLAIN, readBackdrop } from './backdrop';
 import { backdropColoured, findFalseHoles, findSlits } from './gaps';
 import { growToEdges, UNDECIDED } from './grow';
+import { weighByColour } from './palette';
 
 export interface Outline {
   mask: Mask;
@@ -66,12 +67,12 @@ function calmFaintEdges(mask: Mask, rough: Mask, contrast: Field, faint: number)
 }
 
 /** Moves a rough mask's edge on to the picture's, opens the gaps that it filled and fills its holes. */
-export async function refineMask(picture: Picture, rough: Mask): Promise<Outline> {
-  const spread = boxBlur(rough, 3).data;
-  const backdrop = await readBackdrop(
-    picture,
-    maskWhere(rough, pixel => spread[pixel] < 4),
-  );
+export async function refineMask(picture: Picture, given: Mask): Promise<Outline> {
+  const spread = boxBlur(given, 3).data;
+  const outside = maskWhere(given, pixel => spread[pixel] < 4);
+  const backdrop = await readBackdrop(picture, outside);
+  const isCertain = backdrop.texture <= PLAIN;
+  const rough = isCertain ? given : weighByColour(picture, given, outside);
   const nearby = boxBlur(backdrop.difference, 3);
   const alike = backdropColoured(backdrop, nearby, rough);
 
@@ -89,5 +90,5 @@ export async function refineMask(picture: Picture, rough: Mask): Promise<Outline
   if (box) paint(mask, findFalseHoles(mask, rough, alike, box), 255);
   const slits = box && alike ? findSlits(backdrop, nearby, alike, mask, box) : [];
   if (slits.length > 0) openSlits(picture, mask, slits);
-  return { mask, isCertain: backdrop.texture <= PLAIN };
+  return { mask, isCertain };
 }

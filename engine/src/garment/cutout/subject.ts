@@ -13,6 +13,7 @@ export interface Subject extends Outline {
 // As shares of the picture.
 const LEAST_AREA = 0.008;
 const LARGEST_PRINT = 0.15;
+const WHOLE_PAGE = 0.8;
 
 const GARMENT_LIKE = 0.55;
 
@@ -67,6 +68,7 @@ export async function findSubject(picture: Picture, mayTurn: boolean): Promise<S
   const subjectOf = async (rough: Mask) => {
     if (isOblong(rough)) return null;
     const subject = await subjectWithin(picture, await refineMask(picture, rough), mayTurn);
+    if (likenessOf(subject) < 0.2 && sizeOf(subject) > WHOLE_PAGE * rough.data.length) return null;
     return subject?.isCertain || likenessOf(subject) > vaguenessOf(rough) - 0.35 ? subject : null;
   };
 

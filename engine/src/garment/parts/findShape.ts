@@ -32,12 +32,14 @@ function findTorso(survey: Survey): TorsoShape {
     locatePair(survey, name),
   );
   const hasSleeves = forms.sleeved > forms.shoulders + forms.straps + forms.neck + forms.bust;
+  const likeliest = greatest(HANGINGS, form => forms[form]) ?? 'shoulders';
+  const isHalter = likeliest !== 'bust' && spanOf(shoulder) < 0.6 * spanOf(armpit);
   const neckline = locate(survey, 'neckline');
   const hem = locatePair(survey, 'hem');
   const top = (neck.left.x + neck.right.x + neckline.x) / 3;
   return {
     kind: 'torso',
-    hangsFrom: (hasSleeves ? null : greatest(HANGINGS, form => forms[form])) ?? 'shoulders',
+    hangsFrom: hasSleeves ? 'shoulders' : isHalter ? 'neck' : likeliest,
     neck: balanced(neck, top, spanOf(armpit)),
     neckline,
     shoulder: balanced(shoulder, top, spanOf(armpit)),

@@ -13,6 +13,7 @@ export interface Glance {
   /** How much it is like a whole top, dress, jacket, skirt or pair of trousers, from 0 to 1. */
   likeness: number;
   kinds: Record<Kind, number>;
+  kind: Kind;
   /** The clockwise turns, and then the radians, that would set it upright. */
   quarterTurns: number;
   tilt: number;
@@ -26,7 +27,7 @@ const RUNGS: Record<Kind, PairedLandmark[]> = {
 };
 
 /** A picture is seldom on its side, so it must look this much like a garment once turned. */
-const LEAST_TURNED_LIKENESS = 0.55;
+const LEAST_TURNED_LIKENESS = 0.7;
 
 function judge(found: Survey, quarterTurns: number): Glance {
   const { trousers, skirt, other } = found.forms;
@@ -44,18 +45,24 @@ function judge(found: Survey, quarterTurns: number): Glance {
       (1 - other) *
       (mean(rungs, ({ left, right }) => (left.confidence + right.confidence) / 2) ?? 0),
     kinds,
+    kind,
     quarterTurns,
     tilt: Math.atan2(down.x, down.y),
   };
 }
 
 export async function glanceAt(cutout: Picture, mayTurn: boolean): Promise<Glance> {
-  const turnedBy = async (turns: number) => {
-    const turned = turns ? await toPicture(toSharp(cutout).rotate(90 * turns)) : cutout;
-    return judge(await survey(turned, wholeView({ ...turned, left: 0, top: 0 }), 'unknown'), turns);
-  };
-  const asGiven = await turnedBy(0);
-  if (!mayTurn || asGiven.likeness > LEAST_TURNED_LIKENESS / 2) return asGiven;
-  const best = greatest(await Promise.all([1, 2, 3].map(turnedBy)), ({ likeness }) => likeness);
-  return best && best.likeness > LEAST_TURNED_LIKENESS ? best : asGiven;
+  const look = (picture: Picture) =>
+    survey(picture, wholeView({ ...picture, left: 0, top: 0 }), 'unknown');
+  const asGiven = judge(await look(cutout), 0);
+  if (!mayTurn || asGiven.likeness > LEAST_TURNED_LIKENESS / 3) return asGiven;
+
+  for (const turns of [1, 3]) {
+    const found = await look(await toPicture(toSharp(cutout).rotate(90 * turns)));
+    const turned = judge(found, turns);
+    // Without sleeves or legs, a piece of cloth passes for a garment more than one way up.
+    const hasLimbs = Math.max(found.forms.sleeved, found.forms.trousers) > 0.85;
+    if (hasLimbs && turned.likeness > LEAST_TURNED_LIKENESS) return turned;
+  }
+  return asGiven;
 }

@@ -7,28 +7,14 @@ import { clearClutter } from './clear';
 import { findShape, withNeckFrom } from './findShape';
 import { snapShape } from './snap';
 import { survey } from './survey';
+import { surveyWhole } from './surveyWhole';
 import { tidyLabels } from './tidy';
-import { neckView, wholeView } from './views';
-import { VIEW_SIDE, type ClothShape, type Hint } from './vocabulary';
+import { neckView } from './views';
+import { VIEW_SIDE, type ClothShape } from './vocabulary';
 
 /** Enough for the close-up of a long dress's neck. */
 const SURVEY_SIDE = 640;
-const GRID_SIDE = 320;
-
-const USUAL_SLEEVES: Partial<Record<Subtype, Hint>> = {
-  tee: 'shortSleeves',
-  polo: 'shortSleeves',
-  sleeveless: 'noSleeves',
-  gilet: 'noSleeves',
-  longSleeve: 'longSleeves',
-  jumper: 'longSleeves',
-  cardigan: 'longSleeves',
-  hoodie: 'longSleeves',
-  jacket: 'longSleeves',
-  blazer: 'longSleeves',
-  puffer: 'longSleeves',
-  coat: 'longSleeves',
-};
+const GRID_SIDE = 256;
 
 /** Finds the parts and key points of an upright cut-out, and erases from it what isn't garment. */
 export async function readParts(
@@ -40,8 +26,8 @@ export async function readParts(
   const small = await toPicture(
     toSharp(cutout).resize(SURVEY_SIDE, SURVEY_SIDE, { fit: 'inside' }),
   );
-  const whole = wholeView({ ...small, left: 0, top: 0 });
-  const surveys = [await survey(small, whole, USUAL_SLEEVES[subtype] ?? kind)];
+  const alpha = alphaOf(small);
+  const surveys = [await surveyWhole(small, alpha, kind, subtype)];
   let shape = findShape(surveys[0], kind);
   if (shape.kind === 'torso' && neckView(shape).width > VIEW_SIDE / 2) {
     surveys.push(await survey(small, neckView(shape), 'neck'));
@@ -49,7 +35,7 @@ export async function readParts(
   }
 
   const shrink = GRID_SIDE / SURVEY_SIDE;
-  const cover = await resizeMask(alphaOf(small), {
+  const cover = await resizeMask(alpha, {
     width: Math.ceil(small.width * shrink),
     height: Math.ceil(small.height * shrink),
   });

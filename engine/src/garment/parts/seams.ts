@@ -42,6 +42,7 @@ export function divideAtArmholes(chances: Chances, shape: TorsoShape): void {
     const [shoulder, armpit] = [shape.shoulder[side], shape.armpit[side]];
     const end = Math.max(cuffs[side].outer.y, cuffs[side].inner.y);
     reshare(chances, side, (x, y, found) => {
+      if (y > Math.max(end, armpit.y) + 0.12 * chest) return 0;
       const down = clamp((y - shoulder.y) / (armpit.y - shoulder.y), 0, 1);
       const beyond = smoothstep(-1.5, 1.5, OUTWARD[side] * (x - mix(shoulder.x, armpit.x, down)));
       const fadeFrom = Math.min(armpit.y, end) - 0.08 * chest;

@@ -40,6 +40,6 @@ export function confirmTilt(cutout: Picture, suggested: number): number {
   const tilts = [0, ...range(nearest - 6, nearest + 7)].map(degrees => degrees * DEGREE);
   const best = greatest(tilts, symmetry) ?? 0;
   if (symmetry(best) - symmetry(0) < 0.012) return 0;
-  if (symmetry(best) > SYMMETRIC) return best;
-  return Math.abs(suggested) > 5 * DEGREE ? suggested : 0;
+  if (symmetry(best) > SYMMETRIC && Math.abs(best - suggested) < Math.abs(suggested)) return best;
+  return Math.abs(suggested) > 7 * DEGREE ? suggested : 0;
 }

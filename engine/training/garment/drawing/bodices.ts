@@ -46,7 +46,7 @@ function onStraps({ neck, shoulder, chest, armpitDepth }: TorsoCut, dice: Dice):
   const width = shoulder - neck.width;
   const rise = neck.squareness > 3 ? dice.within(0, 1.5) : dice.within(2, 9);
   const foot = at(
-    Math.min(neck.width + dice.within(-2.5, 1.5), chest - width - 1),
+    Math.min(neck.width + dice.within(-3.5, 1.5), chest - width - 1),
     Math.min(neck.depth - rise, armpitDepth - 2),
   );
   const armpit = at(chest, armpitDepth);
@@ -56,8 +56,10 @@ function onStraps({ neck, shoulder, chest, armpitDepth }: TorsoCut, dice: Dice):
     at(x + width, y + 1),
     at(x, y + 1),
   ];
-  const backTop = armpitDepth + dice.within(-8, 2);
-  const backFoot = at(foot.x - dice.sometimes(0.6, 0, 4), backTop);
+  const backTop = armpitDepth + dice.within(-5, 4);
+  const edge = scoop(foot, neck.depth, Math.min(2, neck.squareness));
+  const binding = strip([at(chest, foot.y - 1), ...edge], -neck.height);
+  const backFoot = at(foot.x - dice.sometimes(0.35, 1, 4), backTop);
   const back = symmetric([
     at(chest - 1, armpitDepth + 8),
     at(chest - 0.3, armpitDepth),
@@ -66,7 +68,7 @@ function onStraps({ neck, shoulder, chest, armpitDepth }: TorsoCut, dice: Dice):
   return {
     neck: at(neck.width, 0),
     shoulder: at(shoulder, 0.2),
-    edge: scoop(foot, neck.depth, Math.min(2, neck.squareness)),
+    edge,
     armhole: arc(
       at(foot.x + width, foot.y),
       at(mix(foot.x + width, chest, 0.35), mix(foot.y, armpitDepth, 0.75)),
@@ -79,7 +81,7 @@ function onStraps({ neck, shoulder, chest, armpitDepth }: TorsoCut, dice: Dice):
       label: Label.body,
       cloth: 'trim',
     })),
-    patches: [],
+    patches: onBothSides(binding).map(outline => ({ outline, cloth: 'trim' })),
   };
 }
 

@@ -37,8 +37,9 @@ const buttonsDown = (x: number, from: number, to: number, dice: Dice): Path[] =>
 };
 
 function buttoned(top: number, bottom: number, dice: Dice): Trimmings {
+  const width = dice.within(2.4, 5);
   return gather(
-    sewnOn(dice.chance(0.5) ? 'trim' : 'main', [oblong(-1.6, top, 3.2, bottom - top)]),
+    sewnOn(dice.chance(0.7) ? 'trim' : 'main', [oblong(-width / 2, top, width, bottom - top)]),
     sewnOn('button', buttonsDown(0, top, bottom, dice)),
   );
 }

@@ -9,21 +9,32 @@ export function someOf(chances: Partial<Record<Detail, number>>, dice: Dice): De
     .map(([detail]) => detail);
 }
 
-export function randomNeck(finish: NeckCut['finish'], dice: Dice): NeckCut {
+export function randomNeck(finish: NeckCut['finish'], hasSleeves: boolean, dice: Dice): NeckCut {
   const neck = { finish, width: dice.within(6.5, 10), backDepth: 0, squareness: 2 };
   switch (finish) {
     case 'band': {
       const [width, depth, squareness] = {
         crew: [dice.within(6.5, 10), dice.within(4, 10), dice.within(1.7, 2.2)],
-        scoop: [dice.within(8, 12), dice.within(9, 19), dice.within(1.7, 2.6)],
+        scoop: [dice.within(8, 12), dice.within(9, hasSleeves ? 18 : 22), dice.within(1.7, 2.6)],
         vee: [dice.within(7, 11), dice.within(10, 21), dice.within(1, 1.35)],
         plunge: [dice.within(7, 10), dice.within(20, 32), dice.within(1, 1.25)],
         boat: [dice.within(11, 14), dice.within(2.5, 7), dice.within(1.6, 2)],
         square: [dice.within(9, 12), dice.within(9, 17), dice.within(3.5, 8)],
-      }[dice.weighted({ crew: 9, scoop: 4, vee: 3, plunge: 1.5, boat: 1.2, square: 1.3 })];
+      }[
+        dice.weighted({
+          crew: hasSleeves ? 8 : 5,
+          scoop: 4,
+          vee: 3,
+          plunge: 1.5,
+          boat: 1.2,
+          square: 1.3,
+        })
+      ];
       const backDepth =
         Math.min(depth - 1.5, dice.within(0.3, 3.5)) +
-        (depth > 9 ? dice.sometimes(squareness > 3 ? 0.6 : 0.25, 0, Math.min(depth, 17)) : 0);
+        (depth > 9
+          ? dice.sometimes(squareness > 3 || !hasSleeves ? 0.6 : 0.12, 2, 1.5 * Math.min(depth, 18))
+          : 0);
       return {
         finish,
         width,

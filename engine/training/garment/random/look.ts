@@ -31,7 +31,8 @@ export function randomPrint(dice: Dice): Print {
 /** Blocks, rings and rows of strokes, which stand in for pictures, logos and lettering. */
 function drawMotif(pen: Pen, dice: Dice): void {
   const reach = dice.within(3, 13);
-  const [x, y] = [reach < 5 ? dice.around(14) : 0, dice.within(16, 24) + reach];
+  const x = reach < 7 ? dice.around(14) : 0;
+  const y = dice.within(14, 24) + reach + dice.sometimes(0.25, 0, 25);
   dice.several(1, 7, () => {
     const [left, top] = [x + dice.around(reach * 0.6), y + dice.around(reach)];
     const [width, height] = [reach * dice.within(0.3, 1), reach * dice.within(0.15, 1)];
@@ -52,7 +53,7 @@ export function randomLook(dice: Dice): Look {
   const shade = randomShade(dice);
   const main: Fabric = {
     colour: formatHex(shade),
-    print: dice.chance(0.36) ? randomPrint(dice) : undefined,
+    print: dice.chance(0.4) ? randomPrint(dice) : undefined,
   };
   const other = (): Fabric => ({
     colour: randomColour(dice),
@@ -76,7 +77,7 @@ export function randomLook(dice: Dice): Look {
     fabrics: {
       main,
       sleeve: dice.chance(0.1) ? other() : turned && dice.chance(0.6) ? turned : main,
-      trim: dice.chance(0.2) ? other() : dice.chance(0.3) ? toned(dice.around(0.05)) : main,
+      trim: dice.chance(0.25) ? other() : dice.chance(0.3) ? toned(dice.around(0.05)) : main,
       panel: other(),
       lining: dice.chance(0.33)
         ? other()

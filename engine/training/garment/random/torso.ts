@@ -7,7 +7,7 @@ export function randomTorso(family: Family, isFlat: boolean, dice: Dice): TorsoC
   const hangsFrom =
     hasSleeves || isJacket
       ? 'shoulders'
-      : dice.weighted({ shoulders: 5, straps: 3.2, neck: 1.3, bust: 1 });
+      : dice.weighted({ shoulders: 5, straps: 3.2, neck: 1.7, bust: 1 });
   const finishes = isJacket
     ? { band: 1, stand: 2.5, collar: 3, lapel: 3.5, hood: 2.2 }
     : {
@@ -23,6 +23,7 @@ export function randomTorso(family: Family, isFlat: boolean, dice: Dice): TorsoC
       : hangsFrom === 'neck' && dice.chance(0.5)
         ? 'stand'
         : 'band',
+    hasSleeves,
     dice,
   );
   const isSlim = !isJacket && dice.chance(family === 'dress' || !hasSleeves ? 0.85 : 0.35);
@@ -60,7 +61,7 @@ export function randomTorso(family: Family, isFlat: boolean, dice: Dice): TorsoC
     dress: dice.within(76, 140),
     jacket: dice.chance(0.7) ? dice.within(50, 78) : dice.within(78, 118),
   }[family];
-  const isOpen = dice.chance(isJacket ? 0.45 : hasSleeves && family === 'top' ? 0.06 : 0);
+  const isOpen = dice.chance(isJacket ? 0.38 : hasSleeves && family === 'top' ? 0.06 : 0);
   const isPuffed = !isJacket && dice.chance(neck.squareness > 3 ? 0.6 : 0.11);
   const isBodysuit = family === 'top' && isSlim && !isOpen && dice.chance(0.04);
 
@@ -86,7 +87,7 @@ export function randomTorso(family: Family, isFlat: boolean, dice: Dice): TorsoC
     opening: isOpen
       ? {
           from: dice.chance(0.5) ? 0 : dice.within(0.3, 0.8),
-          gap: dice.within(2, 10),
+          gap: dice.within(2, 11),
         }
       : undefined,
     details: randomDetails(family, neck.finish, dice),

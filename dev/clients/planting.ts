@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   type DayPlan,
   type Garment,
+  garmentCompanions,
   garments,
   type Outfit,
   outfits,
@@ -54,6 +55,24 @@ export async function plantGarments(
   });
   await Promise.all(planted.map(garment => admin.set(garments, garment)));
   return planted;
+}
+
+/** Drawable copies of an analysed garment, for any account. They share its files. */
+export async function plantCopies(
+  admin: Admin,
+  profileId: string,
+  original: Garment,
+  count: number,
+) {
+  const companion = await admin.get(garmentCompanions, original.id);
+  const copies = Array.from({ length: count }, async (_, index) => {
+    const key = { id: randomUUID(), profileId };
+    const copy = { ...original, ...key, name: `${original.name} ${index + 1}` };
+    await admin.set(garmentCompanions, { ...companion, ...key });
+    await admin.set(garments, copy);
+    return copy;
+  });
+  return Promise.all(copies);
 }
 
 export async function plantOutfit(

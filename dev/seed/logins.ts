@@ -1,5 +1,6 @@
 import type { Admin, Shopper } from '../clients';
 import { giveFullWardrobe } from './fullWardrobe';
+import { givePlannedWeek } from './plannedWeek';
 import { giveStarterWardrobe } from './starter';
 
 interface Login {
@@ -28,11 +29,12 @@ export const LOGINS: Login[] = [
   },
   {
     email: 'wardrobe@hemline.test',
-    about: '20 credits and a full wardrobe, which takes a minute to fill',
+    about: '20 credits, a full wardrobe and a planned week, which take a minute to fill',
     async fill(shopper, admin) {
       await admin.setCredits(shopper.profileId, 20);
       await giveFullWardrobe(shopper, admin);
       await giveStarterWardrobe(shopper, admin);
+      await givePlannedWeek(shopper, admin);
     },
   },
 ];

@@ -1,6 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
+import { plantDay, plantOutfit } from '@hemline/dev/clients';
 import { drawFigure } from '@hemline/dev/samples/figure';
 import { sampleGarment } from '@hemline/dev/samples/garments';
+import { dayIn, profiles, stylistCall } from '@hemline/domain';
 import { expect, test } from './fixtures';
 
 test('the core screens meet WCAG AA, light and dark', async ({ page, signIn, shopper, admin }) => {
@@ -26,6 +28,12 @@ test('the core screens meet WCAG AA, light and dark', async ({ page, signIn, sho
   await shopper.saveMeasurements();
   await shopper.consent();
   const look = await admin.ended(await shopper.submitTryOn(photo, [garment]));
+  const outfit = await plantOutfit(admin, shopper.profileId, 'Friday', [garment]);
+  await plantDay(admin, outfit, dayIn('UTC', Date.now()));
+  await admin.update(profiles, shopper.profileId, {
+    city: { name: 'Leeds', lat: 53.8, lon: -1.55 },
+  });
+  await shopper.call(stylistCall, { requestId: crypto.randomUUID(), text: 'brunch' });
   await signIn({ photo });
 
   await audit('/', 'wardrobe-garment');
@@ -33,6 +41,9 @@ test('the core screens meet WCAG AA, light and dark', async ({ page, signIn, sho
   await audit(`/garments/${garment.id}/cut-out`, 'cutout-handle-hemLeft');
   await audit(`/try-on/${garment.id}`, 'try-on-submit');
   await audit(`/looks/${look.id}`, 'result-slider');
+  await audit(`/outfit-builder?id=${outfit.id}`, 'builder-garment');
+  await audit('/stylist', 'stylist-save');
+  await audit('/planner', 'planner-mark-worn');
   await audit('/profile', 'profile-credits');
   await audit('/profile/measurements', 'measurements-waist');
 });

@@ -4,10 +4,8 @@ import { defineCall } from '../documents/contract';
 import { drawnFitSchema, fitSchema } from '../fit/drawnFit';
 import { categorySchema } from '../garment/vocabulary';
 import { mediaPath, mediaPathSchema } from '../media/mediaStore';
+import { MAX_OUTFIT_PIECES } from '../outfit/slots';
 import { refusalCodeSchema } from '../refusal';
-
-/** A full outfit: top, bottom, jacket, shoes and three accessories. */
-export const MAX_TRY_ON_GARMENTS = 7;
 
 /** How long a result that is neither kept nor discarded stays. */
 export const UNDECIDED_DAYS = 30;
@@ -39,7 +37,12 @@ const resultSchema = z.object({
 });
 export type TryOnResult = z.infer<typeof resultSchema>;
 
-const photoIdSchema = z.string().min(1).max(64);
+export const photoIdSchema = z.string().min(1).max(64);
+
+export const garmentIdsSchema = z
+  .array(idSchema)
+  .min(1)
+  .refine(ids => new Set(ids).size === ids.length, 'A garment is listed twice.');
 
 const tryOnSchema = z.object({
   ...ownedFields,
@@ -86,11 +89,7 @@ export const submitTryOnCall = defineCall(
   'submitTryOn',
   z.strictObject({
     requestId: idSchema,
-    garmentIds: z
-      .array(idSchema)
-      .min(1)
-      .max(MAX_TRY_ON_GARMENTS)
-      .refine(ids => new Set(ids).size === ids.length, 'A garment is listed twice.'),
+    garmentIds: garmentIdsSchema.max(MAX_OUTFIT_PIECES),
     uploadId: idSchema,
     photoId: photoIdSchema,
   }),

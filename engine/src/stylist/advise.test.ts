@@ -63,6 +63,12 @@ describe('exclusions', () => {
   });
 });
 
+test('it says so when all that would do is ruled out', () => {
+  const { text, missingSuggestions } = ask('gym, no shoes');
+  expect(text).toContain('nothing that will do for shoes');
+  expect(missingSuggestions).toEqual([]);
+});
+
 describe('a named piece', () => {
   test('is found by colour and kind, or by its own name', () => {
     expect(worn('what goes with my green skirt?')).toContain('Green pleated skirt');
@@ -88,6 +94,10 @@ describe('a named piece', () => {
     expect(answer.outfit.itemIds).toContain(around.id);
     expect(answer.ownedItemIds).not.toContain(around.id);
     expect(answer.text).not.toMatch(/^For /);
+  });
+
+  test('that cannot be made out is asked after', () => {
+    expect(ask('what goes with my thingamajig').text).toContain('Which piece');
   });
 
   test('that would be wrong is advised against', () => {

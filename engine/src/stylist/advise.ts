@@ -46,6 +46,9 @@ function isAboutClothes(brief: Brief): boolean {
 function answer(brief: Brief, wardrobe: Piece[], outlook: Outlook): StylistAnswer {
   if (!isAboutClothes(brief)) return smallTalk(brief);
   const { question, pairs, asks } = brief.wishes;
+  if (pairs && !hasSetting(brief) && !shapesOutfit(brief) && !brief.around) {
+    return wordsAlone('Which piece do you mean? Give me its colour and what it is.');
+  }
   const isGeneral = !hasSetting(brief) && !pairs;
   const given =
     question === 'gaps' && isGeneral

@@ -33,11 +33,13 @@ export function LooksGrid() {
 
   const drawn = looks.filter(({ resultUrl }) => resultUrl);
   const press = (id: string) => {
-    if (!comparing) return navigation.navigate('Result', { id });
-    const { left } = comparing;
-    if (!left || left === id) return setComparing({ left: left ? undefined : id });
-    setComparing(undefined);
-    navigation.navigate('Compare', { left, right: id });
+    const left = comparing?.left;
+    if (!comparing) navigation.navigate('Result', { id });
+    else if (!left || left === id) setComparing({ left: left ? undefined : id });
+    else {
+      setComparing(undefined);
+      navigation.navigate('Compare', { left, right: id });
+    }
   };
 
   return (

@@ -1,3 +1,4 @@
+import { MAX_OUTFIT_PIECES } from '@hemline/domain';
 import type { Brief } from '../request/brief';
 import { type Mention, piecesMeant } from '../request/mentions';
 import { imagined } from '../outfit/staples';
@@ -39,7 +40,7 @@ export function anchorsOf(brief: Brief, wardrobe: Piece[]): Anchors {
     unowned: around && !wardrobe.includes(around) ? [around] : [],
     absent: [],
   };
-  for (const mention of wanted) {
+  for (const mention of wanted.slice(-MAX_OUTFIT_PIECES)) {
     const isTheirs = brief.wishes.pairs ?? mention.after.includes('mine');
     const found = piecesMeant(mention, allowed);
     if (found.length > 0) anchors.required.push(...listsFor(mention, found));

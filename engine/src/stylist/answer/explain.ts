@@ -1,4 +1,4 @@
-import { areSamePieces, type Day, LIMITS } from '@hemline/domain';
+import { areSamePieces, type Category, type Day, LIMITS } from '@hemline/domain';
 import pluralize from 'pluralize';
 import { goTogether } from '../outfit/harmony';
 import type { Need } from '../outfit/need';
@@ -136,6 +136,22 @@ function shortfall(proposal: Proposal): string | undefined {
     : `You are missing ${missing}.`;
 }
 
+/** A part can be lacking without being a gap, where what would do has been ruled out. */
+function omission({ outfit, gaps, need }: Proposal): string | false {
+  const has = (wanted: Category) =>
+    [...outfit, ...gaps].some(({ category }) => category === wanted);
+  const lacking = [
+    !has('dress') && !has('top') && 'a top',
+    !has('dress') && !has('bottom') && 'the bottom half',
+    need.goesOut && !has('shoes') && 'shoes',
+  ].filter(part => part !== false);
+  return (
+    outfit.length > 0 &&
+    lacking.length > 0 &&
+    `I found nothing that will do for ${listOf(lacking)}.`
+  );
+}
+
 function reasoning(proposal: Proposal): string | false {
   const { outfit, need, today, brief } = proposal;
   const aim = brief.offered.length === 0 ? need.situation?.aim : undefined;
@@ -152,6 +168,7 @@ export function explain(proposal: Proposal): string {
     isGuess && "I don't know that occasion, so I have aimed for smart casual.",
     opening(proposal),
     misgiving(proposal) ?? shortfall(proposal) ?? reasoning(proposal),
+    omission(proposal),
     sparseNote(proposal.wardrobe),
     isGuess && 'Is it more formal than that, or more casual?',
   );

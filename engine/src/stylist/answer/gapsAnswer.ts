@@ -1,10 +1,11 @@
 import { type StylistAnswer, wordsAlone } from '@hemline/domain';
-import { groups, sort } from 'd3-array';
+import { greatest, groups, sort } from 'd3-array';
 import pluralize from 'pluralize';
 import { compose } from '../outfit/compose';
 import { gapsIn, outfitsOpenedBy, suggestionFor } from '../outfit/gaps';
 import { needOf, type Outlook } from '../outfit/need';
 import { imagined } from '../outfit/staples';
+import { MAKESHIFT, suitability } from '../outfit/suitability';
 import { isAllowed } from '../outfit/taste';
 import type { Brief } from '../request/brief';
 import { covers, type Mention, piecesMeant } from '../request/mentions';
@@ -16,16 +17,16 @@ import { sparseNote } from './explain';
 import { capitalised, listOf, nameOf, sentences, withArticle, yours } from './phrases';
 
 /** What any wardrobe should be able to dress its owner for. */
-const TRIALS: [label: string, Situation, Wishes][] = [
-  ['every day', EVERYDAY, {}],
-  ['work', WORK, {}],
-  ['cold days', EVERYDAY, { chill: 3.7 }],
-  ['rain', EVERYDAY, { wet: true }],
-  ['hot days', EVERYDAY, { chill: 0 }],
-  ['parties', PARTY, {}],
-  ['interviews', INTERVIEW, {}],
-  ['weddings', WEDDING, {}],
-  ['sport', WORKOUT, {}],
+const TRIALS: [label: string, Situation[], Wishes][] = [
+  ['every day', [EVERYDAY], {}],
+  ['work', [WORK], {}],
+  ['cold days', [], { chill: 3.7 }],
+  ['rain', [], { wet: true }],
+  ['hot days', [], { chill: 0 }],
+  ['parties', [PARTY], {}],
+  ['interviews', [INTERVIEW], {}],
+  ['weddings', [WEDDING], {}],
+  ['sport', [WORKOUT], {}],
 ];
 
 const MOST_SUGGESTIONS = 3;
@@ -43,10 +44,13 @@ function partnersOf(piece: Piece, wardrobe: Piece[], { today }: Outlook): Piece[
 }
 
 function wardrobeGaps(brief: Brief, wardrobe: Piece[], { today }: Outlook) {
-  const found = TRIALS.flatMap(([label, situation, wishes]) => {
-    const need = needOf({ situations: [situation], wishes }, { today });
-    const outfit = compose({ need, pieces: wardrobe });
-    return gapsIn(outfit, wardrobe, need).map(staple => ({ label, staple }));
+  const shelves = groups(wardrobe, ({ category }) => category);
+  const found = TRIALS.flatMap(([label, situations, wishes]) => {
+    const need = needOf({ situations, wishes }, { today });
+    const fit = (piece: Piece) => suitability(piece, need);
+    const bests = shelves.flatMap(([, pieces]) => greatest(pieces, fit) ?? []);
+    const usable = bests.filter(piece => fit(piece) >= MAKESHIFT);
+    return gapsIn(usable, wardrobe, need).map(staple => ({ label, staple }));
   });
   const gaps = groups(found, ({ staple }) => staple)
     .filter(([staple]) => isAllowed(staple, brief))

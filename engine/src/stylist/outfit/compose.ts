@@ -45,7 +45,7 @@ function hasPurpose(accessory: Piece, outfit: Piece[], need: Need): boolean {
   const wears = (...traits: Trait[]) => outfit.some(piece => hasAny(piece, ...traits));
   const is = (trait: Trait) => accessory.traits.has(trait);
   if (is('underwear') || !need.goesOut) return false;
-  if (is('rainproof') && !is('bag')) return wet;
+  if (is('rainproof') && !is('bag')) return wet && chill < 3.8;
   if (is('wintry')) return chill >= 2.8;
   if (is('sunny')) return !wet && !need.situation?.indoors && chill < 1;
   if (is('tie'))

@@ -98,7 +98,7 @@ export function covers({ kinds, colours, features, words }: Mention, piece: Piec
   return (
     (kinds.length === 0 || kinds.some(ofKind)) &&
     (colours.length === 0 || colourFit(piece, colours) > 0 || named) &&
-    features.every(feature => hasFeature(piece, feature))
+    (features.every(feature => hasFeature(piece, feature)) || named)
   );
 }
 

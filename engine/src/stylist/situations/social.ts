@@ -131,7 +131,7 @@ export const RELAXED_PARTY: Situation = {
   aim: 'It is easy-going, with nothing to fuss over',
 };
 
-export const DAYTIME: Situation[] = alike(
+export const DAYTIME = alike(
   {
     formality: 2.5,
     occasions: ['casual'],

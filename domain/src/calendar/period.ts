@@ -1,0 +1,18 @@
+import { TZDate } from '@date-fns/tz';
+import { z } from 'zod';
+import { instantSchema } from '../documents/collection';
+import { dateOf, type Day, daySchema } from './days';
+
+/** The moment at which a zone's clocks show an hour of a day. */
+export function momentIn(timeZone: string, day: Day, hour: number): number {
+  const date = dateOf(day);
+  return new TZDate(date.getFullYear(), date.getMonth(), date.getDate(), hour, timeZone).getTime();
+}
+
+/** The day or week of a quota, fixed in the time zone in which it was first used. */
+export const periodSchema = z.object({ startsOn: daySchema, endsAt: instantSchema });
+
+/** A period must be over both where it began and where its owner is now, so travel resets nothing. */
+export function stillRuns(period: z.infer<typeof periodSchema>, currentStart: Day, now: number) {
+  return now < period.endsAt || currentStart <= period.startsOn;
+}

@@ -1,4 +1,5 @@
 import type { AppAdapters } from '../src/services/settings/adapters';
+import { devicePush } from './devicePush';
 import { deviceStore } from './deviceStore';
 
-export const adapters: AppAdapters = { mediaStore: deviceStore };
+export const adapters: AppAdapters = { mediaStore: deviceStore, push: devicePush };

@@ -25,6 +25,8 @@ async function signIn(_auth, email = null) {
 export const createUserWithEmailAndPassword = signIn;
 export const signInWithEmailAndPassword = signIn;
 export const signInAnonymously = signIn;
+export const EmailAuthProvider = { credential: email => email };
+export const linkWithCredential = signIn;
 export const sendPasswordResetEmail = jest.fn(async () => undefined);
 
 export function onAuthStateChanged(_auth, listener) {

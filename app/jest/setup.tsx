@@ -5,11 +5,15 @@ setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 
 // The libraries' own stand-ins.
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-device-info', () =>
+  require('react-native-device-info/jest/react-native-device-info-mock'),
 );
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -30,6 +34,7 @@ jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-image-manipulator', () => require('./nativeModules').imageManipulator);
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 jest.mock('react-native-image-picker', () => require('./nativeModules').imagePicker);
+jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
 
 jest.mock('@/services/media/request', () => ({
   requestMedia: request => require('./server').server.transfer(request),

@@ -1,4 +1,5 @@
 export * from './admin';
+export * from './night';
 export * from './requests';
 export * from './shopper';
 export * from './planting';

@@ -9,7 +9,9 @@ import {
   type MeasurementsEntry,
   partCount,
   partRange,
+  type ProductId,
   profileIdFor,
+  queueBatchCall,
   scanJobs,
   setPhotoConsentCall,
   submitTryOnCall,
@@ -40,6 +42,11 @@ const USUAL_BODY: MeasurementsEntry = {
   source: 'edited',
   errorCm: {},
 };
+
+/** The receipt that the local Billing would give for a new purchase. */
+export function localReceipt(productId: ProductId, expiresAt: number | null = null) {
+  return { receipt: JSON.stringify({ transactionId: randomUUID(), productId, expiresAt }) };
+}
 
 function newAuth({ ports }: Stack) {
   const auth = initializeAuth(initializeApp(LOCAL_PROJECT, randomUUID()));
@@ -97,6 +104,12 @@ function shopperOf(stack: Stack, user: User) {
       const uploadId = await upload('referencePhoto', photo);
       const garmentIds = garments.map(({ id }) => id);
       return call(submitTryOnCall, { requestId, garmentIds, uploadId, photoId: 'sample' });
+    },
+
+    async queueBatch(photo: Uint8Array, garments: Pick<Garment, 'id'>[]) {
+      const uploadId = await upload('referencePhoto', photo);
+      const itemIds = garments.map(({ id }) => id);
+      return call(queueBatchCall, { itemIds, photo: { uploadId, photoId: 'sample' } });
     },
 
     saveMeasurements(entry: Partial<MeasurementsEntry> = {}) {

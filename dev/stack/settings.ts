@@ -12,6 +12,7 @@ export function localSettings(stack: Stack) {
       adapters: 'dev/adapters/app/index.ts',
       firebase: LOCAL_PROJECT,
       functionsUrl: functionsUrl(ports),
+      rewardedVideoUrl: `${urlOf(ports.sites)}/video/`,
       emulators: { host: HOST, auth: ports.auth, firestore: ports.firestore },
     },
     server: {
@@ -23,6 +24,7 @@ export function localSettings(stack: Stack) {
       sitesUrl: urlOf(ports.sites),
       workers: Math.ceil(availableParallelism() / 2),
       newProfilesPerAddressPerDay: 100_000,
+      rewardedVideoSeconds: 5,
     },
   };
 }

@@ -12,6 +12,9 @@ export const LIMITS = {
   shopSeconds: 10,
   shopPictures: 16,
   garments: 5000,
+  adsPerDay: 5,
+  freeBatchPieces: 5,
+  premiumBatchPieces: 10,
 } as const;
 
 export const MAX_PICTURE_BYTES = LIMITS.pictureMegabytes * 1024 * 1024;

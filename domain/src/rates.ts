@@ -16,6 +16,9 @@ export const RATES = {
   tryOn: { calls: 300, minutes: 60 },
   stylist: { calls: 300, minutes: 60 },
   forecast: { calls: 120, minutes: 60 },
+  receipt: { calls: 120, minutes: 60 },
+  exportPage: { calls: 300, minutes: 60 },
+  problemReport: { calls: 10, minutes: 60 },
 } as const satisfies Record<string, Rate>;
 export type RatedWork = keyof typeof RATES;
 

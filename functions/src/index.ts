@@ -1,3 +1,12 @@
+export { deleteAccount } from './account/deleteAccount';
+export { exportAccount } from './account/exportAccount';
+export { reportProblem } from './account/reportProblem';
+export { cancelBatch } from './batch/cancelBatch';
+export { nightBatch } from './batch/nightBatch';
+export { queueBatch } from './batch/queueBatch';
+export { reviewBatch } from './batch/reviewBatch';
+export { redeemPurchase } from './credits/redeemPurchase';
+export { rewardAd, startAd } from './credits/rewardAd';
 export { analyseGarment } from './garment/analyseGarment';
 export { deleteGarment } from './garment/deleteGarment';
 export { replaceGarmentPhoto } from './garment/replaceGarmentPhoto';
@@ -20,4 +29,4 @@ export { readScan } from './scan/worker';
 export { sweep } from './sweeper/sweep';
 export { discardTryOn } from './tryOn/discardTryOn';
 export { submitTryOn } from './tryOn/submitTryOn';
-export { renderPriority, renderStandard } from './tryOn/workers';
+export { renderNight, renderPriority, renderStandard } from './tryOn/workers';

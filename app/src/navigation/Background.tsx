@@ -1,6 +1,9 @@
 import { useAdditionQueue } from '@/screens/adding/useAdditionQueue';
+import { useBatchAnnouncements } from '@/screens/batch/useBatchAnnouncements';
+import { useOutstandingPurchases } from '@/screens/credits/useOutstandingPurchases';
 import { useUnusedPhotoRemoval } from '@/screens/photo/useUnusedPhotoRemoval';
 import { usePlannerUpkeep } from '@/screens/planner/usePlannerUpkeep';
+import { useAccountClosure } from '@/screens/profile/useForgetAccount';
 import { useTryOnAnnouncements } from '@/screens/result/useTryOnAnnouncements';
 import { useWardrobeUpkeep } from '@/screens/wardrobe/useWardrobeUpkeep';
 
@@ -11,5 +14,8 @@ export function Background() {
   useAdditionQueue();
   useWardrobeUpkeep();
   usePlannerUpkeep();
+  useOutstandingPurchases();
+  useBatchAnnouncements();
+  useAccountClosure();
   return null;
 }

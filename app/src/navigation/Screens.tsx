@@ -1,6 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSession } from '@/queries/session';
 import { AddingScreen } from '@/screens/adding/AddingScreen';
+import { BatchScreen } from '@/screens/batch/BatchScreen';
+import { MorningScreen } from '@/screens/batch/MorningScreen';
+import { CreditsScreen } from '@/screens/credits/CreditsScreen';
+import { HistoryScreen } from '@/screens/credits/HistoryScreen';
+import { VideoScreen } from '@/screens/credits/VideoScreen';
 import { CutoutScreen } from '@/screens/cutout/CutoutScreen';
 import { GarmentEditScreen } from '@/screens/garment/GarmentEditScreen';
 import { GarmentScreen } from '@/screens/garment/GarmentScreen';
@@ -16,8 +21,12 @@ import { OutfitScreen } from '@/screens/outfits/OutfitScreen';
 import { ReferencePhotoScreen } from '@/screens/photo/ReferencePhotoScreen';
 import { CityScreen } from '@/screens/planner/CityScreen';
 import { DormantScreen } from '@/screens/planner/DormantScreen';
+import { DeleteAccountScreen } from '@/screens/profile/DeleteAccountScreen';
+import { ExportScreen } from '@/screens/profile/ExportScreen';
+import { LinkAccountScreen } from '@/screens/profile/LinkAccountScreen';
 import { PrivacyScreen } from '@/screens/profile/PrivacyScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
+import { ReportScreen } from '@/screens/profile/ReportScreen';
 import { ResultScreen } from '@/screens/result/ResultScreen';
 import { ZoomScreen } from '@/screens/result/ZoomScreen';
 import { ScanScreen } from '@/screens/scan/ScanScreen';
@@ -65,6 +74,15 @@ export function Screens() {
           <Stack.Screen name="ReferencePhoto" component={ReferencePhotoScreen} />
           <Stack.Screen name="Measurements" component={MeasurementsScreen} />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="LinkAccount" component={LinkAccountScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="Report" component={ReportScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen name="Credits" component={CreditsScreen} />
+          <Stack.Screen name="Video" component={VideoScreen} />
+          <Stack.Screen name="CreditHistory" component={HistoryScreen} />
+          <Stack.Screen name="Batch" component={BatchScreen} />
+          <Stack.Screen name="Morning" component={MorningScreen} />
         </Stack.Group>
       )}
       {status !== 'signedIn' && (

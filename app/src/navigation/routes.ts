@@ -1,4 +1,4 @@
-import type { Day, Slot } from '@hemline/domain';
+import type { Day, Goods, Slot } from '@hemline/domain';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import {
   type CompositeScreenProps,
@@ -42,6 +42,16 @@ export type Routes = {
   ReferencePhoto: undefined;
   Measurements: { fromNewPhoto: boolean } | undefined;
   Privacy: undefined;
+  LinkAccount: undefined;
+  Export: undefined;
+  Report: undefined;
+  DeleteAccount: undefined;
+  /** `returning` goes back to whatever was interrupted, once something is bought or earned. */
+  Credits: { show?: Goods['kind']; returning?: boolean } | undefined;
+  Video: { returning?: boolean } | undefined;
+  CreditHistory: undefined;
+  Batch: undefined;
+  Morning: { night: Day };
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

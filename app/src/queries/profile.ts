@@ -16,6 +16,10 @@ export function showProfile(profile: Profile): void {
   amendLive(liveProfile, profile.id, () => profile);
 }
 
+export function amendProfile(profileId: string, changes: Partial<Profile>): void {
+  amendLive(liveProfile, profileId, known => known && { ...known, ...changes });
+}
+
 /** True where the device has left the time zone that the profile's days are counted in. */
 export function hasTravelled(profileId: string): boolean {
   const known = knownLive(liveProfile, profileId);
@@ -33,7 +37,7 @@ export function useSetPhotoConsent() {
   return useMutation({
     mutationFn: async (granted: boolean) => {
       const consent = await call(setPhotoConsentCall, { granted });
-      amendLive(liveProfile, currentProfileId(), known => known && { ...known, ...consent });
+      amendProfile(currentProfileId(), consent);
     },
   });
 }

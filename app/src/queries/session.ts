@@ -8,18 +8,23 @@ import { auth } from '../services/firebase/client';
 import {
   createAccount,
   type Credentials,
+  linkEmail,
   sendPasswordReset,
   signInAsGuest,
   signInWithEmail,
 } from '../services/firebase/signIn';
 import { type Session, useSessionStore } from './cache/account';
-import { eraseCache, openCache, rememberedAccount } from './cache/storage';
+import { eraseCache, openCache, rememberAccount, rememberedAccount } from './cache/storage';
 import { hasTravelled, showProfile } from './profile';
 
 const SIGNED_OUT: Session = { status: 'signedOut', account: null };
 
 export function useSession(): Session {
   return useSessionStore();
+}
+
+export function useIsGuest(): boolean {
+  return useSessionStore(({ account }) => account?.email === null);
 }
 
 /** Opens the last account's cache without waiting for Firebase, which first asks the network. */
@@ -35,14 +40,23 @@ function requestProfile(): Promise<Profile> {
   return call(createProfileCall, { timeZone: getTimeZone(), units });
 }
 
+async function adoptEmail({ email }: User): Promise<void> {
+  const { status, account: known } = useSessionStore.getState();
+  if (!known || known.email === email) return;
+  const account = { ...known, email };
+  useSessionStore.setState({ status, account });
+  await rememberAccount(account);
+}
+
 function followLogin(user: User | null): void {
   const { account } = useSessionStore.getState();
   if (!account) return;
   if (account.authId !== user?.uid) {
     useSessionStore.setState({ status: 'lapsed', account });
-  } else if (hasTravelled(account.profileId)) {
-    // Nobody is waiting for this, and the next start tries again.
-    requestProfile().catch(() => undefined);
+  } else {
+    // Nobody is waiting for these, and the next start tries again.
+    adoptEmail(user).catch(() => undefined);
+    if (hasTravelled(account.profileId)) requestProfile().catch(() => undefined);
   }
 }
 
@@ -83,6 +97,16 @@ export function useCreateAccount() {
 
 export function useGuestSignIn() {
   return useMutation({ mutationFn: () => enter(signInAsGuest) });
+}
+
+export function useLinkEmail(onSuccess: () => void) {
+  return useMutation({
+    mutationFn: async (given: Credentials) => {
+      requireOnline();
+      await adoptEmail(await linkEmail(given));
+    },
+    onSuccess,
+  });
 }
 
 export function usePasswordReset() {

@@ -14,6 +14,10 @@ export type FailureKind =
   | 'photo_lost'
   | 'camera_denied'
   | 'camera_unavailable'
+  | 'store_unavailable'
+  | 'store_refused'
+  | 'purchase_pending'
+  | 'ad_unplayable'
   | 'unknown';
 
 const TEMPORARY: readonly FailureKind[] = [
@@ -45,6 +49,7 @@ export class Failure extends Error {
 /** Firestore's codes have no prefix, and Functions uses the same ones behind its own. */
 const FIREBASE_CODES: Record<string, FailureKind> = {
   'auth/email-already-in-use': 'email_taken',
+  'auth/credential-already-in-use': 'email_taken',
   'auth/invalid-credential': 'wrong_credentials',
   'auth/invalid-email': 'invalid_email',
   'auth/missing-email': 'invalid_email',

@@ -34,6 +34,10 @@ interface DeviceRecord {
   additions?: Addition[];
   /** Until this day, the reminder of purchases awaiting a verdict stays away. */
   remindOfPurchasesOn?: Day;
+  /** The garments chosen for a batch that has not been confirmed. */
+  batchDraft?: string[];
+  /** The latest night whose batch this phone has announced as ready. */
+  announcedNight?: Day;
 }
 
 const BLANK: DeviceRecord = { onboarded: false, photo: null, earlierPhotoIds: [] };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineCollection, idSchema, instantSchema } from '../documents/collection';
-import { planAt, type Profile } from '../profile/profile';
+import { planAt, type Profile, profileSchema } from '../profile/profile';
 
 export const STARTER_CREDITS = 3;
 export const TRY_ON_COST = 1;
@@ -41,3 +41,9 @@ export function tryOnTerms(
   const affordable = profile.credits >= TRY_ON_COST;
   return { cost: TRY_ON_COST, affordable, quality: 'standard' };
 }
+
+/** An account's standing after a purchase or a reward. `granted` is false where nothing was due. */
+export const grantSchema = profileSchema
+  .pick({ plan: true, premiumUntil: true, credits: true })
+  .extend({ granted: z.boolean() });
+export type Grant = z.infer<typeof grantSchema>;

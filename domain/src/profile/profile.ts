@@ -1,6 +1,7 @@
 import { v5 as uuidFromName } from 'uuid';
 import { z } from 'zod';
 import { lengthUnitSchema } from '../body/lengths';
+import { periodSchema } from '../calendar/period';
 import { defineCollection, instantSchema, ownedFields } from '../documents/collection';
 import { defineCall } from '../documents/contract';
 
@@ -16,12 +17,14 @@ export type Plan = z.infer<typeof planSchema>;
 export const themeChoiceSchema = z.enum(['system', 'light', 'dark']);
 export type ThemeChoice = z.infer<typeof themeChoiceSchema>;
 
-const profileSchema = z.object({
+export const profileSchema = z.object({
   ...ownedFields,
   authId: z.string(),
   plan: planSchema,
   premiumUntil: instantSchema.nullable(),
   credits: z.int().min(0),
+  /** The videos paid for on the last day on which any was. */
+  adsRewarded: periodSchema.extend({ count: z.int() }).nullable().default(null),
   city: z.object({ name: z.string(), lat: z.number(), lon: z.number() }).nullable(),
   theme: themeChoiceSchema,
   units: lengthUnitSchema,

@@ -7,10 +7,19 @@ import {
   Refusal,
 } from '@hemline/domain';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
-import { table, update } from '../platform';
+import { find, table, update } from '../platform';
 
 export function requireCredits({ credits }: Profile, cost: number): void {
   if (credits < cost) throw new Refusal('no_credits', 'You have no credits left.');
+}
+
+export async function isInLedger(
+  transaction: Transaction,
+  { id: profileId }: Profile,
+  cause: Pick<CreditChange, 'reason' | 'ref'>,
+): Promise<boolean> {
+  const { id } = ledgerEntryFor({ ...cause, profileId, delta: 0 }, 0);
+  return (await find(creditLedger, id, transaction)) !== undefined;
 }
 
 /**

@@ -5,6 +5,7 @@ import {
   garmentFolder,
   garments,
 } from '@hemline/domain';
+import { trimQueue } from '../batch/cancelBatch';
 import { takeOutOfOutfits } from '../outfit/takeOutOfOutfits';
 import { adapters, callable, find, RUNTIMES, table, transact } from '../platform';
 
@@ -22,6 +23,7 @@ export const deleteGarment = callable(
       transaction.set(table(garmentDeletions).doc(id), deletion);
     });
     await takeOutOfOutfits(profile.id, id);
+    await trimQueue(profile.id, ({ itemIds }) => itemIds.filter(queued => queued !== id));
     await adapters.mediaStore.deleteFolder(garmentFolder({ profileId: profile.id, id }));
     return null;
   },

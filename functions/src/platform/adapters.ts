@@ -1,4 +1,4 @@
-import type { Forecaster, ServerMediaStore } from '@hemline/domain';
+import type { Forecaster, ReceiptVerifier, ServerMediaStore } from '@hemline/domain';
 import type { Route } from '@hemline/engine/shop/web';
 import type { ServerSettings } from './settingsSchema';
 
@@ -8,6 +8,8 @@ export interface ServerAdapters {
   shopRoute?: Route;
   /** Without one, the planner says that the forecast is unavailable. */
   forecaster?: Forecaster;
+  /** Without one, every receipt is refused. */
+  receiptVerifier?: ReceiptVerifier;
 }
 
 /** What the module named by the `adapters` setting exports as `createAdapters`. */

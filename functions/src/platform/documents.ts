@@ -7,6 +7,7 @@ import {
   type Query,
   type Transaction,
 } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import { firebaseApp } from './settings';
 
 export const firestore = getFirestore(firebaseApp);
@@ -66,6 +67,13 @@ export async function* pagesOf<Doc>(query: Query<Doc>): AsyncGenerator<Doc[]> {
     yield docs.map(snapshot => snapshot.data());
     if (docs.length < PAGE_SIZE) return;
     rest = query.startAfter(docs.at(-1));
+  }
+}
+
+/** Visits any number of matches. One that fails is logged, and does not stop the others. */
+export async function forEachOf<Doc>(query: Query<Doc>, visit: (doc: Doc) => Promise<unknown>) {
+  for await (const page of pagesOf(query)) {
+    await Promise.all(page.map(document => visit(document).catch(logger.error)));
   }
 }
 

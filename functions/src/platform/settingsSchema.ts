@@ -9,5 +9,7 @@ export const serverSettingsSchema = z.looseObject({
   /** The most instances of each function that runs a network, and so of each queue's jobs. */
   workers: z.int().positive(),
   newProfilesPerAddressPerDay: z.int().positive(),
+  /** The least time between starting a video and being paid for it. Left out, none is paid for. */
+  rewardedVideoSeconds: z.number().positive().optional(),
 });
 export type ServerSettings = z.infer<typeof serverSettingsSchema>;

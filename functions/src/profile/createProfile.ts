@@ -60,6 +60,7 @@ export const createProfile = loginCallable(
         plan: 'free',
         premiumUntil: null,
         credits: 0,
+        adsRewarded: null,
         city: null,
         theme: 'system',
         units: device.units,

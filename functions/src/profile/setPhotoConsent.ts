@@ -1,4 +1,5 @@
 import { profiles, setPhotoConsentCall, UPLOAD_POLICIES, uploads } from '@hemline/domain';
+import { trimQueue } from '../batch/cancelBatch';
 import { eraseUpload } from '../media/uploads';
 import { callable, findAll, ownedBy, RUNTIMES, table } from '../platform';
 
@@ -9,6 +10,7 @@ export const setPhotoConsent = callable(
     const consent = { photoConsentAt: granted ? (profile.photoConsentAt ?? Date.now()) : null };
     await table(profiles).doc(profile.id).update(consent);
     if (!granted) {
+      await trimQueue(profile.id, () => []);
       // A try-on that was waiting for one of these fails and is refunded.
       const waiting = await findAll(ownedBy(uploads, profile.id));
       const photos = waiting.filter(({ kind }) => UPLOAD_POLICIES[kind].needsConsent);

@@ -1,5 +1,9 @@
 import {
+  adTickets,
+  batches,
+  type Collection,
   forecastSnapshots,
+  profiles,
   rateWindows,
   scanJobs,
   tryOnFolder,
@@ -9,19 +13,24 @@ import {
 import type { Query } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
+import { eraseAccount } from '../account/deleteAccount';
+import { advanceBatch } from '../batch/nightBatch';
 import { eraseUpload } from '../media/uploads';
-import { adapters, pagesOf, RUNTIMES, table } from '../platform';
+import { adapters, forEachOf, RUNTIMES, table } from '../platform';
 import { expireScan } from '../scan/lifetime';
 import { erasePictures } from '../tryOn/discardTryOn';
 import { endTryOn } from '../tryOn/progress';
 
-/** One document that cannot be tidied does not stop the others. */
 function chore<Doc>(due: (now: number) => Query<Doc>, tidy: (document: Doc) => Promise<unknown>) {
-  return async () => {
-    for await (const page of pagesOf(due(Date.now()))) {
-      await Promise.all(page.map(document => tidy(document).catch(logger.error)));
-    }
-  };
+  return () => forEachOf(due(Date.now()), tidy);
+}
+
+/** For documents that have no files. */
+function deleteExpired<Doc extends { id: string; expiresAt: number }>(collection: Collection<Doc>) {
+  return chore(
+    now => table(collection).where('expiresAt', '<=', now),
+    ({ id }) => table(collection).doc(id).delete(),
+  );
 }
 
 const CHORES = [
@@ -46,13 +55,14 @@ const CHORES = [
     },
   ),
   chore(
-    now => table(rateWindows).where('expiresAt', '<=', now),
-    ({ id }) => table(rateWindows).doc(id).delete(),
+    now => table(batches).where('readyAt', '==', null).where('deadlineAt', '<=', now),
+    advanceBatch,
   ),
-  chore(
-    now => table(forecastSnapshots).where('expiresAt', '<=', now),
-    ({ id }) => table(forecastSnapshots).doc(id).delete(),
-  ),
+  chore(() => table(profiles).where('closing', '==', true), eraseAccount),
+  deleteExpired(adTickets),
+  deleteExpired(batches),
+  deleteExpired(forecastSnapshots),
+  deleteExpired(rateWindows),
 ];
 
 /** Finishes whatever a crash or a closed app left behind. */

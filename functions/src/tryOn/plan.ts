@@ -11,6 +11,7 @@ import {
   sizesToDraw,
   type SizeToDraw,
 } from '@hemline/domain';
+import type { Transaction } from 'firebase-admin/firestore';
 import { find, findAll, ownedBy, requireOwn } from '../platform';
 
 /** One picture: a size of the first garment, with any others in their advised sizes. */
@@ -30,7 +31,8 @@ export interface TryOnPlan {
   sizes: string[];
 }
 
-function requireDrawable(garment: Garment): void {
+export async function requireDrawable(profileId: string, id: string, transaction?: Transaction) {
+  const garment = await requireOwn(garments, profileId, id, transaction);
   if (needsRereading(garment)) {
     throw new Refusal('garment_changed', `${garment.name} has not been read as its new kind.`);
   }
@@ -38,17 +40,17 @@ function requireDrawable(garment: Garment): void {
     const message = `${garment.name} cannot be drawn. Photograph it flat, from the front.`;
     throw new Refusal('garment_undrawable', message);
   }
+  return garment;
 }
 
 /** What a try-on of these garments would draw. Refuses any that is not the owner's, or undrawable. */
 export async function planTryOn(profileId: string, garmentIds: string[]): Promise<TryOnPlan> {
   const [[first, ...others], body = null, fits] = await Promise.all([
-    Promise.all(garmentIds.map(id => requireOwn(garments, profileId, id))),
+    Promise.all(garmentIds.map(id => requireDrawable(profileId, id))),
     find(measurements, profileId),
     findAll(ownedBy(brandFits, profileId)),
   ]);
   if (!first) throw new Refusal('invalid_request', 'A try-on needs a garment.');
-  [first, ...others].forEach(requireDrawable);
 
   const advise = (garment: Garment) => adviseSize(garment, body, brandOffset(fits, garment.brand));
   const advice = advise(first);

@@ -7,10 +7,11 @@ import {
   type TryOnStage,
 } from '@hemline/domain';
 import * as logger from 'firebase-functions/logger';
-import { adapters, causeOf, type Changes, find, worker } from '../platform';
+import { settleBatch } from '../batch/progress';
+import { adapters, causeOf, type Changes, find, findOpenProfile, worker } from '../platform';
 import { type PlannedPicture, planTryOn, type TryOnPlan } from './plan';
 import { advance, endTryOn, withResult } from './progress';
-import { PRIORITY_QUEUE, STANDARD_QUEUE } from './queues';
+import { NIGHT_QUEUE, PRIORITY_QUEUE, STANDARD_QUEUE } from './queues';
 import { openStudio } from './studio';
 
 interface Step {
@@ -82,10 +83,17 @@ async function drawAll(tryOn: TryOn): Promise<void> {
 
 async function render({ tryOnId }: { tryOnId: string }): Promise<void> {
   const tryOn = await find(tryOns, tryOnId);
-  if (!tryOn || tryOn.deadlineAt === null) return;
-  const cause = await drawAll(tryOn).then((): RefusalCode => 'render_failed', failureOf);
-  await endTryOn(tryOn, cause);
+  if (!tryOn) return;
+  if (tryOn.deadlineAt !== null) {
+    const cause = await drawAll(tryOn).then((): RefusalCode => 'render_failed', failureOf);
+    await endTryOn(tryOn, cause);
+  }
+  if (tryOn.batchId) await settleBatch(tryOn.batchId);
+  // Storing a picture may have made the folder of a deleted account anew.
+  const { profileId } = tryOn;
+  if (!(await findOpenProfile(profileId))) await adapters.mediaStore.deleteFolder(profileId);
 }
 
 export const renderStandard = worker(STANDARD_QUEUE, render);
 export const renderPriority = worker(PRIORITY_QUEUE, render);
+export const renderNight = worker(NIGHT_QUEUE, render);

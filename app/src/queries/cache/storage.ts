@@ -20,6 +20,10 @@ export async function rememberedAccount(): Promise<Account | null> {
   return stored === null ? null : accountSchema.parse(JSON.parse(stored));
 }
 
+export function rememberAccount(account: Account): Promise<void> {
+  return AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(account));
+}
+
 /** Loads an account's cache in place of any other, and keeps it saved. */
 export async function openCache(account: Account): Promise<void> {
   closeCache();
@@ -45,7 +49,7 @@ export async function openCache(account: Account): Promise<void> {
   };
   // An unreadable copy has been thrown away by now, and the server still has all of it.
   await restored.catch(() => undefined);
-  await AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(account));
+  await rememberAccount(account);
 }
 
 function closeCache(): void {

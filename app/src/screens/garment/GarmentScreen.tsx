@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ask, Button, Header, IconButton, Screen, showToast, Stack, Text } from '@/components';
 import type { ScreenProps } from '@/navigation/routes';
 import { useDeleteGarment, useGarment } from '@/queries/garments';
+import { AddToBatchRow } from '../batch/AddToBatchRow';
 import { useOutfitsWarning } from '../outfits/useOutfitsWarning';
 import { PurchasePanel } from '../purchase/PurchasePanel';
 import { toastFailure } from '../shared/FailureNotice';
@@ -74,7 +75,10 @@ export function GarmentScreen({ navigation, route }: ScreenProps<'Garment'>) {
         </Stack>
         <SizeAdvicePanel garment={garment} />
         <PurchasePanel garment={garment} />
-        <StylePieceRow garment={garment} />
+        <Stack>
+          <AddToBatchRow garment={garment} />
+          <StylePieceRow garment={garment} />
+        </Stack>
         <GarmentFacts garment={garment} />
         <Button
           kind="quiet"

@@ -17,8 +17,10 @@ export function LooksGrid() {
   const [comparing, setComparing] = useState<{ left?: string }>();
   if (!query.data) return <QueryState query={query} />;
 
-  // A failure is shown only while it is the latest news.
-  const looks = query.data.filter(({ status }, index) => status !== 'failed' || index === 0);
+  // A failure is shown only while it is the latest news, and a batch once it is being drawn.
+  const looks = query.data
+    .filter(({ status }, index) => status !== 'failed' || index === 0)
+    .filter(({ status, batchId }) => status !== 'queued' || !batchId);
   if (looks.length === 0) {
     return (
       <StateView icon={Images} title={t('empty.title')} body={t('empty.body')} testID="looks-empty">

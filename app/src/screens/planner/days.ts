@@ -2,16 +2,7 @@ import { dateOf, type Day, dayOf, daysBetween } from '@hemline/domain';
 import { format } from 'date-fns/format';
 import { t } from 'i18next';
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
-
-function watchClock(onChange: () => void) {
-  const timer = setInterval(onChange, 60_000);
-  const waking = AppState.addEventListener('change', onChange);
-  return () => {
-    clearInterval(timer);
-    waking.remove();
-  };
-}
+import { watchClock } from '../shared/clock';
 
 export const currentDay = (): Day => dayOf(new Date());
 

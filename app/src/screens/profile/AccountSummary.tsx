@@ -1,14 +1,19 @@
 import { planAt, type Profile } from '@hemline/domain';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
-import { Panel, Row, Stack, Text } from '@/components';
-import { useSession } from '@/queries/session';
+import { Button, Notice, Panel, Row, Stack, Text } from '@/components';
+import { useIsGuest, useSession } from '@/queries/session';
 import { radius, themedStyles } from '@/theme';
+import { useNow } from '../shared/clock';
 
 export function AccountSummary({ profile }: { profile: Profile }) {
   const { t } = useTranslation('profile');
   const styles = useStyles();
-  const [openedAt] = useState(Date.now);
+  const navigation = useNavigation();
+  const guest = useIsGuest();
+  const plan = planAt(profile, useNow());
+  const premium = plan === 'premium';
   const name = useSession().account?.email ?? t('guest');
 
   return (
@@ -27,12 +32,43 @@ export function AccountSummary({ profile }: { profile: Profile }) {
         <Row>
           <Stat label={t('credits')} value={String(profile.credits)} testID="profile-credits" />
           <Stat
-            label={t('plan.label')}
-            value={t(`plan.${planAt(profile, openedAt)}`)}
+            label={
+              premium
+                ? t('plan.until', { date: format(profile.premiumUntil ?? 0, 'd MMM yyyy') })
+                : t('plan.label')
+            }
+            value={t(`plan.${plan}`)}
             testID="profile-plan"
           />
         </Row>
+        <Row gap="sm">
+          {!premium && (
+            <Button
+              fill
+              compact
+              kind="outline"
+              label={t('getCredits')}
+              testID="profile-get-credits"
+              onPress={() => navigation.navigate('Credits')}
+            />
+          )}
+          <Button
+            fill
+            compact
+            kind={premium ? 'outline' : 'filled'}
+            label={t(premium ? 'membership' : 'getPremium')}
+            testID="profile-premium"
+            onPress={() => navigation.navigate('Credits', { show: 'premium' })}
+          />
+        </Row>
       </Panel>
+      {guest && (
+        <Notice
+          message={t('link.notice')}
+          testID="profile-link"
+          action={{ label: t('link.add'), onPress: () => navigation.navigate('LinkAccount') }}
+        />
+      )}
     </Stack>
   );
 }

@@ -1,11 +1,14 @@
 import { UNDECIDED_DAYS } from '@hemline/domain';
 import { format } from 'date-fns/format';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Database from 'lucide-react-native/icons/database';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Moon from 'lucide-react-native/icons/moon';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import Video from 'lucide-react-native/icons/video';
 import { useTranslation } from 'react-i18next';
 import { Button, Header, Panel, Screen, Tip } from '@/components';
 import type { ScreenProps } from '@/navigation/routes';
@@ -15,7 +18,10 @@ import { FailureNotice } from '../shared/FailureNotice';
 const PROMISES = [
   { key: 'stored', icon: Smartphone },
   { key: 'sent', icon: CloudUpload },
+  { key: 'batch', icon: Moon },
   { key: 'results', icon: Lock },
+  { key: 'video', icon: Video },
+  { key: 'account', icon: Database },
   { key: 'location', icon: MapPinOff },
 ] as const;
 

@@ -1,10 +1,8 @@
 import { themeChoiceSchema } from '@hemline/domain';
 import { format } from 'date-fns/format';
 import Camera from 'lucide-react-native/icons/camera';
-import LogOut from 'lucide-react-native/icons/log-out';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import Ruler from 'lucide-react-native/icons/ruler';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { Header, ListRow, Screen, Section, Segmented, Stack } from '@/components';
 import type { ScreenProps } from '@/navigation/routes';
@@ -14,8 +12,8 @@ import { useReferencePhoto } from '@/stores/referencePhoto';
 import { toastFailure } from '../shared/FailureNotice';
 import { QueryState } from '../shared/QueryState';
 import { UnitSwitch } from '../shared/UnitSwitch';
+import { AccountRows } from './AccountRows';
 import { AccountSummary } from './AccountSummary';
-import { useConfirmedSignOut } from './useConfirmedSignOut';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const { t } = useTranslation(['profile', 'common']);
@@ -23,7 +21,6 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const photo = useReferencePhoto();
   const measurements = useMeasurements().data;
   const update = useUpdateProfile();
-  const signOut = useConfirmedSignOut();
 
   return (
     <Screen
@@ -66,21 +63,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
           onChange={theme => update.mutate({ theme }, { onError: toastFailure })}
         />
       </Section>
-      <Stack>
-        <ListRow
-          icon={ShieldCheck}
-          label={t('privacy.title')}
-          testID="profile-privacy"
-          onPress={() => navigation.navigate('Privacy')}
-        />
-        <ListRow
-          icon={LogOut}
-          destructive
-          label={t('signOut.action')}
-          testID="profile-sign-out"
-          onPress={signOut}
-        />
-      </Stack>
+      <AccountRows />
     </Screen>
   );
 }

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ask } from '@/components';
-import { useSession, useSignOut } from '@/queries/session';
-import { eraseReferencePhotos } from '@/stores/referencePhoto';
+import { useSession } from '@/queries/session';
 import { toastFailure } from '../shared/FailureNotice';
+import { useForgetAccount } from './useForgetAccount';
 
-/** Warns, then signs out and leaves nothing of the account on the phone. */
 export function useConfirmedSignOut(): () => void {
   const { t } = useTranslation('profile');
   const { account } = useSession();
-  const signOut = useSignOut();
+  const forget = useForgetAccount();
 
   const confirmAndLeave = async () => {
     if (!account) return;
@@ -18,8 +17,7 @@ export function useConfirmedSignOut(): () => void {
       confirmLabel: t('signOut.action'),
       destructive: true,
     });
-    if (confirmed)
-      await signOut.mutateAsync().finally(() => eraseReferencePhotos(account.profileId));
+    if (confirmed) await forget(account.profileId);
   };
   return () => void confirmAndLeave().catch(toastFailure);
 }

@@ -20,7 +20,9 @@ export function useTryOnAnnouncements(): void {
 
   useEffect(() => {
     for (const tryOn of tryOns ?? []) {
-      const { id, status } = tryOn;
+      const { id, status, batchId } = tryOn;
+      // A batch is announced as a whole.
+      if (batchId) continue;
       if (isUnderWay(tryOn)) {
         awaited.current.add(id);
       } else if (awaited.current.delete(id) && !isOnShow(tryOn)) {

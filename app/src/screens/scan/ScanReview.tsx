@@ -5,11 +5,13 @@ import {
   type ScanJob,
   suggestedPieces,
 } from '@hemline/domain';
+import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, GridIntro, Intro, Notice, Screen, Text, TileGrid } from '@/components';
 import { space } from '@/theme';
+import { useNow } from '../shared/clock';
 import { FailureNotice } from '../shared/FailureNotice';
 import { toggled } from '../shared/toggled';
 import { Duplicates } from './Duplicates';
@@ -26,10 +28,10 @@ interface Props {
 
 export function ScanReview({ header, job, profile, busy, error, onConfirm }: Props) {
   const { t } = useTranslation(['scan', 'common']);
-  const [openedAt] = useState(Date.now);
+  const navigation = useNavigation();
   const [ownChoice, setOwnChoice] = useState<string[]>();
   const { detected } = job;
-  const allowance = scanAllowance(profile, openedAt);
+  const allowance = scanAllowance(profile, useNow());
   const chosenIds = ownChoice ?? suggestedPieces(job, allowance);
   const choosing: Choosing = {
     chosenIds,
@@ -45,6 +47,10 @@ export function ScanReview({ header, job, profile, busy, error, onConfirm }: Pro
           icon={Sparkles}
           message={t('review.cap', { count: FREE_SCAN_PIECES })}
           testID="scan-cap"
+          action={{
+            label: t('common:premium'),
+            onPress: () => navigation.navigate('Credits', { show: 'premium', returning: true }),
+          }}
         />
       )}
       <FailureNotice error={error} testID="scan-error" />

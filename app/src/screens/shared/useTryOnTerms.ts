@@ -1,10 +1,10 @@
 import { tryOnTerms } from '@hemline/domain';
-import { useState } from 'react';
 import { useProfile } from '@/queries/profile';
+import { useNow } from './clock';
 
 /** The balance, and what a try-on would cost. Undefined until the profile has loaded. */
 export function useTryOnTerms() {
   const profile = useProfile().data;
-  const [openedAt] = useState(Date.now);
-  return profile ? { ...tryOnTerms(profile, openedAt), credits: profile.credits } : undefined;
+  const now = useNow();
+  return profile ? { ...tryOnTerms(profile, now), credits: profile.credits } : undefined;
 }

@@ -7,6 +7,7 @@ import { Button, Footnote, Header, ListRow, Notice, Screen, Stack } from '@/comp
 import type { ScreenProps } from '@/navigation/routes';
 import { useGarments } from '@/queries/garments';
 import { useOnline } from '@/services/connection';
+import { failureOf } from '@/services/failure';
 import { useReferencePhoto } from '@/stores/referencePhoto';
 import { CreditBalance } from '../shared/CreditBalance';
 import { ConnectionNotice, FailureNotice } from '../shared/FailureNotice';
@@ -55,6 +56,11 @@ export function TryOnScreen({ navigation, route }: ScreenProps<'TryOn'>) {
       {
         onSuccess: tryOn => {
           if (tryOn) navigation.replace('Result', { id: tryOn.id });
+        },
+        onError: error => {
+          if (failureOf(error).kind !== 'no_credits') return;
+          submission.reset();
+          navigation.navigate('Credits', { returning: true });
         },
       },
     );

@@ -6,6 +6,8 @@ import { useGarments } from '@/queries/garments';
 import { margin } from '@/theme';
 import { AddingNotice } from '../adding/AddingNotice';
 import { useAddPhotos } from '../adding/useAddPhotos';
+import { BatchButton } from '../batch/BatchButton';
+import { BatchNotice } from '../batch/BatchNotice';
 import { AwaitingVerdict } from '../purchase/AwaitingVerdict';
 import { ScanNotice } from '../scan/ScanNotice';
 import { FailureNotice } from '../shared/FailureNotice';
@@ -29,14 +31,17 @@ export function WardrobeScreen() {
     picking.reset();
     setChoosing(true);
   };
-  const addButton = (
-    <IconButton
-      icon={Plus}
-      kind="filled"
-      label={t('add.title')}
-      testID="wardrobe-add"
-      onPress={choose}
-    />
+  const actions = (
+    <>
+      <BatchButton />{' '}
+      <IconButton
+        icon={Plus}
+        kind="filled"
+        label={t('add.title')}
+        testID="wardrobe-add"
+        onPress={choose}
+      />
+    </>
   );
 
   return (
@@ -44,12 +49,13 @@ export function WardrobeScreen() {
       testID="wardrobe-screen"
       layout="fill"
       inTab
-      header={<TabHeader title={t('title')} trailing={addButton} />}
+      header={<TabHeader title={t('title')} trailing={actions} />}
     >
       <Stack gap="xs" style={{ paddingHorizontal: margin.pictures }}>
         <FailureNotice error={picking.error} testID="wardrobe-pick-error" />
         <AddingNotice />
         <ScanNotice />
+        <BatchNotice />
         <AwaitingVerdict />
       </Stack>
       {query.data ? (

@@ -1,11 +1,13 @@
 import {
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
+  linkWithCredential,
   sendPasswordResetEmail,
   signInAnonymously,
   signInWithEmailAndPassword,
   type User,
 } from 'firebase/auth';
-import { failureOf } from '../failure';
+import { Failure, failureOf } from '../failure';
 import { auth } from './client';
 
 export interface Credentials {
@@ -26,6 +28,14 @@ export async function createAccount(credentials: Credentials): Promise<User> {
 
 export async function signInAsGuest(): Promise<User> {
   return (await signInAnonymously(auth)).user;
+}
+
+/** Gives the signed-in guest an e-mail and a password. Its id, and so its data, stay the same. */
+export async function linkEmail({ email, password }: Credentials): Promise<User> {
+  const guest = auth.currentUser;
+  if (!guest) throw new Failure('signed_out');
+  const credential = EmailAuthProvider.credential(email.trim(), password);
+  return (await linkWithCredential(guest, credential)).user;
 }
 
 /** Succeeds for an unknown address too, so that it does not reveal who has an account. */

@@ -1,4 +1,6 @@
+export { batch } from './batch';
 export { common } from './common';
+export { credits } from './credits';
 export { cutout } from './cutout';
 export { failures } from './failures';
 export { garment } from './garment';

@@ -12,7 +12,7 @@ import { mergeWishes, type Wishes } from './wishes';
 export interface Brief {
   /** The leading one first. */
   situations: Situation[];
-  /** Words that are among the owner's own occasions. */
+  /** The owner's own occasions that it names. */
   tags: string[];
   wishes: Wishes;
   when: When | undefined;
@@ -35,7 +35,7 @@ export interface Turn {
   around?: Piece;
 }
 
-function situationsOf(terms: Term[], mentions: Mention[]): Situation[] {
+function situationsOf(terms: Term[], spokenFor: string[]): Situation[] {
   // "Nothing to wear to a wedding" still means a wedding, but "no work today" means no work.
   const isRuledOut = (index: number) =>
     terms.slice(0, index).findLast(({ role }) => role !== 'article')?.role === 'denial';
@@ -44,7 +44,7 @@ function situationsOf(terms: Term[], mentions: Mention[]): Situation[] {
   if (named.length > 0) return named;
 
   const hinted = meant
-    .filter(({ text, cue }) => !cue && mentions.every(({ words }) => !words.includes(text)))
+    .filter(({ text, cue }) => !cue && !spokenFor.includes(text))
     .flatMap(({ text }) => situationsHintedBy(text));
   return SITUATIONS.filter(one => hinted.includes(one)).slice(0, 1);
 }
@@ -78,7 +78,7 @@ function namesUnknownEvent(terms: Term[]): boolean {
 export function briefReader(wardrobe: Piece[], today: Day): (turn: Turn) => Brief {
   const nameWords = new Set(wardrobe.flatMap(({ words }) => words));
   const tags = new Set(wardrobe.flatMap(piece => piece.tags));
-  const ownWords = new Set([...nameWords, ...tags]);
+  const ownWords = new Set([...nameWords, ...[...tags].flatMap(tag => tag.split(' '))]);
 
   return ({ text, around }) => {
     // A picked piece is named in the request, and its name says nothing about the day.
@@ -88,12 +88,13 @@ export function briefReader(wardrobe: Piece[], today: Day): (turn: Turn) => Brie
     const isOnlyDay = when && terms.every(({ role, text: word }) => role ?? word.length < 3);
     const wishes: Wishes = { ...wishesOf(terms, text), ...(isOnlyDay && { onlyDay: true }) };
     const refuses = terms.length <= 3 && terms.every(({ role }) => role) && terms[0]?.denied;
+    const said = ` ${terms.map(term => (term.denied ? '' : term.text)).join(' ')} `;
+    const tagged = [...tags].filter(tag => tag && said.includes(` ${tag} `));
+    const spokenFor = [...tagged, ...mentions.flatMap(({ words }) => words)];
     const swaps = terms.some(({ role }) => role === 'swap');
     return {
-      situations: situationsOf(terms, mentions),
-      tags: terms
-        .filter(term => !term.role && !term.denied && tags.has(term.text))
-        .map(term => term.text),
+      situations: situationsOf(terms, spokenFor),
+      tags: tagged,
       wishes: (swaps || refuses) && mentions.length === 0 ? { ...wishes, another: true } : wishes,
       when,
       wanted: mentions.filter(({ denied }) => !denied),

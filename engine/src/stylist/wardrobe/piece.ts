@@ -37,7 +37,7 @@ export interface Piece {
   occasions: Occasion[];
   /** What the occasions that the owner typed refer to, such as "weddings". */
   situations: Situation[];
-  /** Every word of those occasions. */
+  /** Those occasions themselves. */
   tags: string[];
   /** Every word of its name and brand. */
   words: string[];
@@ -98,7 +98,11 @@ function readOccasions(given: string[]) {
   const typed = labels.filter(label => !standard.some(occasion => occasion === label)).map(wordsOf);
   const situations = typed.flatMap(situationsIn);
   const implied = situations.flatMap(({ occasions }) => occasions.slice(0, 1));
-  return { occasions: [...new Set([...standard, ...implied])], situations, tags: typed.flat() };
+  return {
+    occasions: [...new Set([...standard, ...implied])],
+    situations,
+    tags: typed.map(words => words.join(' ')),
+  };
 }
 
 export function readPiece(item: WardrobeItem): Piece {

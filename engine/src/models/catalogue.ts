@@ -61,12 +61,6 @@ export const THIRD_PARTY_MODELS: readonly ThirdPartyModel[] = [
     sha256: 'e9a5c5cb17f736fafd4c2ec1da3b3d331d6edbe8a0d32395855aeb2cdfd64b9f',
   },
   {
-    ...blazePose,
-    file: 'pose-landmarks-heavy.tflite',
-    within: { path: 'pose_landmark_heavy.tflite' },
-    sha256: '59e42d71bcd44cbdbabc419f0ff76686595fd265419566bd4009ef703ea8e1fe',
-  },
-  {
     file: 'u2netp.onnx',
     origin: 'U²-Net (small), by Xuebin Qin and others',
     licence: 'Apache-2.0',

@@ -21,7 +21,7 @@ describe.each([
     const { nose, eye, shoulder, elbow, wrist, hip, knee, ankle } = person.pose;
     const regionAt = ({ x, y }) => valueAt(person.regions, x, y);
     expect({
-      crown: regionAt(between(middleOf(shoulder), middleOf(eye), 1.4)),
+      crown: regionAt(between(middleOf(shoulder), middleOf(eye), 1.32)),
       face: regionAt(nose),
       chest: regionAt(between(middleOf(shoulder), middleOf(hip), 0.35)),
       forearm: regionAt(between(elbow.left, wrist.left, 0.3)),

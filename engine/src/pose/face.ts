@@ -3,8 +3,6 @@ import { meanColour, type Rgb } from '../raster/colour';
 import { lumaAt, type Picture } from '../raster/raster';
 import { torsoLength, type Pose } from './pose';
 
-export { colourGap, meanColour, type Rgb } from '../raster/colour';
-
 /** The skin of the cheeks and nose, or null where the face is out of the picture. */
 export function faceColour(picture: Picture, pose: Pose): Rgb | null {
   const spots = [

@@ -1,6 +1,6 @@
 // Tells a dress from separates, and guesses which of them the shop is selling.
 import type { WornPiece } from '@hemline/domain';
-import { mean, median, sum } from 'd3-array';
+import { median, sum } from 'd3-array';
 import { curveThrough, evenSteps, middleOf, mix, SIDES } from '../../geometry';
 import { pairOf, type Curve, type Pair } from '../../geometry';
 import { Region, type PersonReading } from '../../person/reading';
@@ -62,7 +62,7 @@ export function hasTwoLegs({ photo, pose, regions }: PersonReading): boolean {
     const lumas = across.map(x => lumaAt(photo, y * photo.width + Math.round(x)));
     const onLegs = [...lumas.slice(0, 10), ...lumas.slice(-10)];
     const darkest = Math.min(0.75 * (median(onLegs) ?? 0), 0.85 * Math.min(...onLegs));
-    return Math.min(...lumas.slice(10, -10)) < darkest;
+    return Math.min(...lumas.slice(10, -10)) < darkest - 2;
   };
-  return (mean(rows, y => Number(isParted(y))) ?? 0) > 0.5;
+  return rows.filter(isParted).length > rows.length / 2 + 0.5;
 }

@@ -29,6 +29,7 @@ jest.mock('@gorhom/bottom-sheet', () => require('./nativeModules').bottomSheet);
 jest.mock('expo-camera', () => require('./nativeModules').camera);
 jest.mock('expo-clipboard', () => ({
   getStringAsync: async () => require('./phone').phone.clipboard,
+  getUrlAsync: async () => null,
 }));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-image-manipulator', () => require('./nativeModules').imageManipulator);

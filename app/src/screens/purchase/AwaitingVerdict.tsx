@@ -24,8 +24,8 @@ export function AwaitingVerdict() {
   const [sheet, setSheet] = useState<{ garment: Garment; open: boolean }>();
   const oldest = remindOfPurchasesOn <= today ? waiting.at(-1) : undefined;
   const names =
-    waiting.length > 1
-      ? t('reminder.more', { name: oldest?.name, count: waiting.length - 1 })
+    oldest && waiting.length > 1
+      ? t('reminder.more', { name: oldest.name, count: waiting.length - 1 })
       : oldest?.name;
 
   return (

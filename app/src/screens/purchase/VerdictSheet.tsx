@@ -29,9 +29,9 @@ export function VerdictSheet({ garment, open, onClose }: Props) {
   const { t } = useTranslation('purchase');
   const { ink } = useColours();
   const report = useReportPurchase(garment.id);
-  const brand = teachableBrand(garment);
+  const brand = teachableBrand(garment) ?? '';
   const { boughtSize: size } = garment;
-  const hasEffect = (verdict: Verdict) => verdict === 'kept' || brand !== null;
+  const hasEffect = (verdict: Verdict) => verdict === 'kept' || brand !== '';
 
   const give = (verdict: Verdict) => {
     const onSuccess = () => {
@@ -75,7 +75,7 @@ export function VerdictSheet({ garment, open, onClose }: Props) {
             />
           ))}
         </Stack>
-        {brand === null && isSized(garment.category) && (
+        {brand === '' && isSized(garment.category) && (
           <Notice message={t('noBrand')} testID="verdict-no-brand" />
         )}
         <FailureNotice error={report.error} testID="verdict-error" />

@@ -16,15 +16,16 @@ interface Props {
 export function ReadingQuestion({ chart: { readings }, onAnswer }: Props) {
   const { t } = useTranslation('size');
   const [{ sizeChart, unit: listedIn }] = readings;
-  const row = sizeChart[0];
-  const measure = CHART_MEASURES.find(candidate => row?.[candidate]) ?? 'chestCm';
-  const value = lengthIn(listedIn, row?.[measure] ?? 0);
+  const [row] = sizeChart;
+  if (!row) return null;
+  const measure = CHART_MEASURES.find(candidate => row[candidate]) ?? 'chestCm';
+  const value = lengthIn(listedIn, row[measure] ?? 0);
 
   return (
     <Stack testID="chart-question">
       <Text preset="small" colour="muted">
         {t('question.quote', {
-          size: row?.size,
+          size: row.size,
           measure: t(`measure.${measure}`).toLowerCase(),
           value,
         })}

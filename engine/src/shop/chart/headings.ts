@@ -70,10 +70,14 @@ const TOPICS: [Topic, RegExp][] = [
 const LONGEST_HEADING = 80;
 
 export function topicOf(heading: string): Topic | null {
-  if (heading.length > LONGEST_HEADING || !/\p{L}{2}/u.test(heading)) return null;
+  if (heading.length > LONGEST_HEADING || !/\p{L} ?\p{L}/u.test(heading)) return null;
   const words = fold(heading);
-  // "Chest (2 cm below the armhole)" is about the chest.
-  for (const text of [words.replace(/\(.*|\b(?:from|below|under the)\b.*/, ''), words]) {
+  // "Chest (2 cm below the armhole)" is about the chest, and so is "C H E S T".
+  for (const text of [
+    words.replace(/\(.*|\b(?:from|below|under the)\b.*/, ''),
+    words,
+    words.replaceAll(' ', ''),
+  ]) {
     const topic = TOPICS.find(([, pattern]) => pattern.test(text))?.[0];
     if (topic) return topic;
   }

@@ -1,10 +1,12 @@
-import { bisect, group, max, range } from 'd3-array';
+import { bisect, group, max, mode, range } from 'd3-array';
 import { cropPicture, fieldOf, islandsOf, lumaAt, maskWhere, padBox } from '../../raster';
 import type { Box, Picture } from '../../raster';
 import { boxAround } from './findText';
 
 /** Fainter marks than this are a JPEG's noise or a row's shading. */
 const MIN_CONTRAST = 40;
+/** The paper is the commonest shade, in steps of this many levels. */
+const SHADE = 6;
 /** A gap of this share of the text's height parts two cells. */
 const CELL_GAP = 1;
 
@@ -43,7 +45,7 @@ function lumasIn(picture: Picture, box: Box): Float32Array {
  */
 export function runsIn(picture: Picture, box: Box): Box[][] {
   const within = lumasIn(picture, box).sort();
-  const paper = within[within.length >> 1];
+  const paper = SHADE * mode(within, luma => Math.round(luma / SHADE));
   const contrast = Math.max(paper - within[0], within[within.length - 1] - paper);
   if (contrast < MIN_CONTRAST) return [];
 

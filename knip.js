@@ -20,7 +20,7 @@ export default {
     },
     dev: { entry: ['adapters/{server,app/index}.ts', 'checks/ruff.ts', '**/*.test.ts'] },
     test: {
-      entry: ['**/*.{test,spec}.ts', 'browser/playwright.config.ts'],
+      entry: ['**/*.{test,spec}.ts', 'browser/playwright.config.ts', 'functions/instance/*'],
       // The launcher runs its command by path.
       ignoreDependencies: ['firebase-tools'],
     },

@@ -45,5 +45,7 @@ test('the core screens meet WCAG AA, light and dark', async ({ page, signIn, sho
   await audit('/stylist', 'stylist-save');
   await audit('/planner', 'planner-mark-worn');
   await audit('/profile', 'profile-credits');
+  await audit('/credits', 'credits-buy');
+  await audit('/batch', 'batch-choose');
   await audit('/profile/measurements', 'measurements-waist');
 });

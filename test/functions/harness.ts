@@ -2,7 +2,16 @@ import { adminOf, signUp } from '@hemline/dev/clients';
 import { drawFigure } from '@hemline/dev/samples/figure';
 import { sampleGarment } from '@hemline/dev/samples/garments';
 import { currentStack } from '@hemline/dev/stack';
-import { creditLedger, profiles, RATES, rateWindowAt, rateWindows, uploads } from '@hemline/domain';
+import {
+  adTickets,
+  creditLedger,
+  profiles,
+  RATES,
+  rateWindowAt,
+  rateWindows,
+  startAdCall,
+  uploads,
+} from '@hemline/domain';
 import { expect } from 'vitest';
 
 export const stack = currentStack();
@@ -39,4 +48,11 @@ export async function spendRate(subject, work, rate = RATES[work], count = rate.
     const window = rateWindowAt(subject, work, rate, now);
     await admin.set(rateWindows, { ...window, profileId: null, count });
   }
+}
+
+/** A ticket whose video has played to the end. */
+export async function watchedTicket({ call, profileId }) {
+  const ticket = await call(startAdCall, {});
+  await admin.update(adTickets, profileId, { payableAt: 0 });
+  return ticket;
 }

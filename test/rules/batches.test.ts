@@ -10,4 +10,4 @@ const make = profileId => ({
 });
 
 onlyTheOwnerReads('batches', make);
-nobodyWrites('batches', make, { status: 'submitted' });
+nobodyWrites('batches', make, { drawn: 0 });

@@ -30,6 +30,8 @@ test.each([
   { credits: 99 },
   { plan: 'premium' },
   { premiumUntil: 4e12 },
+  { adsRewarded: null },
+  { adsRewarded: { startsOn: '2020-01-01', endsAt: 0, count: 0 } },
   { role: 'admin' },
   { timeZone: 'Pacific/Auckland' },
   { photoConsentAt: 1 },

@@ -1,5 +1,5 @@
 import { Refusal, type TryOn, tryOns, tryOnTerms, UNDECIDED_DAYS } from '@hemline/domain';
-import { changeCredits } from '../credits/ledger';
+import { changeCredits, requireCredits } from '../credits/ledger';
 import { holdUpload, requireUpload } from '../media/uploads';
 import { find, requireConsent, requireProfile, table, transact } from '../platform';
 import type { TryOnPlan } from './plan';
@@ -25,10 +25,11 @@ export function admitTryOn(order: Order, plan: TryOnPlan): Promise<TryOn> {
     ]);
     if (known) return requireOwnReplay(known, order.profileId);
     requireConsent(profile);
-    const photo = await requireUpload(order, 'referencePhoto', transaction);
-
     const now = Date.now();
     const { cost, quality } = tryOnTerms(profile, now);
+    requireCredits(profile, cost);
+    const photo = await requireUpload(order, 'referencePhoto', transaction);
+
     const tryOn: TryOn = {
       ...order,
       garmentId: plan.garments[0].id,

@@ -93,10 +93,10 @@ test('a piece that cannot be drawn is not submitted', async () => {
   expect(screen.getByTestId('try-on-submit')).toBeDisabled();
 });
 
-test('with no credits the photo is not sent', async () => {
+test('with no credits Get credits opens, and the photo is not sent', async () => {
   const { submit } = await openTryOn({}, { profile: { credits: 0 } });
   await press('try-on-submit');
-  expect(screen.getByTestId('try-on-error')).toHaveTextContent(/no credits/);
+  expect(screen.getByTestId('credits-screen')).toBeOnTheScreen();
   expect(server.uploads).toEqual([]);
   expect(submit).not.toHaveBeenCalled();
 });

@@ -10,7 +10,7 @@ export interface Look {
   seen: Survey;
 }
 
-const NEIGHBOURS = 3;
+const NEIGHBOURS = 2;
 const TONES = 32;
 
 /** In levels of 255. Past this, the other frame shows something else in that place. */

@@ -87,6 +87,7 @@ function isSteady(track: Track, frames: Frame[]): boolean {
   return track.length > 0.25 * inView.length;
 }
 
+const areaOf = (track: Track) => max(track, ({ area }) => area) ?? 0;
 const heightOf = (track: Track) => max(track, ({ bounds }) => bounds.height) ?? 0;
 
 /** Follows each piece across the frames. The pieces come in the order that the camera met them. */
@@ -98,11 +99,12 @@ export function followPieces(frames: Frame[]): Track[] {
     if (!pieces.some(piece => areOnePiece(piece, track))) pieces.push(track);
   }
 
-  // A cuff that peeps out between others, or a shoe on the floor, is far shorter than what hangs.
+  // A cuff that peeps out between others, or a shoe on the floor, is far smaller than what hangs.
   const shortest = Math.max(0.4 * (median(pieces, heightOf) ?? 0), 0.1 * frames[0].view.height);
+  const smallest = 0.3 * (median(pieces, areaOf) ?? 0);
   const way = frames[frames.length - 1].origin.x < -frames[0].view.width / 4 ? -1 : 1;
   return sort(
-    pieces.filter(track => heightOf(track) > shortest),
+    pieces.filter(track => heightOf(track) > shortest && areaOf(track) > smallest),
     track => way * (mean(track, seen => leftOf(seen) + seen.bounds.width / 2) ?? 0),
   );
 }

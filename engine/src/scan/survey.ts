@@ -59,8 +59,8 @@ export async function survey(view: Picture): Promise<Survey> {
   const [across, down] = [halved.width / width, halved.height / height];
   const coarseAt = (plane: number, x: number, y: number) =>
     sampleAt(coarse[plane], (x + 0.5) * across - 0.5, (y + 0.5) * down - 0.5);
-  const blended = (plane: number, pixel: number) =>
-    mix(fine[plane].data[pixel], coarseAt(plane, pixel % width, Math.floor(pixel / width)), 0.5);
+  const blended = (plane: number, pixel: number, share: number) =>
+    mix(fine[plane].data[pixel], coarseAt(plane, pixel % width, Math.floor(pixel / width)), share);
 
   const [cloth, edge] = [blankField(view), blankField(view)];
   for (let y = 0, pixel = 0; y < height; y++) {
@@ -72,7 +72,7 @@ export async function survey(view: Picture): Promise<Survey> {
   return {
     cloth,
     edge,
-    shown: pixel => sigmoid(blended(SHOWN, pixel)),
-    categories: HUNG_CATEGORIES.map((_, index) => pixel => blended(CATEGORIES + index, pixel)),
+    shown: pixel => sigmoid(blended(SHOWN, pixel, 0.15)),
+    categories: HUNG_CATEGORIES.map((_, index) => pixel => blended(CATEGORIES + index, pixel, 0.5)),
   };
 }

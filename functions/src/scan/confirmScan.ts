@@ -43,6 +43,16 @@ async function addPiece(job: ScanJob, piece: DetectedPiece): Promise<void> {
   await storeGarment(given, read, await read.encodeCutout());
 }
 
+/** False where a parallel confirmation has chosen more, and so will be the one to finish. */
+function finish({ id, profileId, chosenIds }: ScanJob): Promise<boolean> {
+  return transact(async transaction => {
+    const current = await requireOwn(scanJobs, profileId, id, transaction);
+    const isLast = current.chosenIds.length === chosenIds.length;
+    if (isLast) update(transaction, scanJobs, id, { status: 'done' });
+    return isLast;
+  });
+}
+
 export const confirmScan = callable(
   confirmScanCall,
   RUNTIMES.transfer,
@@ -51,12 +61,8 @@ export const confirmScan = callable(
     if (job.status === 'review') {
       const chosen = job.detected.filter(({ id }) => job.chosenIds.includes(id));
       await Promise.all(chosen.map(piece => addPiece(job, piece)));
-      await transact(async transaction => {
-        await requireOwn(scanJobs, profile.id, scanId, transaction);
-        update(transaction, scanJobs, scanId, { status: 'done' });
-      });
     }
-    await erasePieces(job);
+    if (await finish(job)) await erasePieces(job);
     return null;
   },
 );

@@ -11,15 +11,22 @@ interface FaceProps {
   uri: string | undefined;
   /** A cut-out sits on paper with room around it; a photo fills the tile. */
   shows?: 'cutout' | 'photo';
+  aspect?: number;
   badge?: string;
   children?: ReactNode;
 }
 
 /** A tile that is only looked at. */
-export function TileFace({ uri, shows = 'cutout', badge, children }: FaceProps) {
+export function TileFace({
+  uri,
+  shows = 'cutout',
+  aspect = TILE_ASPECT,
+  badge,
+  children,
+}: FaceProps) {
   const styles = useStyles();
   return (
-    <View style={styles.tile}>
+    <View style={[styles.tile, { aspectRatio: aspect }]}>
       <View style={styles[shows]}>
         <Picture
           uri={uri}
@@ -42,13 +49,13 @@ export interface TileProps extends FaceProps, ControlProps {
   selected?: boolean;
 }
 
-export function Tile({ uri, shows, badge, children, selected, ...control }: TileProps) {
+export function Tile({ uri, shows, aspect, badge, children, selected, ...control }: TileProps) {
   const styles = useStyles();
   const role = selected === undefined ? 'button' : 'checkbox';
   const label = badge === undefined ? control.label : `${control.label}, ${badge}`;
   return (
     <Tappable {...control} label={label} role={role} aria-checked={selected}>
-      <TileFace uri={uri} shows={shows} badge={badge}>
+      <TileFace uri={uri} shows={shows} aspect={aspect} badge={badge}>
         {children}
         {selected && (
           <View style={styles.ring}>
@@ -64,7 +71,6 @@ export function Tile({ uri, shows, badge, children, selected, ...control }: Tile
 
 const useStyles = themedStyles(colours => ({
   tile: {
-    aspectRatio: TILE_ASPECT,
     borderRadius: radius.md,
     backgroundColor: colours.tile,
     overflow: 'hidden',

@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Portrait, Sweep, Tile, TileCaption, type TileProps } from '@/components';
 import { usePicture } from '@/queries/pictures';
 import { usePhotoUri } from '@/stores/referencePhoto';
-import { TILE_ASPECT } from '@/theme';
 import { describeLook } from '../result/useResultPicture';
+
+/** Taller than a garment's tile, to keep heads and feet. */
+const ASPECT = 2 / 3;
 
 const BADGES: Partial<Record<TryOn['status'], 'drawing' | 'failed' | 'undecided'>> = {
   queued: 'drawing',
@@ -24,7 +26,7 @@ export function LookTile({
   const badge = BADGES[tryOn.status];
   const [result] = tryOn.results;
   const size = result?.size;
-  const wide = result && result.width / result.height > TILE_ASPECT;
+  const wide = result && result.width / result.height > ASPECT;
   const facts =
     badge === 'undecided'
       ? [t('until', { date: format(tryOn.expiresAt, 'd MMM') })]
@@ -34,6 +36,7 @@ export function LookTile({
     <>
       <Tile
         shows="photo"
+        aspect={ASPECT}
         uri={wide ? undefined : (picture ?? before)}
         label={describeLook(tryOn)}
         badge={badge && t(badge)}

@@ -19,7 +19,7 @@ test('an undecided look says when it will be deleted, and an old failure is left
   server.put(tryOns, aTryOn(aGarment()));
   await openLooks();
 
-  expect(await screen.findByText('Deleted on 14 Mar unless saved')).toBeOnTheScreen();
+  expect(await screen.findByText('To be deleted on 14 Mar')).toBeOnTheScreen();
   expect(screen.queryByText('Coat')).toBeNull();
   await press('looks-look');
   expect(await screen.findByTestId('result-keep')).toBeOnTheScreen();

@@ -19,7 +19,7 @@ export function GuideDrawing() {
   const { t } = useTranslation('photo');
   const { ink, muted, border } = useColours();
   return (
-    <Drawing label={t('guide.drawing')} viewBox="-106 -44 212 488">
+    <Drawing label={t('guide.drawing')} viewBox="-102 -44 204 488">
       <Path d={CORNERS} fill="none" stroke={ink} strokeWidth={3} strokeLinecap="round" />
       <Figure />
       <Path d={VEST} fill={border} stroke={muted} strokeWidth={1.5} strokeLinejoin="round" />

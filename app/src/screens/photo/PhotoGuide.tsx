@@ -71,7 +71,7 @@ export function PhotoGuide({ header, onPhoto }: Props) {
     <Screen testID="photo-guide" header={header} footer={actions}>
       <Intro title={t('guide.title')} body={t('guide.body')} />
       <Row gap="lg" align="stretch" style={{ flexGrow: 1 }}>
-        <Stack style={{ width: '42%' }}>
+        <Stack style={{ width: '38%' }}>
           <GuideDrawing />
         </Stack>
         <Stack fill gap="md" justify="space-evenly">

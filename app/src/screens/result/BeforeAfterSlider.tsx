@@ -15,7 +15,7 @@ import { motion, overPhoto, radius, shadow, size, space } from '@/theme';
 import type { PicturePair } from './SideBySide';
 
 /** The divider comes to rest beside the person, so that the whole garment shows. */
-const RESTING = 0.2;
+const RESTING = 0.24;
 const SPOKEN_STEP = 0.2;
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -54,6 +54,8 @@ export function BeforeAfterSlider({ before, after, label, framing }: PicturePair
     transform: [{ translateX: (1 - share.get()) * width }],
   }));
   const divider = useAnimatedStyle(() => ({ transform: [{ translateX: share.get() * width }] }));
+  const beforeTag = useAnimatedStyle(() => ({ opacity: clamp(share.get() / RESTING, 0, 1) }));
+  const afterTag = useAnimatedStyle(() => ({ opacity: clamp((1 - share.get()) / RESTING, 0, 1) }));
   const percent = Math.round(100 * (settled ?? 1));
 
   return (
@@ -78,21 +80,21 @@ export function BeforeAfterSlider({ before, after, label, framing }: PicturePair
         onLayout={onLayout}
       >
         <PhotoStage uri={after} backdrop={before} framing={framing} onLoad={reveal}>
-          <View style={[styles.tag, { right: space.sm }]}>
-            <Badge on="photo" text={t('after')} />
-          </View>
           <Animated.View style={[styles.curtain, curtain]}>
             <Animated.View style={[styles.fill, still]}>
               <Portrait uri={before} framing={framing} />
-              <View style={[styles.tag, { left: space.sm }]}>
-                <Badge on="photo" text={t('before')} />
-              </View>
             </Animated.View>
           </Animated.View>
           <Animated.View style={[styles.divider, divider]}>
             <View testID="result-knob" style={styles.knob}>
               <ChevronsLeftRight size={22} color={overPhoto.onInk} />
             </View>
+          </Animated.View>
+          <Animated.View style={[styles.tag, { left: space.sm }, beforeTag]}>
+            <Badge on="photo" text={t('before')} />
+          </Animated.View>
+          <Animated.View style={[styles.tag, { right: space.sm }, afterTag]}>
+            <Badge on="photo" text={t('after')} />
           </Animated.View>
         </PhotoStage>
       </View>

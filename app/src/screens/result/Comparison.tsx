@@ -21,10 +21,12 @@ interface Props {
   tryOn: TryOn;
   result: TryOnResult;
   before: string | null | undefined;
+  /** Given where the picture is narrower than the screen. */
+  width?: number;
 }
 
 /** The try-on against the photo it was made from, with the tools for looking closer. */
-export function Comparison({ tryOn, result, before }: Props) {
+export function Comparison({ tryOn, result, before, width }: Props) {
   const { t } = useTranslation('result');
   const navigation = useNavigation();
   const [sideBySide, setSideBySide] = useState(false);
@@ -42,12 +44,28 @@ export function Comparison({ tryOn, result, before }: Props) {
     );
   }
 
+  const narrow = width !== undefined && !sideBySide;
   const pair = before === null ? null : { before, after, label, framing };
   return (
-    <>
-      {!pair && <PhotoStage uri={after} label={label} framing={framing} testID="result-alone" />}
-      {pair && (sideBySide ? <SideBySide {...pair} /> : <BeforeAfterSlider {...pair} />)}
-      <Stack gap="xs" style={[styles.tools, sideBySide && styles.toolsInRow]}>
+    <Row fill gap="sm" align="stretch" justify="center">
+      <View style={narrow ? { width } : styles.wide}>
+        {!pair && <PhotoStage uri={after} label={label} framing={framing} testID="result-alone" />}
+        {pair && (sideBySide ? <SideBySide {...pair} /> : <BeforeAfterSlider {...pair} />)}
+        {tryOn.quality === 'hd' && (result.hdPath ?? tryOn.stage) !== null && (
+          <View style={styles.quality}>
+            <Badge
+              on="photo"
+              text={t(result.hdPath ? 'hd' : 'sharpening')}
+              testID="result-quality"
+            />
+          </View>
+        )}
+      </View>
+      <Stack
+        gap="xs"
+        justify="flex-end"
+        style={[!narrow && styles.toolsOver, sideBySide && styles.toolsInRow]}
+      >
         <IconButton
           icon={Share}
           label={t('share')}
@@ -69,15 +87,10 @@ export function Comparison({ tryOn, result, before }: Props) {
           />
         )}
       </Stack>
-      {tryOn.quality === 'hd' && (result.hdPath ?? tryOn.stage) !== null && (
-        <View style={styles.quality}>
-          <Badge on="photo" text={t(result.hdPath ? 'hd' : 'sharpening')} testID="result-quality" />
-        </View>
-      )}
       {tryOn.results.map(({ path }) => (
         <Download key={path} path={path} />
       ))}
-    </>
+    </Row>
   );
 }
 
@@ -88,7 +101,8 @@ function Download({ path }: { path: string }) {
 }
 
 const styles = StyleSheet.create({
-  tools: { position: 'absolute', right: space.sm, bottom: space.sm },
+  wide: { flex: 1 },
+  toolsOver: { position: 'absolute', right: space.sm, bottom: space.sm },
   toolsInRow: { flexDirection: 'row' },
   quality: { position: 'absolute', left: space.sm, bottom: space.sm, pointerEvents: 'none' },
 });

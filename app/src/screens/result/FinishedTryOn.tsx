@@ -9,10 +9,7 @@ import { Comparison } from './Comparison';
 import { FitReport } from './FitReport';
 import { ResultActions } from './ResultActions';
 import { SizeSwitcher } from './SizeSwitcher';
-
-/** What stays in view below the picture: the fit, and above that the sizes. */
-const RESERVED = { fit: 160, sizes: 60 };
-const MIN_PICTURE_SHARE = 0.66;
+import { stageSize } from './stageSize';
 
 interface Props {
   header: ReactNode;
@@ -29,15 +26,7 @@ export function FinishedTryOn({ header, tryOn, first, before, discarding, onDisc
   const [size, setSize] = useState(first.size);
   const [room, onLayout] = useLayoutSize();
   const result = tryOn.results.find(each => each.size === size) ?? first;
-
-  const reserved =
-    (first.fits.some(Boolean) ? RESERVED.fit : 0) + (size === null ? 0 : RESERVED.sizes);
-  const tallest = Math.max(room.height - reserved - space.lg, room.height * MIN_PICTURE_SHARE);
-  const fullWidthHeight = ((room.width - 2 * margin.pictures) * first.height) / first.width;
-
-  // Thin bands beside the picture would look like a mistake, so it may run a little over.
-  const height =
-    fullWidthHeight < tallest + space.xl ? Math.max(fullWidthHeight, tallest) : tallest;
+  const { height, width } = stageSize(room, first);
 
   return (
     <Screen
@@ -48,7 +37,7 @@ export function FinishedTryOn({ header, tryOn, first, before, discarding, onDisc
     >
       <ScrollView contentContainerStyle={styles.column} onLayout={onLayout}>
         <View style={{ height }}>
-          <Comparison tryOn={tryOn} result={result} before={before} />
+          <Comparison tryOn={tryOn} result={result} before={before} width={width} />
         </View>
         {size !== null && <SizeSwitcher tryOn={tryOn} size={size} onChange={setSize} />}
         <FitReport tryOn={tryOn} result={result} />

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { PhotoStage, useLayoutSize } from '@/components';
+import { AspectFit, PhotoStage, useLayoutSize } from '@/components';
 import { margin, space, TILE_ASPECT } from '@/theme';
 
 const MIN_HEIGHT = 220;
@@ -21,13 +21,17 @@ export function PhotoAbove({ uri, overlay, children }: Props) {
   return (
     <ScrollView contentContainerStyle={styles.column}>
       <View style={[styles.photo, { maxHeight }]} onLayout={onLayout}>
-        <PhotoStage
-          uri={uri}
-          label={t('title')}
-          onLoad={({ source }) => setAspect(source.width / source.height)}
-        >
-          {overlay}
-        </PhotoStage>
+        <AspectFit aspect={aspect} testID="photo-frame">
+          {() => (
+            <PhotoStage
+              uri={uri}
+              label={t('title')}
+              onLoad={({ source }) => setAspect(source.width / source.height)}
+            >
+              {overlay}
+            </PhotoStage>
+          )}
+        </AspectFit>
       </View>
       {children}
     </ScrollView>

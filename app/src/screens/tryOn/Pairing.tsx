@@ -1,4 +1,4 @@
-import type { Garment } from '@hemline/domain';
+import { categorySchema, type Garment } from '@hemline/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,6 +16,9 @@ interface Props {
 export function Pairing({ photo, pieces, onPhoto }: Props) {
   const { t } = useTranslation(['tryOn', 'photo']);
   const styles = useStyles();
+  const headToFoot = categorySchema.options.flatMap(category =>
+    pieces.filter(piece => piece.category === category),
+  );
   const columns = pieces.length > 3 ? 2 : 1;
   const cell = {
     width: `${100 / columns}%`,
@@ -40,7 +43,7 @@ export function Pairing({ photo, pieces, onPhoto }: Props) {
       </Tappable>
       <View style={styles.half}>
         <Row fill wrap justify="center" style={styles.pieces}>
-          {pieces.map(piece => (
+          {headToFoot.map(piece => (
             <View key={piece.id} style={cell}>
               <Piece garment={piece} />
             </View>

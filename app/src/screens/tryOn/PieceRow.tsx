@@ -24,7 +24,7 @@ export function PieceRow({ garment, leads, onEdit, onAdjust, onRemove }: Props) 
   const { name } = garment;
   return (
     <Row gap="md" testID="try-on-piece" style={styles.row}>
-      <GarmentThumbnail garment={garment} width={48} />
+      {onRemove && <GarmentThumbnail garment={garment} width={44} />}
       <Stack fill>
         <Text preset="action" numberOfLines={2}>
           {name}
@@ -84,7 +84,10 @@ function useNotes(garment: Garment, leads: boolean): { text: string; colour: Col
   if (sizes.length === 0) return [{ text: t('piece.noChart'), colour: 'muted' }];
   return [
     { text: adviceText.title, colour: advice.kind === 'recommended' ? 'positive' : 'warning' },
-    { text: t('piece.sizes', { count: sizes.length, sizes: sizes.join(', ') }), colour: 'muted' },
+    {
+      text: t('piece.sizes', { count: sizes.length, sizes: sizes.join(',\u00a0') }),
+      colour: 'muted',
+    },
   ];
 }
 

@@ -14,6 +14,6 @@ export const looks = {
   drawing: 'Drawing…',
   failed: 'Didn’t work',
   undecided: 'Undecided',
-  until: 'Deleted on {{date}} unless saved',
+  until: 'To be deleted on {{date}}',
   size: 'Size {{size}}',
 } as const;

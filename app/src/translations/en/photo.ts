@@ -51,7 +51,7 @@ const advice = {
   },
   hair_over_shoulders: {
     title: 'Hair tied back works better',
-    body: 'It will cover necklines and collars as it is.',
+    body: 'Loose hair hides necklines and collars.',
   },
   hands_on_body: {
     title: 'Arms a little out work better',

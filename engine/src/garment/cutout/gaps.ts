@@ -50,7 +50,10 @@ export function findSlits(
     const [top = 0, bottom = 0] = extent(patch, pixel => pixel / width);
     const rank = ({ data }: Field, share: number) =>
       quantile(patch, share, pixel => data[pixel]) ?? 0;
+    const sleeveBeside =
+      Math.min(right - box.left, box.left + box.width - left) - patch.length / (bottom - top);
     return (
+      sleeveBeside > 0.07 * box.width &&
       bottom - top > Math.max(0.05 * box.height, 1.3 * (right - left)) &&
       startsLow(patch, width, box) &&
       (!isCentral(patch, width, box) || patch.some(pixel => mask.data[pixel + width] === 0)) &&

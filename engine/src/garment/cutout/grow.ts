@@ -8,8 +8,11 @@ const SWEEPS = 4;
 /** What a step costs where the colour doesn't change. With no edge to find, the two sides meet halfway. */
 const STRIDE = 3;
 
+/** How much more it costs on the ground where the other side was expected. Keeps ribs and checks whole. */
+const UPHILL = 3;
+
 /** Gives each undecided pixel to the side that reaches it across the faintest changes of colour. */
-export function growToEdges({ width, data: colours }: Picture, seeds: Mask): void {
+export function growToEdges({ width, data: colours }: Picture, seeds: Mask, expected?: Mask): void {
   const sides = seeds.data;
   const costs = new Float32Array(sides.length);
   const undecided: number[] = [];
@@ -25,7 +28,9 @@ export function growToEdges({ width, data: colours }: Picture, seeds: Mask): voi
     const red = colours[pixel * 4] - colours[from * 4];
     const green = colours[pixel * 4 + 1] - colours[from * 4 + 1];
     const blue = colours[pixel * 4 + 2] - colours[from * 4 + 2];
-    const cost = costs[from] + STRIDE + red * red + green * green + blue * blue;
+    const surprise = expected ? Math.abs(sides[from] - expected.data[pixel]) / 255 : 0;
+    const change = STRIDE + red * red + green * green + blue * blue;
+    const cost = costs[from] + change * (1 + UPHILL * surprise * surprise);
     if (cost >= costs[pixel]) return;
     costs[pixel] = cost;
     sides[pixel] = sides[from];

@@ -4,6 +4,7 @@ import { PLAIN, readBackdrop } from './backdrop';
 import { backdropColoured, findFalseHoles, findSlits } from './gaps';
 import { growToEdges, UNDECIDED } from './grow';
 import { weighByColour } from './palette';
+import { shadowsFrom, withShadows } from './shadows';
 
 export interface Outline {
   mask: Mask;
@@ -28,14 +29,14 @@ function isCore({ width, data }: Field, pixel: number, slack: number): boolean {
   );
 }
 
-function seedsOf(rough: Mask, gaps: Mask | null): Mask {
+function seedsOf(rough: Mask, gaps: Mask | null, doubts: Mask | null): Mask {
   const slack = Math.max(2, SLACK * Math.max(rough.width, rough.height));
   const [depth, clearance] = [distanceTo(rough, 'outside'), distanceTo(rough)];
-  const nearGap = gaps && boxBlur(gaps, 1).data;
+  const nearDoubt = doubts && boxBlur(doubts, 1).data;
   const seeds = blankMask(rough);
   for (let pixel = 0; pixel < seeds.data.length; pixel++) {
     const chance = rough.data[pixel];
-    if (chance >= SURELY_INSIDE && !nearGap?.[pixel] && isCore(depth, pixel, slack))
+    if (chance >= SURELY_INSIDE && !nearDoubt?.[pixel] && isCore(depth, pixel, slack))
       seeds.data[pixel] = 255;
     else if (chance <= SURELY_OUTSIDE && isCore(clearance, pixel, slack)) seeds.data[pixel] = 0;
     else seeds.data[pixel] = chance < SURELY_INSIDE && gaps?.data[pixel] ? 0 : UNDECIDED;
@@ -47,10 +48,14 @@ function paint(mask: Mask, patches: Int32Array[], value: number): void {
   for (const patch of patches) for (const pixel of patch) mask.data[pixel] = value;
 }
 
-function openSlits(picture: Picture, mask: Mask, slits: Int32Array[]): void {
+function openSlits(picture: Picture, mask: Mask, slits: Int32Array[], difference: Field): void {
   const opened = blankMask(mask);
   paint(opened, slits, 255);
-  boxBlur(opened, 2).data.forEach((share, pixel) => {
+  const shadows = shadowsFrom(opened, difference).data;
+  boxBlur(
+    maskWhere(mask, pixel => opened.data[pixel] + shadows[pixel] > 0),
+    2,
+  ).data.forEach((share, pixel) => {
     if (share > 1 && mask.data[pixel]) mask.data[pixel] = UNDECIDED;
   });
   paint(mask, slits, 0);
@@ -76,8 +81,10 @@ export async function refineMask(picture: Picture, given: Mask): Promise<Outline
   const nearby = boxBlur(backdrop.difference, 3);
   const alike = backdropColoured(backdrop, nearby, rough);
 
-  const mask = seedsOf(rough, alike);
-  growToEdges(picture, mask);
+  const doubts =
+    alike && isCertain ? withShadows(alike, outside, rough, backdrop.difference) : alike;
+  const mask = seedsOf(rough, alike, doubts);
+  growToEdges(picture, mask, rough);
   calmFaintEdges(mask, rough, nearby, 10 + backdrop.texture);
   const pieces = islandsOf(mask);
   paint(
@@ -89,6 +96,6 @@ export async function refineMask(picture: Picture, given: Mask): Promise<Outline
   const box = boundsOf(mask);
   if (box) paint(mask, findFalseHoles(mask, rough, alike, box), 255);
   const slits = box && alike ? findSlits(backdrop, nearby, alike, mask, box) : [];
-  if (slits.length > 0) openSlits(picture, mask, slits);
+  if (slits.length > 0) openSlits(picture, mask, slits, backdrop.difference);
   return { mask, isCertain };
 }

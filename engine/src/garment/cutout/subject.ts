@@ -69,7 +69,7 @@ export async function findSubject(picture: Picture, mayTurn: boolean): Promise<S
     if (isOblong(rough)) return null;
     const subject = await subjectWithin(picture, await refineMask(picture, rough), mayTurn);
     if (likenessOf(subject) < 0.2 && sizeOf(subject) > WHOLE_PAGE * rough.data.length) return null;
-    return subject?.isCertain || likenessOf(subject) > vaguenessOf(rough) - 0.35 ? subject : null;
+    return subject?.isCertain || likenessOf(subject) > vaguenessOf(rough) - 0.48 ? subject : null;
   };
 
   const bounds = boundsOf(salient);

@@ -2,8 +2,9 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Subtype } from '@hemline/domain';
 import sharp from 'sharp';
+import { salientMask } from '../../src/garment/cutout/saliency';
 import { smoothstep } from '../../src/geometry';
-import { blankMask, islandsOf, toMask, toPicture, type Picture } from '../../src/raster';
+import { blankMask, islandsOf, toMask, toPicture, toSharp, type Picture } from '../../src/raster';
 import type { Dice } from '../garment/drawing';
 import { cutWith, recoloured, reshaped, secondView } from './alter';
 import type { Example } from './example';
@@ -37,7 +38,9 @@ const RESTYLINGS: Partial<Record<Subtype, Restyling>> = {
 
 export async function cutOutHomePhoto({ name, path }: HomePhoto, masks: string): Promise<Picture> {
   const photo = await toPicture(sharp(path));
-  const salience = await toMask(sharp(join(masks, `${name}.png`)));
+  const kept = join(masks, `${name}.png`);
+  if (!existsSync(kept)) await toSharp(await salientMask(photo)).toFile(kept);
+  const salience = await toMask(sharp(kept));
   const islands = islandsOf(salience);
   const mask = blankMask(photo);
   for (const island of islands.filter(({ length }) => length > islands[0].length / 5)) {
@@ -73,6 +76,5 @@ export async function homeExamples(dataFolder: string, masks: string): Promise<E
   const photos = await listHomePhotos(dataFolder);
   return photos
     .filter(({ part }) => part !== 'test')
-    .filter(({ name }) => existsSync(join(masks, `${name}.png`)))
     .flatMap((photo, number) => viewsOf(photo, number, masks));
 }

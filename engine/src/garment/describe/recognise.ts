@@ -34,9 +34,12 @@ export async function recognise(cutout: Picture, hints: Hints) {
     const scores = unread.splice(0, choices.length);
     return (choice: T) => Math.exp(scores[choices.indexOf(choice)]);
   };
+  const kind = identify(readOdds(SCORED.subtype), hints);
+  const pattern = likeliest(SCORED.pattern, readOdds(SCORED.pattern));
   return {
-    ...identify(readOdds(SCORED.subtype), hints),
-    pattern: likeliest(SCORED.pattern, readOdds(SCORED.pattern)),
+    ...kind,
+    // The network learnt patterns on cloth, and takes a shoe's straps and laces for one.
+    pattern: kind.category === 'shoes' ? 'plain' : pattern,
     surface: likeliest(SCORED.surface, readOdds(SCORED.surface)),
     likeness: unread,
   };

@@ -1,7 +1,7 @@
 import { RENDER_SIDE } from '@hemline/domain';
 import { loadOnce } from '../models/once';
 import { readPerson } from '../person';
-import { decodePicture } from '../raster';
+import { decodePicture, resizePicture } from '../raster';
 import { assertSafe } from '../safety';
 import { dressWearer } from './dress';
 import type { FittingRoom, KnownBody } from './request';

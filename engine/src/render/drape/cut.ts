@@ -1,4 +1,4 @@
-import { girthSchema, type Girth, type SizeToDraw } from '@hemline/domain';
+import { girthSchema, REGULAR_EASE_CM, type Girth, type SizeToDraw } from '@hemline/domain';
 import { clamp, curveThrough, mix, type Curve, type Knot } from '../../geometry';
 import type { Body } from '../body/body';
 import type { Clothing, Pattern } from './pattern';
@@ -60,13 +60,17 @@ export function cutToSize(
   const mainGirth = Math.max(inOwnSize / 3, inOwnSize + larger);
   // Between sizes, lengths grow more slowly than girths, and a trouser leg's hardly at all.
   const grade = (mainGirth / inOwnSize) ** (main === 'chestCm' ? 0.45 : 0.15);
-  const lengthCm = size.lengthCm ?? pixels * likelyScale * grade;
+  const toShoeCm = (mix(body.levels.ankle, body.levels.floor, 0.3) - top) / body.pixelsPerCm;
+  const lengthCm = size.lengthCm ?? Math.min(pixels * likelyScale, toShoeCm) * grade;
 
   const proportion = proportions(lengthCm);
   const toChart = curveThrough(
-    girths.flatMap((girth): Knot[] => {
-      const cm = girth === main ? mainGirth : size[girth];
-      return cm === undefined ? [] : [[levelOf(girth), cm / proportion(levelOf(girth))]];
+    girths.map((girth): Knot => {
+      const share = proportion(levelOf(girth));
+      // A photo hides gathers and stretch, so it is no ground for calling a garment too tight.
+      const least =
+        body.measures[girth] + Math.min(REGULAR_EASE_CM.min, mainGirth - body.measures[main]);
+      return [levelOf(girth), (size[girth] ?? Math.max(mainGirth * share, least)) / share];
     }),
   );
   const evenScale = lengthCm / pixels;

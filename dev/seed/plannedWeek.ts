@@ -1,5 +1,13 @@
-import { dayIn, garments, profiles, shiftDay } from '@hemline/domain';
+import {
+  dayIn,
+  forecastSnapshots,
+  garments,
+  profiles,
+  shiftDay,
+  snapshotIdFor,
+} from '@hemline/domain';
 import { advise } from '@hemline/engine/stylist';
+import { fixedForecaster } from '../adapters/forecaster';
 import { type Admin, plantDay, plantOutfit, type Shopper } from '../clients';
 
 const CITY = { name: 'Edinburgh', lat: 55.95, lon: -3.2 };
@@ -18,6 +26,13 @@ const OUTFITS: [name: string, request: string, days: number[]][] = [
 export async function givePlannedWeek({ profileId }: Shopper, admin: Admin): Promise<void> {
   await admin.update(profiles, profileId, { city: CITY });
   const today = dayIn((await admin.get(profiles, profileId)).timeZone, Date.now());
+  const yesterday = shiftDay(today, -1);
+  await admin.set(forecastSnapshots, {
+    id: snapshotIdFor(CITY, yesterday),
+    days: await fixedForecaster.daily(CITY, yesterday),
+    expiresAt: Date.now() + 24 * 60 * 60_000,
+  });
+
   const wardrobe = (await admin.list(garments, profileId)).filter(({ owned }) => owned);
   for (const [name, text, days] of OUTFITS) {
     const { ownedItemIds } = advise({ text }, { wardrobe, today });

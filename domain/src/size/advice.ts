@@ -22,7 +22,7 @@ export function isSized(category: Category): boolean {
   return category !== 'shoes' && category !== 'accessory';
 }
 
-/** The brand whose advice a verdict on this piece refines. Shoes say nothing about a brand's clothes. */
+/** The brand whose advice a verdict refines. Shoes say nothing about a brand's clothes. */
 export function teachableBrand(piece: { brand: string | null; category: Category }): string | null {
   return (isSized(piece.category) && piece.brand?.trim()) || null;
 }

@@ -29,7 +29,7 @@ async function fromText(text: string): Promise<FoundChart[]> {
   return text.trim() === '' ? [] : readChartText(text);
 }
 
-/** Fills a chart from the clipboard or a picture. Text that cannot be read stays on show to be mended. */
+/** Fills a chart from the clipboard or a picture. Unreadable text stays on show to be mended. */
 export function ChartImport({ onRead }: { onRead: (reading: ChartReading) => void }) {
   const { t } = useTranslation('size');
   const [text, setText] = useState<string | null>(null);

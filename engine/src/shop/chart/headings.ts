@@ -14,42 +14,45 @@ const TOPICS: [Topic, RegExp][] = [
   ['lengthCm', anyOf('(?:shoulder|waist|neck|top)_to_hem')],
   [
     'cut',
-    anyOf(`sleeve* cuff* hem_width opening sweep rise armhole armel* manche* manga* manica maniche
-      mouw* rekaw* рукав* ръкав* 袖*`),
+    anyOf(`sleeve* cuff* hem_width opening sweep rise armhole armel* manche* manga*
+      manica maniche mouw* rekaw* рукав* ръкав* 袖*`),
   ],
   [
     'wearer',
-    anyOf(`weight age stature korpergro* korperhohe estatura statura lichaamslengte wzrost рост
-      ръст height altura altezza 身高`),
+    anyOf(`weight age stature korpergro* korperhohe estatura statura lichaamslengte
+      wzrost рост ръст height altura altezza 身高`),
   ],
   [
     'other',
-    anyOf(`inseam inside* inner* inleg leg legs thigh* knee calf arm arms arml* bicep* foot feet head
-      under_bust under_chest high_hip* to_waist torso innen* schritt* bein* oberschenkel* unterbrust*
-      fuss* entrejambe* jambe* cuisse* bras pied entrepierna pierna* muslo brazo cavallo gamba coscia
-      braccio perna* coxa binnenbeen* nogawk* uda price qty quantity stock`),
+    anyOf(`inseam inside* inner* inleg leg legs thigh* knee calf arm arms arml*
+      bicep* foot feet head under_bust under_chest high_hip* to_waist torso innen* schritt*
+      bein* oberschenkel* unterbrust* fuss* entrejambe* jambe* cuisse* bras pied entrepierna
+      pierna* muslo brazo cavallo gamba coscia braccio perna* coxa binnenbeen* nogawk* uda
+      price qty quantity stock`),
   ],
   [
     'chestCm',
-    anyOf(`*chest* bust* breast pit_to_pit p2p ptp armpit* underarm* brust* oberweite poitrine pecho
-      torace petto seno peito torax borst* bovenwijdte biust* biuscie klatk* klatce brost* byst*
-      bryst* rinta rinnan* hrud* prsa piept груд* гръд* гърди бюст *胸围*`),
+    anyOf(`*chest* bust* breast pit_to_pit p2p ptp armpit* underarm* brust* oberweite
+      poitrine pecho torace petto seno peito torax borst* bovenwijdte biust* biuscie klatk*
+      klatce brost* byst* bryst* rinta rinnan* hrud* prsa piept груд* гръд* гърди бюст *胸围*`),
   ],
   [
     'waistCm',
-    anyOf(`*waist* taillen* bund* de_taille tour_taille largeur_taille ceinture cintura vita girovita
-      tailleo* taillew* talia talii talie pas pasa pasie pasu midj* talje* liv livvidde vyotaro*
-      тали* *腰围*`),
+    anyOf(`*waist* taillen* bund* de_taille tour_taille largeur_taille ceinture
+      cintura vita girovita tailleo* taillew* talia talii talie pas pasa pasie pasu midj*
+      talje* liv livvidde vyotaro* тали* *腰围*`),
   ],
   [
     'hipsCm',
-    anyOf(`hip hips* seat huft* hueft* gesass* hanche* bassin cadera* fianchi bacino anca ancas
-      quadri* heup* biod* hoft* stuss* lantio* boky boku sold solduri hansh бед* ханш *臀围*`),
+    anyOf(`hip hips* seat huft* hueft* gesass* hanche* bassin cadera* fianchi bacino
+      anca ancas quadri* heup* biod* hoft* stuss* lantio* boky boku sold solduri hansh бед*
+      ханш *臀围*`),
   ],
   [
     'lengthCm',
-    anyOf(`*length* lenght long outseam *lange *laenge longueur largo longitud lunghezza comprimento
-      *lengte dlugosc *langd *laengde *lengde pituus delka lungime длина дължина *[衣裙裤]长*`),
+    anyOf(`*length* lenght long outseam *lange *laenge longueur largo longitud
+      lunghezza comprimento *lengte dlugosc *langd *laengde *lengde pituus delka lungime длина
+      дължина *[衣裙裤]长*`),
   ],
   [
     'cut',
@@ -61,9 +64,9 @@ const TOPICS: [Topic, RegExp][] = [
   ['chestCm', anyOf(WIDTH)],
   [
     'size',
-    anyOf(`*size* *grosse* *groesse* grobe taille* talla* taglia taglie tamanho* maat maten rozmiar*
-      storlek* storrelse* koko velikost marime размер* 尺码 uk us usa eu eur fr it de au aus int
-      international`),
+    anyOf(`*size* *grosse* *groesse* grobe taille* talla* taglia taglie tamanho* maat
+      maten rozmiar* storlek* storrelse* koko velikost marime размер* 尺码 uk us usa eu eur fr
+      it de au aus int international`),
   ],
 ];
 
@@ -116,18 +119,19 @@ export const isUnit = (text: string): boolean =>
 const KINDS: [ChartKind, RegExp][] = [
   [
     'flat',
-    anyOf(`flat half 1[/⁄]2 across pit_to_pit p2p ptp armpit* flach* halbe* einfach* liegend a_plat demi
-      en_plano plat plasko полуобхват ${WIDTH}`),
+    anyOf(`flat half 1[/⁄]2 across pit_to_pit p2p ptp armpit* flach* halbe* einfach*
+      liegend a_plat demi en_plano plat plasko полуобхват ${WIDTH}`),
   ],
   [
     'body',
-    anyOf(`body(?!.?(?:length|width)) to_fit* fits your_(?:chest|bust|waist|hips?) korper* corps cuerpo
-      corpo* lichaam* ciala kropp* тела`),
+    anyOf(`body(?!.?(?:length|width)) to_fit* fits your_(?:chest|bust|waist|hips?)
+      korper* corps cuerpo corpo* lichaam* ciala kropp* тела`),
   ],
   [
     'garment',
-    anyOf(`garment* product_(?:measure|dimension|size)* item_measure* finished actual produktmass*
-      artikelmass* fertigmass* du_(?:produit|vetement) prenda del_capo da_peca kledingstuk издели*`),
+    anyOf(`garment* product_(?:measure|dimension|size)* item_measure* finished actual
+      produktmass* artikelmass* fertigmass* du_(?:produit|vetement) prenda del_capo da_peca
+      kledingstuk издели*`),
   ],
 ];
 

@@ -1,11 +1,12 @@
-import { Refusal, LIMITS, type FoundChart } from '@hemline/domain';
-import { parse } from 'csv-parse/sync';
+import { LIMITS, Refusal, type FoundChart } from '@hemline/domain';
+import { CsvError, parse } from 'csv-parse/sync';
 import { tidy } from '../words';
 import { amountOf } from './amounts';
 import { chartsIn, requireCharts } from './chartsIn';
 import { isMeasure, topicOf } from './headings';
-import { labelledGrid, oneSizeGrid, spacedGrid, stackedGrid } from './looseText';
+import { labelledGrid, oneSizeGrid } from './labelledText';
 import { isLetterSize } from './sizeNames';
+import { spacedGrid, stackedGrid } from './spacedText';
 import { isNote, type Grid } from './tables';
 
 const DELIMITERS = ['\t', ';', '|', ','];
@@ -18,6 +19,16 @@ interface Layout {
   allows: (cells: number, headings: number) => boolean;
 }
 
+function delimitedGrid(text: string, delimiter: string): Grid {
+  try {
+    const rows = parse(text, { delimiter, bom: true, relaxColumnCount: true, relaxQuotes: true });
+    return rows.map(row => row.map(tidy));
+  } catch (error) {
+    if (error instanceof CsvError) return [];
+    throw error;
+  }
+}
+
 function* layoutsOf(text: string): Generator<Layout> {
   const rawLines = text.split(/[\n\r\u2028]/).filter(line => /[^\s,;]/.test(line));
   if (rawLines.length > MOST_LINES)
@@ -26,19 +37,11 @@ function* layoutsOf(text: string): Generator<Layout> {
   const isEven = (cells: number, headings: number) => cells === headings;
   yield { grid: labelledGrid(lines), allows: isEven };
   for (const delimiter of DELIMITERS.filter(candidate => text.includes(candidate))) {
-    const lenient = { relaxColumnCount: true, relaxQuotes: true, skipRecordsWithError: true };
-    const rows = parse(rawLines.join('\n'), { delimiter, bom: true, ...lenient });
-    yield { grid: rows.map(row => row.map(tidy)), allows: (cells, headings) => cells <= headings };
+    const grid = delimitedGrid(rawLines.join('\n'), delimiter);
+    yield { grid, allows: (cells, headings) => cells <= headings };
   }
-  yield {
-    grid: rawLines.map(line =>
-      line
-        .trim()
-        .split(/\s{2,}/)
-        .map(tidy),
-    ),
-    allows: isEven,
-  };
+  const aligned = rawLines.map(line => line.trim().split(/\s{2,}/));
+  yield { grid: aligned.map(row => row.map(tidy)), allows: isEven };
   yield { grid: spacedGrid(lines), allows: isEven };
   yield { grid: stackedGrid(lines), allows: isEven };
   yield { grid: oneSizeGrid(lines), allows: isEven };

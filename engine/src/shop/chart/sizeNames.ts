@@ -27,7 +27,7 @@ export function sizeName(cell: string): string {
   return (isInitials ? latin(name).toUpperCase() : name).slice(0, SIZE_NAME_CHARACTERS).trim();
 }
 
-const USUAL_RUN = ['XXS', 'XS', 'S', 'M', 'L', 'XL', 'XXL'];
+const USUAL_RUN: (string | undefined)[] = ['XXS', 'XS', 'S', 'M', 'L', 'XL', 'XXL'];
 const MISREAD_LETTER = /^[xX×]*[158$7INW[]?$/;
 
 /** A lone letter is easily misread, and the sizes on either side of it say what it was. */

@@ -87,7 +87,7 @@ export function linesOf(phrases: Phrase[]): Phrase[][] {
   for (const phrase of sort(phrases, one => centreOf(one).y)) {
     const line = lines.at(-1) ?? [];
     const level = mean(line, one => centreOf(one).y) ?? -Infinity;
-    if (centreOf(phrase).y - level < 0.6 * Math.min(phrase.height, line[0]?.height ?? 0) + 2)
+    if (centreOf(phrase).y - level < 0.6 * Math.min(phrase.height, line.at(0)?.height ?? 0) + 2)
       line.push(phrase);
     else lines.push([phrase]);
   }

@@ -45,7 +45,7 @@ export function ownProducts(page: Page, declared: Declared[]): Declared[] {
   return names.size <= 2 ? declared : [];
 }
 
-/** A name counts most where another part of the page repeats it: the first heading may be the basket's. */
+/** A name counts most where the page repeats it, since the first heading may be the basket's. */
 export function titleOf(page: Page, own: Declared[], brand: string | null): string | null {
   const [announced, headings] = [announcedTitles(page), headingsOf(page)];
   const isOnlyLabel = isWithin([...siteNames(page), siteOf(page.url), brand ?? '']);

@@ -106,7 +106,7 @@ function spelledOut(page: Page): Placed[] {
   });
 }
 
-/** 1 where two texts speak of the same things, −1 where of different ones, and 0 where either is silent. */
+/** 1 where two texts speak of the same thing, −1 of different ones, 0 where either is silent. */
 function agreement<Thing>(ours: Thing[], theirs: Thing[]): number {
   if (ours.length === 0 || theirs.length === 0) return 0;
   return ours.some(thing => theirs.includes(thing)) ? 1 : -1;

@@ -31,8 +31,18 @@ const PHOTO_FILE = /\.(?:jpe?g|png|webp|avif)(?=$|[?#])/i;
 const NOT_A_PHOTO = /\.(?:svg|gif|ico)(?:$|\?)|sprite|favicon|placeholder|\/(?:logo|icon)s?[/.]/i;
 const WIDTH_PARAMETER = /([?&](?:w|wid|width|imwidth|sw)=)(\d+)/i;
 const FIXES_SIZE = /[?&](?:h|hei|height|sh|s|sig|signature)=/i;
-const SIZE_IN_PATH =
-  /[/,]w[_/](\d{2,4})(?=[/,])|[_/-](\d{2,4})x\d{0,4}(?=[._/@-])|\._\w*?[A-Z]{2}(\d{2,4})[\w,]*_(?=\.)|_(\d{1,2}[05]0|[4-9]0)(?=_[a-z]\.)|(?<=\/s)-l(\d+)/gi;
+const SIZE_IN_PATH = new RegExp(
+  [
+    /[/,]w[_/](\d{2,4})(?=[/,])/, // /w_600/a.jpg
+    /[_/-](\d{2,4})x\d{0,4}(?=[._/@-])/, // a_600x800.jpg
+    /\._\w*?[A-Z]{2}(\d{2,4})[\w,]*_(?=\.)/, // a._SX600_.jpg
+    /_(\d{1,2}[05]0|[4-9]0)(?=_[a-z]\.)/, // 123_600_A.jpg
+    /(?<=\/s)-l(\d+)/, // s-l600.jpg
+  ]
+    .map(({ source }) => source)
+    .join('|'),
+  'gi',
+);
 const SIZE_WORD =
   /[_/-](thumb(?:nail)?s?|small|compact|medium|middle|grande|large|big|zoom|original)(?=[/.])/gi;
 const WORD_WIDTHS: Partial<Record<string, number>> = {

@@ -9,12 +9,12 @@ import { picturesOf, type PictureAddresses } from './pictures';
 
 type ProductPage = Omit<Product, 'productUrl' | 'pictures'> & { pictures: PictureAddresses[] };
 
-const BUY =
-  anyOf(`add_to_(?:shopping.)?(?:cart|bag|basket) buy_(?:it.)?now in_den_warenkorb ajouter_au_panier anadir
-  aggiungi adicionar comprar in_winkel* do_koszyka i_varukorg* в_корзину`);
-const CHALLENGE =
-  anyOf(`just_a_moment access_denied attention_required captcha robot are_you_(?:a.)?human verif*
-  security_check interruption before_you_continue cookies? consent privacy forbidden blocked`);
+const BUY = anyOf(`add_to_(?:shopping.)?(?:cart|bag|basket) buy_(?:it.)?now in_den_warenkorb
+  ajouter_au_panier anadir aggiungi adicionar comprar in_winkel* do_koszyka i_varukorg*
+  в_корзину`);
+const CHALLENGE = anyOf(`just_a_moment access_denied attention_required captcha robot
+  are_you_(?:a.)?human verif* security_check interruption before_you_continue cookies? consent
+  privacy forbidden blocked`);
 /** A list of products has a button for each. */
 const MOST_BUY_BUTTONS = 3;
 

@@ -5,17 +5,21 @@ import { bottomOf, centreOf, overlapOf } from '../ocr/ink';
 import type { Phrase } from '../ocr/readText';
 import { anyOf, asName, fold, LONGEST_BRAND } from '../words';
 
-const SHOP_TALK =
-  anyOf(`add_to buy basket cart checkout wishlist search select choose sizes? guide colou?rs? delivery
-  shipping returns reviews? ratings? in_stock sold_out vat incl sale new_in off menu home sign_in log_in account share
-  details description you_may warenkorb grosse farbe versand mwst ajouter panier taille couleur livraison anadir cesta
-  talla envio aggiungi carrello taglia colore`);
+const SHOP_TALK = anyOf(`add_to buy basket cart checkout wishlist search select choose sizes? guide
+  colou?rs? delivery shipping returns reviews? ratings? in_stock sold_out vat incl sale new_in
+  off menu home sign_in log_in account share details description you_may warenkorb grosse
+  farbe versand mwst ajouter panier taille couleur livraison anadir cesta talla envio aggiungi
+  carrello taglia colore`);
 const PRICE_OR_ADDRESS =
   /\d[.,:]\d\d(?!\d)|[$€£%>]|\b(?:eur|usd|gbp)\b|\w\.(?:com|co|net|shop|de|fr|es|it)\b/;
 const CREDIT = /^(?:by |brand: ?|visit the )(.+?)(?: store)?$/i;
 
-const isWording = ({ text }: Phrase) =>
-  /\p{L}.?\p{L}/u.test(text) && !SHOP_TALK.test(fold(text)) && !PRICE_OR_ADDRESS.test(fold(text));
+function isWording({ text }: Phrase): boolean {
+  // An off-shoulder dress is no offer, and a plus size top no size guide.
+  const isTalk =
+    SHOP_TALK.test(fold(text)) && categoriesIn(text).every(category => category === 'accessory');
+  return /\p{L}.?\p{L}/u.test(text) && !isTalk && !PRICE_OR_ADDRESS.test(fold(text));
+}
 
 const isAligned = (a: Box, b: Box) =>
   Math.min(Math.abs(a.left - b.left), Math.abs(centreOf(a).x - centreOf(b).x)) < a.height;
@@ -35,7 +39,7 @@ const wraps = (first: Phrase, second: Phrase) =>
   second.width < 1.15 * first.width &&
   Math.abs(Math.log(first.height / second.height)) < 0.33;
 
-/** The product's title is the large line near its photo that names a garment, and the brand stands above it. */
+/** The title is the large line near the photo that names a garment. The brand stands above it. */
 export function labelsAmong(phrases: Phrase[], photo: Box) {
   const wording = phrases.filter(isWording);
   const usual = median(phrases, ({ height }) => height) ?? 1;

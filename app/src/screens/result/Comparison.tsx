@@ -7,7 +7,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge, IconButton, PhotoStage, Stack } from '@/components';
+import { Badge, IconButton, PhotoStage, Row, Stack } from '@/components';
 import { usePicture } from '@/queries/pictures';
 import { shareJpeg } from '@/services/pictures/files';
 import { space } from '@/theme';

@@ -106,7 +106,7 @@ async function sweepRow(
     row.map(({ cutout }) => cutout),
     { height, step, wall },
   );
-  const video = await filmSweep(rail.picture, { frame, seconds: 10, unsteadiness: 2 });
+  const video = await filmSweep(rail.picture, { frame, seconds: 6, unsteadiness: 2 });
   const matches = matchUp(await scan(video, sheet), rail, row.length);
   return row.map((known, index) => ({
     known,
@@ -115,7 +115,7 @@ async function sweepRow(
 }
 
 /** Rows of shop garments that the network has never seen, each row with two of them twice. */
-export async function evaluateRows(garments: Known[], folder: string): Promise<void> {
+async function evaluateRows(garments: Known[], folder: string): Promise<void> {
   const shuffle = shuffler(randomLcg(1));
   const apart: Awaited<ReturnType<typeof sweepRow>> = [];
   const overlapping: typeof apart = [];
@@ -123,7 +123,7 @@ export async function evaluateRows(garments: Known[], folder: string): Promise<v
 
   for (const [i, setting] of SETTINGS.entries()) {
     const different = shuffle([...garments]).slice(0, DIFFERENT_PIECES);
-    const row = [...different, different[2], different[5]];
+    const row = [...different, ...different.slice(2, 4)];
     const outcomes = await sweepRow(row, 1.12, setting, join(folder, `apart-${i}`));
     outcomes.forEach(({ finds }, place) => {
       const earlier = outcomes
@@ -142,7 +142,7 @@ export async function evaluateRows(garments: Known[], folder: string): Promise<v
 
   const figuresOf = (outcomes: typeof apart) => ({
     'found exactly once': percent(
-      outcomes.map(({ finds }) => finds.length === 1 && finds[0].iou > 0.5),
+      outcomes.map(({ finds }) => finds.length === 1 && finds.every(({ iou }) => iou > 0.5)),
     ),
     'mean IoU': mean(outcomes, ({ finds }) => max(finds, ({ iou }) => iou) ?? 0)?.toFixed(3),
     'right category': percent(
@@ -164,10 +164,10 @@ export async function evaluateRows(garments: Known[], folder: string): Promise<v
 async function panAcross(photo: string): Promise<Buffer> {
   const scene = await toPicture(sharp(photo).resize({ height: 1000 }));
   const frame = { width: 2 * Math.round(scene.width / 3), height: 980 };
-  return filmSweep(scene, { frame, seconds: 3 });
+  return filmSweep(scene, { frame, seconds: 2 });
 }
 
-export async function evaluateRails(dataFolder: string, folder: string): Promise<void> {
+async function evaluateRails(dataFolder: string, folder: string): Promise<void> {
   const counts: Record<string, { labelled: string; found: number }> = {};
   for (const { file, kind, approx_items } of await readTable(
     join(dataFolder, 'rails/manifest.csv'),

@@ -23,7 +23,7 @@ import {
   spendRate,
 } from './harness';
 
-const SWEEP = await sampleSweep(['tee', 'jeans']);
+const SWEEP = await sampleSweep(['tee'], { seconds: 1 });
 const idsOf = pieces => pieces.map(({ id }) => id);
 const confirm = (shopper, job, pieces) =>
   shopper.call(confirmScanCall, { scanId: job.id, pieceIds: idsOf(pieces) });
@@ -50,7 +50,7 @@ async function withCopies(job, length) {
 
 test('a video sent in parts becomes garments, and what is owned already is marked', async () => {
   const { shopper, tee } = await readyShopper();
-  const job = await shopper.scan(padded(SWEEP, UPLOAD_PART_BYTES));
+  const job = await shopper.scan(padded(await sampleSweep(['tee', 'jeans']), UPLOAD_PART_BYTES));
   expect(job).toMatchObject({
     status: 'review',
     videoPath: null,

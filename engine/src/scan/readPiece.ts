@@ -3,8 +3,7 @@ import { analyseMasked, describeGarment, strictEmbedding, type GarmentAnalysis }
 import { cropped, cutOut } from '../garment/cutout/placed';
 import { refineMask } from '../garment/cutout/refine';
 import { salientMask } from '../garment/cutout/saliency';
-import { asOnePart } from '../garment/readLoose';
-import { areaOf, INSIDE, maskWhere, resizeMask, toPicture, toSharp } from '../raster';
+import { areaOf, blankMask, INSIDE, maskWhere, resizeMask, toPicture, toSharp } from '../raster';
 import { closeUpOf, type CloseUp } from './closeUp';
 import type { Track } from './follow';
 import { HUNG_CATEGORIES } from './vocabulary';
@@ -52,7 +51,15 @@ async function readGlimpse(track: Track, { picture, mask }: CloseUp): Promise<Ga
   const { category, subtype, embedding } = description;
   return {
     description: { ...description, embedding: isSliver ? strictEmbedding(embedding) : embedding },
-    reading: { category, subtype, cutout, ...asOnePart(cutout), worn: null },
+    // It is never drawn, so it needs no parts.
+    reading: {
+      category,
+      subtype,
+      cutout,
+      parts: blankMask(cutout),
+      shape: { kind: 'solid' },
+      worn: null,
+    },
     photoMask: outline.mask,
     handles: {},
     wornPieces: [],

@@ -1,4 +1,4 @@
-import type { Category, Corrections, Cutout, Subtype } from '@hemline/domain';
+import type { Category, Corrections, Cutout, Description, Subtype } from '@hemline/domain';
 import type { GarmentAnalysis } from '@hemline/engine/garment';
 
 const THUMBNAIL_SIDE = 400;
@@ -32,12 +32,13 @@ export async function readyToStore(analysis: GarmentAnalysis) {
   ]);
   const { reading, description, handles, placement, wornPieces } = analysis;
   const { name, category, subtype, material, colours, seasons, occasions, embedding } = description;
+  const details: Description = { name, category, subtype, material, colours, seasons, occasions };
   const { width, height } = reading.cutout;
   const cutout: Cutout = { width, height, handles, placement, wornPieces };
   const webp = { quality: 88, effort: 1 };
   const fitted = { fit: 'inside', withoutEnlargement: true } as const;
   return {
-    description: { name, category, subtype, material, colours, seasons, occasions },
+    description: details,
     embedding,
     cutout,
     encodeCutout: () => toSharp(reading.cutout).webp(webp).toBuffer(),

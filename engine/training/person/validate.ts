@@ -19,7 +19,7 @@ const DARK_SKIN = [80, 52, 41] as const;
 function toneOf(photo: Picture, skin: number[]): string {
   const [r, g, b] = meanColour(photo, skin).map(value => value / 255);
   const { l } = converter('lab')({ mode: 'rgb', r, g, b });
-  return l < 46 ? 'dark' : l < 58 ? 'medium' : 'light';
+  return l < 41 ? 'dark' : l < 55 ? 'medium' : 'light';
 }
 
 function overlaps(pairs: { truth: Mask; found: Mask }[]) {

@@ -27,12 +27,13 @@ export function piecesOf(person: PersonReading): WornPiece[] {
   const skirted = !hasTwoLegs(person);
   // Stylists pair the product with something plain.
   const interest = (palette: Float32Array) => 1 / sum(palette, share => share ** 2);
-  const bottomLeads = interest(bottom) * (skirted ? 1.3 : 0.8) > interest(top);
+  const bottomLeads = !runsOff && interest(bottom) * (skirted ? 1.3 : 0.8) > interest(top);
 
   const pieces: WornPiece[] = ['top', 'jacket'];
   if (hasBottom) pieces.splice(bottomLeads ? 0 : 1, 0, 'bottom');
-  if (skirted && oneCloth) pieces.unshift('dress');
-  else if (skirted && hasBottom) pieces.push('dress');
+  // A shop that is selling a dress shows its hem.
+  if (skirted && oneCloth && !runsOff) pieces.unshift('dress');
+  else if (skirted && (oneCloth || hasBottom)) pieces.push('dress');
   return pieces;
 }
 

@@ -62,11 +62,9 @@ export function layTorso(layout: Layout, upright: Upright): TorsoShape {
 
 /** A neckline that dips below the armpits. */
 function isPlunge({ pose, regions, cm }: Upright, arms: Mask, x: number, y: number): boolean {
-  const isSkin = (row: number) => valueAt(regions, x, row) === Region.skin;
-  if (!isSkin(y) || valueAt(arms, x, y) > 0 || Math.abs(x - regions.width / 2) > 8 * cm) {
-    return false;
-  }
-  return range(pose.shoulder.left.y, y, cm).every(isSkin);
+  if (valueAt(regions, x, y) !== Region.skin || valueAt(arms, x, y) > 0) return false;
+  if (Math.abs(x - regions.width / 2) > 8 * cm) return false;
+  return range(pose.shoulder.left.y, y, cm).every(row => valueAt(regions, x, row) === Region.skin);
 }
 
 function readHem(

@@ -65,7 +65,7 @@ export function uprightOf(person: PersonReading, cloth: readonly Region[]): Upri
       regions.data[pixel] = valueAt(person.regions, column, origin.y + across.y * x + down.y * y);
     }
   }
-  spreadHair(regions, WISPS_CM * cm);
+  widenCovers(regions, cloth, WISPS_CM * cm);
   const isAnyOf = (wanted: readonly number[]) => {
     const bits = sum(wanted, region => 1 << region);
     return (x: number, y: number) => ((bits >> valueAt(regions, x, y)) & 1) === 1;
@@ -80,12 +80,14 @@ export function uprightOf(person: PersonReading, cloth: readonly Region[]): Upri
   };
 }
 
-/** Counts the cloth beside hair as hair, since stray strands lie over it. */
-function spreadHair({ width, height, data }: Mask, reach: number): void {
-  const rows = Math.min(height, Math.ceil(data.lastIndexOf(Region.hair) / width + reach));
-  const hair = maskWhere({ width, height: rows }, pixel => data[pixel] === Region.hair);
-  const near = dilate(hair, reach).data;
+/** Counts the cloth beside hair or a bag as hidden too, since strands and straps lie over it. */
+function widenCovers(regions: Mask, cloth: readonly number[], reach: number): void {
+  const { width, height, data } = regions;
+  const last = Math.max(data.lastIndexOf(Region.hair), data.lastIndexOf(Region.carried));
+  const size = { width, height: Math.min(height, Math.ceil(last / width + reach)) };
+  const covers = maskWhere(size, at => data[at] === Region.hair || data[at] === Region.carried);
+  const near = dilate(covers, reach).data;
   for (let pixel = 0; pixel < near.length; pixel++) {
-    if (near[pixel] && data[pixel] === Region.upper) data[pixel] = Region.hair;
+    if (near[pixel] && cloth.includes(data[pixel])) data[pixel] = Region.hair;
   }
 }

@@ -1,5 +1,5 @@
 // The top of a worn garment: its neck opening and its shoulders, with the hair brushed aside.
-import { greatest, mean, range } from 'd3-array';
+import { greatest, least, mean, range } from 'd3-array';
 import { middleOf, mix, OUTWARD, pairOf, SIDES, spanOf } from '../../geometry';
 import type { Pair, Point } from '../../geometry';
 import { Region } from '../../person/reading';
@@ -9,6 +9,7 @@ import { edgeThrough, firstWhere } from './edges';
 import type { Upright } from './upright';
 
 const NECK_RADIUS_CM = 6;
+const CREW_NECK_CM = 4;
 
 /** Where the top of a body's shoulders usually lies, given its joints. */
 function shoulderLine({ pose, cm }: Upright): (x: number) => number {
@@ -33,14 +34,34 @@ export function sleevedYoke(upright: Upright, armpit: number): ClothTest {
     seenAt(x) ?? seenAt(2 * middle - x) ?? (Math.abs(x - middle) > 9 * cm ? usual(x) : null);
   const across = [pose.shoulder.left.x - cm, pose.shoulder.right.x + cm] as const;
   const tops = range(regions.width).map(edgeThrough(across, 0.5 * cm, topAt, usual(middle)));
-  // A neckline only rises from its middle, and any dip beside it is a collar that was missed.
-  for (const way of [-1, 1]) {
-    for (let out = 2 * cm; out < 10 * cm; out++) {
-      const x = Math.round(middle + way * out);
-      tops[x] = Math.min(tops[x], tops[x - way] + (out > 7 * cm ? 0.5 : 0));
-    }
-  }
+  tailor(tops, upright);
   return (x, y) => y > tops[x];
+}
+
+/** Cuts a ragged top edge, given for each column, the way that any top with sleeves is cut. */
+function tailor(tops: number[], upright: Upright): void {
+  const { pose, cm } = upright;
+  const middle = Math.round(middleOf(pose.shoulder).x);
+  const half = Math.round(spanOf(pose.shoulder) / 2);
+  const peaks = [-1, 1].map(way => {
+    const columnAt = (out: number) => middle + way * out;
+    const outs = range(Math.round(2 * cm), half + 2 * cm);
+    const besideNeck = outs.filter(out => out > NECK_RADIUS_CM * cm && out < 0.72 * half);
+    const peak = least(besideNeck, out => tops[columnAt(out)]) ?? half;
+    // It rises from the neckline to the side of the neck, and falls from there to the arm.
+    for (const out of outs) {
+      const [top, before] = [tops[columnAt(out)], tops[columnAt(out - 1)]];
+      tops[columnAt(out)] = out <= peak ? Math.min(top, before) : Math.max(top, before + 0.2);
+    }
+    return tops[columnAt(peak)];
+  });
+
+  const isPoloNeck = tops[middle] < shoulderLine(upright)(middle);
+  const radius = Math.round(NECK_RADIUS_CM * cm);
+  for (const out of isPoloNeck ? [] : range(-radius, radius)) {
+    const crewNeck = Math.min(...peaks) + CREW_NECK_CM * cm * Math.sqrt(1 - (out / radius) ** 2);
+    tops[middle + out] = Math.max(tops[middle + out], crewNeck);
+  }
 }
 
 /** Straps and armholes are taken as they are seen. Under hair, the other side decides. */
@@ -87,9 +108,12 @@ export function readYoke(
     const outer = firstWhere(outermost, innermost, isOnShoulder);
     if (inner === null || outer === null) return null;
     const reach = Math.min(2 * cm, Math.abs(outer - inner) / 2);
-    const peak = topAt(inner + OUTWARD[side] * reach);
+    const rim = range(0, (sleeved ? 5 * cm : reach) + 1).map(out =>
+      topAt(inner + OUTWARD[side] * out),
+    );
+    const peak = least(rim, ({ y }) => y) ?? rim[0];
     // A collar or hood stands above the seam.
-    const neck = { x: mix(inner, peak.x, 0.4), y: Math.max(peak.y, line(inner) - cm) };
+    const neck = { x: mix(inner, peak.x, 0.7), y: Math.max(peak.y, line(innermost) - 2 * cm) };
     return { neck, shoulder: topAt(outer - OUTWARD[side] * Math.min(reach, 0.4 * cm)) };
   });
   const either = straps.left ?? straps.right;

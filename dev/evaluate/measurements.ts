@@ -20,13 +20,13 @@ const GIRTHS = [
   ['hipsCm', 'hip'],
 ] as const;
 
-/** The method was worked out on this many of the first silhouettes, so they are left out. */
-const DEVELOPED_ON = 150;
+/** The method was worked out on the first 150 silhouettes and every other one after them. */
+const isHeldOut = (_: unknown, row: number) => row >= 150 && row % 2 === 1;
 
 /** Prints the error against BodyM's measurements, and writes out every estimate. */
 export async function evaluateMeasurements(dataFolder: string, outFolder: string): Promise<void> {
   const folder = join(dataFolder, 'body');
-  const rows = (await readTable(join(folder, 'bodym.csv'), rowSchema)).slice(DEVELOPED_ON);
+  const rows = (await readTable(join(folder, 'bodym.csv'), rowSchema)).filter(isHeldOut);
   const results = [];
   for (const truth of rows) {
     const silhouette = await readFile(join(folder, truth.front));

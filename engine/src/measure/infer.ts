@@ -16,8 +16,21 @@ const SHARED_ERRORS = [
 
 /** The survey measured soldiers. Everyone else varies more. */
 const CIVILIAN_VARIANCE = 1.5;
+/** The army has weight limits, so body fat varies most of all, by this much again. */
+const BODY_FAT_VARIANCE = 4;
 /** Nine times in ten, a normal variable is within this many deviations of its mean. */
 const NINE_IN_TEN = 1.645;
+
+/** At a given height, the waist stands for body fat. */
+function withAnyBodyFat(belief: Belief): Belief {
+  const waist = DIMENSIONS.indexOf('waistCm');
+  const withWaist = belief.covariance[waist];
+  const extra = BODY_FAT_VARIANCE / withWaist[waist];
+  const covariance = belief.covariance.map((row, i) =>
+    row.map((value, j) => value + extra * withWaist[i] * withWaist[j]),
+  );
+  return { ...belief, covariance };
+}
 
 function priorFor({ mean, covariance }: Population, heightCm: number): Belief {
   const means = [...mean, ...SHARED_ERRORS.map(error => error.mean)];
@@ -30,7 +43,8 @@ function priorFor({ mean, covariance }: Population, heightCm: number): Belief {
     covariance: means.map((_, i) => means.map((_, j) => spread(i, j))),
   };
   const weights = means.map((_, i) => Number(DIMENSIONS[i] === 'height'));
-  return observe({ ...anyone, evidence: 0 }, { weights, value: Math.log(heightCm), variance: 0 });
+  const height = { weights, value: Math.log(heightCm), variance: 0 };
+  return withAnyBodyFat(observe({ ...anyone, evidence: 0 }, height));
 }
 
 function toObservation({ dimension, cm, doubt, clothed }: Sighting): Observation {

@@ -25,7 +25,7 @@ interface Edge {
 const TRUNK_SHARE = { besideArm: 0.65, besideHand: 0.8 };
 
 const isCloth = (region: number) => region === Region.upper || region === Region.lower;
-const isOutside = (region: number) => region === Region.background;
+const isOutside = (region: number): boolean => region === Region.background;
 
 /** Walks outward from `from` to the last pixel before a region that `stops` it. */
 function edgeFrom({ regions }: Stance, from: number, y: number, side: Side, stops = isOutside) {

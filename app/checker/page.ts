@@ -44,9 +44,10 @@ async function decode(photo: PhotoMessage): Promise<ImageData> {
 const networks = startNetworks();
 networks.then(() => say({ type: 'ready' }), sayFailed);
 
-async function answer({ data }: MessageEvent<PhotoMessage>): Promise<void> {
-  say({ type: 'verdict', verdict: await checkPhoto(await decode(data), await networks) });
+async function answer(photo: PhotoMessage): Promise<void> {
+  say({ type: 'verdict', verdict: await checkPhoto(await decode(photo), await networks) });
 }
 
+const listen = ({ data }: MessageEvent<PhotoMessage>) => void answer(data).catch(sayFailed);
 // Capturing hears both Android, which sends to the document, and iOS, which sends to the window.
-window.addEventListener('message', event => void answer(event).catch(sayFailed), true);
+window.addEventListener('message', listen, true);

@@ -2,11 +2,7 @@ import { useAssets } from 'expo-asset';
 import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef } from 'react';
 import { WebView } from 'react-native-webview';
 import page from '../../../build/checker/photo-checker.html';
-import type { PhotoMessage } from './messages';
-
-export interface PageHandle {
-  send: (photo: PhotoMessage) => void;
-}
+import type { PageHandle } from './bridge';
 
 interface Props {
   ref: Ref<PageHandle>;
@@ -15,7 +11,8 @@ interface Props {
 }
 
 export function CheckerPage({ ref, onMessage, onCrash }: Props): ReactNode {
-  const view = useRef<WebView>(null);
+  // The library's default for its extra props makes every prop `never`.
+  const view = useRef<WebView<object>>(null);
   // Android packs the page as a resource, which this copies to a file that a web view can open.
   const [assets, error] = useAssets(page);
   const uri = assets?.[0]?.localUri;
@@ -27,7 +24,7 @@ export function CheckerPage({ ref, onMessage, onCrash }: Props): ReactNode {
 
   if (!uri) return null;
   return (
-    <WebView
+    <WebView<object>
       ref={view}
       source={{ uri }}
       originWhitelist={['file://*']}

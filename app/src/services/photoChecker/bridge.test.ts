@@ -7,7 +7,8 @@ jest.useFakeTimers();
 
 function open() {
   const page = { send: jest.fn(), restart: jest.fn() };
-  const bridge = createBridge(page);
+  const bridge = createBridge(page.restart);
+  bridge.attach(page);
   async function say(type, rest) {
     await jest.advanceTimersByTimeAsync(1);
     bridge.receive(JSON.stringify({ type, ...rest }));

@@ -5,10 +5,8 @@ import { pageMessageSchema, type PhotoMessage } from './messages';
 /** Long enough for a slow phone to start the page and then check a photo. */
 export const PATIENCE_MS = 30_000;
 
-interface Page {
+export interface PageHandle {
   send: (photo: PhotoMessage) => void;
-  /** Replaces the page with a new one. The old one must say nothing more. */
-  restart: () => void;
 }
 
 interface Job {
@@ -17,10 +15,11 @@ interface Job {
   reject: (error: Error) => void;
 }
 
-/** The app's end of the talk with the checker page. */
-export function createBridge(page: Page) {
+/** The app's end of the talk with the checker page. `restart` replaces the page with a new one. */
+export function createBridge(restart: () => void) {
   const inTurn = pLimit(1);
   let state: 'starting' | 'ready' | 'broken' = 'starting';
+  let page: PageHandle | null = null;
   let job: Job | undefined;
 
   /** The page is restarted only when a photo needs it, so one that cannot start never loops. */
@@ -31,10 +30,12 @@ export function createBridge(page: Page) {
 
   function receive(text: string): void {
     const message = pageMessageSchema.parse(JSON.parse(text));
-    if (message.type === 'failed') return fail(message.reason);
-    if (message.type === 'verdict') return job?.resolve(message.verdict);
-    state = 'ready';
-    if (job) page.send(job.photo);
+    if (message.type === 'failed') fail(message.reason);
+    else if (message.type === 'verdict') job?.resolve(message.verdict);
+    else {
+      state = 'ready';
+      if (job) page?.send(job.photo);
+    }
   }
 
   async function attempt(photo: PhotoMessage): Promise<PhotoVerdict> {
@@ -42,10 +43,10 @@ export function createBridge(page: Page) {
     try {
       return await new Promise((resolve, reject) => {
         job = { photo, resolve, reject };
-        if (state === 'ready') page.send(photo);
+        if (state === 'ready') page?.send(photo);
         else if (state === 'broken') {
           state = 'starting';
-          page.restart();
+          restart();
         }
       });
     } finally {
@@ -54,6 +55,10 @@ export function createBridge(page: Page) {
     }
   }
 
+  function attach(handle: PageHandle | null): void {
+    page = handle;
+  }
+
   const check = (photo: PhotoMessage) => inTurn(() => attempt(photo).catch(() => attempt(photo)));
-  return { check, receive, fail };
+  return { attach, check, receive, fail };
 }

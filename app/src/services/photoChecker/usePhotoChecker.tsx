@@ -1,9 +1,9 @@
 import type { PhotoVerdict } from '@hemline/domain';
-import { createRef, useCallback, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { encode } from '../pictures/encode';
 import { createBridge } from './bridge';
-import { CheckerPage, type PageHandle } from './CheckerPage';
+import { CheckerPage } from './CheckerPage';
 import { toMessage } from './toMessage';
 
 /** Small enough to cross to the page quickly, and no smaller than the checks look at. */
@@ -15,22 +15,18 @@ const FOR_THE_PAGE = { format: 'jpeg', longSide: 1280, quality: 0.9 } as const;
  */
 export function usePhotoChecker() {
   const [restarts, setRestarts] = useState(0);
-  const [page] = useState(createRef<PageHandle>);
-  const [bridge] = useState(() =>
-    createBridge({
-      send: photo => page.current?.send(photo),
-      restart: () => setRestarts(count => count + 1),
-    }),
+  const [{ attach, receive, fail, check: ask }] = useState(() =>
+    createBridge(() => setRestarts(count => count + 1)),
   );
 
   const check = useCallback(
     async (photoUri: string): Promise<PhotoVerdict> =>
-      bridge.check(await toMessage((await encode(photoUri, FOR_THE_PAGE)).uri)),
-    [bridge],
+      ask(await toMessage((await encode(photoUri, FOR_THE_PAGE)).uri)),
+    [ask],
   );
   const host = (
     <View style={styles.unseen} aria-hidden>
-      <CheckerPage key={restarts} ref={page} onMessage={bridge.receive} onCrash={bridge.fail} />
+      <CheckerPage key={restarts} ref={attach} onMessage={receive} onCrash={fail} />
     </View>
   );
   return { host, check };

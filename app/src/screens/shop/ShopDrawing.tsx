@@ -15,8 +15,7 @@ export function ShopDrawing() {
   return (
     <Drawing label={t('drawing')} viewBox="0 -24 340 296">
       <Rect
-        x={52}
-        y={0}
+        transform="translate(52 0)"
         width={132}
         height={248}
         rx={22}
@@ -30,8 +29,7 @@ export function ShopDrawing() {
       <Path d="M106,12 H130 M72,192 H146" stroke={ink} strokeWidth={4} strokeLinecap="round" />
       <Path d="M72,205 H104" stroke={border} strokeWidth={4} strokeLinecap="round" />
       <Rect
-        x={70}
-        y={217}
+        transform="translate(70 217)"
         width={96}
         height={16}
         rx={8}
@@ -42,10 +40,15 @@ export function ShopDrawing() {
       <Stitches d="M92,97 Q118,106,146,97 C200,80,196,128,240,124" />
       {SIZES.map(({ name, y, chosen }) => (
         <G key={name}>
-          <Rect x={244} y={y - 23} width={46} height={46} rx={12} fill={chosen ? thread : thumb} />
+          <Rect
+            transform={`translate(244 ${y - 23})`}
+            width={46}
+            height={46}
+            rx={12}
+            fill={chosen ? thread : thumb}
+          />
           <Text
-            x={267}
-            y={y + 7}
+            transform={`translate(267 ${y + 7})`}
             textAnchor="middle"
             fontFamily={type.strong.fontFamily}
             fontSize={20}

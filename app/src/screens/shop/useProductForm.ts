@@ -21,6 +21,11 @@ const formSchema = productDetailsSchema.extend({
 
 type Next = 'wishlist' | 'tryOn';
 
+interface Saving {
+  details: z.output<typeof formSchema>;
+  next: Next;
+}
+
 /** A found product's editable details, and the saving of them. */
 export function useProductForm(
   { title, brand }: Pick<Product, 'title' | 'brand'>,
@@ -36,8 +41,7 @@ export function useProductForm(
   });
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
   const saving = useMutation({
-    mutationFn: ({ details }: { details: z.output<typeof formSchema>; next: Next }) =>
-      importProduct(id, details, picture),
+    mutationFn: ({ details }: Saving) => importProduct(id, details, picture),
   });
 
   const open = (next: Next) => {

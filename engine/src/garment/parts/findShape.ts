@@ -8,9 +8,13 @@ import type { ClothShape, PairedLandmark } from './vocabulary';
 
 const HANGINGS = ['shoulders', 'straps', 'neck', 'bust'] as const;
 
+const mirrorAbout =
+  (middle: number) =>
+  ({ x, y }: Point) => ({ x: 2 * middle - x, y });
+
 /** Where two points that should mirror each other don't, the surer one places both. */
 function balanced(pair: Pair<Sighting>, middle: number, chest: number): Pair<Point> {
-  const mirror = ({ x, y }: Point) => ({ x: 2 * middle - x, y });
+  const mirror = mirrorAbout(middle);
   const discord = smoothstep(0.08, 0.22, distance(pair.left, mirror(pair.right)) / chest);
   return pairOf(side => {
     const [own, twin] = side === 'left' ? [pair.left, pair.right] : [pair.right, pair.left];
@@ -24,6 +28,18 @@ function cuffsAt(survey: Survey, outer: PairedLandmark, inner: PairedLandmark): 
     outer: locate(survey, `${outer}.${side}`),
     inner: locate(survey, `${inner}.${side}`),
   }));
+}
+
+/** Sleeves are of one length, so where they seem far from it the surer is mirrored. */
+function findCuffs(survey: Survey, shoulder: Pair<Point>): Pair<Cuff> {
+  const cuffs = cuffsAt(survey, 'outerCuff', 'innerCuff');
+  const { left, right } = pairOf(side => distance(shoulder[side], cuffs[side].outer));
+  if (Math.abs(left - right) < 0.75 * spanOf(shoulder)) return cuffs;
+  const outer = locatePair(survey, 'outerCuff');
+  const surer = outer.left.confidence > outer.right.confidence ? 'left' : 'right';
+  const mirror = mirrorAbout(middleOf(shoulder).x);
+  const twin = { outer: mirror(cuffs[surer].outer), inner: mirror(cuffs[surer].inner) };
+  return pairOf(side => (side === surer ? cuffs[side] : twin));
 }
 
 function findTorso(survey: Survey): TorsoShape {
@@ -45,7 +61,7 @@ function findTorso(survey: Survey): TorsoShape {
     shoulder: balanced(shoulder, top, spanOf(armpit)),
     armpit: balanced(armpit, mix(top, middleOf(hem).x, 0.3), spanOf(armpit)),
     hem,
-    cuffs: hasSleeves ? cuffsAt(survey, 'outerCuff', 'innerCuff') : null,
+    cuffs: hasSleeves ? findCuffs(survey, shoulder) : null,
   };
 }
 

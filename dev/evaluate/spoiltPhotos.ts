@@ -13,7 +13,7 @@ export function spoil(
   const relit = (light: (value: number, coverage: number) => number): Picture => ({
     ...photo,
     data: photo.data.map((value, at) =>
-      at % 4 === 3 ? value : light(value, matte.data[at >> 2] / 255),
+      at % 4 === 3 ? value : light(value, (matte.data[at >> 2] ?? 0) / 255),
     ),
   });
   const rows = (top: number, bottom: number) =>
@@ -23,9 +23,8 @@ export function spoil(
       width: photo.width,
       height: Math.round(bottom) - Math.round(top),
     });
-  const [eyes, shoulders, knees, ankles] = [pose.eye, pose.shoulder, pose.knee, pose.ankle].map(
-    joints => middleOf(joints).y,
-  ) as [number, number, number, number];
+  const [eyes, shoulders] = [middleOf(pose.eye).y, middleOf(pose.shoulder).y];
+  const [knees, ankles] = [middleOf(pose.knee).y, middleOf(pose.ankle).y];
 
   return [
     ['too_dark', relit(value => value * ranging(0.3, 0.1))],

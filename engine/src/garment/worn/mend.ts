@@ -18,15 +18,19 @@ export function mend({ picture, parts, seen }: Layout, cm: number): void {
   const soft = blur(whole, 0.6 * cm).data;
   for (let pixel = 0; pixel < soft.length; pixel++) {
     picture.data[pixel * 4 + 3] = 255 * smoothstep(110, 170, soft[pixel]);
-    const shows = picture.data[pixel * 4 + 3] > 0;
-    const above = parts.data[pixel - parts.width] || parts.data[pixel - 1] || Part.body;
-    parts.data[pixel] = shows ? parts.data[pixel] || above : Part.none;
+    if (picture.data[pixel * 4 + 3] === 0) parts.data[pixel] = Part.none;
+    else parts.data[pixel] ||= partBeside(parts, pixel);
   }
   // The rim of what was seen is tinged with skin, hair or backdrop.
   const kept = erode(seen, 0.5 * cm);
   const wanted = maskWhere(parts, pixel => parts.data[pixel] > 0 && kept.data[pixel] === 0);
   const known = groundOf(picture, kept);
   fillFrom(picture, picture, { known, wanted, along: grainOf(picture, known), grain: 1.5 * cm });
+}
+
+function partBeside({ width, data }: Mask, pixel: number): number {
+  const offsets = [-1, 1, -width, width, 2, 2 * width, 3];
+  return offsets.map(offset => data[pixel + offset]).find(Boolean) ?? Part.body;
 }
 
 /** The direction in which the cloth changes least, as along its stripes. */

@@ -21,15 +21,15 @@ class Describer(nn.Module):
 
     def __init__(self, scores: int) -> None:
         super().__init__()
-        self.parts = layer(PARTS[2], 32, 1)
+        self.parts = nn.Sequential(nn.Dropout2d(0.15), layer(PARTS[2], 96, 1))
         self.outline = layer(1, 16, 7, stride=4)
-        self.nearby = layer(48, 48, 3, stride=2)
-        self.objects = nn.Sequential(nn.Dropout2d(0.15), layer(OBJECTS[2], 48, 1))
-        self.place = nn.Parameter(torch.zeros(1, 96, 7, 7))
-        self.whole = nn.Sequential(nn.Dropout2d(0.1), layer(96, 48, 3))
-        self.pooled = nn.Sequential(nn.Dropout(0.4), nn.Linear(POOLED, 64), nn.BatchNorm1d(64))
-        summary = 48 * 7 + 32 + 64
-        self.scores = nn.Sequential(nn.Dropout(0.25), nn.Linear(summary, scores))
+        self.nearby = nn.Sequential(nn.Dropout2d(0.1), layer(112, 96, 3, stride=2))
+        self.objects = nn.Sequential(nn.Dropout2d(0.3), layer(OBJECTS[2], 32, 1))
+        self.place = nn.Parameter(torch.zeros(1, 128, 7, 7))
+        self.whole = nn.Sequential(nn.Dropout2d(0.15), layer(128, 96, 3))
+        self.pooled = nn.Sequential(nn.Dropout(0.6), nn.Linear(POOLED, 64), nn.BatchNorm1d(64))
+        summary = 96 * 7 + 96 + 96 + 64
+        self.scores = nn.Sequential(nn.Dropout(0.35), nn.Linear(summary, scores))
         self.likeness = nn.Sequential(nn.Linear(summary, LIKENESS), nn.BatchNorm1d(LIKENESS))
 
     def forward(self, features: Tensor) -> Tensor:
@@ -42,6 +42,6 @@ class Describer(nn.Module):
         whole = self.whole(torch.cat([nearby, objects], 1) + self.place)
         # How far down a collar or a waistband lies matters. Which side it is on does not.
         rows = whole.mean(3).flatten(1)
-        summary = torch.cat([rows, parts.mean((2, 3)), self.pooled(pooled)], 1)
+        summary = torch.cat([rows, whole.amax((2, 3)), parts.mean((2, 3)), self.pooled(pooled)], 1)
         likeness = functional.normalize(self.likeness(summary))
         return torch.cat([self.scores(summary), likeness], 1)[:, :, None, None]

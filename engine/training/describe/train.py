@@ -18,7 +18,8 @@ from describe.network import LIKENESS, Describer
 PIECES_IN_A_BATCH = 64
 LIKENESS_TEMPERATURE = 0.1
 WEIGHTS = {"subtype": 1.0, "pattern": 0.7, "surface": 0.7}
-SMOOTHING = 0.05
+LIKENESS_WEIGHT = 0.4
+SMOOTHING = 0.1
 
 
 def batches(examples: Examples) -> Iterator[tuple[Tensor, Tensor]]:
@@ -56,7 +57,7 @@ def loss_of(examples: Examples, output: Tensor, chosen: Tensor) -> Tensor:
     loss -= SMOOTHING * scores["subtype"].log_softmax(1).mean()
     for key, weight in WEIGHTS.items():
         loss += weight * any_of_loss(scores[key], examples.allowed[key][chosen])
-    return loss + likeness_loss(likeness, examples.piece[chosen])
+    return loss + LIKENESS_WEIGHT * likeness_loss(likeness, examples.piece[chosen])
 
 
 def validate(examples: Examples, network: nn.Module) -> str:

@@ -6,7 +6,7 @@ import { tintOf, type Shade } from './shades';
  * The shares of a cosine. The constant one is what any two pieces have in common: it puts the line
  * between a second view and a different piece at 0.92.
  */
-const WEIGHTS = { likeness: 0.2, colour: 0.35, constant: 0.45 };
+const WEIGHTS = { likeness: 0.25, colour: 0.45, constant: 0.3 };
 
 const ring = (count: number, radius: number) =>
   range(count).map(step => rotate({ x: radius, y: 0 }, (2 * Math.PI * step) / count));

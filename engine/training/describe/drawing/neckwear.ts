@@ -1,4 +1,4 @@
-import { box, oval, type Brush, type Design } from './brush';
+import { oval, type Brush, type Design } from './brush';
 
 export const necklace: Design = (brush, dice) => {
   const [half, drop, fullness] = [dice.within(6, 8.5), dice.within(6, 12), dice.within(1, 6)];

@@ -40,7 +40,8 @@ export const createProfile = loginCallable(
   RUNTIMES.light,
   async (device, { auth, rawRequest }) => {
     const id = profileIdFor(auth.uid);
-    if (!(await find(profiles, id))) {
+    const isNew = !(await find(profiles, id));
+    if (isNew) {
       await requireLogin(auth.uid);
       const rate = { calls: settings.newProfilesPerAddressPerDay, minutes: 24 * 60 };
       await limitAddress(rawRequest, 'newProfile', rate);
@@ -53,6 +54,7 @@ export const createProfile = loginCallable(
         update(transaction, profiles, id, { timeZone });
         return { ...known, timeZone };
       }
+      if (!isNew) throw new Refusal('signed_out', 'This account has just been deleted.');
       const profile: Profile = {
         id,
         profileId: id,

@@ -17,7 +17,7 @@ const ignore = () => undefined;
 
 /** Only a tab is covered unasked: any other screen may hold work in hand. */
 const isOnTab = () =>
-  navigator.isReady() && navigator.getRootState().routes.at(-1)?.name === 'Tabs';
+  navigator.isReady() && navigator.getRootState()?.routes.at(-1)?.name === 'Tabs';
 
 function announce(batch: Batch, wokeAt: number): void {
   const { push } = adapters;

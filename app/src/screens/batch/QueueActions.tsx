@@ -5,7 +5,7 @@ import { format } from 'date-fns/format';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Footnote, showToast } from '@/components';
+import { Button, Footnote, Row, showToast } from '@/components';
 import { cancelBatch, queueBatch } from '@/queries/batches';
 import { useOnline } from '@/services/connection';
 import { readReferencePhoto, useReferencePhoto } from '@/stores/referencePhoto';
@@ -16,7 +16,7 @@ import { keepDraft, type Queue } from './useBatchQueue';
 
 /** Confirms a draft, which sends the photo, or cancels a confirmed batch, which deletes it. */
 export function QueueActions({ queue: { pieces, confirmed, allowance } }: { queue: Queue }) {
-  const { t } = useTranslation(['batch', 'tryOn', 'photo']);
+  const { t } = useTranslation(['batch', 'common', 'tryOn', 'photo']);
   const navigation = useNavigation();
   const online = useOnline();
   const photo = useReferencePhoto();
@@ -49,14 +49,22 @@ export function QueueActions({ queue: { pieces, confirmed, allowance } }: { queu
       <ConnectionNotice message={t('tryOn:needsConnection')} />
       {online && <FailureNotice error={action.error} testID="batch-error" />}
       {confirmed && (
-        <Button
-          kind="outline"
-          label={t('cancel')}
-          testID="batch-cancel"
-          disabled={!online}
-          busy={action.isPending}
-          onPress={() => action.mutate(() => cancel(confirmed))}
-        />
+        <Row gap="sm">
+          <Button
+            kind="quiet"
+            label={t('cancel')}
+            testID="batch-cancel"
+            disabled={!online}
+            busy={action.isPending}
+            onPress={() => action.mutate(() => cancel(confirmed))}
+          />
+          <Button
+            fill
+            label={t('common:done')}
+            testID="batch-done"
+            onPress={() => navigation.goBack()}
+          />
+        </Row>
       )}
       {!confirmed && photo && (
         <Button

@@ -1,7 +1,9 @@
 import { dateOf, dayIn, daysBetween, LIMITS, mondayOf, shiftDay } from '@hemline/domain';
 import { format } from 'date-fns/format';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Circle from 'lucide-react-native/icons/circle';
 import { useTranslation } from 'react-i18next';
-import { Intro } from '@/components';
+import { Icon, Intro, Row, Stack, Text } from '@/components';
 import { useNow } from '../shared/clock';
 import type { Queue } from './useBatchQueue';
 
@@ -30,10 +32,20 @@ export function QueueIntro({ queue, cost }: { queue: Queue; cost: number }) {
     );
   }
   const price = cost > 0 ? t('cost', { count: cost * pieces.length }) : t('included');
+  const state = confirmed ? 'confirmed' : 'draft';
+  const colour = confirmed ? 'positive' : 'muted';
   return (
-    <Intro
-      title={t(confirmed ? 'confirmed' : 'draft', { when })}
-      body={`${t('filled', { pieces: pieces.length, of: allowance })} ${price}`}
-    />
+    <Stack gap="xs">
+      <Row gap="xs" testID={`batch-${state}`}>
+        <Icon glyph={confirmed ? CircleCheck : Circle} size={16} colour={colour} />
+        <Text preset="label" colour={colour}>
+          {t(`state.${state}`)}
+        </Text>
+      </Row>
+      <Intro
+        title={t(state, { when })}
+        body={`${t('filled', { pieces: pieces.length, of: allowance })} ${price}`}
+      />
+    </Stack>
   );
 }

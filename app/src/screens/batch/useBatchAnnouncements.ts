@@ -19,6 +19,8 @@ const ignore = () => undefined;
 const isOnTab = () =>
   navigator.isReady() && navigator.getRootState()?.routes.at(-1)?.name === 'Tabs';
 
+const showsNotice = () => ['Wardrobe', 'Batch'].includes(navigator.getCurrentRoute()?.name ?? '');
+
 function announce(batch: Batch, wokeAt: number): void {
   const { push } = adapters;
   const news = t('batch:ready', { count: batch.drawn ?? 0 });
@@ -27,7 +29,8 @@ function announce(batch: Batch, wokeAt: number): void {
   else push?.cancel(batch.id).catch(ignore);
 
   if (!justNow && isOnTab()) review(batch);
-  else showToast(news, { label: t('batch:review'), onPress: () => review(batch) });
+  else if (!showsNotice())
+    showToast(news, { label: t('batch:review'), onPress: () => review(batch) });
 }
 
 /** Tells of each ready batch once: by opening it, or by a notification if the app was in use. */

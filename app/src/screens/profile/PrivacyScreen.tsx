@@ -35,14 +35,6 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
       testID="privacy-screen"
       header={<Header title={t('title')} onBack={() => navigation.goBack()} />}
     >
-      {PROMISES.map(({ key, icon }) => (
-        <Tip
-          key={key}
-          icon={icon}
-          title={t(`${key}.title`)}
-          body={t(`${key}.body`, { count: UNDECIDED_DAYS })}
-        />
-      ))}
       <Panel testID="privacy-consent">
         {agreedAt ? (
           <>
@@ -65,6 +57,14 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
         )}
         <FailureNotice error={consent.error} testID="privacy-error" />
       </Panel>
+      {PROMISES.map(({ key, icon }) => (
+        <Tip
+          key={key}
+          icon={icon}
+          title={t(`${key}.title`)}
+          body={t(`${key}.body`, { count: UNDECIDED_DAYS })}
+        />
+      ))}
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ export const credits = {
   needsConnection: 'Go online to buy or earn credits.',
   guest: {
     action: 'Add an e-mail to continue',
-    why: 'A guest can’t sign back in, so would lose what they buy or earn.',
+    why: 'So that what you buy or earn can’t be lost.',
   },
   pack: {
     tab: 'Credits',
@@ -28,11 +28,11 @@ export const credits = {
     monthly: { title: 'Monthly', note: 'Paid each month', buy: 'Subscribe for {{price}} a month' },
   },
   benefit: {
-    included: { title: 'No credits', body: 'Try-ons are included' },
+    included: { title: 'Every try-on', body: 'No credits needed' },
     hd: { title: 'HD pictures', body: 'Twice as sharp' },
     priority: { title: 'Faster results', body: 'A queue of its own' },
     batch: { title: 'Nightly batch', body: '{{pieces}} pieces every night' },
-    scan: { title: 'Whole rails', body: 'No limit of {{free}} a scan' },
+    scan: { title: 'Whole rails', body: 'Over {{free}} pieces a scan' },
     noAds: { title: 'No ads', body: 'No videos to watch' },
   },
   member: {

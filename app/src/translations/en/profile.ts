@@ -18,7 +18,7 @@ export const profile = {
     guestBody: 'A guest can’t sign back in. Your photo, wardrobe, looks and credits will be lost.',
   },
   link: {
-    notice: 'Your wardrobe is tied to this phone until you add an e-mail.',
+    notice: 'A guest’s wardrobe is tied to this phone.',
     add: 'Add e-mail',
     title: 'Add an e-mail',
     body: 'Everything you have stays. You can then sign in on any phone, and buy or earn credits.',

@@ -30,6 +30,7 @@ export function studyWearer(person: PersonReading, known: KnownBody): Wearer {
   const body = modelBody(stage, known);
   const light = readLight(stage, body);
   const figure = drawFigure(stage.photo, body);
+  const oldClothes = readOldClothes(stage, body);
   const complexion = readComplexion(stage, body, light);
   return {
     stage,
@@ -38,8 +39,8 @@ export function studyWearer(person: PersonReading, known: KnownBody): Wearer {
     figure,
     head: findHead(stage, body),
     arms: findArms(stage, body, figure, complexion.tone),
-    held: findHeld(stage, body),
-    oldClothes: readOldClothes(stage, body),
+    held: findHeld(stage, body, figure, oldClothes),
+    oldClothes,
     complexion,
   };
 }

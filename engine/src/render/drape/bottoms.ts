@@ -1,9 +1,15 @@
 import type { SizeToDraw } from '@hemline/domain';
-import type { GarmentReading, SkirtShape, TrousersShape } from '../../garment/reading';
-import { clamp, evenSteps, mix, SIDES, splineThrough } from '../../geometry';
+import {
+  Part,
+  type GarmentReading,
+  type SkirtShape,
+  type TrousersShape,
+} from '../../garment/reading';
+import { clamp, evenSteps, mix, SIDES, splineThrough, type Warp } from '../../geometry';
+import { valueAt, type Mask } from '../../raster';
 import type { Body } from '../body/body';
 import { shareAtLevel } from '../body/limbs';
-import { ARMPIT_SHARE as armsFrom, type Flanks } from '../body/trunk';
+import { ARMPIT_SHARE as armsFrom, middleAt, type Flanks } from '../body/trunk';
 import { cutToSize } from './cut';
 import type { Draped } from './draped';
 import { readPattern } from './pattern';
@@ -21,10 +27,10 @@ export function drapeSkirt(
   const { levels, pixelsPerCm } = body;
   const pattern = readPattern(garment);
   const cut = cutToSize(garment, pattern, size, body, levels.waist);
-  const outline = fallOutline(cut, body, beneath, true);
+  const outline = fallOutline(cut, body, beneath, 'skirt');
   const dropCm = spaceRows(cutout, pattern, cut);
   const trunk: Trunk = { pattern, cut, outline, rowY: row => cut.top + dropCm(row) * pixelsPerCm };
-  const warp = splineThrough(pinRows(trunk, body, evenSteps(pattern.top, pattern.hem, 12)));
+  const warp = hangFromWaist(garment.parts, trunk, body, evenSteps(pattern.top, pattern.hem, 10));
   const sewing = { cutout, warp, edges: pattern.seams, end: cutout.height + 2, armsFrom };
   return {
     panels: [sewTrunk(trunk, body, sewing)],
@@ -45,7 +51,7 @@ export function drapeTrousers(
   const { levels, pixelsPerCm } = body;
   const pattern = readPattern(garment);
   const cut = cutToSize(garment, pattern, size, body, levels.waistband);
-  const outline = fallOutline(cut, body, beneath, true);
+  const outline = fallOutline(cut, body, beneath, 'trousers');
   // Legs longer than the wearer's bunch on the shoes.
   const hem = Math.min(cut.top + cut.lengthCm * pixelsPerCm, mix(levels.ankle, levels.floor, 0.5));
 
@@ -54,7 +60,7 @@ export function drapeTrousers(
   const fork = clamp(cut.top + rise * trueScale, levels.crotch, levels.crotch + 5 * pixelsPerCm);
   const rowY = (row: number) => mix(cut.top, fork, (row - pattern.top) / rise);
   const trunk: Trunk = { pattern, cut, outline, rowY };
-  const warp = splineThrough(pinRows(trunk, body, evenSteps(pattern.top, shape.crotch.y, 6)));
+  const warp = hangFromWaist(parts, trunk, body, evenSteps(pattern.top, shape.crotch.y, 5));
   const seat = sewTrunk(trunk, body, {
     cutout,
     warp,
@@ -68,6 +74,10 @@ export function drapeTrousers(
   const legs = furtherFirst.map(side => {
     const limb = body.legs[side];
     const from = shareAtLevel(limb.bone, fork);
+    // Shorts are cut higher at the sides.
+    const { outer, inner } = shape.cuffs[side];
+    const slant =
+      hem < levels.knee ? clamp((inner.y - outer.y) * trueScale * 0.7, 0, 5 * pixelsPerCm) : 0;
     return sewTube({
       side,
       parts,
@@ -82,13 +92,26 @@ export function drapeTrousers(
       cuff: shape.cuffs[side],
       lead: [],
       reach: {
-        outerFrom: from,
-        innerFrom: from,
-        to: Math.max(from + 0.02, shareAtLevel(limb.bone, hem)),
+        outer: [from, shareAtLevel(limb.bone, hem - slant)],
+        inner: [from, shareAtLevel(limb.bone, hem)],
       },
+      // Rounded into a tube, a leg is narrower than it lies flat.
       widthScale: seatScale * 0.94,
     });
   });
 
   return { panels: [seat, ...legs], cut, outline, hem, sleeves: 0 };
+}
+
+/** A waistband sags or tilts in its photo, and is level when worn. */
+function hangFromWaist(parts: Mask, trunk: Trunk, body: Body, [top, ...rows]: number[]): Warp {
+  const reach = (rows[0] - top) * 0.55;
+  const band = pinRows(trunk, body, [top]).map(({ from: { x }, to }) => {
+    const inward = mix(x, middleAt(trunk.pattern.seams, top), 0.12);
+    const y = evenSteps(top - reach, top + reach, 30).find(
+      row => valueAt(parts, inward, row) === Part.body,
+    );
+    return { from: { x, y: y ?? top }, to };
+  });
+  return splineThrough([...band, ...pinRows(trunk, body, rows)]);
 }

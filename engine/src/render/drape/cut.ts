@@ -70,7 +70,11 @@ export function cutToSize(
       // A photo hides gathers and stretch, so it is no ground for calling a garment too tight.
       const least =
         body.measures[girth] + Math.min(REGULAR_EASE_CM.min, mainGirth - body.measures[main]);
-      return [levelOf(girth), (size[girth] ?? Math.max(mainGirth * share, least)) / share];
+      const most =
+        garment.shape.kind === 'trousers' && girth !== main
+          ? least + 10 + Math.max(0, larger)
+          : Infinity;
+      return [levelOf(girth), (size[girth] ?? clamp(mainGirth * share, least, most)) / share];
     }),
   );
   const evenScale = lengthCm / pixels;

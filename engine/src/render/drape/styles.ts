@@ -30,7 +30,7 @@ const STYLES: Partial<Record<Subtype, Style>> = {
   jeans: style(2, 0.59, 0.035),
   leggings: style(-3, 0.55, 0.05),
   shorts: style(2, 0.255, 0.15),
-  skirt: style(2, 0.36, 0.3),
+  skirt: style(2, 0.33, 0.24),
   miniDress: style(3, 0.51, 0.09),
   midiDress: style(4, 0.63, 0.13),
   maxiDress: style(4, 0.77, 0.06),

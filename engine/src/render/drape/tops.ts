@@ -31,7 +31,7 @@ export function drapeTop(
       ? levels.armpit - pixelsPerCm
       : (body.shoulders.left[0].y + body.shoulders.right[0].y) / 2;
   const cut = cutToSize(garment, pattern, size, body, top);
-  const outline = fallOutline(cut, body, beneath, false);
+  const outline = fallOutline(cut, body, beneath, 'torso');
   const trunk: Trunk = { pattern, cut, outline, rowY: placeRows(garment, pattern, cut, body) };
 
   const yoke = pinYoke(garment, trunk, body);
@@ -70,7 +70,7 @@ export function drapeTop(
         seam: { outer: shape.shoulder[side], inner: shape.armpit[side] },
         cuff: cuffs[side],
         lead: yoke.leads[side],
-        reach: { outerFrom: 0, innerFrom: armholes[side], to: sleeves },
+        reach: { outer: [0, sleeves], inner: [armholes[side], sleeves] },
         widthScale: cut.cmPerPixel * pixelsPerCm * cut.grade * clamp(stretch, 0.68, 0.95),
         behind: 'head',
       }),

@@ -9,7 +9,7 @@ import { middleAt, type Flanks } from '../body/trunk';
 import { meshOver, type Panel } from '../mesh';
 import type { Cut } from './cut';
 import { hangingFolds } from './folds';
-import type { Pattern } from './pattern';
+import type { Clothing, Pattern } from './pattern';
 
 export const CLOTH_CM = 0.4;
 
@@ -33,7 +33,12 @@ function spareOf(cut: Cut, { levels, measures }: Body): Curve {
 }
 
 /** The garment's edges: the body's, pushed out by spare cloth, and clear of what is beneath. */
-export function fallOutline(cut: Cut, body: Body, beneath: Flanks, held: boolean): Flanks {
+export function fallOutline(
+  cut: Cut,
+  body: Body,
+  beneath: Flanks,
+  kind: Clothing['shape']['kind'],
+): Flanks {
   const { levels, pixelsPerCm, flanks } = body;
   const spare = spareOf(cut, body);
   const rows = evenSteps(levels.armpit, levels.floor, 60);
@@ -44,8 +49,13 @@ export function fallOutline(cut: Cut, body: Body, beneath: Flanks, held: boolean
     const out = OUTWARD[side];
     const reaches = rows.map(y => {
       // The arms press spare cloth to the front and back; below the hips it stands out all round.
-      const standsOut = mix(0.11, 0.16, smoothstep(levels.waist, levels.crotch, y));
-      const gathered = held ? mix(0.3, 1, smoothstep(0, 14 * pixelsPerCm, y - cut.top)) : 1;
+      const standsOut = mix(
+        0.11,
+        kind === 'trousers' ? 0.09 : 0.16,
+        smoothstep(levels.waist, levels.crotch, y),
+      );
+      const gathered =
+        kind !== 'torso' ? mix(0.3, 1, smoothstep(0, 14 * pixelsPerCm, y - cut.top)) : 1;
       const tapers = smoothstep(levels.hip, levels.midThigh, y);
       const room = spare(y) * standsOut * (spare(y) > 0 ? gathered : tapers);
       const hanging = out * (flanks[side](Math.min(y, levels.hip)) + sway(y)) + room * pixelsPerCm;

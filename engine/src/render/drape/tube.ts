@@ -21,13 +21,16 @@ export interface Tube {
   limb: Limb;
   /** The outline that the outer edge follows from the seam before it reaches the limb. */
   lead: Path;
-  /** Shares of the limb where each edge starts, and where both end. */
-  reach: { outerFrom: number; innerFrom: number; to: number };
+  /** The shares of the limb where each edge starts and ends. */
+  reach: Record<keyof Cuff, [from: number, to: number]>;
   /** Photo pixels of drawn width to each pixel of width in the cut-out. */
   widthScale: number;
   pixelsPerCm: number;
   behind: Behind;
 }
+
+/** The inner edge faces the trunk or the other leg, which shades it. */
+const INNER_SHADE = 0.14;
 
 const STEPS = evenSteps(0, 1, 61);
 
@@ -59,7 +62,10 @@ export function sewTube(tube: Tube): Panel {
       // At the seam it turns from the light as the trunk beside it does.
       across: mix(OUTWARD[side] * (tube.lead.length > 0 ? 0.7 : 1 - inward), across, free),
       inset: along > 1 ? -pixelsPerCm * 9 : Math.min(inward, 1 - inward) * distance(from, to),
-      relief: free * jointCreases(across, mix(reach.outerFrom, reach.to, along), 3 * OUTWARD[side]),
+      relief:
+        free *
+        (jointCreases(across, mix(...reach.outer, along), 3 * OUTWARD[side]) -
+          INNER_SHADE * smoothstep(0.7, 1, inward)),
       lift: free,
     };
   });
@@ -69,10 +75,10 @@ export function sewTube(tube: Tube): Panel {
 /** Clings to the limb where the cloth is narrow, and hangs along the bone where it is wide. */
 function hangEdge(tube: Tube, edge: keyof Cuff, widthAt: (along: number) => number): Path {
   const { limb, reach, pixelsPerCm } = tube;
-  const from = edge === 'outer' ? reach.outerFrom : reach.innerFrom;
+  const [from, to] = reach[edge];
   const restsOnShoulder = edge === 'outer' && tube.lead.length > 0;
   const hung = STEPS.map((along): Point => {
-    const share = mix(from, Math.max(from, reach.to), along);
+    const share = mix(from, Math.max(from + 0.01, to), along);
     const away = scale(pointAt(limb.outward, clamp(share, 0, 1)), edge === 'outer' ? 1 : -1);
     const skin = pointAt(limb[edge], share);
     const spare = widthAt(along) / 2 - dot(subtract(skin, pointAt(limb.bone, share)), away);

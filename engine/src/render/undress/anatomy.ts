@@ -17,9 +17,9 @@ export const armRelief: LimbRelief = (outward, share) => {
 
 export const legRelief: LimbRelief = (outward, share) => {
   const thigh = 0.07 * bump(share, 0.3, 0.13) * bump(outward, 0.1, 0.45);
-  const kneecap = 0.13 * bump(share, 0.487, 0.028) * bump(outward, 0.05, 0.36);
-  const aroundKnee = -0.11 * bump(share, 0.5, 0.06) * bump(outward, -0.15, 0.9);
-  const underKnee = -0.07 * bump(share, 0.545 - 0.03 * outward ** 2, 0.014) * bump(outward, 0, 0.6);
+  const kneecap = 0.19 * bump(share, 0.487, 0.028) * bump(outward, 0.05, 0.36);
+  const aroundKnee = -0.16 * bump(share, 0.5, 0.06) * bump(outward, -0.15, 0.9);
+  const underKnee = -0.1 * bump(share, 0.545 - 0.03 * outward ** 2, 0.014) * bump(outward, 0, 0.6);
   const shin = 0.09 * bump(share, 0.73, 0.16) * bump(outward, -0.05, 0.24);
   return thigh + kneecap + aroundKnee + underKnee + shin - 0.08 * bump(outward, -1, 0.6);
 };

@@ -36,7 +36,7 @@ export function drawFigure(frame: Size, body: Body): Figure {
   drawTrunk(core, body);
   for (const side of SIDES) {
     drawLimb(core, body.legs[side], side, legRelief);
-    drawLimb(core, footOf(body, side), side, () => 0);
+    drawLimb(core, footOf(body, side), side, legRelief, 1);
     drawLimb(arms, body.arms[side], side, armRelief);
   }
   return { core, arms };
@@ -61,13 +61,20 @@ function footOf({ legs, pose }: Body, side: Side): Edges {
   return { outer: edge(legs[side].outer), inner: edge(legs[side].inner) };
 }
 
-function drawLimb(flesh: Flesh, limb: Edges, side: Side, reliefAt: LimbRelief): void {
+function drawLimb(
+  flesh: Flesh,
+  limb: Edges,
+  side: Side,
+  reliefAt: LimbRelief,
+  firstShare = 0,
+): void {
   const columns = [-0.7, ...evenSteps(0, 1, 11), 1.7];
   const mesh = meshOver(evenSteps(0, 1.06, limb.outer.length * 2), columns, (share, inward) => {
     const [outer, inner] = [pointAt(limb.outer, share), pointAt(limb.inner, share)];
     const outward = clamp(1 - 2 * inward, -1, 1);
     // Where it joins the trunk, its inner side does not turn away.
-    const turned = outward < 0 ? outward * smoothstep(0.06, ARMPIT_SHARE, share) : outward;
+    const turned =
+      outward < 0 ? outward * smoothstep(0.06, ARMPIT_SHARE, firstShare + share) : outward;
     const { x, y } = between(outer, inner, inward);
     return {
       x,
@@ -76,7 +83,7 @@ function drawLimb(flesh: Flesh, limb: Edges, side: Side, reliefAt: LimbRelief): 
       v: share,
       across: OUTWARD[side] * turned,
       inset: Math.min(inward, 1 - inward) * distance(outer, inner),
-      relief: reliefAt(turned, share),
+      relief: reliefAt(turned, firstShare + share),
       lift: 0,
     };
   });

@@ -1,9 +1,10 @@
-import { range } from 'd3-array';
 import { distance, SIDES } from '../../geometry';
 import { Region } from '../../person/reading';
 import { blankMask, colourGap, islandsOf, maskWhere, meanColour, type Mask } from '../../raster';
 import type { Body } from '../body/body';
 import type { Stage } from '../stage';
+import type { Figure } from './figure';
+import type { OldClothes } from './oldClothes';
 
 const LEAST_CM2 = 120;
 const GRIP_CM = 22;
@@ -11,12 +12,14 @@ const GRIP_CM = 22;
 const SAME_CLOTH = 14;
 
 /** Bags and the like that hang from a hand, and so stay whatever is worn. */
-export function findHeld({ photo, regions, pose }: Stage, { levels, pixelsPerCm }: Body): Mask {
+export function findHeld(
+  { photo, regions, pose }: Stage,
+  { levels, pixelsPerCm }: Body,
+  { core }: Figure,
+  { lowerColour }: OldClothes,
+): Mask {
   const held = blankMask(regions);
-  const lower = range(0, regions.data.length, 41).filter(
-    pixel => regions.data[pixel] === Region.lower,
-  );
-  const skirt = meanColour(photo, lower);
+  const isClear = (pixel: number) => core.inset.data[pixel] < -4 * pixelsPerCm;
   const pointOf = (pixel: number) => ({
     x: pixel % regions.width,
     y: Math.floor(pixel / regions.width),
@@ -29,7 +32,8 @@ export function findHeld({ photo, regions, pose }: Stage, { levels, pixelsPerCm 
   )) {
     const slung = pointOf(island[0]).y < levels.chest;
     if (slung || island.length < LEAST_CM2 * pixelsPerCm ** 2 || !island.some(inHand)) continue;
-    if (colourGap(meanColour(photo, island), skirt) < SAME_CLOTH) continue;
+    if (colourGap(meanColour(photo, island), lowerColour) < SAME_CLOTH) continue;
+    if (island.filter(isClear).length < island.length / 3) continue;
     for (const pixel of island) held.data[pixel] = 255;
   }
   return held;

@@ -34,10 +34,10 @@ export function planChange(outfit: Worn[], { body, oldClothes }: Wearer, covered
     garments.find(({ shape, draped }) => draped && shape.kind !== 'torso')?.draped ?? undefined;
 
   // Nobody is shown barer than the new clothes are meant to leave them.
-  const midriff = evenSteps(
-    mix(levels.chest, levels.waist, 0.2),
-    mix(levels.chest, levels.waist, 0.5),
-    4,
+  const sleeves = max(torsos, ({ draped }) => draped?.sleeves) ?? 0;
+  const deepest = sleeves > 0.7 ? -0.1 : 0.2;
+  const midriff = evenSteps(deepest, deepest + 0.25, 4).map(down =>
+    mix(levels.chest, levels.waist, down),
   );
   const hangsOpen =
     (upper?.hem ?? 0) > levels.waist &&
@@ -57,6 +57,6 @@ export function planChange(outfit: Worn[], { body, oldClothes }: Wearer, covered
     hat: garments.some(({ subtype }) => subtype === 'hat') ? 'off' : 'kept',
     upper,
     lower,
-    sleeves: max(torsos, ({ draped }) => draped?.sleeves) ?? 0,
+    sleeves,
   };
 }

@@ -1,6 +1,6 @@
 import { middleOf, type Curve } from '../../geometry';
 import { Region } from '../../person/reading';
-import { blankMask, type Mask } from '../../raster';
+import { blankMask, colourGap, hueGap, meanColour, type Mask } from '../../raster';
 import type { Flanks } from '../body/trunk';
 import type { Wearer } from '../wearer';
 import type { Plan } from './plan';
@@ -38,7 +38,10 @@ export function markRemoved(wearer: Wearer, plan: Plan): Mask {
     [Region.upper]: top,
     [Region.lower]: (pixel, x, y) =>
       (y < levels.waist - 6 * pixelsPerCm ? top : bottom)(pixel, x, y),
-    [Region.shoes]: (_, __, y) => plan.shoes === 'off' || y < Math.min(hem, levels.ankle),
+    [Region.shoes]: (pixel, _, y) =>
+      plan.shoes === 'off' ||
+      (plan.bottom === 'off' && isTurnUp(wearer, pixel)) ||
+      y < Math.min(hem, levels.ankle),
     [Region.hat]: (pixel, x, y) => (y > levels.chin ? top(pixel, x, y) : plan.hat === 'off'),
     // Straps, scarves and belts go with the clothes they lie on; a bag in the hand stays.
     [Region.carried]: (pixel, x, y) =>
@@ -56,6 +59,17 @@ export function markRemoved(wearer: Wearer, plan: Plan): Mask {
     }
   }
   return removed;
+}
+
+/** Long trousers that bunch on the shoes are often read as part of them. Only a hue can tell. */
+function isTurnUp({ stage, oldClothes: { lowerColour } }: Wearer, pixel: number): boolean {
+  const colourfulness = hueGap(lowerColour, [128, 128, 128]);
+  const colour = meanColour(stage.photo, [pixel]);
+  return (
+    colourfulness > 0.06 &&
+    hueGap(colour, lowerColour) < 0.5 * colourfulness &&
+    colourGap(colour, lowerColour) < 0.5 * Math.hypot(...lowerColour)
+  );
 }
 
 function topRule({ stage, body, figure, arms }: Wearer, plan: Plan): Rule {

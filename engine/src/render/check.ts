@@ -8,7 +8,7 @@ import type { Canvas } from './paint/canvas';
 import { strainedShare } from './strain';
 
 /** Beyond this, the garment was misread, or its chart is for something else. */
-const MOST_STRAINED = 0.35;
+const MOST_STRAINED = 0.45;
 const LEAST_COVER = 0.7;
 const LEAST_VISIBLE_CM2 = 4;
 

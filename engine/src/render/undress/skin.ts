@@ -30,6 +30,10 @@ export function paintSkin(
   const [inset, across, relief] = [flesh.inset.data, flesh.across.data, flesh.relief.data];
   const fromBared = distanceTo(bared, 'inside', REMOTE_CM * pixelsPerCm).data;
 
+  // A skirt or shorts stand further off than a sleeve, and shade more of the leg.
+  const legsFrom = Math.round(wearer.body.levels.midThigh) * photo.width;
+  for (let pixel = legsFrom; pixel < fromBared.length; pixel++) fromBared[pixel] /= 2.5;
+
   const trusted = blankMask(photo);
   const unlit = blankPicture(photo);
   for (let pixel = 0; pixel < inset.length; pixel++) {

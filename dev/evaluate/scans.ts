@@ -2,8 +2,8 @@ import { mkdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { categorySchema, Refusal, type Category } from '@hemline/domain';
 import { analyseGarment } from '@hemline/engine/garment';
-import { alphaOf, areaOf, INSIDE, maskWhere, toPicture, toSharp } from '@hemline/engine/raster';
-import type { Mask, Picture } from '@hemline/engine/raster';
+import { INSIDE, lumaAt, toPicture, toSharp } from '@hemline/engine/raster';
+import type { Picture, Size } from '@hemline/engine/raster';
 import { findDuplicate, scanRail, type ScannedPiece } from '@hemline/engine/scan';
 import { greatest, max, mean, range, shuffler } from 'd3-array';
 import { randomLcg } from 'd3-random';
@@ -57,38 +57,40 @@ async function scan(video: Buffer, sheet: string): Promise<ScannedPiece[]> {
   return pieces;
 }
 
-function centreOf({ width, data }: Mask) {
-  const average = (placeOf: (pixel: number) => number) =>
-    Math.round(mean(data, (cover, pixel) => (cover >= INSIDE ? placeOf(pixel) : null)) ?? 0);
-  return { x: average(pixel => pixel % width), y: average(pixel => Math.floor(pixel / width)) };
+/** Every fourth pixel across and down for which a test holds, and their centre. */
+function spotsWhere({ width, height }: Size, holds: (pixel: number) => boolean) {
+  const spots = range(0, height, 4).flatMap(y =>
+    range(0, width, 4)
+      .filter(x => holds(y * width + x))
+      .map(x => ({ x, y })),
+  );
+  const middle = (axis: 'x' | 'y') => Math.round(mean(spots, spot => spot[axis]) ?? 0);
+  return { spots, centre: { x: middle('x'), y: middle('y') } };
 }
 
-/** Lays each cut-out on every true piece, centre on centre, and takes the one whose colours agree. */
+/** Lays each cut-out on every true piece, centre on centre, and takes the one that looks most like it. */
 function matchUp(found: ScannedPiece[], { picture, pieces }: Rail, count: number) {
-  const truths = range(count).map(index => {
-    const mask = maskWhere(pieces, pixel => pieces.data[pixel] === index + 1);
-    return { index, area: areaOf(mask), ...centreOf(mask) };
-  });
-  return found.flatMap(piece => {
+  const truths = range(count).map(i => spotsWhere(pieces, pixel => pieces.data[pixel] === i + 1));
+  return found.flatMap((piece, order) => {
     const { cutout } = piece.reading;
-    const alpha = alphaOf(cutout);
-    const [centre, area] = [centreOf(alpha), areaOf(alpha)];
-    const fits = truths.map(({ index, x, y, area: trueArea }) => {
+    const { spots, centre } = spotsWhere(
+      cutout,
+      pixel => (cutout.data[pixel * 4 + 3] ?? 0) >= INSIDE,
+    );
+    const fits = truths.map((truth, index) => {
       let [shared, alike] = [0, 0];
-      alpha.data.forEach((cover, pixel) => {
-        const row = Math.floor(pixel / alpha.width) + y - centre.y;
-        const place = row * pieces.width + (pixel % alpha.width) + x - centre.x;
-        if (cover < INSIDE || pieces.data[place] !== index + 1) return;
-        const gap = (channel: number) =>
-          Math.abs(
-            (cutout.data[pixel * 4 + channel] ?? 0) - (picture.data[place * 4 + channel] ?? 0),
-          );
+      for (const { x, y } of spots) {
+        const place =
+          (y + truth.centre.y - centre.y) * pieces.width + x + truth.centre.x - centre.x;
+        if (pieces.data[place] !== index + 1) continue;
         shared++;
-        alike += Math.exp(-(gap(0) + gap(1) + gap(2)) / 90);
-      });
-      const union = area + trueArea - shared;
+        alike += Math.exp(
+          -Math.abs(lumaAt(cutout, y * cutout.width + x) - lumaAt(picture, place)) / 30,
+        );
+      }
+      const union = spots.length + truth.spots.length - shared;
       // Between two copies of one garment, the order along the rail decides.
-      const offPlace = Math.abs(index / count - found.indexOf(piece) / found.length);
+      const offPlace = Math.abs(index / count - order / found.length);
       return { piece, index, iou: shared / union, fit: alike / union - offPlace };
     });
     return greatest(fits, ({ fit }) => fit) ?? [];

@@ -1,3 +1,4 @@
+import { greatest } from 'd3-array';
 import TinyQueue from 'tinyqueue';
 import type { Field } from '../raster';
 
@@ -113,11 +114,17 @@ function joinPatches(borders: Borders): Map<number, number> {
 /** Splits the cloth along its outlines, which may have gaps, and gives each piece's pixels. */
 export function separatePieces(cloth: Field, edge: Field): number[][] {
   const patches = floodPatches(cloth, edge);
-  const joinedTo = joinPatches(bordersBetween(patches, edge));
+  const borders = bordersBetween(patches, edge);
+  const joinedTo = joinPatches(borders);
   const pieces = new Map<number, number[]>();
   patches.forEach((patch, pixel) => {
     const piece = joinedTo.get(patch) ?? patch;
     if (piece !== 0 && !pieces.get(piece)?.push(pixel)) pieces.set(piece, [pixel]);
   });
+  // A patch caught beside a crease would leave a hole in its garment.
+  for (const [piece, pixels] of pieces) {
+    const [host = 0] = greatest(borders.of(piece), ([, { length }]) => length) ?? [];
+    if (pixels.length <= TILE ** 2 && pieces.get(host)?.push(...pixels)) pieces.delete(piece);
+  }
   return [...pieces.values()];
 }

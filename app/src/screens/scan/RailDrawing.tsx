@@ -22,7 +22,14 @@ export function RailDrawing() {
             <HungPiece piece={piece} fill="page" />
           </G>
         ))}
-        <Rect x={-104} y={-22} width={208} height={250} rx={22} stroke={ink} strokeWidth={4} />
+        <Rect
+          transform="translate(-104, -22)"
+          width={208}
+          height={250}
+          rx={22}
+          stroke={ink}
+          strokeWidth={4}
+        />
         <Stitches d="M-70,258 H66" />
         <Path d="M60,249 L71,258 L60,267" stroke={thread} strokeWidth={2.5} />
       </G>

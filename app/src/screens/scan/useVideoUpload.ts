@@ -59,7 +59,8 @@ export function useVideoUpload() {
       if (!video) return;
       cancel();
       if ((video.seconds ?? 0) <= MAX_VIDEO_SECONDS) {
-        return upload.mutate({ video, transfer: newTransfer() });
+        upload.mutate({ video, transfer: newTransfer() });
+        return;
       }
       video.discard();
       throw new Failure('video_too_long');
@@ -72,7 +73,7 @@ export function useVideoUpload() {
     /** The share of the video uploaded, or null while none is on its way. */
     sent: upload.isPending ? sent : null,
     error: picking.error ?? error,
-    retry: error && last && failureOf(error).temporary ? () => upload.mutate(last) : undefined,
+    retry: error && failureOf(error).temporary ? () => upload.mutate(last) : undefined,
     cancel,
   };
 }

@@ -23,12 +23,12 @@ export function FilterSheet({ open, garments, filters, matches, onChange, onClos
     [garments],
   );
 
-  const section = <Name extends keyof Filters>(
-    name: Name,
-    options: { value: Filters[Name][number]; label: string; swatch?: string }[],
+  const section = (
+    name: keyof Filters,
+    options: { value: string; label: string; swatch?: string }[],
   ) => {
     const chosen: string[] = filters[name];
-    const title = t(`garment:field.${name as keyof Filters}`);
+    const title = t(`garment:field.${name}`);
     return (
       <Section title={title}>
         <ChipGroup label={title}>

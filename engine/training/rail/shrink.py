@@ -17,8 +17,9 @@ def main(source: str, target: str) -> None:
     for kernel in [tensor for tensor in graph.initializer if len(tensor.dims) == 4]:
         name, values = kernel.name, to_array(kernel)
         step = np.abs(values).max(axis=(1, 2, 3), keepdims=True) / np.float32(127)
+        steps = np.rint(values / step).astype(np.int8)
         graph.initializer.remove(kernel)
-        graph.initializer.append(from_array(np.rint(values / step).astype(np.int8), f"{name}.bytes"))
+        graph.initializer.append(from_array(steps, f"{name}.bytes"))
         graph.initializer.append(from_array(step, f"{name}.step"))
         # The runtime works these two out once, as it loads the file.
         widen = make_node("Cast", [f"{name}.bytes"], [f"{name}.steps"], to=onnx.TensorProto.FLOAT)

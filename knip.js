@@ -9,16 +9,25 @@ export default {
       ignoreDependencies: ['dependency-cruiser', 'pyright'],
     },
     domain: { entry: ['**/*.test.ts'], includeEntryExports: true },
-    engine: { entry: ['scripts/*.ts', 'training/*/*.ts', '**/*.test.ts'] },
+    engine: {
+      entry: ['scripts/*.ts', 'training/*/*.ts', '**/*.test.ts'],
+      // The catalogue copies its model files.
+      ignoreDependencies: ['@mediapipe/pose'],
+    },
     functions: { entry: ['src/index.ts', '**/*.test.ts'] },
     app: {
       entry: ['metro.config.js', 'checker/page.ts', 'jest/*', '**/*.web.{ts,tsx}'],
-      // Knip assumes that every Expo app updates over the air.
-      ignoreDependencies: ['expo-updates'],
+      // Knip assumes that every Expo app updates over the air; the checker's build supplies `embedded`.
+      ignoreDependencies: ['expo-updates', 'embedded'],
       // It comes with Jest.
       ignoreUnresolved: ['babel-jest'],
     },
-    dev: { entry: ['adapters/{server,app/index}.ts', 'checks/ruff.ts', '**/*.test.ts'] },
+    dev: {
+      entry: ['adapters/{server,app/index}.ts', 'checks/ruff.ts', '**/*.test.ts'],
+      // Its font files are read by path.
+      ignoreDependencies: ['@expo-google-fonts/inter'],
+      ignoreBinaries: ['ffmpeg'],
+    },
     test: {
       entry: ['**/*.{test,spec}.ts', 'browser/playwright.config.ts', 'functions/instance/*'],
       // The launcher runs its command by path.

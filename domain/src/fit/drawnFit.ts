@@ -15,7 +15,6 @@ export interface SizeToDraw extends Partial<Record<Girth | 'lengthCm', number>> 
 }
 
 export const bodyLandmarkSchema = z.enum(['waist', 'hip', 'midThigh', 'knee', 'ankle']);
-export type BodyLandmark = z.infer<typeof bodyLandmarkSchema>;
 
 /** How one garment sits in a finished render. */
 export const drawnFitSchema = z.object({

@@ -17,7 +17,6 @@ const previewSchema = cutoutSchema.extend({
   /** A data address: a preview is stored nowhere. */
   uri: z.string(),
 });
-export type CutoutPreview = z.infer<typeof previewSchema>;
 
 export const previewGarmentCall = defineCall(
   'previewGarment',

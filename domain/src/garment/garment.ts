@@ -112,7 +112,6 @@ const companionSchema = z.object({
   /** What a scan made of a glimpse. A front photo replaces whichever of these still stand. */
   guesses: descriptionSchema.nullable().default(null),
 });
-export type GarmentCompanion = z.infer<typeof companionSchema>;
 
 /** Server only, under the garment's id: what a phone has no use for and would have to download. */
 export const garmentCompanions = defineCollection('garmentCompanions', companionSchema);

@@ -15,7 +15,6 @@ const planSchema = z.enum(['free', 'premium']);
 export type Plan = z.infer<typeof planSchema>;
 
 export const themeChoiceSchema = z.enum(['system', 'light', 'dark']);
-export type ThemeChoice = z.infer<typeof themeChoiceSchema>;
 
 export const profileSchema = z.object({
   ...ownedFields,

@@ -67,7 +67,7 @@ test('an export has every record and file of an account, and a deletion then lea
   for (let index = 0; index < 495; index++)
     plenty.create(admin.firestore.collection('outfits').doc(), { profileId });
   await plenty.commit();
-  const [held, untouched] = [await tracesOf(leaving), await tracesOf(staying)];
+  const untouched = await tracesOf(staying);
 
   const first = await leaving.call(exportAccountCall, { after: null });
   const {
@@ -75,6 +75,7 @@ test('an export has every record and file of an account, and a deletion then lea
     files,
     next,
   } = await leaving.call(exportAccountCall, { after: first.next });
+  const held = await tracesOf(leaving);
   const exported = [first.records, rest].flatMap(records => Object.values(records).flat());
   expect(Object.keys({ ...first.records, ...rest })).toEqual(OWNED);
   expect(exported.map(record => record.profileId)).toEqual(held.records.map(() => profileId));

@@ -9,7 +9,7 @@ import {
   uploads,
 } from '@hemline/domain';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
-import { adapters, find, table, transact, update } from '../platform';
+import { adapters, find, table, transactInTurn, update } from '../platform';
 
 export const partPath = (key: UploadKey, part: number) => `${uploadFolder(key)}/${part}`;
 
@@ -64,10 +64,11 @@ export function holdUpload(transaction: Transaction, upload: Upload, jobId: stri
 
 /** Ends a job's hold, if one is named, and deletes the upload unless another job holds it. */
 export async function releaseUpload(key: UploadKey, jobId?: string): Promise<void> {
-  const unheld = await transact(async transaction => {
+  const unheld = await transactInTurn(key.profileId, async transaction => {
     const upload = await find(uploads, uploadDocumentId(key), transaction);
     if (!upload) return false;
     const heldBy = upload.heldBy.filter(holder => holder !== jobId);
+    if (heldBy.length > 0 && heldBy.length === upload.heldBy.length) return false;
     // Once expired it cannot be held again, and the sweeper finishes what a crash leaves.
     const expiresAt = heldBy.length > 0 ? upload.expiresAt : 0;
     update(transaction, uploads, upload.id, { heldBy, expiresAt });

@@ -94,3 +94,15 @@ export function transact<Result>(work: (transaction: Transaction) => Promise<Res
   // An account's parallel requests all meet at its profile.
   return firestore.runTransaction(work, { maxAttempts: 10 });
 }
+
+const lastInLine = new Map<string, Promise<unknown>>();
+
+/** For bursts: one account's transactions take turns on an instance, where they would deadlock. */
+export function transactInTurn<Result>(
+  profileId: string,
+  work: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const turn = Promise.allSettled([lastInLine.get(profileId)]).then(() => transact(work));
+  lastInLine.set(profileId, turn);
+  return turn.finally(() => lastInLine.get(profileId) === turn && lastInLine.delete(profileId));
+}

@@ -1,7 +1,7 @@
 import { Refusal, type TryOn, tryOns, tryOnTerms, UNDECIDED_DAYS } from '@hemline/domain';
 import { changeCredits, requireCredits } from '../credits/ledger';
 import { holdUpload, requireUpload } from '../media/uploads';
-import { find, requireConsent, requireProfile, table, transact } from '../platform';
+import { find, requireConsent, requireProfile, table, transactInTurn } from '../platform';
 import type { TryOnPlan } from './plan';
 
 const DAY_MS = 24 * 60 * 60_000;
@@ -18,7 +18,7 @@ export function requireOwnReplay(known: TryOn, profileId: string): TryOn {
 
 /** Records a try-on, charges for it and holds its photo, all or nothing, and once for each id. */
 export function admitTryOn(order: Order, plan: TryOnPlan): Promise<TryOn> {
-  return transact(async transaction => {
+  return transactInTurn(order.profileId, async transaction => {
     const [profile, known] = await Promise.all([
       requireProfile(order.profileId, transaction),
       find(tryOns, order.id, transaction),

@@ -34,9 +34,9 @@ export const Pager: typeof native.Pager = ({ page, onPageChange, testID, pages }
       onScroll={({ nativeEvent }) => settle(nativeEvent.contentOffset.x, page)}
     >
       {pages.map((content, index) => (
-        <View key={content.key} aria-hidden={index !== page} style={size}>
-          {content}
-        </View>
+        <div key={content.key} inert={index !== page}>
+          <View style={size}>{content}</View>
+        </div>
       ))}
     </ScrollView>
   );

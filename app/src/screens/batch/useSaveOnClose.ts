@@ -28,7 +28,10 @@ export function useSaveOnClose(batch: Batch, decisions: Record<string, Decision>
           showToast(t('saved', { count: kept }), { label: t('view'), onPress: openLooks });
       },
       onError: error => {
-        if (made.length === 0) return leave();
+        if (made.length === 0) {
+          leave();
+          return;
+        }
         void leaveIfAgreed(leave, {
           title: t('unsaved.title'),
           body: t('unsaved.body', { why: failureText(error) }),

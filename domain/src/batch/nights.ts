@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { type Day, dayIn, mondayOf, shiftDay } from '../calendar/days';
-import { momentIn, stillRuns } from '../calendar/period';
+import { type Day, dayIn, momentIn, mondayOf, shiftDay } from '../calendar/days';
+import { stillRuns } from '../calendar/period';
 import { LIMITS } from '../limits';
 import { planAt, type Profile } from '../profile/profile';
 import { UNDECIDED_DAYS } from '../tryOn/tryOn';

@@ -1,7 +1,10 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
-import { dateOf, dayIn, dayOf, daysBetween, daysFrom, mondayOf, shiftDay } from './days';
+import { dateOf, dayIn, dayOf, daysBetween, daysFrom, momentIn, mondayOf, shiftDay } from './days';
 
-afterEach(() => vi.unstubAllEnvs());
+afterEach(() => {
+  vi.unstubAllEnvs();
+  vi.restoreAllMocks();
+});
 
 test.each([
   ['Pacific/Auckland', '2027-01-07T11:00:00Z', '2027-01-08'],
@@ -12,6 +15,15 @@ test.each([
   ['Asia/Kolkata', '2027-01-07T18:30:00Z', '2027-01-08'],
 ])('in %s, %s falls on %s', (zone, moment, day) => {
   expect(dayIn(zone, Date.parse(moment))).toBe(day);
+});
+
+test('a phone whose engine knows no offsets goes by its own clock', () => {
+  vi.stubEnv('TZ', 'Asia/Tokyo');
+  vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(function () {
+    throw new RangeError('Invalid timeZoneName');
+  });
+  expect(dayIn('Asia/Tokyo', Date.parse('2027-01-07T15:00:00Z'))).toBe('2027-01-08');
+  expect(momentIn('Asia/Tokyo', '2027-01-07', 23)).toBe(Date.parse('2027-01-07T14:00:00Z'));
 });
 
 // Santiago's clocks change at midnight, so one of its days has no 00:00.

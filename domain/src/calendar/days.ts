@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
@@ -16,7 +16,19 @@ export const dayOf = (moment: Date): Day => formatISO(moment, { representation: 
 /** The start of a day on this device's own clock. */
 export const dateOf = (day: Day): Date => parseISO(day);
 
-export const dayIn = (timeZone: string, now: number): Day => dayOf(new TZDate(now, timeZone));
+/** Hermes may know no zone's offset. A phone is asked only about its own, so its clock will do. */
+const knowsOffsets = (timeZone: string) => !Number.isNaN(tzOffset(timeZone, new Date()));
+
+export function dayIn(timeZone: string, now: number): Day {
+  return dayOf(knowsOffsets(timeZone) ? new TZDate(now, timeZone) : new Date(now));
+}
+
+/** The moment at which a zone's clocks show an hour of a day. */
+export function momentIn(timeZone: string, day: Day, hour: number): number {
+  const date = dateOf(day);
+  const shown = [date.getFullYear(), date.getMonth(), date.getDate(), hour] as const;
+  return (knowsOffsets(timeZone) ? new TZDate(...shown, timeZone) : new Date(...shown)).getTime();
+}
 
 export const shiftDay = (day: Day, days: number): Day => dayOf(addDays(dateOf(day), days));
 

@@ -1,13 +1,6 @@
-import { TZDate } from '@date-fns/tz';
 import { z } from 'zod';
 import { instantSchema } from '../documents/collection';
-import { dateOf, type Day, daySchema } from './days';
-
-/** The moment at which a zone's clocks show an hour of a day. */
-export function momentIn(timeZone: string, day: Day, hour: number): number {
-  const date = dateOf(day);
-  return new TZDate(date.getFullYear(), date.getMonth(), date.getDate(), hour, timeZone).getTime();
-}
+import { type Day, daySchema } from './days';
 
 /** The day or week of a quota, fixed in the time zone in which it was first used. */
 export const periodSchema = z.object({ startsOn: daySchema, endsAt: instantSchema });

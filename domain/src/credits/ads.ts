@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { dayIn, shiftDay } from '../calendar/days';
-import { momentIn, stillRuns } from '../calendar/period';
+import { dayIn, momentIn, shiftDay } from '../calendar/days';
+import { stillRuns } from '../calendar/period';
 import { defineCollection, idSchema, instantSchema, ownedFields } from '../documents/collection';
 import { defineCall } from '../documents/contract';
 import { LIMITS } from '../limits';

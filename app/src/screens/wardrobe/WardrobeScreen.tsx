@@ -33,7 +33,7 @@ export function WardrobeScreen() {
   };
   const actions = (
     <>
-      <BatchButton />{' '}
+      <BatchButton />
       <IconButton
         icon={Plus}
         kind="filled"

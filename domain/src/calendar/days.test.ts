@@ -17,13 +17,14 @@ test.each([
   expect(dayIn(zone, Date.parse(moment))).toBe(day);
 });
 
+// The library caches its formatter for each zone, so no other test may use this one.
 test('a phone whose engine knows no offsets goes by its own clock', () => {
-  vi.stubEnv('TZ', 'Asia/Tokyo');
+  vi.stubEnv('TZ', 'Asia/Dili');
   vi.spyOn(Intl, 'DateTimeFormat').mockImplementation(function () {
     throw new RangeError('Invalid timeZoneName');
   });
-  expect(dayIn('Asia/Tokyo', Date.parse('2027-01-07T15:00:00Z'))).toBe('2027-01-08');
-  expect(momentIn('Asia/Tokyo', '2027-01-07', 23)).toBe(Date.parse('2027-01-07T14:00:00Z'));
+  expect(dayIn('Asia/Dili', Date.parse('2027-01-07T15:00:00Z'))).toBe('2027-01-08');
+  expect(momentIn('Asia/Dili', '2027-01-07', 23)).toBe(Date.parse('2027-01-07T14:00:00Z'));
 });
 
 // Santiago's clocks change at midnight, so one of its days has no 00:00.

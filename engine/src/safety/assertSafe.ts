@@ -11,8 +11,13 @@ export async function assertSafe(picture: Picture): Promise<void> {
     .resize(MOBILENET_SIDE, MOBILENET_SIDE, { fit: 'fill' })
     .raw()
     .toBuffer();
+  const [scores] = await runMobilenet(rgb, ['classes']);
+  judgeScores(scores);
+}
+
+export function judgeScores([, hentai, , porn]: Iterable<number>): void {
   // The network's fifth class, "sexy", fires on the close-fitting clothes that we ask people to wear.
-  const [[, hentai, , porn]] = await runMobilenet(rgb, ['classes']);
+
   if (hentai + porn > EXPLICIT_ABOVE) {
     throw new Refusal('unsafe_picture', 'The picture looks explicit, so it cannot be used.');
   }

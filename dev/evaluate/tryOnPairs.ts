@@ -1,6 +1,5 @@
 import { join, parse } from 'node:path';
 import { categorySchema } from '@hemline/domain';
-
 import { range, shuffler } from 'd3-array';
 import { randomLcg } from 'd3-random';
 import { z } from 'zod';

@@ -8,7 +8,6 @@ import { putOn } from './outfit';
 import { canvasOver, layPatch } from './paint/canvas';
 import { layDown, SHADOW_CM } from './paint/composite';
 import { fabricOf } from './paint/fabric';
-
 import { coverageOf, drawPanel } from './paint/layer';
 import { surroundingsOf } from './paint/surroundings';
 import type { Piece, Render } from './request';

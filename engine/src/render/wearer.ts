@@ -1,5 +1,4 @@
 import type { PersonReading } from '../person/reading';
-
 import type { Mask } from '../raster';
 import { modelBody, type Body } from './body/body';
 import { readLight, type Light } from './light';

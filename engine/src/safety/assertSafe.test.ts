@@ -1,6 +1,5 @@
 import { drawFigure } from '@hemline/dev/samples/figure';
 import { expect, test } from 'vitest';
-
 import { decodePicture } from '../raster';
 import { assertSafe, judgeScores } from './assertSafe';
 

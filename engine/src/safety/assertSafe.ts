@@ -17,7 +17,6 @@ export async function assertSafe(picture: Picture): Promise<void> {
 
 export function judgeScores([, hentai, , porn]: Iterable<number>): void {
   // The network's fifth class, "sexy", fires on the close-fitting clothes that we ask people to wear.
-
   if (hentai + porn > EXPLICIT_ABOVE) {
     throw new Refusal('unsafe_picture', 'The picture looks explicit, so it cannot be used.');
   }

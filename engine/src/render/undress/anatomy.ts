@@ -1,5 +1,4 @@
 // The few landmarks that tell skin from plastic, as light caught (+) or lost (−).
-
 const bump = (value: number, centre: number, spread: number) =>
   Math.exp(-(((value - centre) / spread) ** 2));
 

@@ -5,7 +5,6 @@ import { blankField, type Field, type Size } from '../../raster';
 import type { Body } from '../body/body';
 import type { Limb } from '../body/limbs';
 import { ARMPIT_SHARE, middleAt } from '../body/trunk';
-
 import { meshOver } from '../mesh';
 import { rasterise } from '../rasterise';
 import { armRelief, chestRelief, legRelief, type LimbRelief } from './anatomy';

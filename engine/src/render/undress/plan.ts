@@ -1,7 +1,6 @@
 import { greatest, max } from 'd3-array';
 import { evenSteps, mix } from '../../geometry';
 import { INSIDE, valueAt, type Mask } from '../../raster';
-
 import { middleAt } from '../body/trunk';
 import type { Draped } from '../drape/draped';
 import type { Worn } from '../outfit';

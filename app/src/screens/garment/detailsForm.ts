@@ -1,4 +1,11 @@
-import { type Garment, GARMENT_LIMITS, garmentDetailsSchema, OCCASIONS } from '@hemline/domain';
+import {
+  type Garment,
+  GARMENT_LIMITS,
+  garmentDetailsSchema,
+  isSubtypeOf,
+  OCCASIONS,
+  SUBTYPES,
+} from '@hemline/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -21,15 +28,23 @@ const formSchema = garmentDetailsSchema
     /** Typed but not yet added. Saving adds it. */
     typedOccasion: z.string(),
   })
-  .transform(({ typedOccasion, ...details }) => ({
+  .transform(({ typedOccasion, subtype, ...details }) => ({
     ...details,
+    subtype: isSubtypeOf(details.category, subtype) ? subtype : SUBTYPES[details.category][0],
     occasions: withOccasion(details.occasions, typedOccasion),
   }));
 
+/** Untouched fields follow the garment, which a redone cut-out can turn into another piece. */
 export function useDetailsForm(garment: Garment) {
+  const values: z.input<typeof formSchema> = {
+    ...garment,
+    brand: garment.brand ?? '',
+    typedOccasion: '',
+  };
   return useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { ...garment, brand: garment.brand ?? '', typedOccasion: '' },
+    values,
+    resetOptions: { keepDirtyValues: true },
   });
 }
 

@@ -35,6 +35,30 @@ test('every detail can be edited', async () => {
   expect(await screen.findByText('Wool')).toBeOnTheScreen();
 });
 
+test('the form follows a cut-out that becomes another piece, and keeps what was typed', async () => {
+  const id = await openGarment();
+  await press('garment-edit');
+  await fill('garment-brand', 'Arket');
+  await press('garment-kind');
+  await press('garment-subtype-jumper');
+  await press('garment-kind-done');
+  await press('garment-colour-1e2a4a');
+  await press('chart-add');
+  await fill('chart-1-size', 'M');
+  await fill('chart-1-waist', '80');
+  const trousers = { name: 'Grey trousers', category: 'bottom', subtype: 'trousers' };
+  server.put(garments, { ...server.get(garments, id), ...trousers, updatedAt: Date.now() });
+  await screen.findByDisplayValue('Grey trousers');
+  await press('garment-save');
+
+  expect(server.get(garments, id)).toMatchObject({
+    ...trousers,
+    brand: 'Arket',
+    colours: [],
+    sizeChart: [{ size: 'M', waistCm: 80 }],
+  });
+});
+
 test('a garment needs a name', async () => {
   const id = await openGarment();
   await press('garment-edit');

@@ -1,8 +1,7 @@
-import { GARMENT_LIMITS } from '@hemline/domain';
+import { colourWordOf, GARMENT_LIMITS } from '@hemline/domain';
 import { formatHex } from 'culori';
 import { cross, groups, least, sum } from 'd3-array';
 import { distance } from '../../geometry';
-import { colourName } from './colourNames';
 import { tintOf, type Shade } from './shades';
 
 /** How far apart two shades can be and still be one dye in different light. */
@@ -38,7 +37,7 @@ const hexOf = ({ l, a, b }: Shade) => formatHex({ mode: 'oklab', l, a, b });
 export function coloursOf(shades: Shade[]): { hex: string; share: number }[] {
   const cellOf = ({ l, a, b }: Shade) => [l / 0.12, a / 0.035, b / 0.035].map(Math.round).join();
   const dyes = mergeDyes(blendBy(shades, cellOf).slice(0, MAX_GROUPS));
-  return blendBy(dyes, dye => colourName(hexOf(dye)))
+  return blendBy(dyes, dye => colourWordOf(hexOf(dye)))
     .filter(({ share }, rank) => rank === 0 || share >= MIN_SHARE)
     .slice(0, GARMENT_LIMITS.colours)
     .map(dye => ({ hex: hexOf(dye), share: dye.share }));

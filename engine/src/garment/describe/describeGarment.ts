@@ -1,6 +1,11 @@
-import type { Category, Occasion, Season, Subtype } from '@hemline/domain';
+import {
+  type Category,
+  colourWordOf,
+  type Occasion,
+  type Season,
+  type Subtype,
+} from '@hemline/domain';
 import type { Picture } from '../../raster';
-import { colourName } from './colourNames';
 import { coloursOf } from './colours';
 import { embeddingOf } from './embedding';
 import { recognise, type Hints } from './recognise';
@@ -27,7 +32,7 @@ const NAMED_SHARE = 0.38;
 
 function nameOf(colours: ReturnType<typeof coloursOf>, pattern: Pattern, noun: string): string {
   const named = colours.filter(({ share }, rank) => rank === 0 || share >= NAMED_SHARE);
-  const colour = named.map(({ hex }) => colourName(hex)).join(' and ');
+  const colour = named.map(({ hex }) => colourWordOf(hex)).join(' and ');
   const name = pattern === 'plain' ? `${colour} ${noun}` : `${colour} ${pattern} ${noun}`;
   return name.charAt(0).toUpperCase() + name.slice(1);
 }

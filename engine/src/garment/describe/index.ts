@@ -1,4 +1,3 @@
-export { colourName } from './colourNames';
 export { describeGarment, type GarmentDescription } from './describeGarment';
 export { similarity, strictEmbedding } from './embedding';
 export type { Hints } from './recognise';

@@ -21,11 +21,9 @@ body,
 
   /* The body is the phone, and its transform keeps fixed layers such as dialogs inside it. */
   body {
-    box-sizing: border-box;
     width: 390px;
     height: min(844px, 100vh - 48px);
-    padding: 14px 0 8px;
-    border-radius: 44px;
+    border-radius: 28px;
     transform: translateZ(0);
     box-shadow:
       0 0 0 10px #0c0c0d,

@@ -20,6 +20,8 @@ export function Button(props: Props) {
   const colours = useColours();
   const tone = destructive ? 'danger' : 'ink';
   const content = kind === 'filled' ? 'onInk' : tone;
+  // A share of a row has no room for both the spinner and the label.
+  const labelled = !(busy && fill);
 
   return (
     <Tappable
@@ -36,9 +38,11 @@ export function Button(props: Props) {
     >
       {busy && <ActivityIndicator aria-hidden color={colours[content]} />}
       {icon && !busy && <Icon glyph={icon} size={compact ? 18 : 20} colour={content} />}
-      <Text preset={compact ? 'label' : 'action'} colour={content} centred style={styles.label}>
-        {control.label}
-      </Text>
+      {labelled && (
+        <Text preset={compact ? 'label' : 'action'} colour={content} centred style={styles.label}>
+          {control.label}
+        </Text>
+      )}
     </Tappable>
   );
 }

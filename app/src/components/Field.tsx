@@ -113,7 +113,12 @@ const useStyles = themedStyles(colours => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  cell: { minHeight: size.touch, paddingHorizontal: 0, textAlign: 'center' },
+  cell: {
+    minHeight: size.touch,
+    paddingHorizontal: 0,
+    fontSize: type.small.fontSize,
+    textAlign: 'center',
+  },
   lines: {
     minHeight: 2 * size.field,
     maxHeight: 4 * size.field,

@@ -10,6 +10,7 @@ export * from './drawings/Figure';
 export * from './drawings/HungPiece';
 export * from './drawings/Mark';
 export * from './drawings/Stitches';
+export * from './drawings/useDrawingSide';
 export * from './Field';
 export * from './Footnote';
 export * from './FormField';

@@ -60,7 +60,9 @@ function Side({ look }: { look: TryOn }) {
         <FailureNotice error={picture.error} testID="compare-error" />
       </Tappable>
       <Stack style={styles.facts}>
-        <Text preset="label">{look.pieces.map(({ name }) => name).join(', ')}</Text>
+        <Text preset="label" numberOfLines={1}>
+          {look.pieces.map(({ name }) => name).join(', ')}
+        </Text>
         <Text preset="small" colour="muted" testID="compare-facts">
           {[size && t('size', { size }), fit && t(`size:fit.${fit}`)].filter(Boolean).join(' · ')}
         </Text>

@@ -1,5 +1,5 @@
 import Svg, { G, Path } from 'react-native-svg';
-import { Stitches } from '@/components';
+import { Stitches, useDrawingSide } from '@/components';
 import { useColours } from '@/theme';
 
 const TROUSERS = 'M104,72 H160 L168,188 H141 L132,110 L123,188 H96 Z M104,81 H160 M132,81 V98';
@@ -11,8 +11,9 @@ const SHOE = `M26,148 Q36,155,45,145 L60,160 Q82,163,83,173 V178 H24 Z M24,172 H
 /** A tee, trousers and a shoe, laid flat. */
 export function OutfitDrawing({ side = 200 }: { side?: number }) {
   const { ink, track } = useColours();
+  const fitted = useDrawingSide(side);
   return (
-    <Svg aria-hidden width={side} height={side} viewBox="-4 0 200 200">
+    <Svg aria-hidden width={fitted} height={fitted} viewBox="-4 0 200 200">
       <G fill={track} stroke={ink} strokeWidth={2} strokeLinecap="round" strokeLinejoin="round">
         <Path d={TROUSERS} />
         <Path d={TEE} />

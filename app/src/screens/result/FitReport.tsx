@@ -24,7 +24,7 @@ export function FitReport({ tryOn, result }: { tryOn: TryOn; result: TryOnResult
             {[name, ...caveats].filter(Boolean).join(' · ')}
           </Text>
         </Stack>
-        <EaseRow ease={drawn.ease} />
+        <EaseRow drawn ease={drawn.ease} />
         <Hem {...drawn.hem} />
       </Panel>
     );

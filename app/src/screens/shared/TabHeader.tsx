@@ -9,8 +9,15 @@ import { useSession } from '@/queries/session';
 import { useOnline } from '@/services/connection';
 import { margin, space } from '@/theme';
 
+interface Props {
+  title: string;
+  trailing?: ReactNode;
+  /** The tab has its own notice for when it is offline. */
+  explainsOffline?: boolean;
+}
+
 /** A tab's header: the way to Profile, and a word when the tab shows only what was cached. */
-export function TabHeader({ title, trailing }: { title: string; trailing?: ReactNode }) {
+export function TabHeader({ title, trailing, explainsOffline }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
@@ -30,7 +37,7 @@ export function TabHeader({ title, trailing }: { title: string; trailing?: React
           />
         }
       />
-      {!online && (
+      {!online && !explainsOffline && (
         <View style={styles.notice}>
           <Notice icon={WifiOff} message={t('offline')} testID="offline-notice" />
         </View>

@@ -3,8 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Row, Stack, Text } from '@/components';
 import { useLengths } from '../shared/useLengths';
 
+const AMPLE_CM = 10;
+
+interface Props {
+  ease: Girths;
+  /** Partly measured from pictures, so ample room is rounded. */
+  drawn?: boolean;
+}
+
 /** How much room there is at the chest, waist and hips, in words. */
-export function EaseRow({ ease }: { ease: Girths }) {
+export function EaseRow({ ease, drawn }: Props) {
   const { t } = useTranslation('size');
   const { formatLength } = useLengths();
   const girths = girthsOf(ease);
@@ -15,7 +23,7 @@ export function EaseRow({ ease }: { ease: Girths }) {
       {girths.map(({ girth, cm }) => {
         const tight = cm < 0;
         const feel = t(`ease.${tight ? 'tight' : fitForEase(cm)}`);
-        const length = formatLength(Math.abs(cm));
+        const length = formatLength(drawn && cm >= AMPLE_CM ? Math.round(cm) : Math.abs(cm));
         return (
           <Stack key={girth} accessible fill testID={`ease-${girth.replace('Cm', '')}`}>
             <Text preset="label" colour={tight ? 'danger' : 'ink'}>

@@ -1,7 +1,7 @@
 import type { StylistMessage } from '@hemline/domain';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Stack, useLayoutSize } from '@/components';
 import { useAskStylist, type useUnansweredQuestion } from '@/queries/stylist';
 import { margin, space } from '@/theme';
@@ -26,10 +26,14 @@ export function Conversation({ messages, unanswered }: Props) {
   }, [askedId]);
 
   // An answer that is taller than the screen is read from its start.
-  const showStart = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
-    const offset = Math.max(0, layout.height - room.height);
-    if (room.height > 0) list.current?.scrollToOffset({ offset, animated: false });
-  };
+  const [answer, onAnswerLayout] = useLayoutSize();
+  const measured = room.height > 0;
+  const showStart = useEffectEvent((height: number) =>
+    list.current?.scrollToOffset({ offset: Math.max(0, height - room.height), animated: false }),
+  );
+  useEffect(() => {
+    if (measured) showStart(answer.height);
+  }, [answer, measured]);
 
   const waiting = unanswered && (
     <Stack gap="md" aria-live="polite" style={styles.message}>
@@ -58,7 +62,10 @@ export function Conversation({ messages, unanswered }: Props) {
       keyboardDismissMode="on-drag"
       ListHeaderComponent={waiting}
       renderItem={({ item, index }) => (
-        <View style={styles.message} onLayout={index === 0 && !unanswered ? showStart : undefined}>
+        <View
+          style={styles.message}
+          onLayout={index === 0 && !unanswered ? onAnswerLayout : undefined}
+        >
           <Message message={item} />
         </View>
       )}

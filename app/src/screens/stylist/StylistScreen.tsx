@@ -53,7 +53,13 @@ export function StylistScreen() {
       testID="stylist-screen"
       layout="fill"
       inTab
-      header={<TabHeader title={t('title')} trailing={messages.length > 0 && <ClearButton />} />}
+      header={
+        <TabHeader
+          title={t('title')}
+          trailing={messages.length > 0 && <ClearButton />}
+          explainsOffline
+        />
+      }
     >
       <KeyboardRoom>
         {chat()}

@@ -2,14 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import { useTranslation } from 'react-i18next';
 import Svg from 'react-native-svg';
-import { Button, HungPiece, Row, StateView, Stitches } from '@/components';
+import { Button, HungPiece, Row, StateView, Stitches, useDrawingSide } from '@/components';
 import { OTHER_WAYS } from './AddGarmentSheet';
 
 export function EmptyWardrobe({ onPhoto }: { onPhoto: () => void }) {
   const { t } = useTranslation('wardrobe');
   const navigation = useNavigation();
+  const side = useDrawingSide(200);
   const shirt = (
-    <Svg aria-hidden width={200} height={200} viewBox="-100 0 200 200">
+    <Svg aria-hidden width={side} height={side} viewBox="-100 0 200 200">
       <HungPiece piece="shirt" fill="track" />
       <Stitches d="M-38,178 Q0,184,38,178" />
     </Svg>

@@ -22,6 +22,9 @@ export type Mesh = Vertex[][];
 /** What hides a panel. A number means the head, and the arms from that share of their length on. */
 export type Behind = 'nothing' | 'head' | number | 'person';
 
+/** The share of the arm that the hand counts as. */
+export const HANDS = 1.1;
+
 /** One piece of cloth. */
 export interface Panel {
   part: Part;

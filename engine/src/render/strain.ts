@@ -5,7 +5,7 @@ import type { Panel, Vertex } from './mesh';
 /** Cloth pulled this many times further one way than the other no longer looks like itself. */
 const MOST_UNEVEN = 2.1;
 
-/** The share of the drawn cloth that is smeared or turned over. */
+/** The share of the drawn cloth that is smeared. */
 export function strainedShare(panels: Panel[], parts: Mask): number {
   let [strained, all] = [0, 0];
   for (const { mesh, part } of panels) {
@@ -23,12 +23,12 @@ export function strainedShare(panels: Panel[], parts: Mask): number {
   return all > 0 ? strained / all : 1;
 }
 
-/** The greatest stretch of a triangle over its least; infinite where it is mirrored. */
+/** The greatest stretch of a triangle over its least. */
 function unevenness(a: Vertex, b: Vertex, c: Vertex): number {
   const slope = (axis: 'x' | 'y', over: 'u' | 'v') =>
     (b[axis] - a[axis]) * (c[over] - a[over]) - (c[axis] - a[axis]) * (b[over] - a[over]);
   const [xu, xv, yu, yv] = [slope('x', 'v'), -slope('x', 'u'), slope('y', 'v'), -slope('y', 'u')];
   const turned = Math.hypot(xu + yv, yu - xv);
   const mirrored = Math.hypot(xu - yv, yu + xv);
-  return (turned + mirrored) / Math.max(0, turned - mirrored);
+  return (turned + mirrored) / Math.abs(turned - mirrored);
 }

@@ -7,7 +7,7 @@ import { readFigure } from '../../person/readPerson';
 import { stanceFailures } from '../../pose/checks/stance';
 import { findHeadlessFigure, findPeople } from '../../pose/findPeople';
 import type { Figure } from '../../pose/locate';
-import { boundsOf, colourGap, meanColour, type Picture } from '../../raster';
+import { boundsOf, colourGap, hueGap, meanColour, type Picture } from '../../raster';
 import { completeFromLegs } from './legsOnly';
 import { piecesOf } from './pieces';
 import { pixelsOf } from './swatch';
@@ -60,6 +60,12 @@ function isFlesh({ photo, regions, matte }: PersonReading): boolean {
   const alike = mean(range(0, cloth.length, 20), i =>
     Number(colourGap(meanColour(photo, [cloth[i]]), [red, green, blue]) < 30),
   );
+  // Tan cloth passes for skin, so with no hair in sight the two must differ in hue.
+  const hair = pixelsOf(regions, [Region.hair]);
+  const hasHair =
+    hair.length > 0.01 * cloth.length &&
+    colourGap(meanColour(photo, hair), meanColour(photo, cloth)) > 60;
+  if (!hasHair && hueGap([red, green, blue], meanColour(photo, cloth)) < 0.03) return false;
   return (
     skin.length > 0.012 * cloth.length && red > green + 8 && red > blue + 12 && (alike ?? 1) < 0.4
   );

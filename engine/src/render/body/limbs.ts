@@ -43,7 +43,7 @@ export function fitArm(
   { chestCm }: BodyMeasures,
   side: Side,
 ): Limb {
-  const build = clamp(chestCm / 95, 0.6, 1.45);
+  const build = 0.92 * clamp(chestCm / 95, 0.6, 1.45) ** 0.75;
   const radius = (share: number) => ARM_RADIUS(share) * mix(build, 1, share / 2) * pixelsPerCm;
   // The joint is found near the top of the deltoid, where the arm has not reached its full width.
   const root = between(pose.shoulder[side], pose.elbow[side], 0.07);
@@ -117,7 +117,7 @@ function sight(regions: Mask, centre: Point, outward: Point, radius: number): Si
     const bulk = (outer + inner) / 2;
     // Hair or a strap across a bare limb.
     if (bulk < 0.6) return null;
-    const thickness = clamp(bulk - cloth, 0.7, bare ? 1.4 : 1.04);
+    const thickness = clamp(bulk - cloth, 0.7, bare ? 1.5 : 1);
     return { shift: (outer - inner) / 2, thickness, bulk };
   }
   const seen = outer ?? inner;

@@ -78,6 +78,10 @@ export function drapeTrousers(
     const { outer, inner } = shape.cuffs[side];
     const slant =
       hem < levels.knee ? clamp((inner.y - outer.y) * trueScale * 0.7, 0, 5 * pixelsPerCm) : 0;
+    const seam = {
+      outer: { x: pattern.seams[side](shape.crotch.y), y: shape.crotch.y },
+      inner: shape.crotch,
+    };
     return sewTube({
       side,
       parts,
@@ -85,10 +89,9 @@ export function drapeTrousers(
       limb,
       pixelsPerCm,
       behind: armsFrom,
-      seam: {
-        outer: { x: pattern.seams[side](shape.crotch.y), y: shape.crotch.y },
-        inner: shape.crotch,
-      },
+      cutFrom: side,
+      seam,
+      sewnTo: seam,
       cuff: shape.cuffs[side],
       lead: [],
       reach: {

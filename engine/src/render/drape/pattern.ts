@@ -11,7 +11,7 @@ import {
   middleOf,
   OUTWARD,
 } from '../../geometry';
-import { pairOf, respace, rolling, smoothPath } from '../../geometry';
+import { mix, spanOf, pairOf, respace, rolling, smoothPath } from '../../geometry';
 import type { Curve, Pair, Path, Point } from '../../geometry';
 import { valueAt, type Mask } from '../../raster';
 import { middleAt } from '../body/trunk';
@@ -43,8 +43,21 @@ export function readPattern({ shape, parts, worn }: Clothing): Pattern {
       let x = side === 'left' ? 0 : parts.width - 1;
       const wanted = (part: number) =>
         shape.kind === 'torso' ? part === Part.body : part !== Part.none;
-      while (x >= 0 && x < parts.width && !wanted(valueAt(parts, x, y))) x -= OUTWARD[side];
-      return x >= 0 && x < parts.width ? x : start.x;
+      // A ribbon or belt that hangs beside the garment is too narrow to pass for its edge.
+      const isEdge = () =>
+        [0, 0.06, 0.12, 0.18, 0.24].every(depth =>
+          wanted(valueAt(parts, x - OUTWARD[side] * depth * spanOf(starts), y)),
+        );
+      while (x >= 0 && x < parts.width && !isEdge()) x -= OUTWARD[side] * 2;
+      const straight = mix(
+        start.x,
+        end.x,
+        shape.kind === 'trousers' ? 0 : (y - start.y) / Math.max(8, end.y - start.y),
+      );
+      if (x < 0 || x >= parts.width) return straight;
+      const underSleeve =
+        valueAt(parts, straight, y) !== Part.none && OUTWARD[side] * (straight - x) > 0;
+      return underSleeve ? mix(x, straight, 0.7) : x;
     });
     // Under the arm, a stray piece of sleeve would pass for a sudden widening.
     const lean = (rows[1] - rows[0]) * 0.25;
@@ -117,7 +130,7 @@ export function traceEdges(
     const arc = avoided > split ? turned.slice(0, split) : turned.slice(split).reverse();
     const traced = [from, ...arc.slice(2, -2), to];
     const wanders = lengthOf(traced) > 1.9 * distance(from, to);
-    return smoothPath(respace(wanders ? [from, to] : traced, 25), 2);
+    return smoothPath(respace(wanders ? [from, to] : traced, 25), 3);
   };
   return {
     outer: trace(seam.outer, cuff.outer, seam.inner),

@@ -1,17 +1,16 @@
 import type { SizeToDraw } from '@hemline/domain';
-import { mean } from 'd3-array';
 import { Part, type GarmentReading, type TorsoShape } from '../../garment/reading';
-import { clamp, curveThrough, distance, evenSteps, lengthOf, mix, pairOf } from '../../geometry';
-import { SIDES, splineThrough, type Curve } from '../../geometry';
+import { clamp, curveThrough, evenSteps, mix, pairOf } from '../../geometry';
+import { SIDES, splineThrough, type Curve, type Side } from '../../geometry';
 import type { Body } from '../body/body';
 import { shareAtLevel } from '../body/limbs';
 import { ARMPIT_SHARE, type Flanks } from '../body/trunk';
-import type { Panel } from '../mesh';
+import { HANDS, type Panel } from '../mesh';
 import { cutToSize, type Cut } from './cut';
 import type { Draped } from './draped';
 import { readPattern, type Pattern } from './pattern';
 import { spaceRows } from './rows';
-import { ARM_LENGTH } from './scale';
+import { sleeveReach, sleeveSources } from './sleeves';
 import { fallOutline, pinRows, sewTrunk, stretchOf, type Trunk } from './trunk';
 import { sewTube } from './tube';
 import { pinYoke } from './yoke';
@@ -55,24 +54,28 @@ export function drapeTop(
   const front = sewTrunk(trunk, body, { cutout, warp, edges, end: cutout.height + 2, armsFrom });
   const panels = yoke.standsUp ? [liningOf(front, pattern.top), front] : [front];
 
+  const armholeOf = (side: Side) => ({ outer: shape.shoulder[side], inner: shape.armpit[side] });
   const stretch = stretchOf(trunk, pattern.seamTop, pattern.hem);
   const { cuffs } = shape;
+  const sources = sleeveSources(garment);
   for (const side of SIDES) {
     if (!cuffs) break;
-
+    const cutFrom = sources[side];
     panels.push(
       sewTube({
         side,
+        cutFrom,
         parts,
         warp,
         limb: body.arms[side],
         pixelsPerCm,
-        seam: { outer: shape.shoulder[side], inner: shape.armpit[side] },
-        cuff: cuffs[side],
+        sewnTo: armholeOf(side),
+        seam: armholeOf(cutFrom),
+        cuff: cuffs[cutFrom],
         lead: yoke.leads[side],
         reach: { outer: [0, sleeves], inner: [armholes[side], sleeves] },
         widthScale: cut.cmPerPixel * pixelsPerCm * cut.grade * clamp(stretch, 0.68, 0.95),
-        behind: 'head',
+        behind: HANDS,
       }),
     );
   }
@@ -107,21 +110,4 @@ function placeRows(
     [pattern.hem, 0],
   ]);
   return row => free(row) + easing(row);
-}
-
-/** The share of the arm that the sleeves cover. */
-function sleeveReach({ neck, shoulder, cuffs }: TorsoShape, cut: Cut, body: Body): number {
-  if (!cuffs) return 0;
-  const fromNape = (side: 'left' | 'right') =>
-    distance(neck.left, neck.right) / 2 +
-    distance(neck[side], shoulder[side]) +
-    distance(shoulder[side], cuffs[side].outer);
-  const { left, right } = body.shoulders;
-  const toArmCm =
-    (distance(left[0], right[0]) + lengthOf(left) + lengthOf(right)) / 2 / body.pixelsPerCm;
-  const sleeveCm = (mean(SIDES, fromNape) ?? 0) * cut.cmPerPixel;
-  const share = (sleeveCm - toArmCm) / (ARM_LENGTH * body.heightCm);
-  // A sleeve this long is meant to reach the wrist, and any more bunches there.
-  const intended = share > 0.78 ? 1.03 : Math.max(share, 0.06);
-  return Math.min(1.08, intended * cut.grade);
 }

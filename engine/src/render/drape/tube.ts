@@ -13,9 +13,12 @@ import { CLOTH_CM } from './trunk';
 export interface Tube {
   side: Side;
   parts: Mask;
-  /** Where it is sewn to the trunk, and where it ends, in the cut-out. */
+  /** Its cloth in the cut-out: which side that is on, and where it starts and ends. */
+  cutFrom: Side;
   seam: Cuff;
   cuff: Cuff;
+  /** Where on the trunk it goes. */
+  sewnTo: Cuff;
   /** The trunk's warp, which places the seam. */
   warp: Warp;
   limb: Limb;
@@ -32,11 +35,13 @@ export interface Tube {
 /** The inner edge faces the trunk or the other leg, which shades it. */
 const INNER_SHADE = 0.14;
 
+export const LIMB_PART = { left: Part.leftLimb, right: Part.rightLimb };
+
 const STEPS = evenSteps(0, 1, 61);
 
 export function sewTube(tube: Tube): Panel {
-  const { side, seam, cuff, reach, warp, pixelsPerCm } = tube;
-  const part = side === 'left' ? Part.leftLimb : Part.rightLimb;
+  const { side, seam, cuff, sewnTo, reach, warp, pixelsPerCm } = tube;
+  const part = LIMB_PART[tube.cutFrom];
   const flat = traceEdges(tube.parts, part, seam, cuff);
   const widthAt = (along: number) =>
     distanceToPath(pointAt(flat.inner, along), flat.outer) * tube.widthScale;
@@ -48,7 +53,7 @@ export function sewTube(tube: Tube): Panel {
   const rows = [-0.4 / lengthCm, ...STEPS, 1 + 4 / lengthCm];
   const mesh = meshOver(rows, [-0.2, ...evenSteps(0, 1, 13), 1.2], (along, inward) => {
     const [from, to] = [pointAt(outer, along), pointAt(inner, along)];
-    const onSeam = warp(between(seam.outer, seam.inner, inward));
+    const onSeam = warp(between(sewnTo.outer, sewnTo.inner, inward));
     const bow = subtract(onSeam, between(outer[0], inner[0], inward));
     const source = between(pointAt(flat.outer, along), pointAt(flat.inner, along), inward);
     const across = OUTWARD[side] * clamp(1 - 2 * inward, -1, 1);
@@ -61,7 +66,10 @@ export function sewTube(tube: Tube): Panel {
       v: source.y,
       // At the seam it turns from the light as the trunk beside it does.
       across: mix(OUTWARD[side] * (tube.lead.length > 0 ? 0.7 : 1 - inward), across, free),
-      inset: along > 1 ? -pixelsPerCm * 9 : Math.min(inward, 1 - inward) * distance(from, to),
+      inset: Math.min(
+        Math.min(inward, 1 - inward) * distance(from, to),
+        ((1 - along) * lengthCm - 1) * pixelsPerCm,
+      ),
       relief:
         free *
         (jointCreases(across, mix(...reach.outer, along), 3 * OUTWARD[side]) -
@@ -89,7 +97,7 @@ function hangEdge(tube: Tube, edge: keyof Cuff, widthAt: (along: number) => numb
     respace(restsOnShoulder ? [...tube.lead, ...hung] : hung, STEPS.length),
     1,
   );
-  const toSeam = subtract(tube.warp(tube.seam[edge]), path[0]);
+  const toSeam = subtract(tube.warp(tube.sewnTo[edge]), path[0]);
   // However short it is, its end goes round the limb.
   const eased = Math.min(1.3, (24 * pixelsPerCm) / lengthOf(path));
   return path.map((point, i) => add(point, scale(toSeam, smoothstep(eased, 0, STEPS[i]))));

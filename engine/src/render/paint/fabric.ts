@@ -1,5 +1,5 @@
 import type { GarmentReading, Part } from '../../garment/reading';
-import { resizePicture, type Mask, type Picture } from '../../raster';
+import { alphaOf, resizePicture, washOf, type Mask, type Picture, type Wash } from '../../raster';
 
 /** A garment's cloth, reduced to about the size it is drawn at so that fine patterns don't shimmer. */
 export interface Fabric {
@@ -7,6 +7,8 @@ export interface Fabric {
   /** Its pixels to each pixel of the cut-out. */
   scale: { x: number; y: number };
   parts: Mask;
+  /** The colour to darn a hole with. */
+  wash: Wash;
 }
 
 export async function fabricOf(
@@ -20,8 +22,10 @@ export async function fabricOf(
   }
   const reduce = (length: number) => Math.max(2, Math.round(length * Math.min(1, scale)));
   const size = { width: reduce(cutout.width), height: reduce(cutout.height) };
+  const picture = await resizePicture(shown, size);
   return {
-    picture: await resizePicture(shown, size),
+    picture,
+    wash: washOf(picture, alphaOf(picture), size.width / 50),
     scale: { x: size.width / cutout.width, y: size.height / cutout.height },
     parts,
   };

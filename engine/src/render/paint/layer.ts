@@ -1,6 +1,6 @@
 import { extent } from 'd3-array';
 import { Part } from '../../garment/reading';
-import { clamp } from '../../geometry';
+import { clamp, mix } from '../../geometry';
 import { blankMask, blankPicture, valueAt } from '../../raster';
 import type { Box, Mask, Picture, Size } from '../../raster';
 import { roundness, type Light } from '../light';
@@ -42,14 +42,22 @@ export function drawPanel(
   const picture = blankPicture(box);
   const casts = blankMask(box);
   const colour = new Float32Array(3);
+  const isLimb = panel.part === Part.leftLimb || panel.part === Part.rightLimb;
   const range = (light.white - light.black) / 255;
 
   rasterise(panel.mesh, frame, (pixel, { x, y, u, v, across, inset, relief, lift }) => {
     const part = valueAt(fabric.parts, u, v);
     const owned = part === panel.part ? 1 : clamp(inset + (part === Part.none ? 4 : 1), 0, 1);
     if (owned === 0) return;
-    const [column, row] = [(u + 0.5) * fabric.scale.x - 0.5, (v + 0.5) * fabric.scale.y - 0.5];
-    const alpha = 255 * owned * sampleColour(fabric.picture, column, row, colour);
+    const column = (u + 0.5) * fabric.scale.x - 0.5;
+    const row = (v + 0.5) * fabric.scale.y - 0.5;
+    const opacity = sampleColour(fabric.picture, column, row, colour);
+    // A gap inside a sleeve or leg is a fault of the cut-out.
+    const darned = isLimb ? clamp(inset - 0.5, 0, 1) : 0;
+    if (darned > opacity) {
+      for (let i = 0; i < 3; i++) colour[i] = mix(fabric.wash(column, row, i), colour[i], opacity);
+    }
+    const alpha = 255 * owned * Math.max(opacity, darned);
     if (alpha <= picture.data[pixel * 4 + 3]) return;
 
     const gain = roundness(light, across, ROUNDNESS) + relief;

@@ -1,7 +1,7 @@
 import { smoothstep } from '../../geometry';
 import { Region } from '../../person/reading';
 import { blankMask, blur, type Mask } from '../../raster';
-import type { Behind } from '../mesh';
+import { HANDS, type Behind } from '../mesh';
 import type { Undressed } from '../undress/undress';
 import type { Wearer } from '../wearer';
 import { SHADOW_CM, type Surroundings } from './composite';
@@ -35,7 +35,7 @@ function inFrontOf(wearer: Wearer, { arms, overhang }: Undressed, behind: Behind
     );
     if (arms.data[pixel] > 0 && typeof behind === 'number' && inFront[sideOf(pixel)]) {
       // Hands lie beyond the modelled arm, where its share is nought.
-      const along = figure.arms.along.data[pixel] || 1.1;
+      const along = figure.arms.along.data[pixel] || HANDS;
       hides = Math.max(hides, arms.data[pixel] * smoothstep(behind - 0.03, behind, along));
     }
     front.data[pixel] = hides;

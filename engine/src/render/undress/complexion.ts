@@ -1,8 +1,8 @@
 import { mean, median } from 'd3-array';
 import { between, curveThrough, evenSteps, mix, SIDES, type Point } from '../../geometry';
 import { Region } from '../../person/reading';
-import { faceColour } from '../../pose/face';
-import { valueAt } from '../../raster';
+import { faceColour, pixelsAround } from '../../pose/face';
+import { meanColour, valueAt } from '../../raster';
 import type { Body } from '../body/body';
 import { roundness, type Light } from '../light';
 import type { Stage } from '../stage';
@@ -25,7 +25,7 @@ const USUAL_TONE = [190, 145, 120];
 
 /** Learns from any bare arms and legs, and otherwise goes by the face. */
 export function readComplexion(stage: Stage, body: Body, light: Light): Complexion {
-  const face = faceColour(stage.photo, stage.pose) ?? USUAL_TONE;
+  const face = faceAndHands(stage);
   const sections = bareSections(stage, body)
     .map(colours => ({
       colours,
@@ -42,7 +42,7 @@ export function readComplexion(stage: Stage, body: Body, light: Light): Complexi
       ]),
     );
     return Float32Array.from(evenSteps(-1, 1, 2 * STEPS + 1), across => {
-      const usual = 1 + (roundness(light, across, 0.42) - 1) * SCATTER[channel];
+      const usual = 1 + (roundness(light, across, 0.55) - 1) * SCATTER[channel];
       return mix(usual, lit(across) * (1 - 0.08 * across ** 8), 0.8 * seen);
     });
   });
@@ -53,6 +53,18 @@ export function readComplexion(stage: Stage, body: Body, light: Light): Complexi
     shadeAt: (across, relief, channel) =>
       shades[channel][Math.round((across + 1) * STEPS)] + relief * SCATTER[channel],
   };
+}
+
+/** Cheeks are redder than limbs, and a beard or a brim darkens them, so the hands have a say. */
+function faceAndHands({ photo, pose, regions }: Stage): number[] {
+  const face = faceColour(photo, pose) ?? USUAL_TONE;
+  const hands = SIDES.flatMap(side =>
+    pixelsAround(photo, between(pose.wrist[side], pose.knuckles[side], 0.5), 2),
+  ).filter(pixel => regions.data[pixel] === Region.skin && resembles(photo.data, pixel * 4, face));
+  const [red, green, blue] = meanColour(photo, hands).map((value, i) =>
+    mix(face[i], value, hands.length / 110),
+  );
+  return [mix(red, green, 0.08), mix(green, red, 0.1), blue];
 }
 
 /** The colours across each stretch of bare limb, from left to right. */

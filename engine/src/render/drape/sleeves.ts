@@ -1,0 +1,36 @@
+import { max } from 'd3-array';
+import type { GarmentReading, TorsoShape } from '../../garment/reading';
+import { distance, lengthOf, pairOf, SIDES, type Pair, type Side } from '../../geometry';
+import type { Body } from '../body/body';
+import type { Cut } from './cut';
+import { ARM_LENGTH } from './scale';
+import { LIMB_PART } from './tube';
+
+/** The side that each sleeve is cut from. One that is folded, cropped or torn takes after the other. */
+export function sleeveSources({ parts }: GarmentReading<TorsoShape>): Pair<Side> {
+  const areas = pairOf(side => {
+    let area = 0;
+    for (let pixel = 0; pixel < parts.data.length; pixel += 13)
+      if (parts.data[pixel] === LIMB_PART[side]) area++;
+    return area;
+  });
+  const fuller = areas.left > areas.right ? 'left' : 'right';
+  return pairOf(side => (areas[side] < 0.7 * areas[fuller] ? fuller : side));
+}
+
+/** The share of the arm that the sleeves cover. */
+export function sleeveReach({ neck, shoulder, cuffs }: TorsoShape, cut: Cut, body: Body): number {
+  if (!cuffs) return 0;
+  const fromNape = (side: Side) =>
+    distance(neck.left, neck.right) / 2 +
+    distance(neck[side], shoulder[side]) +
+    distance(shoulder[side], cuffs[side].outer);
+  const { left, right } = body.shoulders;
+  const toArmCm =
+    (distance(left[0], right[0]) + lengthOf(left) + lengthOf(right)) / 2 / body.pixelsPerCm;
+  const sleeveCm = (max(SIDES, fromNape) ?? 0) * cut.cmPerPixel;
+  const share = (sleeveCm - toArmCm) / (ARM_LENGTH * body.heightCm);
+  // A sleeve this long is meant to reach the wrist, and any more bunches there.
+  const intended = share > 0.78 ? 1.03 : Math.max(share, 0.06);
+  return Math.min(1.08, intended * cut.grade);
+}

@@ -64,8 +64,8 @@ function isFlesh({ photo, regions, matte }: PersonReading): boolean {
   const hair = pixelsOf(regions, [Region.hair]);
   const hasHair =
     hair.length > 0.01 * cloth.length &&
-    colourGap(meanColour(photo, hair), meanColour(photo, cloth)) > 60;
-  if (!hasHair && hueGap([red, green, blue], meanColour(photo, cloth)) < 0.03) return false;
+    colourGap(meanColour(photo, hair), meanColour(photo, cloth)) > 90;
+  if (!hasHair && hueGap([red, green, blue], meanColour(photo, cloth)) < 0.06) return false;
   return (
     skin.length > 0.012 * cloth.length && red > green + 8 && red > blue + 12 && (alike ?? 1) < 0.4
   );

@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { tryOnFolder, tryOns, uploadDocumentId, uploadFolder, uploads } from '@hemline/domain';
+import {
+  profiles,
+  tryOnFolder,
+  tryOns,
+  uploadDocumentId,
+  uploadFolder,
+  uploads,
+} from '@hemline/domain';
 import { expect, test } from 'vitest';
 import { redeliver } from '../emulators';
 import {
@@ -25,6 +32,15 @@ async function plant(changes) {
   await admin.set(tryOns, tryOn);
   return tryOn;
 }
+
+test('a damaged document holds up no other', async () => {
+  const [damaged, sound] = [await newShopper(), await newShopper()];
+  await admin.update(profiles, damaged.profileId, { closing: true, credits: 'none' });
+  await admin.update(profiles, sound.profileId, { closing: true });
+  await admin.runSchedule('sweep');
+
+  expect(await admin.find(profiles, sound.profileId)).toBeNull();
+});
 
 test('an upload is deleted once it has expired, and not before', async () => {
   const { profileId, upload } = await newShopper();

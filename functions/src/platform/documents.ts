@@ -5,6 +5,7 @@ import {
   FieldValue,
   getFirestore,
   type Query,
+  type QueryDocumentSnapshot,
   type Transaction,
 } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
@@ -60,11 +61,21 @@ export async function findAll<Doc>(query: Query<Doc>, transaction?: Transaction)
 
 const PAGE_SIZE = 100;
 
+/** One damaged document must not hold up every account's chores. */
+function ifReadable<Doc>(snapshot: QueryDocumentSnapshot<Doc>): Doc[] {
+  try {
+    return [snapshot.data()];
+  } catch (error) {
+    logger.error(`Cannot read ${snapshot.ref.path}`, error);
+    return [];
+  }
+}
+
 /** Any number of matches, a page at a time. They may be changed or deleted on the way. */
 export async function* pagesOf<Doc>(query: Query<Doc>): AsyncGenerator<Doc[]> {
   for (let rest = query; ;) {
     const { docs } = await rest.limit(PAGE_SIZE).get();
-    yield docs.map(snapshot => snapshot.data());
+    yield docs.flatMap(ifReadable);
     if (docs.length < PAGE_SIZE) return;
     rest = query.startAfter(docs.at(-1));
   }

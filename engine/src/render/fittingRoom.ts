@@ -21,8 +21,8 @@ export async function openFittingRoom(
     width: Math.ceil((photo.width * height) / photo.height),
     height,
   });
-  await assertSafe(small);
-  const wearer = studyWearer(await readPerson(small), known);
+  const [person] = await Promise.all([readPerson(small), assertSafe(small)]);
+ const wearer = studyWearer(person, known);
   const hdPhoto = loadOnce(() => decodePicture(photoBytes, RENDER_SIDE.hd));
   return {
     async dress(pieces, quality) {

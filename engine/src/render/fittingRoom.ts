@@ -22,7 +22,7 @@ export async function openFittingRoom(
     height,
   });
   const [person] = await Promise.all([readPerson(small), assertSafe(small)]);
- const wearer = studyWearer(person, known);
+  const wearer = studyWearer(person, known);
   const hdPhoto = loadOnce(() => decodePicture(photoBytes, RENDER_SIDE.hd));
   return {
     async dress(pieces, quality) {

@@ -1,5 +1,4 @@
 // As much of the Firebase SDK as the app calls, backed by `server`.
-import { AUTH_ID } from './documents';
 import { internals, server } from './server';
 
 const { documentsOf, store, watchers, answers } = internals;
@@ -19,7 +18,7 @@ export const initializeAuth = () => ({
 
 async function signIn(_auth, email = null) {
   if (server.signInError) throw Object.assign(new Error(), { code: server.signInError });
-  server.user = { uid: AUTH_ID, email };
+  server.user = { uid: server.signInAuthId, email };
   return { user: server.user };
 }
 export const createUserWithEmailAndPassword = signIn;

@@ -1,3 +1,4 @@
+import { AUTH_ID } from './documents';
 import { JPEG } from './phone';
 
 const collections = new Map();
@@ -18,6 +19,8 @@ function store(name, id, fields) {
 /** Stands in for Firebase behind the screens. It has no rules and no functions of its own. */
 export const server = {
   user: null,
+  /** The uid that the next sign-in returns. */
+  signInAuthId: AUTH_ID,
   /** The Firebase error code that signing in fails with. */
   signInError: null,
   /** The kind of each file uploaded. */
@@ -48,7 +51,7 @@ export const server = {
 
   reset() {
     for (const kept of [collections, watchers, answers]) kept.clear();
-    Object.assign(server, { user: null, signInError: null, uploads: [] });
+    Object.assign(server, { user: null, signInAuthId: AUTH_ID, signInError: null, uploads: [] });
   },
 };
 

@@ -3,7 +3,7 @@ import { useBatchAnnouncements } from '@/screens/batch/useBatchAnnouncements';
 import { useOutstandingPurchases } from '@/screens/credits/useOutstandingPurchases';
 import { useUnusedPhotoRemoval } from '@/screens/photo/useUnusedPhotoRemoval';
 import { usePlannerUpkeep } from '@/screens/planner/usePlannerUpkeep';
-import { useAccountClosure } from '@/screens/profile/useForgetAccount';
+import { useAccountClosure, usePreviousAccountCleanup } from '@/screens/profile/useForgetAccount';
 import { useTryOnAnnouncements } from '@/screens/result/useTryOnAnnouncements';
 import { useWardrobeUpkeep } from '@/screens/wardrobe/useWardrobeUpkeep';
 
@@ -17,5 +17,6 @@ export function Background() {
   useOutstandingPurchases();
   useBatchAnnouncements();
   useAccountClosure();
+  usePreviousAccountCleanup();
   return null;
 }

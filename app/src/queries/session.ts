@@ -71,11 +71,15 @@ export function resumeSession(): () => void {
 }
 
 /** The session changes only once the profile exists, so a failure leaves everything as it was. */
-async function enter(signIn: () => Promise<User>): Promise<void> {
+async function startSession(signIn: () => Promise<User>): Promise<void> {
   requireOnline();
   const { uid, email } = await signIn();
   const profile = await requestProfile();
   const account = { authId: uid, profileId: profile.id, email };
+  const previousAccount = useSessionStore.getState().account;
+  if (previousAccount && previousAccount.profileId !== account.profileId) {
+    await eraseCache(previousAccount);
+  }
   await openCache(account);
   showProfile(profile);
   useSessionStore.setState({ status: 'signedIn', account });
@@ -88,15 +92,19 @@ async function leave(): Promise<void> {
 }
 
 export function useSignIn() {
-  return useMutation({ mutationFn: (given: Credentials) => enter(() => signInWithEmail(given)) });
+  return useMutation({
+    mutationFn: (given: Credentials) => startSession(() => signInWithEmail(given)),
+  });
 }
 
 export function useCreateAccount() {
-  return useMutation({ mutationFn: (given: Credentials) => enter(() => createAccount(given)) });
+  return useMutation({
+    mutationFn: (given: Credentials) => startSession(() => createAccount(given)),
+  });
 }
 
 export function useGuestSignIn() {
-  return useMutation({ mutationFn: () => enter(signInAsGuest) });
+  return useMutation({ mutationFn: () => startSession(signInAsGuest) });
 }
 
 export function useLinkEmail(onSuccess: () => void) {

@@ -67,6 +67,12 @@ export function changeDeviceRecord(
   }));
 }
 
+/** The profile id of every account that has a record on this device. */
+export function listRecordedProfileIds(): string[] {
+  const records = useRecords.getState();
+  return Object.keys(records).filter(profileId => records[profileId] !== undefined);
+}
+
 export function eraseDeviceRecord(profileId: string): void {
   useRecords.setState({ [profileId]: undefined });
 }

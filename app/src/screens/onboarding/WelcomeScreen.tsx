@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Header, Mark, Row, Screen, Stack, Text } from '@/components';
+import { Button, Header, Mark, Notice, Row, Screen, Stack, Text } from '@/components';
 import type { ScreenProps } from '@/navigation/routes';
 import { useGuestSignIn, useSession } from '@/queries/session';
 import { FailureNotice } from '../shared/FailureNotice';
@@ -12,6 +12,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
 
   const actions = (
     <>
+      {lapsed && (
+        <Notice message={t('welcome.replacesAccount')} testID="welcome-replaces-account" />
+      )}
       <FailureNotice
         error={guest.error}
         testID="welcome-error"

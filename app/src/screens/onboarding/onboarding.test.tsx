@@ -1,4 +1,5 @@
-import { createProfileCall, garments, profiles } from '@hemline/domain';
+import { createProfileCall, garments, profileIdFor, profiles } from '@hemline/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { sendPasswordResetEmail } from 'firebase/auth';
 import {
   aGarment,
@@ -6,7 +7,9 @@ import {
   fill,
   launch,
   openApp,
+  phone,
   press,
+  PROFILE_ID,
   screen,
   server,
   wait,
@@ -67,14 +70,18 @@ test('a password reset goes to the address already typed', async () => {
   expect(screen.getByText('Check your inbox')).toBeOnTheScreen();
 });
 
-test('a refused login leaves the wardrobe readable, and signing in again returns to it', async () => {
+/** Restarts the app with a cached garment and a reference photo, and its login refused. */
+async function launchWithExpiredSession() {
   server.put(garments, aGarment());
-  await openApp();
+  await openApp({ photo: true });
   await wait(5000);
   screen.unmount();
-
   server.user = null;
   await launch();
+}
+
+test('a refused login leaves the wardrobe readable, and signing in again returns to it', async () => {
+  await launchWithExpiredSession();
   expect(await screen.findByLabelText('Navy T-shirt')).toBeOnTheScreen();
 
   await press('lapsed-notice-action');
@@ -82,4 +89,23 @@ test('a refused login leaves the wardrobe readable, and signing in again returns
   await submitCredentials('ada@example.com', 'secret');
   expect(await screen.findByLabelText('Navy T-shirt')).toBeOnTheScreen();
   expect(screen.queryByTestId('lapsed-notice')).toBeNull();
+  expect(phone.referencePhotoIds()).toHaveLength(1);
+});
+
+test('another account that replaces an expired session deletes its cache and photo', async () => {
+  await launchWithExpiredSession();
+  const otherId = profileIdFor('other');
+  const otherProfile = aProfile({ id: otherId, profileId: otherId, authId: 'other' });
+  server.signInAuthId = 'other';
+  server.answer(createProfileCall, () => server.put(profiles, otherProfile));
+
+  await press('lapsed-notice-action');
+  expect(screen.getByTestId('welcome-replaces-account')).toBeOnTheScreen();
+  await press('welcome-guest');
+  await wait(5000);
+
+  expect(screen.getByTestId('photo-guide')).toBeOnTheScreen();
+  expect(phone.documents()).toEqual([]);
+  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(storedEntries)).not.toContain(PROFILE_ID);
 });

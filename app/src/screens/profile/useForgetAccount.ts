@@ -2,11 +2,29 @@ import { t } from 'i18next';
 import { useEffect, useEffectEvent } from 'react';
 import { showToast } from '@/components';
 import { useProfile } from '@/queries/profile';
-import { useSignOut } from '@/queries/session';
+import { useSession, useSignOut } from '@/queries/session';
 import { eraseExports } from '@/services/export/exportFile';
 import { adapters } from '@/services/settings';
+import { listRecordedProfileIds } from '@/stores/deviceRecord';
 import { eraseReferencePhotos } from '@/stores/referencePhoto';
 import { toastFailure } from '../shared/FailureNotice';
+
+/** Deletes what the query cache does not cover: reference photos, exports and notifications. */
+async function eraseDeviceData(profileId: string): Promise<void> {
+  await eraseReferencePhotos(profileId);
+  eraseExports();
+  await adapters.push?.cancel();
+}
+
+/** Deletes the device data of an expired session's account once another account has signed in. */
+export function usePreviousAccountCleanup(): void {
+  const profileId = useSession().account?.profileId;
+  useEffect(() => {
+    if (!profileId) return;
+    const previousIds = listRecordedProfileIds().filter(id => id !== profileId);
+    Promise.all(previousIds.map(eraseDeviceData)).catch(toastFailure);
+  }, [profileId]);
+}
 
 /** Signs out, and leaves nothing of the account on the phone. */
 export function useForgetAccount(): (profileId: string) => Promise<void> {
@@ -15,9 +33,7 @@ export function useForgetAccount(): (profileId: string) => Promise<void> {
     try {
       await signOut.mutateAsync();
     } finally {
-      await eraseReferencePhotos(profileId);
-      eraseExports();
-      await adapters.push?.cancel();
+      await eraseDeviceData(profileId);
     }
   };
 }

@@ -3,6 +3,8 @@ export const onboarding = {
     title: 'See it on you,\nat its true size',
     body: 'Take one photo, try on any garment, and see how each size fits before you order.',
     guest: 'Try as a guest',
+    replacesAccount:
+      'Using another account deletes your photo and your wardrobe’s copy from this phone.',
     drawing: 'A dress on a figure, with the hems of three sizes marked',
     fit: 'Regular fit',
   },

@@ -28,8 +28,8 @@ export const phone = {
     phone.documents().flatMap(uri => /\/reference\/.*\/(.+)\.jpg$/.exec(uri)?.[1] ?? []),
   temporaryFiles: () => filesIn(Paths.cache),
 
-  writeTemporary(bytes) {
-    const file = new File(Paths.cache, `${randomUUID()}.jpg`);
+  writeTemporary(bytes, name = `${randomUUID()}.jpg`) {
+    const file = new File(Paths.cache, name);
     file.create();
     file.write(bytes);
     return file.uri;

@@ -1,11 +1,8 @@
 import { Camera } from 'expo-camera';
 import { Platform } from 'react-native';
-import {
-  type ImagePickerResponse,
-  launchCamera,
-  launchImageLibrary,
-} from 'react-native-image-picker';
+import { type ImagePickerResponse, launchCamera } from 'react-native-image-picker';
 import { Failure, type FailureKind } from '../failure';
+import { openGallery } from './gallery';
 import type { RawPicture } from './prepare';
 
 export type PictureSource = 'camera' | 'gallery';
@@ -35,7 +32,7 @@ export async function pickPictures(source: PictureSource, most: number): Promise
   if (shoots) await requireCamera();
   const response = await (shoots
     ? launchCamera({ mediaType: 'photo' })
-    : launchImageLibrary({ mediaType: 'photo', selectionLimit: most }));
+    : openGallery({ mediaType: 'photo', selectionLimit: most }));
   return assetsOf(response, 'not_a_picture');
 }
 

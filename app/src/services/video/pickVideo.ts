@@ -1,8 +1,9 @@
 import { LIMITS } from '@hemline/domain';
 import { File, FileMode } from 'expo-file-system';
-import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { launchCamera } from 'react-native-image-picker';
 import type { Outgoing } from '../media/upload';
 import { discardCopy } from '../pictures/files';
+import { openGallery } from '../pictures/gallery';
 import { assetsOf, type PictureSource, requireCamera } from '../pictures/pick';
 
 export interface Video extends Pick<Outgoing, 'bytes'> {
@@ -27,7 +28,7 @@ export async function pickVideo(source: PictureSource): Promise<Video | null> {
   const response = await (source === 'camera'
     ? launchCamera({ mediaType: 'video', videoQuality: 'high', durationLimit: LIMITS.videoSeconds })
     : // The server reads HEVC, so iOS need not spend time converting it.
-      launchImageLibrary({ mediaType: 'video', assetRepresentationMode: 'current' }));
+      openGallery({ mediaType: 'video', assetRepresentationMode: 'current' }));
   const [asset] = assetsOf(response, 'not_a_video');
   if (!asset) return null;
 

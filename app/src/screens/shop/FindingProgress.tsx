@@ -1,6 +1,16 @@
 import { siteOf } from '@hemline/domain';
 import { useTranslation } from 'react-i18next';
-import { Button, Header, Panel, PhotoStage, Screen, Stack, Steps, Sweep } from '@/components';
+import {
+  Button,
+  Header,
+  Panel,
+  PhotoStage,
+  Screen,
+  Stack,
+  Steps,
+  Sweep,
+  useAndroidBack,
+} from '@/components';
 import { ShopDrawing } from './ShopDrawing';
 
 interface Props {
@@ -13,6 +23,7 @@ interface Props {
 
 export function FindingProgress({ link, uri, sent, onCancel }: Props) {
   const { t } = useTranslation(['shop', 'common']);
+  useAndroidBack(true, onCancel);
   const sending =
     sent < 1
       ? t('progress.sendingShare', { percent: Math.floor(sent * 100) })

@@ -1,8 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import Sliders from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconButton, Row, SearchField, Segmented, Stack } from '@/components';
+import { IconButton, Row, SearchField, Segmented, Stack, useAndroidBack } from '@/components';
 import { margin, space } from '@/theme';
 import { type Browsing, filterCount, SEGMENTS } from './browse';
 
@@ -15,6 +16,8 @@ interface Props {
 export function BrowseBar({ browsing, onChange, onFilter }: Props) {
   const { t } = useTranslation('wardrobe');
   const filters = filterCount(browsing);
+  const closeSearch = () => onChange({ search: null });
+  useAndroidBack(useIsFocused() && browsing.search !== null, closeSearch);
   return (
     <Row gap="xs" style={styles.bar}>
       <Stack fill style={styles.main}>
@@ -33,7 +36,7 @@ export function BrowseBar({ browsing, onChange, onFilter }: Props) {
             testID="wardrobe-search"
             value={browsing.search}
             onChangeText={search => onChange({ search })}
-            onClose={() => onChange({ search: null })}
+            onClose={closeSearch}
           />
         )}
       </Stack>

@@ -1,4 +1,4 @@
-import { type Garment, LIMITS } from '@hemline/domain';
+import { type Garment } from '@hemline/domain';
 import { useTranslation } from 'react-i18next';
 import { Button, FormField, Header, Notice, Screen } from '@/components';
 import type { ScreenProps } from '@/navigation/routes';
@@ -58,7 +58,6 @@ function Editor({ navigation, route, garment }: Props & { garment: Garment }) {
       />
     </>
   );
-  const text = { control, maxLength: LIMITS.nameCharacters };
 
   return (
     <Screen
@@ -73,16 +72,16 @@ function Editor({ navigation, route, garment }: Props & { garment: Garment }) {
     >
       <CutoutPicture garment={garment} aspect={3 / 2} />
       <FormField
-        {...text}
+        control={control}
         name="name"
         label={t('field.name')}
         testID="garment-name"
-        error={errors.name && t('edit.nameMissing')}
+        error={errors.name?.type === 'too_small' ? t('edit.nameMissing') : errors.name?.message}
       />
       <KindFields control={control} />
       <ChartField control={control} />
       <FormField
-        {...text}
+        control={control}
         name="brand"
         label={t('field.brand')}
         testID="garment-brand"

@@ -9,6 +9,7 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { describeLengthIssue } from '../shared/textLimits';
 import { chartDraftSchema } from '../size/chartDraft';
 
 /** Adds a typed occasion, unless it is blank or is there already in other capitals. */
@@ -42,7 +43,7 @@ export function useDetailsForm(garment: Garment) {
     typedOccasion: '',
   };
   return useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(formSchema, { error: describeLengthIssue }),
     values,
     resetOptions: { keepDirtyValues: true },
   });

@@ -1,4 +1,10 @@
-import { areSamePieces, type Garment, LIMITS, type Outfit, togglePiece } from '@hemline/domain';
+import {
+  areSamePieces,
+  type Garment,
+  type Outfit,
+  outfitNameSchema,
+  togglePiece,
+} from '@hemline/domain';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +17,7 @@ import { planDay } from '@/queries/planEntries';
 import { margin, space } from '@/theme';
 import { FailureNotice } from '../shared/FailureNotice';
 import { QueryStateScreen } from '../shared/QueryState';
+import { describeLengthIssue, truncateName } from '../shared/textLimits';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { SlotPicker } from './SlotPicker';
 import { Table } from './Table';
@@ -51,10 +58,11 @@ function Builder({
   const release = useLeaveGuard(name !== start.name || !areSamePieces(itemIds, start.itemIds));
 
   const [first, second] = pieces.map(piece => piece.name);
-  const suggested = (first && second ? t('builder.pairName', { first, second }) : first)?.slice(
-    0,
-    LIMITS.nameCharacters,
-  );
+  const suggested =
+    first && second ? truncateName(t('builder.pairName', { first, second })) : first;
+  const nameError = outfitNameSchema
+    .safeParse(name, { error: describeLengthIssue })
+    .error?.issues.find(({ code }) => code === 'too_big')?.message;
 
   const onSaved = ({ id }: Outfit) => {
     release();
@@ -78,7 +86,7 @@ function Builder({
             label={t('builder.name')}
             placeholder={suggested ?? t('builder.example')}
             testID="builder-name"
-            maxLength={LIMITS.nameCharacters}
+            error={nameError}
             returnKeyType="done"
             value={name}
             onChangeText={setName}
@@ -87,7 +95,7 @@ function Builder({
         <Button
           label={t('common:save')}
           testID="builder-save"
-          disabled={pieces.length === 0}
+          disabled={pieces.length === 0 || nameError !== undefined}
           busy={saving.isPending}
           onPress={save}
         />

@@ -1,4 +1,4 @@
-import { LIMITS, type Outfit } from '@hemline/domain';
+import type { Outfit } from '@hemline/domain';
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Copy from 'lucide-react-native/icons/copy';
@@ -15,6 +15,7 @@ import { DaySheet } from '../planner/DaySheet';
 import { planOutfit } from '../planner/planOutfit';
 import { toastFailure } from '../shared/FailureNotice';
 import { QueryStateScreen } from '../shared/QueryState';
+import { truncateName } from '../shared/textLimits';
 import { PieceCards } from './PieceCard';
 import { Table } from './Table';
 import { useOutfitFacts } from './useOutfitFacts';
@@ -64,7 +65,7 @@ function Details({
   const pieces = usePieces(itemIds);
   const facts = useOutfitFacts(outfit);
   const [planning, setPlanning] = useState(false);
-  const copy = { itemIds, name: t('copyOf', { name }).slice(0, LIMITS.nameCharacters) };
+  const copy = { itemIds, name: truncateName(t('copyOf', { name })) };
 
   const edit = (
     <IconButton

@@ -1,7 +1,7 @@
-import { type Category, isSized, LIMITS } from '@hemline/domain';
+import { type Category, isSized } from '@hemline/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, FormField, Header, Notice, Panel, Row, Screen, Stack } from '@/components';
 import { useOnline } from '@/services/connection';
@@ -30,11 +30,12 @@ export function ProductReview({
   question,
   children,
 }: Props) {
-  const { t } = useTranslation('shop');
+  const { t } = useTranslation(['shop', 'garment']);
   const navigation = useNavigation();
   const online = useOnline();
   const { field: chart, fieldState } = useController({ control, name: 'sizeChart' });
   const { field: kind } = useController({ control, name: 'chartKind' });
+  const { errors } = useFormState({ control });
   const brand = useWatch({ control, name: 'brand' });
   const piece = {
     category: category ?? 'top',
@@ -54,8 +55,8 @@ export function ProductReview({
   const actions = (
     <>
       <ConnectionNotice message={t('review.offline')} />
-      {fieldState.invalid && (
-        <Notice tone="problem" message={t('review.invalid')} testID="shop-invalid" />
+      {Object.keys(errors).length > 0 && (
+        <Notice tone="problem" message={t('garment:edit.invalid')} testID="shop-invalid" />
       )}
       <FailureNotice error={saving.error} testID="shop-save-error" />
       <Row gap="sm" align="stretch">
@@ -69,7 +70,6 @@ export function ProductReview({
       </Row>
     </>
   );
-  const text = { control, maxLength: LIMITS.nameCharacters };
 
   return (
     <Screen
@@ -82,14 +82,14 @@ export function ProductReview({
         {sized && <Panel testID="shop-advice">{question ?? <AdviceSummary piece={piece} />}</Panel>}
       </Stack>
       <FormField
-        {...text}
+        control={control}
         name="name"
         label={t('review.name')}
         placeholder={t('review.namePlaceholder')}
         testID="shop-name"
       />
       <FormField
-        {...text}
+        control={control}
         name="brand"
         label={t('review.brand')}
         hint={sized ? t('review.brandHint') : undefined}

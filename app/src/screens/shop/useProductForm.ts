@@ -6,16 +6,19 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { showToast } from '@/components';
 import { importProduct, type ProductPicture } from '@/queries/shop';
+import { describeLengthIssue } from '../shared/textLimits';
 import { useLeaveGuard } from '../shared/useLeaveGuard';
 import { chartDraftSchema } from '../size/chartDraft';
 
-const typedSchema = z.string().transform(text => text.trim() || null);
+const optionalTextSchema = productDetailsSchema.shape.brand
+  .unwrap()
+  .transform(text => text || null);
 const formSchema = productDetailsSchema.extend({
-  name: typedSchema,
-  brand: typedSchema,
+  name: optionalTextSchema,
+  brand: optionalTextSchema,
   sizeChart: chartDraftSchema,
 });
 
@@ -36,7 +39,7 @@ export function useProductForm(
   const navigation = useNavigation();
   const [id] = useState(() => randomUUID());
   const form = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(formSchema, { error: describeLengthIssue }),
     defaultValues: { name: title ?? '', brand: brand ?? '', sizeChart, chartKind },
   });
   const allowLeaving = useLeaveGuard(form.formState.isDirty);

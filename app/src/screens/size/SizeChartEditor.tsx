@@ -24,7 +24,7 @@ interface Props {
 }
 
 export function SizeChartEditor({ rows, kind, onChangeRows, onChangeKind, showProblems }: Props) {
-  const { t } = useTranslation(['size', 'common']);
+  const { t } = useTranslation(['size', 'common', 'failures']);
   const { unit } = useLengths();
   const [isTyped, setTyped] = useState(false);
   const hasRows = rows.length > 0;
@@ -50,7 +50,6 @@ export function SizeChartEditor({ rows, kind, onChangeRows, onChangeKind, showPr
       icon={Plus}
       label={t(hasRows ? 'chart.add' : 'chart.type')}
       testID="chart-add"
-      disabled={rows.length >= LIMITS.sizeChartRows}
       onPress={() => type([...rows, { size: '' }])}
     />
   );
@@ -87,7 +86,11 @@ export function SizeChartEditor({ rows, kind, onChangeRows, onChangeKind, showPr
             })}
           />
         )}
-        {hasRows && addRow}
+        {rows.length >= LIMITS.sizeChartRows ? (
+          <Notice message={t('failures:chart_too_long', LIMITS)} testID="chart-full" />
+        ) : (
+          hasRows && addRow
+        )}
         <ChartImport onRead={reading => void replace(reading)} />
         {!hasRows && addRow}
       </Stack>

@@ -12,6 +12,7 @@ export const common = {
   hidePassword: 'Hide password',
   credits_one: '{{count}} credit',
   credits_other: '{{count}} credits',
+  tooLong: 'Use {{count}} characters or fewer.',
   unit: { label: 'Units', cm: 'cm', in: 'in' },
   length: { cm: '{{value}}\u00a0cm', in: '{{value}}\u00a0in' },
   nudge: { left: 'Move left', up: 'Move up', down: 'Move down', right: 'Move right' },

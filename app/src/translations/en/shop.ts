@@ -36,7 +36,6 @@ export const shop = {
     tryOn: 'Try on',
     saved: 'Saved to your wishlist',
     offline: 'Go online to save this piece.',
-    invalid: 'Check the marked cells in the size chart.',
     unanswered: {
       title: 'Go on without a size?',
       body: 'Answer the question about the size chart to get one.',

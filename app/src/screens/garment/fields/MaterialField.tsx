@@ -1,4 +1,3 @@
-import { LIMITS } from '@hemline/domain';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Field } from '@/components';
@@ -6,7 +5,7 @@ import type { DetailsControl } from '../detailsForm';
 
 export function MaterialField({ control }: { control: DetailsControl }) {
   const { t } = useTranslation('garment');
-  const { field: material } = useController({ control, name: 'material' });
+  const { field: material, fieldState } = useController({ control, name: 'material' });
   const { field: confirmed } = useController({ control, name: 'materialConfirmed' });
   const confirm = () => confirmed.onChange(true);
   const guess = !confirmed.value && {
@@ -27,7 +26,7 @@ export function MaterialField({ control }: { control: DetailsControl }) {
       {...guess}
       label={t('field.material')}
       testID="garment-material"
-      maxLength={LIMITS.nameCharacters}
+      error={fieldState.error?.message}
       value={material.value}
       onChangeText={text => {
         material.onChange(text);

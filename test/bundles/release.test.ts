@@ -1,78 +1,102 @@
-import { execFile } from 'node:child_process';
 import { mkdtemp, readdir, readFile, rm, stat } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import { TEST_PASSWORD } from '@hemline/dev/clients';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { PROJECT_ID } from '../emulators';
+import { buildLicenceNotices } from './licenceNotices';
+import {
+  APP_DIRECTORY,
+  buildBundle,
+  compileBytecode,
+  findLinkedPackages,
+  PLATFORMS,
+} from './toolchain';
 
-const run = promisify(execFile);
-const APP = path.join(import.meta.dirname, '../../app');
-const { resolve } = createRequire(path.join(APP, 'package.json'));
+let outputDirectory;
+const getOutputPath = (platform, file) => path.join(outputDirectory, platform, file);
 
-const HERMES = path.join(
-  path.dirname(resolve('hermes-compiler/package.json')),
-  `hermesc/${{ linux: 'linux64', darwin: 'osx', win32: 'win64' }[process.platform]}-bin/hermesc`,
-);
-const env = {
-  ...process.env,
-  HEMLINE_SETTINGS: 'settings',
-  NODE_ENV: 'production',
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-};
+/** The bundle's modules, as paths from the repository root. */
+async function listSources(platform) {
+  return JSON.parse(await readFile(getOutputPath(platform, 'main.map'), 'utf8')).sources;
+}
 
-describe.each(['ios', 'android'])('the %s release bundle', platform => {
-  let folder;
-  const built = name => path.join(folder, name);
+/** The directory of each package whose JavaScript or native code is in the app. */
+async function listShippedPackages(platform) {
+  const bundled = (await listSources(platform)).flatMap(
+    source => /^.*node_modules\/(?:@[^/]+\/)?[^/]+/.exec(source)?.[0] ?? [],
+  );
+  return [
+    ...[...new Set(bundled)].map(directory => path.join(APP_DIRECTORY, '..', directory)),
+    ...(await findLinkedPackages(platform)).values(),
+  ];
+}
 
-  // The command that Xcode and Gradle run.
-  beforeAll(async () => {
-    folder = await mkdtemp(path.join(tmpdir(), 'hemline-bundle-'));
-    const options = {
-      platform,
-      dev: false,
-      minify: false,
-      'entry-file': path.join(APP, 'index.ts'),
-      'bundle-output': built('main.js'),
-      'sourcemap-output': built('main.map'),
-      'assets-dest': built('assets'),
-      'max-workers': 2,
-    };
-    const flags = Object.entries(options).flatMap(([name, value]) => [`--${name}`, String(value)]);
-    await run(process.execPath, [resolve('expo/bin/cli'), 'export:embed', ...flags], {
-      cwd: APP,
-      env,
-    });
-    return () => rm(folder, { recursive: true });
-  }, 900_000);
+beforeAll(async () => {
+  outputDirectory = await mkdtemp(path.join(tmpdir(), 'hemline-bundle-'));
+  for (const platform of PLATFORMS)
+    await buildBundle(platform, path.join(outputDirectory, platform));
+  return () => rm(outputDirectory, { recursive: true });
+}, 1_800_000);
+
+describe.each(PLATFORMS)('the %s release bundle', platform => {
+  async function findInBundle(texts) {
+    const code = await readFile(getOutputPath(platform, 'main.js'), 'utf8');
+    return texts.filter(text => code.includes(text));
+  }
 
   test('compiles with Hermes', async () => {
-    await run(HERMES, ['-emit-binary', '-O0', '-w', '-out', built('main.hbc'), built('main.js')]);
-    expect((await stat(built('main.hbc'))).size).toBeGreaterThan(1_000_000);
+    const bytecodeFile = getOutputPath(platform, 'main.hbc');
+    await compileBytecode(getOutputPath(platform, 'main.js'), bytecodeFile);
+    expect((await stat(bytecodeFile)).size).toBeGreaterThan(1_000_000);
+  });
+
+  test('calls no built-in that browsers have and Hermes lacks', async () => {
+    const unsupported = [
+      '.toSorted(',
+      'Object.groupBy(',
+      'Map.groupBy(',
+      'Array.fromAsync(',
+      'Intl.Segmenter(',
+    ];
+    expect(await findInBundle(unsupported)).toEqual([]);
+  });
+
+  test('has one Firebase app registry and the React Native builds of Auth and Firestore', async () => {
+    const sources = await listSources(platform);
+    expect(sources.filter(source => source.includes('/@firebase/app/'))).toHaveLength(1);
+    expect(sources).toContain('/node_modules/@firebase/auth/dist/rn/index.js');
+    expect(sources).toContain('/node_modules/@firebase/firestore/dist/index.rn.js');
   });
 
   test('is made from the app alone, with no tooling, test or browser file', async () => {
-    const { sources } = JSON.parse(await readFile(built('main.map'), 'utf8'));
-    const ours = sources.filter(source => !source.includes('node_modules'));
-    expect(ours).toContain('/app/src/App.tsx');
+    const ownSources = (await listSources(platform)).filter(
+      source => !source.includes('node_modules'),
+    );
+    expect(ownSources).toContain('/app/src/App.tsx');
     expect(
-      ours.filter(source => /^\/(dev|test|app\/jest|\.hemline)\/|\.(test|web)\./.test(source)),
+      ownSources.filter(source =>
+        /^\/(dev|test|app\/jest|\.hemline)\/|\.(test|web)\./.test(source),
+      ),
     ).toEqual([]);
   });
 
   test('holds no test login or local project', async () => {
-    const code = await readFile(built('main.js'), 'utf8');
-    expect(
-      ['@hemline.test', TEST_PASSWORD, PROJECT_ID].filter(text => code.includes(text)),
-    ).toEqual([]);
+    expect(await findInBundle(['@hemline.test', TEST_PASSWORD, PROJECT_ID])).toEqual([]);
   });
 
   test('carries the photo checker and the fonts, so that both work offline', async () => {
-    const assets = await readdir(built('assets'), { recursive: true });
+    const assets = await readdir(getOutputPath(platform, 'assets'), { recursive: true });
     expect(assets).toContainEqual(expect.stringMatching(/photo-?checker\.html$/));
     expect(assets.filter(name => name.endsWith('.ttf'))).toHaveLength(4);
   });
+});
+
+test('the licence notices cover every shipped package (--update rewrites them)', async () => {
+  const packageDirectories = await Promise.all(PLATFORMS.map(listShippedPackages));
+  const notices = buildLicenceNotices(packageDirectories.flat());
+
+  await expect(`${JSON.stringify(notices, null, 2)}\n`).toMatchFileSnapshot(
+    '../../app/src/screens/licences/notices.json',
+  );
 });

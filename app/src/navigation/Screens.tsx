@@ -9,6 +9,8 @@ import { VideoScreen } from '@/screens/credits/VideoScreen';
 import { CutoutScreen } from '@/screens/cutout/CutoutScreen';
 import { GarmentEditScreen } from '@/screens/garment/GarmentEditScreen';
 import { GarmentScreen } from '@/screens/garment/GarmentScreen';
+import { LicenceScreen } from '@/screens/licences/LicenceScreen';
+import { LicencesScreen } from '@/screens/licences/LicencesScreen';
 import { CompareScreen } from '@/screens/looks/CompareScreen';
 import { MeasurementsScreen } from '@/screens/measurements/MeasurementsScreen';
 import { CreateAccountScreen } from '@/screens/onboarding/CreateAccountScreen';
@@ -77,6 +79,8 @@ export function Screens() {
           <Stack.Screen name="LinkAccount" component={LinkAccountScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />
+          <Stack.Screen name="Licences" component={LicencesScreen} />
+          <Stack.Screen name="Licence" component={LicenceScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Screen name="Credits" component={CreditsScreen} />
           <Stack.Screen name="Video" component={VideoScreen} />

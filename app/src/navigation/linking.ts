@@ -42,6 +42,7 @@ export const linking: LinkingOptions<Routes> = {
       LinkAccount: 'profile/e-mail',
       Export: 'profile/export',
       Report: 'profile/report',
+      Licences: 'profile/licences',
       DeleteAccount: 'profile/delete',
       Credits: 'credits',
       Video: 'credits/video',

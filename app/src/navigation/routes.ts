@@ -45,6 +45,8 @@ export type Routes = {
   LinkAccount: undefined;
   Export: undefined;
   Report: undefined;
+  Licences: undefined;
+  Licence: { name: string; textIndex: number };
   DeleteAccount: undefined;
   /** `returning` goes back to whatever was interrupted, once something is bought or earned. */
   Credits: { show?: Goods['kind']; returning?: boolean } | undefined;

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import Flag from 'lucide-react-native/icons/flag';
 import LogOut from 'lucide-react-native/icons/log-out';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
@@ -31,6 +32,12 @@ export function AccountRows() {
         label={t('report.title')}
         testID="profile-report"
         onPress={() => navigation.navigate('Report')}
+      />
+      <ListRow
+        icon={ScrollText}
+        label={t('licences.title')}
+        testID="profile-licences"
+        onPress={() => navigation.navigate('Licences')}
       />
       <ListRow
         icon={LogOut}

@@ -55,6 +55,10 @@ export const profile = {
     sent: 'Report sent. Thank you.',
     leave: { title: 'Leave without sending?', body: 'What you wrote will be lost.' },
   },
+  licences: {
+    title: 'Licences',
+    body: 'Hemline is made with this open-source software. City names come from GeoNames, under CC BY 4.0.',
+  },
   deletion: {
     row: 'Delete account',
     title: 'Delete your account',

@@ -1,5 +1,5 @@
 <resources>
   <color name="splashscreen_background">#FFFFFF</color>
   <color name="iconBackground">#EEE6DF</color>
-  <color name="colorPrimary">#023c69</color>
+  <color name="colorPrimary">#1D1F23</color>
 </resources>

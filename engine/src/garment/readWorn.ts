@@ -1,7 +1,7 @@
 import { wornPieceSchema, type Subtype, type WornPiece } from '@hemline/domain';
 import { describeGarment, type Hints } from './describe';
 import type { Found } from './readLoose';
-import { liftPiece, type Wearer } from './worn';
+import { inferSubtype, liftPiece, type Wearer } from './worn';
 
 /** Reads the piece that was asked for off a model, or else the likeliest product. */
 export async function readWorn(
@@ -20,7 +20,7 @@ export async function readWorn(
   const category = isUpper(piece) && isUpper(hinted) ? hinted : piece;
   let description = await describeAs(
     piece === 'top' && !hinted ? undefined : category,
-    lifted.shape.kind === 'skirt' ? 'skirt' : hints.subtype,
+    lifted.shape.kind === 'skirt' ? 'skirt' : (hints.subtype ?? inferSubtype(wearer, piece, mask)),
   );
   if (isUpper(piece) && !isUpper(description.category))
     description = await describeAs(category, hints.subtype);

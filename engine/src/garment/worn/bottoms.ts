@@ -1,106 +1,215 @@
 import { mean, quantile, range } from 'd3-array';
-import { clamp, middleOf, OUTWARD, pairOf, SIDES, type Curve, type Side } from '../../geometry';
+import { clamp, evenSteps, middleOf, mix, OUTWARD, pairOf, rolling, SIDES } from '../../geometry';
+import type { Curve, Pair, Path, Side } from '../../geometry';
 import { Region } from '../../person/reading';
 import { valueAt } from '../../raster';
-import { Part, type SkirtShape, type TrousersShape } from '../reading';
-import { edgeThrough, firstWhere } from './edges';
-import { layRow, type Layout } from './layout';
-import { legLines } from './pieces';
-import type { Upright } from './upright';
+import { Part, type Cuff } from '../reading';
+import { fillConcavities, findFirst, fitEdge } from './edges';
+import { measureHem, pinCrossEdge } from './hem';
+import { getLegBones } from './legs';
+import { closeOutline, getLast, pinSides, type Edge, type FlatGarment, type Panel } from './panel';
+import { findClothTop, type Upright } from './upright';
 
-/** A waistband that a top hangs over is taken to lie at least this far above the hip joints. */
-const LOWEST_WAIST_CM = 11;
+/** A waistband that a top hangs over is assumed to lie at least this far above the hip joints. */
+const MIN_WAIST_HEIGHT_CM = 9;
+const HEM_SHADOW_CM = 3;
+const MIN_INSEAM_CM = 4;
+const MAX_WAIST_SAG = 0.08;
+const MAX_HEM_SAG = 0.15;
+const LEG_FRACTIONS = evenSteps(0, 1, 13);
 
-export function laySkirt(layout: Layout, upright: Upright): SkirtShape {
-  const { regions, cm, isCloth } = upright;
-  const middle = regions.width / 2;
-  const top = readWaist(upright);
-  const lowestAt = (x: number) => firstWhere(regions.height, top, y => isCloth(x, y));
-  const level =
-    quantile(range(middle - 12 * cm, middle + 12 * cm, cm), 0.7, lowestAt) ?? top + 40 * cm;
-  const onHem = (x: number) => {
-    const y = lowestAt(x);
-    return y !== null && y > level - 0.15 * (level - top) ? y : null;
+/** The y of the top of the waistband for each x. */
+function measureWaist(upright: Upright): Curve {
+  const { pose, cm } = upright;
+  const hips = middleOf(pose.hip);
+  const interval = [hips.x - 14 * cm, hips.x + 14 * cm] as const;
+  const lowest = hips.y - MIN_WAIST_HEIGHT_CM * cm;
+  const level = quantile(range(...interval, cm), 0.3, x => findClothTop(upright, x)) ?? Infinity;
+  if (level > lowest) return () => lowest;
+  const findWaist = (x: number) => {
+    const y = findClothTop(upright, x);
+    return y !== null && Math.abs(y - level) < 3 * cm ? y : null;
   };
-  const hem = range(regions.width).map(edgeThrough([0, regions.width], cm, onHem, level));
-  const seams = pairOf(side => readOutseam(upright, side, [top, level - 3 * cm]));
+  return fitEdge(interval, cm, findWaist, level);
+}
 
-  for (let y = top; y < regions.height; y++) {
-    const partAt = (x: number) => (y < hem[x] ? Part.body : Part.none);
-    layRow(layout, y, [seams.left(y), seams.right(y)], partAt, isCloth);
-  }
-  return {
-    kind: 'skirt',
-    waist: pairOf(side => ({ x: seams[side](top), y: top })),
-    hem: pairOf(side => ({ x: seams[side](level), y: hem[Math.round(seams[side](level))] })),
+/** The x of one outer edge for each y in `rows`. */
+function measureOutseam(upright: Upright, side: Side, rows: [number, number]): Curve {
+  const { regions, cm, isCloth } = upright;
+  const centre = regions.width / 2;
+  const toX = (offset: number) => centre + OUTWARD[side] * offset;
+  const measureHalfWidth = (y: number) => {
+    const edge = findFirst(
+      centre - 2,
+      -10 * cm,
+      offset => isCloth(toX(offset), y) && isCloth(toX(offset - 4 * cm), y),
+    );
+    if (edge === null) return null;
+    const isSilhouette = valueAt(regions, toX(edge + 0.6 * cm), y) === Region.background;
+    return isSilhouette || edge > 15 * cm ? edge : null;
+  };
+  const halfWidth = fitEdge(rows, 1.5 * cm, measureHalfWidth, 17 * cm);
+  return y => toX(halfWidth(y));
+}
+
+/** Excludes the shadow below a top that hangs over the bottom, but not a waistband below a tucked one. */
+function createVisibilityTest({ regions, cm, isCloth }: Upright, waist: Curve): Panel['isVisible'] {
+  const waistY = waist(regions.width / 2);
+  return (x, y) => {
+    const above = Math.max(y - HEM_SHADOW_CM * cm, waistY + 1.5 * cm);
+    return isCloth(x, y) && valueAt(regions, x, above) !== Region.upper;
   };
 }
 
-export function layTrousers(layout: Layout, upright: Upright): TrousersShape {
-  const { pose, regions, cm, isCloth } = upright;
-  const top = readWaist(upright);
-  const hips = middleOf(pose.hip).y;
-  const legs = legLines(pose);
-  const parting = (y: number) => (legs.left(y) + legs.right(y)) / 2;
-  const fork = Math.round(Math.max(hips + 11 * cm, top + 25 * cm));
+function sampleSeam(seam: Curve, top: number, bottom: number, pointCount: number): Path {
+  return evenSteps(top, bottom, pointCount).map(y => ({ x: seam(y), y }));
+}
 
-  const endOf = (side: Side) => {
-    const isLeg = (y: number) => [0, 2].every(above => isCloth(legs[side](y), y - above * cm));
-    return firstWhere(regions.height, fork + 3 * cm, isLeg);
+/** Pins the waistline from the centre to the top of each seam. */
+function pinWaist(seams: Pair<Edge>, waist: Curve): Pair<Edge> {
+  const upwardSeams = pairOf(side => seams[side].toReversed());
+  const edges = pinCrossEdge(upwardSeams, waist, MAX_WAIST_SAG);
+  return pairOf(side => edges[side].toReversed());
+}
+
+export function flattenSkirt(upright: Upright): FlatGarment {
+  const { regions, cm } = upright;
+  const centre = regions.width / 2;
+  const waist = measureWaist(upright);
+  const hem = measureHem(upright, waist(centre), () => false);
+  const seams = pinSides(
+    pairOf(side => {
+      const outward = OUTWARD[side];
+      const top = waist(centre + outward * 14 * cm);
+      const rows: [number, number] = [top, hem(centre + outward * 17 * cm) - 3 * cm];
+      const outseam = measureOutseam(upright, side, rows);
+      const extent = fillConcavities(y => outward * outseam(y), range(...rows, cm));
+      const bottom = Math.max(hem(outseam(Infinity)), top + 15 * cm);
+      return sampleSeam(y => outward * extent(y), top, bottom, 13);
+    }),
+  );
+  const outline = closeOutline([
+    pinWaist(seams, waist),
+    seams,
+    pinCrossEdge(seams, hem, MAX_HEM_SAG),
+  ]);
+  return {
+    panels: [
+      {
+        part: Part.body,
+        outline,
+        interiorPins: [],
+        isVisible: createVisibilityTest(upright, waist),
+      },
+    ],
+    shape: {
+      kind: 'skirt',
+      waist: pairOf(side => seams[side][0].from),
+      hem: pairOf(side => getLast(seams[side]).from),
+    },
   };
-  // The nearer foot looks lower.
-  const end = Math.round(mean(SIDES, endOf) ?? fork + 3 * cm);
+}
 
-  const tubes = pairOf(side => {
-    const way = OUTWARD[side];
-    const outer = readOutseam(upright, side, [top, end - cm]);
-    const innerAt = (y: number) => {
-      const limit = parting(y) - way * 2 * cm;
-      const x = firstWhere(legs[side](y), limit, column => !isCloth(column, y)) ?? parting(y);
-      // Where one leg is behind the other, it is still as wide as a leg.
-      return outer(y) - way * Math.max(way * (outer(y) - x), 7 * cm);
+type LegEdges = Record<keyof Cuff, Path>;
+
+/** A straight right leg with the mean length and widths of `legs`, below the flat seat's corner. */
+function layRightLeg(legs: Pair<LegEdges>, seat: Edge): LegEdges {
+  const hip = getLast(seat).from;
+  const length = mean(SIDES, side => getLast(legs[side].outer).y - legs[side].outer[0].y) ?? 0;
+  const widths = LEG_FRACTIONS.map(
+    (_, i) => mean(SIDES, side => Math.abs(legs[side].outer[i].x - legs[side].inner[i].x)) ?? 0,
+  );
+  const rows = rolling(widths, 1, mean).map((width, i) => {
+    const drop = LEG_FRACTIONS[i] * length;
+    return { x: Math.max(0, (hip.x - width) / 2) + 0.04 * drop, y: hip.y + drop, width };
+  });
+  return {
+    inner: rows.map(({ x, y }) => ({ x, y })),
+    outer: rows.map(({ x, y, width }) => ({ x: x + width, y })),
+  };
+}
+
+export function flattenTrousers(upright: Upright): FlatGarment {
+  const { pose, regions, cm, isCloth } = upright;
+  const hips = middleOf(pose.hip);
+  const waist = measureWaist(upright);
+  const top = waist(hips.x);
+  const bones = getLegBones(pose);
+  const getMidline = (y: number) => (bones.left(y) + bones.right(y)) / 2;
+  const usualCrotchY = Math.max(hips.y + 11 * cm, top + 25 * cm);
+  const ends = pairOf(side => {
+    const isLeg = (y: number) => [0, 2].every(aboveCm => isCloth(bones[side](y), y - aboveCm * cm));
+    return findFirst(regions.height, hips.y, isLeg) ?? usualCrotchY;
+  });
+  const longestEnd = Math.max(ends.left, ends.right);
+  const crotchY = clamp(longestEnd - MIN_INSEAM_CM * cm, top + 18 * cm, usualCrotchY);
+
+  const outseams = pairOf(side => measureOutseam(upright, side, [top, ends[side] - cm]));
+  const toSeatX = (fraction: number) =>
+    mix(outseams.left(crotchY), outseams.right(crotchY), fraction);
+  const crotch = { x: clamp(getMidline(crotchY), toSeatX(0.4), toSeatX(0.6)), y: crotchY };
+  const legs = pairOf((side): LegEdges => {
+    const outward = OUTWARD[side];
+    // A leg that ends far above the other is occluded there.
+    const end = Math.max(ends[side], mix(crotchY, longestEnd, 0.8), crotchY + MIN_INSEAM_CM * cm);
+    // Searching outward from the bone keeps crossed legs apart.
+    const findOuterEdge = (y: number) => {
+      const bone = bones[side](y);
+      const x = findFirst(bone, bone + outward * 25 * cm, column => !isCloth(column, y));
+      return x === null || x === bone || valueAt(regions, x, y) !== Region.background ? null : x;
     };
-    return { outer, inner: edgeThrough([fork, end - cm], 1.5 * cm, innerAt, parting(fork)) };
+    const outseam = fitEdge([crotchY, end - cm], 1.5 * cm, findOuterEdge, outseams[side](crotchY));
+    const measureWidth = (y: number) => {
+      const bone = bones[side](y);
+      const limit = bone - outward * Math.max(outward * (bone - getMidline(y)), 4 * cm);
+      const x = findFirst(bone, limit - outward * 2 * cm, column => !isCloth(column, y)) ?? limit;
+      // Where one leg is behind the other, it is still as wide as a leg.
+      return Math.max(outward * (outseam(y) - x), 7 * cm);
+    };
+    const thighWidth = Math.abs(outseam(crotchY) - crotch.x);
+    const width = fitEdge([crotchY, end - cm], 1.5 * cm, measureWidth, thighWidth);
+    const inseam = (y: number) => outseam(y) - outward * width(y);
+    return {
+      outer: [
+        { x: outseams[side](crotchY), y: crotchY },
+        ...sampleSeam(outseam, crotchY, end, LEG_FRACTIONS.length).slice(1),
+      ],
+      inner: [crotch, ...sampleSeam(inseam, crotchY, end, LEG_FRACTIONS.length).slice(1)],
+    };
   });
 
-  for (let y = top; y < fork; y++) {
-    layRow(layout, y, [tubes.left.outer(y), tubes.right.outer(y)], () => Part.body, isCloth);
-  }
-  for (const side of SIDES) {
-    const { outer, inner } = tubes[side];
-    const part = side === 'left' ? Part.leftLimb : Part.rightLimb;
-    for (let y = fork; y < end; y++) {
-      const edges = [outer(y), inner(y)];
-      layRow(layout, y, [Math.min(...edges), Math.max(...edges)], () => part, isCloth);
-    }
-  }
+  const seat = pinSides(
+    pairOf(side => sampleSeam(outseams[side], waist(outseams[side](top)), crotchY, 6)),
+  );
+  const flatLeg = layRightLeg(legs, seat.right);
+  const pinLegEdge = (name: keyof Cuff) =>
+    pinSides(
+      pairOf(side => legs[side][name]),
+      flatLeg[name],
+    );
+  const [outer, inner] = [pinLegEdge('outer'), pinLegEdge('inner')];
+  const crotchLine = pairOf(side => [outer[side][0], inner[side][0]]);
+  const createPanel = (part: Part, outline: Edge[]): Panel => ({
+    part,
+    outline,
+    interiorPins: [],
+    isVisible: createVisibilityTest(upright, waist),
+  });
   return {
-    kind: 'trousers',
-    waist: pairOf(side => ({ x: tubes[side].outer(top), y: top })),
-    crotch: { x: parting(fork), y: fork },
-    cuffs: pairOf(side => {
-      const { outer, inner } = tubes[side];
-      return { outer: { x: outer(end), y: end }, inner: { x: inner(end), y: end } };
-    }),
+    panels: [
+      createPanel(Part.body, closeOutline([pinWaist(seat, waist), seat, crotchLine])),
+      ...SIDES.map(side =>
+        createPanel(Part[`${side}Limb`], [outer[side], inner[side].toReversed()]),
+      ),
+    ],
+    shape: {
+      kind: 'trousers',
+      waist: pairOf(side => seat[side][0].from),
+      crotch: inner.right[0].from,
+      cuffs: pairOf(side => ({
+        outer: getLast(outer[side]).from,
+        inner: getLast(inner[side]).from,
+      })),
+    },
   };
-}
-
-function readWaist({ pose, regions, cm, isCloth }: Upright): number {
-  const hips = middleOf(pose.hip);
-  const highestAt = (x: number) => firstWhere(0, regions.height, y => isCloth(x, y));
-  const seen = quantile(range(hips.x - 10 * cm, hips.x + 10 * cm, cm), 0.3, highestAt) ?? Infinity;
-  return Math.round(clamp(seen, 0, hips.y - LOWEST_WAIST_CM * cm));
-}
-
-function readOutseam(upright: Upright, side: Side, rows: [number, number]): Curve {
-  const { regions, cm, isCloth } = upright;
-  const middle = regions.width / 2;
-  const way = OUTWARD[side];
-  const edgeAt = (y: number) => {
-    const x = firstWhere(middle + way * (middle - 2), middle - way * 10 * cm, at => isCloth(at, y));
-    if (x === null) return null;
-    const inTheOpen = valueAt(regions, x + way * 0.6 * cm, y) === Region.background;
-    return inTheOpen || way * (x - middle) > 15 * cm ? x : null;
-  };
-  return edgeThrough(rows, 1.5 * cm, edgeAt, middle + way * 17 * cm);
 }

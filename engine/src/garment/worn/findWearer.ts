@@ -1,23 +1,40 @@
 import type { WornPiece } from '@hemline/domain';
-import { mean, range } from 'd3-array';
-import { evenSteps, middleOf } from '../../geometry';
+import { cross, mean, min, range } from 'd3-array';
+import { between, evenSteps, middleOf, SIDES, spanOf, type Point } from '../../geometry';
 import { poseNetworks } from '../../models/litert';
 import { Region, type PersonReading } from '../../person/reading';
 import { readFigure } from '../../person/readPerson';
 import { stanceFailures } from '../../pose/checks/stance';
 import { findHeadlessFigure, findPeople } from '../../pose/findPeople';
 import type { Figure } from '../../pose/locate';
-import { boundsOf, colourGap, hueGap, meanColour, type Picture } from '../../raster';
+import {
+  areaOf,
+  boundsOf,
+  colourGap,
+  hueGap,
+  lumaAt,
+  maskWhere,
+  meanColour,
+  valueAt,
+  type Picture,
+} from '../../raster';
+import { detectTrousers } from './legs';
 import { completeFromLegs } from './legsOnly';
-import { piecesOf } from './pieces';
+import { listPieces } from './pieces';
 import { pixelsOf } from './swatch';
 
 export interface Wearer extends PersonReading {
   /** What can be lifted off them, the likeliest product first. Never empty. */
   pieces: WornPiece[];
+  /** Whether the lower garment has two legs. */
+  hasTrousers: boolean;
 }
 
 const MIN_CONFIDENCE = 0.9;
+/** As a fraction of the photo's height. A person in a print is smaller. */
+const MIN_FIGURE_HEIGHT = 0.55;
+/** In squared distances between the eyes. */
+const MIN_FACE_AREA = 6;
 
 /** The model in a product photo, or null where the garment lies flat, hangs or fills a mannequin. */
 export async function findWearer(picture: Picture): Promise<Wearer | null> {
@@ -29,8 +46,10 @@ export async function findWearer(picture: Picture): Promise<Wearer | null> {
   if (!figure || !isPosing(figure, picture)) return null;
 
   const person = await readFigure(picture, figure);
-  const pieces = isFlesh(person) || isWholeOutfit(person) ? piecesOf(person) : [];
-  return pieces.length > 0 ? { ...person, pieces } : null;
+  if (!hasHead(person) && !isFlesh(person) && !isWholeOutfit(person)) return null;
+  const hasTrousers = await detectTrousers(person);
+  const pieces = listPieces(person, hasTrousers);
+  return pieces.length > 0 ? { ...person, pieces, hasTrousers } : null;
 }
 
 function isPosing({ pose, confidence }: Figure, { width }: Picture): boolean {
@@ -49,12 +68,31 @@ function runsOffTheTop(picture: Picture): boolean {
   return (mean(evenSteps(0.2, 0.8, 60), share => Number(standsOut(share))) ?? 0) > 0.08;
 }
 
+/** Whether a figure that spans most of the photo has hair and a face with eyes darker than its cheeks. */
+function hasHead({ photo, regions, matte, pose }: PersonReading): boolean {
+  if ((boundsOf(matte)?.height ?? 0) < MIN_FIGURE_HEIGHT * photo.height) return false;
+  const cheeks = SIDES.map(side => between(pose.eye[side], pose.mouth[side], 0.5));
+  const isSkin = ({ x, y }: Point) => valueAt(regions, x, y) === Region.skin;
+  if (![pose.nose, ...cheeks].every(isSkin) || !regions.data.includes(Region.hair)) return false;
+  // A label inside a collar can pass for a face, but is much smaller than one.
+  const skin = maskWhere(regions, pixel => regions.data[pixel] === Region.skin);
+  if (areaOf(skin) < MIN_FACE_AREA * spanOf(pose.eye) ** 2) return false;
+
+  const offsets = evenSteps(-0.2, 0.2, 7).map(fraction => fraction * spanOf(pose.eye));
+  const sampleLumas = ({ x, y }: Point) =>
+    cross(offsets, offsets, (dx, dy) =>
+      lumaAt(photo, Math.round(y + dy) * photo.width + Math.round(x + dx)),
+    );
+  const cheekLuma = mean(cheeks.flatMap(sampleLumas)) ?? 0;
+  return SIDES.every(side => (min(sampleLumas(pose.eye[side])) ?? Infinity) < 0.6 * cheekLuma);
+}
+
 /** The networks also see people in empty coats and in prints. A real one is tall and shows skin. */
 function isFlesh({ photo, regions, matte }: PersonReading): boolean {
   const skin = pixelsOf(regions, [Region.skin]);
   const cloth = pixelsOf(regions, [Region.upper, Region.lower]);
   const bounds = boundsOf(matte);
-  if (!bounds || bounds.height < 0.55 * photo.height) return false;
+  if (!bounds || bounds.height < MIN_FIGURE_HEIGHT * photo.height) return false;
 
   const [red, green, blue] = meanColour(photo, skin);
   const alike = mean(range(0, cloth.length, 20), i =>

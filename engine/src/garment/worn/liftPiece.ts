@@ -1,14 +1,14 @@
 import type { WornPiece } from '@hemline/domain';
+import { subtract } from '../../geometry';
 import { Region } from '../../person/reading';
-import { boundsOf, cropMask, cropPicture, maskWhere, padBox, type Mask } from '../../raster';
+import { maskWhere, type Mask } from '../../raster';
 import { moveShape } from '../moveShape';
-import { Part, type GarmentReading } from '../reading';
-import { laySkirt, layTrousers } from './bottoms';
+import type { GarmentReading } from '../reading';
+import { flattenSkirt, flattenTrousers } from './bottoms';
 import type { Wearer } from './findWearer';
-import { layoutOver } from './layout';
-import { mend } from './mend';
-import { hasTwoLegs } from './pieces';
-import { layTorso } from './torso';
+import { rasterisePanels } from './rasterisePanels';
+import { restoreCloth } from './restoreCloth';
+import { flattenTorso } from './torso';
 import { uprightOf } from './upright';
 
 export interface LiftedPiece extends Omit<GarmentReading, 'category' | 'subtype'> {
@@ -23,22 +23,19 @@ const CLOTH: Record<WornPiece, Region[]> = {
   bottom: [Region.lower],
 };
 
-/** Takes a piece off its wearer: upright, sleeves straightened, and whole where it was hidden. */
+/** Extracts `piece` from its wearer: frontal, symmetric, and inpainted where it was occluded. */
 export function liftPiece(wearer: Wearer, piece: WornPiece): LiftedPiece {
   const upright = uprightOf(wearer, CLOTH[piece]);
-  const layout = layoutOver(upright);
-  const lay = piece !== 'bottom' ? layTorso : hasTwoLegs(wearer) ? layTrousers : laySkirt;
-  const shape = lay(layout, upright);
-
-  const laid = maskWhere(layout.parts, pixel => layout.parts.data[pixel] !== Part.none);
-  const box = padBox(boundsOf(laid) ?? { ...laid, left: 0, top: 0 }, 2, laid);
-  const [cutout, parts] = [cropPicture(layout.picture, box), cropMask(layout.parts, box)];
-  mend({ picture: cutout, parts, seen: cropMask(layout.seen, box) }, upright.cm);
+  const flattenBottom = wearer.hasTrousers ? flattenTrousers : flattenSkirt;
+  const flat = piece === 'bottom' ? flattenBottom(upright) : flattenTorso(upright);
+  const raster = rasterisePanels(flat.panels, upright);
+  const shape = moveShape(flat.shape, point => subtract(point, raster.origin));
+  restoreCloth(raster, shape, upright.cm);
   const { regions } = wearer;
   return {
-    cutout,
-    parts,
-    shape: moveShape(shape, ({ x, y }) => ({ x: x - box.left, y: y - box.top })),
+    cutout: raster.cutout,
+    parts: raster.parts,
+    shape,
     worn: { pixelsPerCm: upright.cm },
     mask: maskWhere(regions, pixel => CLOTH[piece].includes(regions.data[pixel] as Region)),
   };

@@ -1,120 +1,167 @@
 import { range } from 'd3-array';
-import { middleOf, mix, OUTWARD, pairOf, SIDES, smoothstep, spanOf } from '../../geometry';
-import type { Curve, Side } from '../../geometry';
+import { between, clamp, evenSteps, middleOf, OUTWARD, pairOf, SIDES } from '../../geometry';
+import {
+  pointAlong,
+  spanOf,
+  type Curve,
+  type Pair,
+  type Pin,
+  type Point,
+  type Side,
+} from '../../geometry';
 import { Region } from '../../person/reading';
 import { armOf, strokes } from '../../person/skeleton';
-import { valueAt, type Mask } from '../../raster';
-import { Part, type TorsoShape } from '../reading';
-import { edgeThrough, firstWhere, withoutDents } from './edges';
-import { layRow, type Layout } from './layout';
-import { laySleeve, readSleeves } from './sleeves';
+import { valueAt } from '../../raster';
+import { Part } from '../reading';
+import { fillConcavities, findFirst, fitEdge } from './edges';
+import { measureHem, pinCrossEdge } from './hem';
+import { averageSides, closeOutline, getLast, pinSides } from './panel';
+import type { Edge, FlatGarment, Panel } from './panel';
+import { flattenSleeves } from './sleevePanels';
+import { measureSleeves, type Sleeve } from './sleeves';
 import type { Upright } from './upright';
-import { readYoke, sleevedYoke, sleevelessYoke } from './yoke';
+import { traceYoke } from './yoke';
 
-const ARMHOLE_CM = 14;
+type PointTest = (x: number, y: number) => boolean;
+
+const ARMHOLE_DEPTH_CM = 14;
 /** A top that goes into a waistband reaches at least this near the hip joints. */
 const TUCKED_HEM_CM = 9;
+/** The largest extension of a tucked top, as a fraction of its visible side seam. */
+const MAX_TUCK_EXTENSION = 0.35;
+/** A sleeve longer than this can lie in front of the body. */
+const LONG_SLEEVE_CM = 26;
+const SLEEVE_RADIUS_CM = 5;
+/** Below this, the arm is behind the body of a turned model. */
+const MIN_ELBOW_VISIBILITY = 0.5;
+const MAX_HEM_SAG = 0.3;
+const SEAM_FRACTIONS = evenSteps(0, 1, 13);
 
-/** Lays out a top, jacket or dress, whole where arms and hair were in front of it. */
-export function layTorso(layout: Layout, upright: Upright): TorsoShape {
-  const { pose, regions, cm, isCloth } = upright;
-  const sleeves = readSleeves(upright);
-  const arms = strokes(
-    regions,
-    SIDES.map(side => armOf(pose, side)),
-    (sleeves ? 5 : 4) * cm,
+/** Tests whether a sleeve lies in front of the body at a point. */
+function createSleeveTest({ pose, regions, cm }: Upright, sleeves: Pair<Sleeve> | null): PointTest {
+  if (!sleeves) return () => false;
+  const paths = SIDES.filter(side => pose.elbow[side].visibility > MIN_ELBOW_VISIBILITY).map(side =>
+    evenSteps(0, sleeves[side].length, 7).map(length => pointAlong(armOf(pose, side), length)),
   );
-  const armpitY = middleOf(pose.shoulder).y + ARMHOLE_CM * cm;
-  const hem = readHem(upright, arms, armpitY);
-  const seams = pairOf(side => readSeam(upright, arms, side, [armpitY, hem(pose.hip[side].x)]));
-  const edges = pairOf((side): Curve => {
-    const tip = pose.shoulder[side].x + OUTWARD[side] * (sleeves ? 1 : 5) * cm;
-    const from = sleeves ? pose.shoulder[side].y : armpitY - 8 * cm;
-    return y => mix(tip, seams[side](y), smoothstep(from, armpitY, y));
-  });
-
-  const inYoke = (sleeves ? sleevedYoke : sleevelessYoke)(upright, armpitY);
-  const hemRows = range(regions.width).map(hem);
-  const longSleeves = sleeves && Math.max(sleeves.left.length, sleeves.right.length) > 26 * cm;
-  const isSeen = (x: number, y: number) =>
-    isCloth(x, y) && !(longSleeves && y > armpitY && valueAt(arms, x, y) > 0);
-  for (let y = 0; y < regions.height; y++) {
-    const partAt = (x: number) =>
-      (y < armpitY ? inYoke(x, y) : y < hemRows[x] && !isPlunge(upright, arms, x, y))
-        ? Part.body
-        : Part.none;
-    layRow(layout, y, [edges.left(y), edges.right(y)], partAt, isSeen);
-  }
-
-  const armpit = pairOf(side => ({ x: seams[side](armpitY), y: armpitY }));
-  const yoke = readYoke(upright, layout.parts, armpit, sleeves !== null);
-  return {
-    kind: 'torso',
-    ...yoke,
-    armpit,
-    hem: pairOf(side => {
-      const x = seams[side](Infinity);
-      return { x, y: hem(x) };
-    }),
-    cuffs: sleeves && pairOf(side => laySleeve(layout, upright, side, sleeves[side], edges[side])),
-  };
+  const mask = strokes(regions, paths, SLEEVE_RADIUS_CM * cm);
+  return (x, y) => valueAt(mask, x, y) > 0;
 }
 
-/** A neckline that dips below the armpits. */
-function isPlunge({ pose, regions, cm }: Upright, arms: Mask, x: number, y: number): boolean {
-  if (valueAt(regions, x, y) !== Region.skin || valueAt(arms, x, y) > 0) return false;
-  if (Math.abs(x - regions.width / 2) > 8 * cm) return false;
-  return range(pose.shoulder.left.y, y, cm).every(row => valueAt(regions, x, row) === Region.skin);
-}
-
-function readHem(
-  { pose, regions, cm, isCloth, isHidden }: Upright,
-  arms: Mask,
-  armpit: number,
+/** The x of one side seam for each y between `top` and `bottom`. */
+function measureSideSeam(
+  { pose, regions, cm, isCloth }: Upright,
+  isOnArm: PointTest,
+  side: Side,
+  [top, bottom]: [number, number],
 ): Curve {
-  const lowestAt = (x: number) => {
-    const y = firstWhere(
-      regions.height,
-      armpit,
-      row => isCloth(x, row) && isCloth(x, row - 2 * cm),
-    );
-    return y === null || valueAt(arms, x, y) > 0 || isHidden(x, y + cm) ? null : y;
+  const centre = regions.width / 2;
+  const toX = (offset: number) => centre + OUTWARD[side] * offset;
+  const usualHalfWidth = 0.47 * spanOf(pose.shoulder);
+
+  const measureHalfWidth = (y: number) => {
+    const isBackground = (offset: number) => valueAt(regions, toX(offset), y) === Region.background;
+    const silhouette = findFirst(6 * cm, centre, isBackground) ?? centre;
+    const isUncovered = (offset: number) => isCloth(toX(offset), y) && !isOnArm(toX(offset), y);
+    // Narrow cloth just beyond an arm is the border of its sleeve.
+    const isBody = (offset: number) =>
+      [0, 2, 4].every(insetCm => isUncovered(offset - insetCm * cm));
+    const edge = findFirst(silhouette, 6 * cm, isBody);
+    if (edge === null) return null;
+    return silhouette - edge < cm || edge > 0.7 * usualHalfWidth ? edge : null;
   };
-  const across = (halfCm: number) =>
-    [regions.width / 2 - halfCm * cm, regions.width / 2 + halfCm * cm] as const;
-  const front = edgeThrough(across(11), cm, lowestAt, armpit + 30 * cm);
-  // Further out, the lowest cloth may be a sleeve or the side seam.
-  const onHem = (x: number) => {
-    const y = lowestAt(x);
-    return y !== null && Math.abs(y - front(x)) < 0.13 * (front(x) - armpit) ? y : null;
-  };
-  const middle = regions.width / 2;
-  const hem = edgeThrough(across(50), cm, onHem, front(middle));
-  const isTucked = valueAt(regions, middle, front(middle) + 2 * cm) === Region.lower;
-  const highest = isTucked ? middleOf(pose.hip).y - TUCKED_HEM_CM * cm : 0;
-  // A hem hitched up on one side is let down to match the other.
-  return x => Math.max(hem(x), hem(2 * middle - x), highest);
+  const measured = fitEdge([top, bottom - 2 * cm], 1.5 * cm, measureHalfWidth, usualHalfWidth);
+  const halfWidth = fillConcavities(measured, range(pose.hip[side].y - 10 * cm, bottom, cm));
+  return y => toX(halfWidth(y));
 }
 
-function readSeam(upright: Upright, arms: Mask, side: Side, [top, end]: [number, number]): Curve {
-  const { pose, regions, cm, isCloth } = upright;
-  const middle = regions.width / 2;
-  const xAt = (out: number) => middle + OUTWARD[side] * out;
-  const usual = 0.47 * spanOf(pose.shoulder);
+/** The length of cloth that a waistband hides below `hem`. */
+function estimateTuckedLength({ pose, regions, cm }: Upright, hem: Curve, armpitY: number): number {
+  const centre = regions.width / 2;
+  if (valueAt(regions, centre, hem(centre) + 2 * cm) !== Region.lower) return 0;
+  const hidden = middleOf(pose.hip).y - TUCKED_HEM_CM * cm - hem(centre);
+  return clamp(hidden, 0, MAX_TUCK_EXTENSION * (hem(centre) - armpitY));
+}
 
-  const halfWidthAt = (y: number) => {
-    const isClear = (out: number) => valueAt(regions, xAt(out), y) === Region.background;
-    const outline = firstWhere(6 * cm, middle, isClear) ?? middle;
-    const isFree = (out: number) => isCloth(xAt(out), y) && valueAt(arms, xAt(out), y) === 0;
-    // Cloth just beyond an arm is the rim of its sleeve.
-    const isBody = (out: number) => [0, 2, 4].every(back => isFree(out - back * cm));
-    const edge = firstWhere(outline, 6 * cm, isBody);
-    if (edge === null) return null;
-    if (outline - edge < cm) return edge;
-    if (edge < 0.7 * usual) return null;
-    return Math.min(outline, Math.max(edge, Math.min(usual, edge + 1.5 * cm)));
+/** Pins each side seam from the armpit to the hem. A tucked top is stretched, mostly near its hem. */
+function pinSideSeams(upright: Upright, isOnArm: PointTest, armpitY: number, hem: Curve) {
+  const { pose, cm } = upright;
+  const observed = pairOf(side => {
+    const seam = measureSideSeam(upright, isOnArm, side, [armpitY, hem(pose.shoulder[side].x)]);
+    const length = Math.max(hem(seam(Infinity)) - armpitY, 6 * cm);
+    return SEAM_FRACTIONS.map(fraction => armpitY + fraction * length).map(y => ({
+      x: seam(y),
+      y,
+    }));
+  });
+  const tuckedLength = estimateTuckedLength(upright, hem, armpitY);
+  const flat = averageSides(observed).map(({ x, y }, i) => ({
+    x,
+    y: y + tuckedLength * SEAM_FRACTIONS[i] ** 2,
+  }));
+  return pinSides(observed, flat);
+}
+
+/** Centres the front of a turned model, which is as far off the seams' midline as the neckline is. */
+function pinCentreFront(seams: Pair<Edge>, necklineBottom: Point): Pin[] {
+  const armpits = pairOf(side => seams[side][0].to);
+  const fraction = clamp((necklineBottom.x - armpits.left.x) / spanOf(armpits), 0.35, 0.65);
+  return range(0, seams.left.length - 3, 3).map(i => ({
+    from: { x: 0, y: seams.left[i].from.y },
+    to: between(
+      seams.left[i].to,
+      seams.right[i].to,
+      fraction + (0.5 - fraction) * SEAM_FRACTIONS[i] ** 2,
+    ),
+  }));
+}
+
+/** Where a shoulder seam meets the neck. A collar rises above the line that the seam's outer half sets. */
+function findCollarBase(shoulder: Edge): Point {
+  const [top, middle] = [shoulder[0].from, shoulder[Math.floor(shoulder.length / 2)].from];
+  return { x: top.x, y: Math.max(top.y, middle.y - 0.6 * Math.abs(middle.x - top.x)) };
+}
+
+/** Rebuilds a top, jacket or dress as a front panel and its sleeves. */
+export function flattenTorso(upright: Upright): FlatGarment {
+  const { pose, regions, cm, isCloth } = upright;
+  const sleeves = measureSleeves(upright);
+  const isOnArm = createSleeveTest(upright, sleeves);
+  const armpitY = middleOf(pose.shoulder).y + ARMHOLE_DEPTH_CM * cm;
+  const hem = measureHem(upright, armpitY, isOnArm);
+  const seams = pinSideSeams(upright, isOnArm, armpitY, hem);
+
+  const armpits = pairOf(side => seams[side][0].to);
+  const yoke = traceYoke(upright, armpits, hem(regions.width / 2), sleeves !== null);
+  const neckline = pinSides(yoke.neckline);
+  const shoulders = pinSides(yoke.shoulder);
+  const armholes = pinSides(yoke.armhole);
+  const hasLongSleeves = sleeves !== null && sleeves.left.length > LONG_SLEEVE_CM * cm;
+  const front: Panel = {
+    part: Part.body,
+    outline: closeOutline([
+      neckline,
+      shoulders,
+      armholes,
+      seams,
+      pinCrossEdge(seams, hem, MAX_HEM_SAG),
+    ]),
+    interiorPins: pinCentreFront(seams, neckline.left[0].to).filter(
+      ({ from }) => from.y > neckline.left[0].from.y + 4 * cm,
+    ),
+    isVisible: (x, y) => isCloth(x, y) && !(hasLongSleeves && y > armpitY && isOnArm(x, y)),
   };
-  const halfWidth = edgeThrough([top, end - 2 * cm], 1.5 * cm, halfWidthAt, usual);
-  const whole = withoutDents(halfWidth, range(pose.hip[side].y - 10 * cm, end, cm));
-  return y => xAt(whole(y));
+  const flatSleeves = sleeves && flattenSleeves(upright, sleeves, armholes, seams.right);
+  return {
+    panels: flatSleeves ? [front, flatSleeves.left.panel, flatSleeves.right.panel] : [front],
+    shape: {
+      kind: 'torso',
+      hangsFrom: yoke.hangsFrom,
+      neck: pairOf(side => findCollarBase(shoulders[side])),
+      neckline: neckline.left[0].from,
+      shoulder: pairOf(side => armholes[side][0].from),
+      armpit: pairOf(side => seams[side][0].from),
+      hem: pairOf(side => getLast(seams[side]).from),
+      cuffs: flatSleeves && pairOf(side => flatSleeves[side].cuff),
+    },
+  };
 }

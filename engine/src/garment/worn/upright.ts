@@ -11,12 +11,16 @@ import {
 } from '../../geometry';
 import { standingScale } from '../../measure';
 import { Region, type PersonReading } from '../../person/reading';
-import { intoFrame, viewThrough, type Frame } from '../../pose/frame';
+import { intoFrame, type Frame } from '../../pose/frame';
 import { movePose, torsoLength } from '../../pose/pose';
-import { blankMask, dilate, maskWhere, valueAt, type Mask } from '../../raster';
+import { blankMask, dilate, maskWhere, valueAt, type Mask, type Picture } from '../../raster';
+import { findFirst } from './edges';
 
 /** A wearer with their sway taken out, and their spine down the middle of the picture. */
-export interface Upright extends Omit<PersonReading, 'matte'> {
+export interface Upright extends Pick<PersonReading, 'pose' | 'regions'> {
+  /** The original photo. `frame` maps upright coordinates into it. */
+  photo: Picture;
+  frame: Frame;
   /** Pixels in a centimetre. */
   cm: number;
   isCloth: (x: number, y: number) => boolean;
@@ -71,7 +75,8 @@ export function uprightOf(person: PersonReading, cloth: readonly Region[]): Upri
     return (x: number, y: number) => ((bits >> valueAt(regions, x, y)) & 1) === 1;
   };
   return {
-    photo: viewThrough(photo, frame),
+    photo,
+    frame,
     pose: movePose(pose, point => intoFrame(frame, point)),
     regions,
     cm,
@@ -90,4 +95,13 @@ function widenCovers(regions: Mask, cloth: readonly number[], reach: number): vo
   for (let pixel = 0; pixel < near.length; pixel++) {
     if (near[pixel] && cloth.includes(data[pixel])) data[pixel] = Region.hair;
   }
+}
+
+/** The y at which cloth starts in column `x`, ignoring anything as thin as a necklace. */
+export function findClothTop({ regions, cm, isCloth }: Upright, x: number): number | null {
+  return findFirst(
+    0,
+    regions.height,
+    y => isCloth(x, y) && isCloth(x, y + 0.7 * cm) && isCloth(x, y + 1.4 * cm),
+  );
 }

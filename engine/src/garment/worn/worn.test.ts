@@ -1,12 +1,13 @@
 import { beforeAll, describe, expect, test } from 'vitest';
+import { overlapOf } from '../../../../dev/evaluate/overlap';
 import { drawFigure } from '../../../../dev/samples/figure';
 import { sampleGarment } from '../../../../dev/samples/garments';
 import { between, middleOf, spanOf } from '../../geometry';
 import { Region } from '../../person';
 import { strokes } from '../../person/skeleton';
-import { cropPicture, decodePicture, valueAt } from '../../raster';
+import { alphaOf, cropPicture, decodePicture, toMask, toSharp, valueAt } from '../../raster';
 import { Part } from '../reading';
-import { findWearer, liftPiece } from '.';
+import { findWearer, inferSubtype, liftPiece } from '.';
 
 const outfit = { top: 'tee', topColour: '#2f55b0', bottomColour: '#2f5a35' };
 
@@ -20,6 +21,29 @@ function shareLedBy({ data }, channel) {
   }
   return led / opaque;
 }
+
+const findDrawnWearer = async options =>
+  findWearer(await decodePicture(await drawFigure(options), 1280));
+
+/** A copy of `wearer` with a stroke of `colour` painted along `path` and labelled as `region`. */
+function paintStroke(wearer, path, radius, colour, region) {
+  const { photo, regions } = wearer;
+  const stroke = strokes(photo, [path], radius).data;
+  const rgba = [...colour, 255];
+  return {
+    ...wearer,
+    photo: { ...photo, data: photo.data.map((value, i) => (stroke[i >> 2] ? rgba[i % 4] : value)) },
+    regions: { ...regions, data: regions.data.map((value, i) => (stroke[i] ? region : value)) },
+  };
+}
+
+function coverShoulderWithHair(wearer) {
+  const { ear, shoulder, hip } = wearer.pose;
+  const path = [ear.left, between(shoulder.left, hip.right, 0.4)];
+  return paintStroke(wearer, path, 28, [200, 40, 20], Region.hair);
+}
+
+const countClothPixels = ({ parts }) => parts.data.filter(Boolean).length;
 
 describe('a model in a blue tee and green leggings', () => {
   let photo, wearer;
@@ -50,24 +74,55 @@ describe('a model in a blue tee and green leggings', () => {
   });
 
   test('has the cloth behind a lock of hair made up', () => {
-    const { ear, shoulder, hip } = wearer.pose;
-    const lock = strokes(photo, [[ear.left, between(shoulder.left, hip.right, 0.4)]], 20).data;
-    const red = [200, 40, 20, 255];
-    const pixels = photo.data.map((value, at) => (lock[at >> 2] ? red[at % 4] : value));
-    const regions = wearer.regions.data.map((region, at) => (lock[at] ? Region.hair : region));
-    const { cutout, parts } = liftPiece(
-      { ...wearer, photo: { ...photo, data: pixels }, regions: { ...photo, data: regions } },
-      'top',
+    const covered = liftPiece(coverShoulderWithHair(wearer), 'top');
+    expect(shareLedBy(covered.cutout, 2)).toBeGreaterThan(0.99);
+    expect(countClothPixels(covered) / countClothPixels(liftPiece(wearer, 'top'))).toBeCloseTo(
+      1,
+      1,
     );
-    const area = ({ data }) => data.filter(Boolean).length;
-    expect(shareLedBy(cutout, 2)).toBeGreaterThan(0.99);
-    expect(area(parts) / area(liftPiece(wearer, 'top').parts)).toBeCloseTo(1, 1);
   });
 
   test('cropped at the chin and thighs, offers only the top', async () => {
     const cropped = cropPicture(photo, { left: 220, top: 225, width: 520, height: 520 });
     expect((await findWearer(cropped)).pieces).toEqual(['top', 'jacket']);
   });
+});
+
+describe('a model in a vest and shorts', () => {
+  let wearer;
+  beforeAll(async () => {
+    wearer = await findDrawnWearer({ ...outfit, top: 'vest', bottom: 'shorts' });
+  });
+
+  test('keeps both straps when hair covers one', () => {
+    const covered = liftPiece(coverShoulderWithHair(wearer), 'top');
+    const { shape } = liftPiece(wearer, 'top');
+    expect(spanOf(covered.shape.neck) / spanOf(shape.neck)).toBeCloseTo(1, 1);
+    expect(spanOf(covered.shape.shoulder) / spanOf(shape.shoulder)).toBeCloseTo(1, 1);
+  });
+
+  test('gives a symmetric outline when a hand covers one side seam', async () => {
+    const { hip, shoulder } = wearer.pose;
+    const waist = between(shoulder.left, hip.left, 0.6);
+    const hand = [waist, { x: waist.x - 30, y: waist.y }];
+    const { cutout } = liftPiece(
+      paintStroke(wearer, hand, 25, [210, 160, 120], Region.skin),
+      'top',
+    );
+    const mirrored = await toMask(toSharp(alphaOf(cutout)).flop());
+    expect(overlapOf(alphaOf(cutout), mirrored)).toBeGreaterThan(0.99);
+  });
+
+  test('gives shorts, not a skirt', () => {
+    const { shape, mask } = liftPiece(wearer, 'bottom');
+    expect(shape.kind).toBe('trousers');
+    expect(inferSubtype(wearer, 'bottom', mask)).toBe('shorts');
+  });
+});
+
+test('a model whose clothes are the colour of their skin is found', async () => {
+  const wearer = await findDrawnWearer({ topColour: '#c99873', bottomColour: '#c39470' });
+  expect(wearer).not.toBeNull();
 });
 
 test.each(['tee', 'hoodie', 'coat', 'jeans'])('nobody wears a flat %s', async name => {

@@ -1,131 +1,173 @@
-// The top of a worn garment: its neck opening and its shoulders, with the hair brushed aside.
-import { greatest, least, mean, range } from 'd3-array';
-import { middleOf, mix, OUTWARD, pairOf, SIDES, spanOf } from '../../geometry';
-import type { Pair, Point } from '../../geometry';
-import { Region } from '../../person/reading';
-import { distanceTo, maskWhere, valueAt, type Mask } from '../../raster';
-import { Part, type TorsoShape } from '../reading';
-import { edgeThrough, firstWhere } from './edges';
-import type { Upright } from './upright';
+// Traces the top of a worn garment: its neckline, shoulder seams and armholes.
+import { least, max, mean, range, sum } from 'd3-array';
+import { between, clamp, evenSteps, middleOf, mix, OUTWARD, pairOf, SIDES } from '../../geometry';
+import { spanOf, type Pair, type Path, type Point, type Side } from '../../geometry';
+import type { TorsoShape } from '../reading';
+import { findFirst, fitEdge } from './edges';
+import { getLast, OPPOSITE_SIDE } from './panel';
+import { traceShoulderSeams } from './shoulders';
+import { findClothTop, type Upright } from './upright';
 
-const NECK_RADIUS_CM = 6;
-const CREW_NECK_CM = 4;
-
-/** Where the top of a body's shoulders usually lies, given its joints. */
-function shoulderLine({ pose, cm }: Upright): (x: number) => number {
-  const middle = middleOf(pose.shoulder);
-  const run = spanOf(pose.shoulder) / 2 - NECK_RADIUS_CM * cm;
-  return x => middle.y - cm * mix(8, 4, (Math.abs(x - middle.x) - NECK_RADIUS_CM * cm) / run);
+/** On each side, the three paths run consecutively from the centre front to the armpit. */
+export interface Yoke {
+  hangsFrom: TorsoShape['hangsFrom'];
+  neckline: Pair<Path>;
+  shoulder: Pair<Path>;
+  armhole: Pair<Path>;
 }
 
-type ClothTest = (x: number, y: number) => boolean;
+const CREW_NECK_DEPTH_CM = 6;
+const MIN_NECK_DEPTH_CM = 2;
+/** The directions in which the neckline is sampled, from straight down to horizontal. */
+const RAY_ANGLES = evenSteps(0, Math.PI / 2, 11);
+/** Superellipse exponents, from a V neck through a round one to a square one. */
+const NECKLINE_EXPONENTS = [2, 1, 1.3, 1.6, 2.6, 4];
+const ARMHOLE_FRACTIONS = evenSteps(0, 1, 8);
 
-/** With sleeves, all is cloth below one smooth line, and each side stands in for the other. */
-export function sleevedYoke(upright: Upright, armpit: number): ClothTest {
-  const { pose, regions, cm, isCloth, isHidden } = upright;
-  const usual = shoulderLine(upright);
-  const middle = middleOf(pose.shoulder).x;
-  const seenAt = (x: number) => {
-    const y = firstWhere(0, armpit, row => isCloth(x, row) && isCloth(x, row + cm)) ?? armpit;
-    const isOnShoulder = Math.abs(x - middle) > 0.38 * spanOf(pose.shoulder);
-    return isHidden(x, y - 0.5 * cm) || (isOnShoulder && y > usual(x) + 4 * cm) ? null : y;
-  };
-  const topAt = (x: number) =>
-    seenAt(x) ?? seenAt(2 * middle - x) ?? (Math.abs(x - middle) > 9 * cm ? usual(x) : null);
-  const across = [pose.shoulder.left.x - cm, pose.shoulder.right.x + cm] as const;
-  const tops = range(regions.width).map(edgeThrough(across, 0.5 * cm, topAt, usual(middle)));
-  tailor(tops, upright);
-  return (x, y) => y > tops[x];
+const getSuperellipseRadius = (angle: number, exponent: number) =>
+  (Math.sin(angle) ** exponent + Math.cos(angle) ** exponent) ** (-1 / exponent);
+
+/** The top of the cloth in column `x`, or null where hair or a bag occludes it. */
+function findVisibleTop(upright: Upright, x: number): number | null {
+  const y = findClothTop(upright, x);
+  return y === null || upright.isHidden(x, y - upright.cm / 2) ? null : y;
 }
 
-/** Cuts a ragged top edge, given for each column, the way that any top with sleeves is cut. */
-function tailor(tops: number[], upright: Upright): void {
-  const { pose, cm } = upright;
-  const middle = Math.round(middleOf(pose.shoulder).x);
-  const half = Math.round(spanOf(pose.shoulder) / 2);
-  const peaks = [-1, 1].map(way => {
-    const columnAt = (out: number) => middle + way * out;
-    const outs = range(Math.round(2 * cm), half + 2 * cm);
-    const besideNeck = outs.filter(out => out > NECK_RADIUS_CM * cm && out < 0.72 * half);
-    const peak = least(besideNeck, out => tops[columnAt(out)]) ?? half;
-    // It rises from the neckline to the side of the neck, and falls from there to the arm.
-    for (const out of outs) {
-      const [top, before] = [tops[columnAt(out)], tops[columnAt(out - 1)]];
-      tops[columnAt(out)] = out <= peak ? Math.min(top, before) : Math.max(top, before + 0.2);
-    }
-    return tops[columnAt(peak)];
+function findNecklineBottom(upright: Upright, neck: Pair<Point>, maxY: number): Point {
+  const { cm } = upright;
+  const centre = middleOf(neck);
+  const tops = evenSteps(0.15, 0.85, 29).flatMap(fraction => {
+    const x = mix(neck.left.x, neck.right.x, fraction);
+    const y = findVisibleTop(upright, x);
+    return y === null || y > maxY ? [] : [{ x, y }];
   });
-
-  const isPoloNeck = tops[middle] < shoulderLine(upright)(middle);
-  const radius = Math.round(NECK_RADIUS_CM * cm);
-  for (const out of isPoloNeck ? [] : range(-radius, radius)) {
-    const crewNeck = Math.min(...peaks) + CREW_NECK_CM * cm * Math.sqrt(1 - (out / radius) ** 2);
-    tops[middle + out] = Math.max(tops[middle + out], crewNeck);
-  }
-}
-
-/** Straps and armholes are taken as they are seen. Under hair, the other side decides. */
-export function sleevelessYoke(upright: Upright, armpit: number): ClothTest {
-  const { pose, regions, isCloth, isHidden } = upright;
-  const { width } = regions;
-  const size = { width, height: Math.ceil(armpit) + 1 };
-  const toCloth = distanceTo(maskWhere(size, at => regions.data[at] === Region.upper));
-  const toSkin = distanceTo(maskWhere(size, at => regions.data[at] === Region.skin));
-  const line = shoulderLine(upright);
-  const middle = middleOf(pose.shoulder).x;
-
-  return (x, y) => {
-    if (!isHidden(x, y) || y < line(x)) return isCloth(x, y);
-    const mirrored = 2 * middle - x;
-    if (!isHidden(mirrored, y)) return isCloth(mirrored, y);
-    return valueAt(toCloth, x, y) < 3 * valueAt(toSkin, x, y);
+  const lowest = max(tops, ({ y }) => y) ?? centre.y + CREW_NECK_DEPTH_CM * cm;
+  const deepPoints = tops.filter(({ y }) => y >= mix(lowest, centre.y, 0.15));
+  return {
+    x: mean(deepPoints, ({ x }) => x) ?? centre.x,
+    y: Math.max(lowest, centre.y + MIN_NECK_DEPTH_CM * cm),
   };
 }
 
-type Yoke = Pick<TorsoShape, 'hangsFrom' | 'neck' | 'neckline' | 'shoulder'>;
-
-export function readYoke(
-  upright: Upright,
-  parts: Mask,
-  armpit: Pair<Point>,
-  sleeved: boolean,
-): Yoke {
-  const { pose, cm } = upright;
-  const middle = middleOf(pose.shoulder);
-  const line = shoulderLine(upright);
-  const topAt = (x: number) => ({
-    x,
-    y: firstWhere(0, parts.height, y => valueAt(parts, x, y) === Part.body) ?? armpit.left.y,
+/** Casts rays across the opening. Radii are scaled so that `bottom` and `neck` are both at 1. */
+function traceNeckline(upright: Upright, neck: Pair<Point>, bottom: Point): Pair<Path> {
+  const { isCloth, isHidden } = upright;
+  const toPoint = (side: Side, angle: number, radius: number) => ({
+    x: mix(bottom.x, neck[side].x, Math.min(1, radius * Math.sin(angle))),
+    y: mix(neck[side].y, bottom.y, Math.min(1, radius * Math.cos(angle))),
   });
-  const isOnShoulder = (x: number) => topAt(x).y < line(x) + 3.5 * cm;
-  const dips = range(-3, 3, 0.5).map(offset => topAt(middle.x + offset * cm));
-  const neckline = greatest(dips, ({ y }) => y) ?? middle;
-
-  const straps = pairOf(side => {
-    const innermost = middle.x + OUTWARD[side] * NECK_RADIUS_CM * cm;
-    const outermost = pose.shoulder[side].x + OUTWARD[side] * cm;
-    const inner = firstWhere(innermost, outermost, isOnShoulder);
-    const outer = firstWhere(outermost, innermost, isOnShoulder);
-    if (inner === null || outer === null) return null;
-    const reach = Math.min(2 * cm, Math.abs(outer - inner) / 2);
-    const rim = range(0, (sleeved ? 5 * cm : reach) + 1).map(out =>
-      topAt(inner + OUTWARD[side] * out),
+  const radii = pairOf(side =>
+    RAY_ANGLES.map(angle => {
+      const steps = range(0.5, 1.4, 0.02).map(radius => ({
+        radius,
+        ...toPoint(side, angle, radius),
+      }));
+      const hit = steps.findIndex(({ x, y }) => isCloth(x, y));
+      if (hit < 1 || isHidden(steps[hit - 1].x, steps[hit - 1].y)) return null;
+      return Math.max(steps[hit].radius, 0.9 * getSuperellipseRadius(angle, 1));
+    }),
+  );
+  const measureError = (exponent: number) =>
+    sum(SIDES, side =>
+      sum(radii[side], (radius, i) =>
+        radius === null ? 0 : Math.abs(radius - getSuperellipseRadius(RAY_ANGLES[i], exponent)),
+      ),
     );
-    const peak = least(rim, ({ y }) => y) ?? rim[0];
-    // A collar or hood stands above the seam.
-    const neck = { x: mix(inner, peak.x, 0.7), y: Math.max(peak.y, line(innermost) - 2 * cm) };
-    return { neck, shoulder: topAt(outer - OUTWARD[side] * Math.min(reach, 0.4 * cm)) };
+  const exponent = least(NECKLINE_EXPONENTS, measureError) ?? 2;
+  return pairOf(side => {
+    const points = RAY_ANGLES.map((angle, i) => {
+      const radius = radii[side][i] ?? radii[OPPOSITE_SIDE[side]][i];
+      return toPoint(side, angle, radius ?? getSuperellipseRadius(angle, exponent));
+    });
+    return [bottom, ...points.slice(1, -1), neck[side]];
   });
-  const either = straps.left ?? straps.right;
-  if (!either) {
-    const corners = pairOf(side => topAt(armpit[side].x - OUTWARD[side] * 1.5 * cm));
-    return { hangsFrom: 'bust', neck: corners, neckline, shoulder: corners };
-  }
+}
 
-  const mirror = ({ x, y }: Point) => ({ x: 2 * middle.x - x, y });
-  const neck = pairOf(side => straps[side]?.neck ?? mirror(either.neck));
-  const shoulder = pairOf(side => straps[side]?.shoulder ?? mirror(either.shoulder));
-  const strapCm = (mean(SIDES, side => Math.abs(shoulder[side].x - neck[side].x)) ?? 0) / cm;
-  const bare = spanOf(shoulder) < 19 * cm ? 'neck' : strapCm < 3 ? 'straps' : 'shoulders';
-  return { hangsFrom: sleeved ? 'shoulders' : bare, neck, neckline, shoulder };
+/** The open armholes of a sleeveless garment, as measured offsets from the usual curve. */
+function traceArmholes(upright: Upright, shoulder: Pair<Path>, armpit: Pair<Point>): Pair<Path> {
+  const { cm, isCloth, isHidden } = upright;
+  const predictPoint = (side: Side, fraction: number) => {
+    const top = getLast(shoulder[side]);
+    return {
+      x: mix(top.x, armpit[side].x, fraction ** 2.5),
+      y: mix(top.y, armpit[side].y, fraction),
+    };
+  };
+  const measureOffset = (side: Side, fraction: number) => {
+    if (fraction === 0 || fraction === 1) return 0;
+    const outward = OUTWARD[side];
+    const { x, y } = predictPoint(side, fraction);
+    const reach = Math.max(0, outward * (armpit[side].x - x)) + cm;
+    const edge = findFirst(
+      x + outward * reach,
+      shoulder[side][0].x + outward * cm,
+      column => isCloth(column, y) && isCloth(column - outward * cm, y),
+    );
+    return edge === null || isHidden(edge + (outward * cm) / 2, y) ? null : outward * (edge - x);
+  };
+  return pairOf(side =>
+    ARMHOLE_FRACTIONS.map(fraction => {
+      const { x, y } = predictPoint(side, fraction);
+      const offset = measureOffset(side, fraction) ?? measureOffset(OPPOSITE_SIDE[side], fraction);
+      return { x: x + OUTWARD[side] * (offset ?? 0), y };
+    }),
+  );
+}
+
+function traceStraplessYoke(upright: Upright, armpit: Pair<Point>): Yoke {
+  const { cm } = upright;
+  const centre = middleOf(armpit);
+  const topEdge = fitEdge(
+    [armpit.left.x + 2 * cm, armpit.right.x - 2 * cm],
+    cm / 2,
+    x => findVisibleTop(upright, x),
+    centre.y - 3 * cm,
+  );
+  const neckline = pairOf(side =>
+    evenSteps(0, 1, 9).map(fraction => {
+      const x = mix(centre.x, armpit[side].x, fraction);
+      // The corners stay above the armpits, where the side seams start.
+      return {
+        x,
+        y: clamp(topEdge(x), centre.y - 12 * cm, centre.y + mix(10, -1.5, fraction) * cm),
+      };
+    }),
+  );
+  const corners = pairOf(side => getLast(neckline[side]));
+  return {
+    hangsFrom: 'bust',
+    neckline,
+    shoulder: pairOf(side => [corners[side]]),
+    armhole: pairOf(side => [corners[side], armpit[side]]),
+  };
+}
+
+function classifySleeveless(neck: Pair<Point>, tips: Pair<Point>, cm: number): Yoke['hangsFrom'] {
+  if (spanOf(tips) < 19 * cm) return 'neck';
+  const strapWidth = (spanOf(tips) - spanOf(neck)) / 2;
+  return strapWidth < 3 * cm ? 'straps' : 'shoulders';
+}
+
+/** `hemY` bounds the depth of a plunging neckline. */
+export function traceYoke(
+  upright: Upright,
+  armpit: Pair<Point>,
+  hemY: number,
+  hasSleeves: boolean,
+): Yoke {
+  const shoulder = traceShoulderSeams(upright, hasSleeves);
+  if (!shoulder) return traceStraplessYoke(upright, armpit);
+  const neck = pairOf(side => shoulder[side][0]);
+  const tips = pairOf(side => getLast(shoulder[side]));
+  const maxNecklineY = Math.min(middleOf(armpit).y + 15 * upright.cm, hemY - 4 * upright.cm);
+  return {
+    hangsFrom: hasSleeves ? 'shoulders' : classifySleeveless(neck, tips, upright.cm),
+    neckline: traceNeckline(upright, neck, findNecklineBottom(upright, neck, maxNecklineY)),
+    shoulder,
+    armhole: hasSleeves
+      ? pairOf(side =>
+          ARMHOLE_FRACTIONS.map(fraction => between(tips[side], armpit[side], fraction)),
+        )
+      : traceArmholes(upright, shoulder, armpit),
+  };
 }

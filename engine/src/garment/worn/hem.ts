@@ -1,0 +1,49 @@
+import { quantile, range } from 'd3-array';
+import { clamp, evenSteps, middleOf, pairOf, type Curve, type Pair } from '../../geometry';
+import { findFirst, fitEdge } from './edges';
+import { getLast, pinSides, type Edge } from './panel';
+import type { Upright } from './upright';
+
+/** A column whose cloth ends further from the hem than this fraction of the length is not on it. */
+const MAX_HEM_DEVIATION = 0.14;
+const CROSS_EDGE_POINT_COUNT = 5;
+
+/** The y of the hem for each x, for cloth that starts at `top`. */
+export function measureHem(
+  { regions, cm, isCloth, isHidden }: Upright,
+  top: number,
+  isOnArm: (x: number, y: number) => boolean,
+): Curve {
+  const centre = regions.width / 2;
+  const findBottom = (x: number) => {
+    const y = findFirst(regions.height, top, row => isCloth(x, row) && isCloth(x, row - 2 * cm));
+    return y === null || isOnArm(x, y) || isHidden(x, y + cm) ? null : y;
+  };
+  const level =
+    quantile(range(centre - 12 * cm, centre + 12 * cm, cm), 0.6, findBottom) ?? top + 30 * cm;
+  const tolerance = Math.max(4 * cm, MAX_HEM_DEVIATION * (level - top));
+  const findHem = (x: number) => {
+    const y = findBottom(x);
+    return y !== null && Math.abs(y - level) < tolerance ? y : null;
+  };
+  return fitEdge([centre - 50 * cm, centre + 50 * cm], cm, findHem, level);
+}
+
+/**
+ * Pins a hem or a waistline, from the last point of each side seam to the centre. Its flat form is a
+ * parabola that sags as `observedY` does, by `maxSag` of its half-width at most.
+ */
+export function pinCrossEdge(seams: Pair<Edge>, observedY: Curve, maxSag: number): Pair<Edge> {
+  const corners = pairOf(side => getLast(seams[side]).to);
+  const centre = middleOf(corners);
+  const observed = pairOf(side =>
+    evenSteps(corners[side].x, centre.x, CROSS_EDGE_POINT_COUNT).map(x => ({ x, y: observedY(x) })),
+  );
+  const flatCorner = getLast(seams.right).from;
+  const sag = clamp(observedY(centre.x) - centre.y, 0.03 * flatCorner.x, maxSag * flatCorner.x);
+  const flat = evenSteps(1, 0, CROSS_EDGE_POINT_COUNT).map(fraction => ({
+    x: fraction * flatCorner.x,
+    y: flatCorner.y + sag * (1 - fraction ** 2),
+  }));
+  return pinSides(observed, flat);
+}

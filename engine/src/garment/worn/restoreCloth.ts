@@ -1,0 +1,50 @@
+import { median } from 'd3-array';
+import { erode, maskWhere, type Mask, type Picture } from '../../raster';
+import type { ClothShape } from '../parts/vocabulary';
+import { inpaintCloth } from '../repair/inpaint';
+import { findSideFringes } from '../repair/sideFringes';
+import type { PanelRaster } from './rasterisePanels';
+import { pixelsOf } from './swatch';
+
+/** This much of the visible cloth's border is tinted by skin, hair or the backdrop. */
+const FRINGE_CM = 0.45;
+/** The parser labels backdrop as cloth in gaps up to this wide, as between an arm and the waist. */
+const ARM_GAP_CM = 3;
+const PATCH_RADIUS_CM = 2.8;
+/** The sum of the channel differences, in levels, within which a pixel has the base colour. */
+const BASE_COLOUR_TOLERANCE = 90;
+const MIN_BASE_COLOUR_FRACTION = 0.72;
+
+/** On cloth of mostly one colour, selects that colour, so that a logo is not copied into gaps. */
+function selectBaseCloth({ data }: Picture, cloth: Mask): Mask {
+  const samples = pixelsOf(cloth, [255]).filter((_, i) => i % 16 === 0);
+  const [red, green, blue] = [0, 1, 2].map(
+    channel => median(samples, pixel => data[pixel * 4 + channel]) ?? 0,
+  );
+  const hasBaseColour = (pixel: number) =>
+    Math.abs(data[pixel * 4] - red) +
+      Math.abs(data[pixel * 4 + 1] - green) +
+      Math.abs(data[pixel * 4 + 2] - blue) <
+    BASE_COLOUR_TOLERANCE;
+  if (samples.filter(hasBaseColour).length < MIN_BASE_COLOUR_FRACTION * samples.length)
+    return cloth;
+  return maskWhere(cloth, pixel => cloth.data[pixel] > 0 && hasBaseColour(pixel));
+}
+
+/** Inpaints, in place, the cloth that hair, arms or a bag occluded. `cm` is pixels a centimetre. */
+export function restoreCloth(
+  { cutout, parts, visible }: PanelRaster,
+  shape: ClothShape,
+  cm: number,
+): void {
+  const bodyTop = shape.kind === 'torso' ? shape.armpit.left.y - 2 * cm : 0;
+  const fringes = findSideFringes(cutout, { parts, visible, bodyTop, maxWidth: ARM_GAP_CM * cm });
+  const cloth = maskWhere(visible, pixel => visible.data[pixel] > fringes.data[pixel]);
+  const known = erode(cloth, Math.max(1.5, FRINGE_CM * cm));
+  inpaintCloth(cutout, {
+    region: parts,
+    known,
+    source: selectBaseCloth(cutout, known),
+    patchRadius: PATCH_RADIUS_CM * cm,
+  });
+}

@@ -23,7 +23,12 @@ export default {
       ignoreUnresolved: ['babel-jest'],
     },
     dev: {
-      entry: ['adapters/{server,app/index}.ts', 'checks/ruff.ts', '**/*.test.ts'],
+      entry: [
+        'adapters/{server,app/index}.ts',
+        'bench/scanProcess.ts',
+        'checks/ruff.ts',
+        '**/*.test.ts',
+      ],
       // Its font files are read by path.
       ignoreDependencies: ['@expo-google-fonts/inter'],
       ignoreBinaries: ['ffmpeg'],

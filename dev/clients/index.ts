@@ -1,4 +1,5 @@
 export * from './admin';
+export * from './garmentCopies';
 export * from './night';
 export * from './requests';
 export * from './shopper';

@@ -19,12 +19,16 @@ import { changeDocument } from '../services/firebase/documents';
 import { forgetPictures } from '../services/media/offlineCopy';
 import { type Outgoing, upload } from '../services/media/upload';
 import { amendLive, newestFirst, useLive } from './cache/live';
-import { syncedList } from './cache/syncedList';
+import { createSyncedList, useSyncProgress } from './cache/syncedList';
 
-const liveGarments = syncedList(garments, garmentDeletions, newestFirst);
+const liveGarments = createSyncedList(garments, garmentDeletions, newestFirst);
 
 export function useGarments() {
   return useLive(liveGarments);
+}
+
+export function useGarmentSyncProgress() {
+  return useSyncProgress(liveGarments);
 }
 
 /** The data is null where the garment has been deleted. */

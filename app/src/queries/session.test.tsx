@@ -7,13 +7,16 @@ import { signInWithEmail } from '../services/firebase/signIn';
 import { forgetPictures } from '../services/media/offlineCopy';
 import { useSessionStore } from './cache/account';
 import { DataProvider } from './DataProvider';
-import { useGarments } from './garments';
+import { useGarments, useGarmentSyncProgress } from './garments';
 import { useSession, useSignIn, useSignOut } from './session';
 
 jest.mock('firebase/auth', () => ({ onAuthStateChanged: jest.fn(() => jest.fn()) }));
 jest.mock('../services/firebase/call', () => ({ call: jest.fn() }));
 jest.mock('../services/firebase/client', () => ({ auth: { signOut: jest.fn() } }));
-jest.mock('../services/firebase/documents', () => ({ watchChanges: jest.fn(() => jest.fn()) }));
+jest.mock('../services/firebase/documents', () => ({
+  countDocuments: async () => 3,
+  watchChanges: jest.fn(() => jest.fn()),
+}));
 jest.mock('../services/firebase/signIn', () => ({ signInWithEmail: jest.fn() }));
 jest.mock('../services/media/offlineCopy', () => ({ forgetPictures: jest.fn() }));
 jest.mock('../services/media/upload', () => ({}));
@@ -27,8 +30,8 @@ function watchOn(collection) {
   const [, , since, watcher] = watchChanges.mock.calls.findLast(
     ([{ name }]) => name === collection,
   );
-  const send = async documents => {
-    act(() => watcher.next(documents));
+  const send = async (documents, { hasMore = false } = {}) => {
+    act(() => watcher.next({ documents, hasMore }));
     await settle();
   };
   return { since, send, watcher };
@@ -43,6 +46,7 @@ async function startApp() {
     () => ({
       session: useSession(),
       names: useGarments().data?.map(({ name }) => name),
+      progress: useGarmentSyncProgress(),
       signIn: useSignIn().mutateAsync,
       signOut: useSignOut().mutateAsync,
     }),
@@ -83,6 +87,42 @@ test('after a restart the wardrobe is there at once, and only changes are asked 
   expect(app.current.names).toEqual(['jeans', 'renamed']);
 });
 
+describe('an unfinished first sync', () => {
+  async function receiveFirstPage() {
+    const app = await startApp();
+    await signInAs(app, 'ann');
+    await watchOn('garments').send([garment('tee', 10), garment('coat', 20)], { hasMore: true });
+    await settle();
+    return app;
+  }
+
+  test('does not publish a partial list', async () => {
+    const app = await receiveFirstPage();
+    expect(app.current.names).toBeUndefined();
+  });
+
+  test('reports its progress', async () => {
+    const app = await receiveFirstPage();
+    expect(app.current.progress).toEqual({ loadedCount: 2, totalCount: 3 });
+  });
+
+  test('resumes from its last page after a restart', async () => {
+    await receiveFirstPage();
+    const app = await startApp();
+    expect(watchOn('garments').since).toBe(20);
+
+    await watchOn('garments').send([garment('jeans', 30)]);
+    expect(app.current.names).toEqual(['jeans', 'coat', 'tee']);
+  });
+
+  test('drops a garment that is deleted after its page arrived', async () => {
+    const app = await receiveFirstPage();
+    await watchOn('garmentDeletions').send([{ id: 'coat', updatedAt: 25 }]);
+    await watchOn('garments').send([garment('jeans', 30)]);
+    expect(app.current.names).toEqual(['jeans', 'tee']);
+  });
+});
+
 test('a refused login and a failed sign-in leave the cache readable', async () => {
   await withWardrobe();
   const app = await startApp();
@@ -103,7 +143,7 @@ test('another account starts with nothing', async () => {
 
 test('signing out leaves nothing on the device, even with a save still due', async () => {
   const app = await withWardrobe();
-  act(() => watchOn('garments').watcher.next([garment('hat', 40)]));
+  act(() => watchOn('garments').watcher.next({ documents: [garment('hat', 40)], hasMore: false }));
   await act(() => app.current.signOut());
   await settle();
 

@@ -11,12 +11,12 @@ import { BatchNotice } from '../batch/BatchNotice';
 import { AwaitingVerdict } from '../purchase/AwaitingVerdict';
 import { ScanNotice } from '../scan/ScanNotice';
 import { FailureNotice } from '../shared/FailureNotice';
-import { QueryState } from '../shared/QueryState';
 import { TabHeader } from '../shared/TabHeader';
 import { AddGarmentSheet } from './AddGarmentSheet';
 import { type Browsing, EVERYTHING } from './browse';
 import { EmptyWardrobe } from './EmptyWardrobe';
 import { WardrobeBrowser } from './WardrobeBrowser';
+import { WardrobeLoading } from './WardrobeLoading';
 
 const AS_OPENED: Browsing = { ...EVERYTHING, segment: 'owned', order: 'newest' };
 
@@ -66,7 +66,7 @@ export function WardrobeScreen() {
           empty={<EmptyWardrobe onPhoto={choose} />}
         />
       ) : (
-        <QueryState query={query} />
+        <WardrobeLoading query={query} />
       )}
       <AddGarmentSheet
         open={choosing}

@@ -4,13 +4,18 @@ import {
   deleteDoc,
   doc,
   type FieldValue,
+  getCountFromServer,
+  limit,
   onSnapshot,
+  orderBy,
   query,
+  type Query,
   type QueryConstraint,
   type QueryDocumentSnapshot,
   serverTimestamp,
   setDoc,
   type SnapshotMetadata,
+  startAfter,
   type Unsubscribe,
   updateDoc,
   where,
@@ -20,6 +25,7 @@ import { Failure } from '../failure';
 import { firestore } from './client';
 
 const WRITE_TIMEOUT_MS = 15_000;
+const CHANGES_PAGE_SIZE = 200;
 const WITH_METADATA = { includeMetadataChanges: true };
 
 export interface Watcher<Data> {
@@ -90,30 +96,64 @@ export function watchCollection<Doc>(
   });
 }
 
-/** Reports, batch by batch, the stamped documents that the server has stored since an instant. */
+export interface Changes<Doc> {
+  documents: Doc[];
+  /** True if the page was full, so that another `next` call follows. */
+  hasMore: boolean;
+}
+
+/**
+ * Reports the documents whose `updatedAt` is at least `since`, oldest first. Only one page is
+ * watched at a time: when it is full, the listener moves to the page after it.
+ */
 export function watchChanges<Doc extends { updatedAt: number }>(
   { name, read }: Collection<Doc>,
   profileId: string,
   since: number,
-  watcher: Watcher<Doc[]>,
+  watcher: Watcher<Changes<Doc>>,
 ): Unsubscribe {
-  const unreported = new Map<string, Doc>();
-  const recent = ownDocuments(name, profileId, where('updatedAt', '>=', new Date(since)));
-  return onSnapshot(recent, WITH_METADATA, {
-    error: watcher.error,
-    next: snapshot => {
-      // A document also leaves this query while its new stamp is pending, so no removal is told.
-      for (const { type, doc: changed } of snapshot.docChanges()) {
-        const document = type === 'removed' ? null : readable(read, changed);
-        if (document) unreported.set(changed.id, document);
-        else unreported.delete(changed.id);
-      }
-      if (!snapshot.metadata.fromCache) {
-        watcher.next([...unreported.values()]);
+  const firstPage = ownDocuments(
+    name,
+    profileId,
+    where('updatedAt', '>=', new Date(since)),
+    orderBy('updatedAt'),
+    limit(CHANGES_PAGE_SIZE),
+  );
+  let unsubscribe = watchPage(firstPage);
+
+  function watchPage(page: Query): Unsubscribe {
+    const unreported = new Map<string, Doc>();
+    return onSnapshot(page, WITH_METADATA, {
+      error: watcher.error,
+      next: snapshot => {
+        // A document also leaves the query while its timestamp is pending, so removals are ignored.
+        for (const { type, doc: changed } of snapshot.docChanges()) {
+          const document = type === 'removed' ? null : readable(read, changed);
+          if (document) unreported.set(changed.id, document);
+          else unreported.delete(changed.id);
+        }
+        if (snapshot.metadata.fromCache) {
+          if (snapshot.empty) watcher.stalled();
+          return;
+        }
+        // A local write can sort last, and as a cursor it would skip the documents before it.
+        const hasMore = snapshot.size === CHANGES_PAGE_SIZE && !snapshot.metadata.hasPendingWrites;
+        if (hasMore) {
+          unsubscribe();
+          unsubscribe = watchPage(query(firstPage, startAfter(snapshot.docs.at(-1))));
+        }
+        watcher.next({ documents: [...unreported.values()], hasMore });
         unreported.clear();
-      } else if (snapshot.empty) watcher.stalled();
-    },
-  });
+      },
+    });
+  }
+
+  return () => unsubscribe();
+}
+
+export async function countDocuments(name: string, profileId: string): Promise<number> {
+  const snapshot = await getCountFromServer(ownDocuments(name, profileId));
+  return snapshot.data().count;
 }
 
 type Writable<Doc> = { [Field in keyof Doc]: Doc[Field] | FieldValue };

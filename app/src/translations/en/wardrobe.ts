@@ -14,6 +14,7 @@ export const wardrobe = {
   pieces_one: 'One piece',
   pieces_other: '{{count, number}} pieces',
   piecesOf: '{{shown, number}} of {{count, number}} pieces',
+  syncing: 'Fetching your wardrobe',
   search: { label: 'Search', owned: 'Name, brand or colour', wishlist: 'Search your wishlist' },
   filters: {
     title: 'Filters',

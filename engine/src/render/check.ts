@@ -1,25 +1,28 @@
 import { Refusal } from '@hemline/domain';
 import { mean } from 'd3-array';
+import type { GarmentReading } from '../garment/reading';
 import { evenSteps, mix } from '../geometry';
 import { areaOf, valueAt, type Mask } from '../raster';
 import type { Body } from './body/body';
 import type { Draped } from './drape/draped';
 import type { Canvas } from './paint/canvas';
-import { strainedShare } from './strain';
+import { measureStrainedShare } from './strain';
 
 /** Beyond this, the garment was misread, or its chart is for something else. */
 const MOST_STRAINED = 0.45;
+/** Shops often fold trouser legs to half their width, so those tolerate more. */
+const MAX_STRETCH_RATIO = { torso: 2.1, skirt: 2.1, trousers: 3, solid: Infinity };
 const LEAST_COVER = 0.7;
 const LEAST_VISIBLE_CM2 = 4;
 
 /** Refuses a garment that is pulled out of shape, or that leaves holes where it should cover. */
 export function checkDrape(
   { cut, hem, panels }: Draped,
-  parts: Mask,
+  { parts, shape }: GarmentReading,
   { levels, flanks }: Body,
   covered: Mask,
 ): void {
-  if (strainedShare(panels, parts) > MOST_STRAINED) {
+  if (measureStrainedShare(panels, parts, MAX_STRETCH_RATIO[shape.kind]) > MOST_STRAINED) {
     throw new Refusal(
       'render_distorted',
       'The garment came out stretched. Check its category, its outline points and its size chart.',

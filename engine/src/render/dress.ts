@@ -33,14 +33,23 @@ export async function dressWearer(
     const outside = without(Part.innerBack);
     return panels.map(async panel => {
       const fabric = await (panel.part === Part.innerBack ? without(Part.none) : outside);
-      return drawPanel(panel, fabric, light, canvas, 1.5 * SHADOW_CM * body.pixelsPerCm);
+      const isNextToSkin =
+        panel.part === Part.body && ['top', 'dress'].includes(piece.garment.category);
+      const shading = isNextToSkin ? wearer.oldFolds : null;
+      return drawPanel(
+        panel,
+        fabric,
+        { ...light, shading },
+        canvas,
+        1.5 * SHADOW_CM * body.pixelsPerCm,
+      );
     });
   });
   const layers = await Promise.all(drawn);
   const outer = layers.filter(({ panel }) => panel.behind !== 'person');
   const covered = coverageOf(outer, canvas, stage.photo);
   for (const { draped, piece } of outfit) {
-    if (draped) checkDrape(draped, piece.garment.parts, body, covered);
+    if (draped) checkDrape(draped, piece.garment, body, covered);
   }
 
   const undressed = undress(wearer, planChange(outfit, wearer, covered), covered);

@@ -33,7 +33,7 @@ export function readLight(stage: Stage, body: Body): Light {
   return {
     fromRight: sideLight(stage, body),
     black: Math.min(9, quantile(pixels, 0.003, luma) ?? 0),
-    white: clamp((quantile(pixels, 0.995, luma) ?? 255) + 14, 236, 252),
+    white: clamp((quantile(pixels, 0.98, luma) ?? 255) + 14, 222, 250),
     grain: Math.min(4, 2 * (quantile(onPerson, 0.3, roughness) ?? 0)),
     sharpness: clamp(quantile(edges, 0.8, steepness) ?? 1, 1 / 3, 1),
   };

@@ -30,6 +30,8 @@ export interface Panel {
   part: Part;
   mesh: Mesh;
   behind: Behind;
+  /** From 0 to 1 at a point of the stage, for a panel that passes behind the body. */
+  getVisibility?: (x: number, y: number) => number;
 }
 
 export function meshOver(

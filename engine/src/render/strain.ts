@@ -2,11 +2,12 @@ import { cross, subtract } from '../geometry';
 import { valueAt, type Mask } from '../raster';
 import type { Panel, Vertex } from './mesh';
 
-/** Cloth pulled this many times further one way than the other no longer looks like itself. */
-const MOST_UNEVEN = 2.1;
-
-/** The share of the drawn cloth that is smeared. */
-export function strainedShare(panels: Panel[], parts: Mask): number {
+/** The share of the drawn cloth that is stretched over `maxStretchRatio` times further one way. */
+export function measureStrainedShare(
+  panels: Panel[],
+  parts: Mask,
+  maxStretchRatio: number,
+): number {
   let [strained, all] = [0, 0];
   for (const { mesh, part } of panels) {
     for (let row = 1; row < mesh.length; row++) {
@@ -16,7 +17,7 @@ export function strainedShare(panels: Panel[], parts: Mask): number {
         const [beside, above] = [mesh[row][column - 1], mesh[row - 1][column]];
         const area = Math.abs(cross(subtract(beside, corner), subtract(above, corner)));
         all += area;
-        if (!(unevenness(corner, beside, above) < MOST_UNEVEN)) strained += area;
+        if (!(unevenness(corner, beside, above) < maxStretchRatio)) strained += area;
       }
     }
   }

@@ -2,6 +2,8 @@ import type { PersonReading } from '../person/reading';
 import type { Mask } from '../raster';
 import { modelBody, type Body } from './body/body';
 import { readLight, type Light } from './light';
+import { extractOldFolds, type Shading } from './oldFolds';
+import { relabelRegions } from './relabel';
 import type { KnownBody } from './request';
 import { stageOf, type Stage } from './stage';
 import { findArms, type SeenArms } from './undress/arms';
@@ -16,6 +18,7 @@ export interface Wearer {
   stage: Stage;
   body: Body;
   light: Light;
+  oldFolds: Shading | null;
   figure: Figure;
   head: Head;
   arms: SeenArms;
@@ -27,6 +30,7 @@ export interface Wearer {
 export function studyWearer(person: PersonReading, known: KnownBody): Wearer {
   const stage = stageOf(person);
   const body = modelBody(stage, known);
+  relabelRegions(stage, body);
   const light = readLight(stage, body);
   const figure = drawFigure(stage.photo, body);
   const oldClothes = readOldClothes(stage, body);
@@ -35,6 +39,7 @@ export function studyWearer(person: PersonReading, known: KnownBody): Wearer {
     stage,
     body,
     light,
+    oldFolds: extractOldFolds(stage, body),
     figure,
     head: findHead(stage, body),
     arms: findArms(stage, body, figure, complexion.tone),

@@ -6,6 +6,7 @@ import { curveThrough, evenSteps, rolling, type Curve, type Knot } from '../../g
 import { pointAt, smoothPath, type Path } from '../../geometry';
 import { Region, type PersonReading } from '../../person/reading';
 import { valueAt, type Mask } from '../../raster';
+import limbModels from './limbModels.json';
 import { probe } from './probe';
 import type { Stature } from './stature';
 import type { Flanks } from './trunk';
@@ -24,12 +25,12 @@ export interface Limb {
   bulk: number;
 }
 
-const STATIONS = evenSteps(0, 1, 33);
+export const STATIONS = evenSteps(0, 1, 33);
 
 // Half-widths in cm, seen from the front, of a body with a 95 cm chest and hips 35 cm wide.
 // prettier-ignore
 const ARM_RADIUS = curveThrough([
-  [0, 4.8], [0.12, 4.8], [0.26, 4.4], [0.44, 3.8], [0.5, 3.8], [0.62, 3.95], [0.8, 3.15], [1, 2.5],
+  [0, 4.8], [0.12, 4.8], [0.26, 4.4], [0.44, 3.75], [0.5, 3.85], [0.6, 4], [0.8, 3], [0.94, 2.45], [1, 2.55],
 ]);
 // prettier-ignore
 const LEG_RADIUS = curveThrough([
@@ -47,7 +48,13 @@ export function fitArm(
   const radius = (share: number) => ARM_RADIUS(share) * mix(build, 1, share / 2) * pixelsPerCm;
   // The joint is found near the top of the deltoid, where the arm has not reached its full width.
   const root = between(pose.shoulder[side], pose.elbow[side], 0.07);
-  return fitLimb(regions, [root, pose.elbow[side], pose.wrist[side]], side, radius);
+  return fitLimb(
+    regions,
+    [root, pose.elbow[side], pose.wrist[side]],
+    side,
+    radius,
+    limbModels.arm.centreOffsetPercent,
+  );
 }
 
 export function fitLeg(
@@ -61,7 +68,13 @@ export function fitLeg(
   const root = { x: flanks[side](y) - OUTWARD[side] * thigh, y };
   const build = thigh / pixelsPerCm / LEG_RADIUS(0);
   const radius = (share: number) => LEG_RADIUS(share) * mix(build, 1, share / 2) * pixelsPerCm;
-  return fitLimb(regions, [root, pose.knee[side], pose.ankle[side]], side, radius);
+  return fitLimb(
+    regions,
+    [root, pose.knee[side], pose.ankle[side]],
+    side,
+    radius,
+    limbModels.leg.centreOffsetPercent,
+  );
 }
 
 /** A cross-section as the photo shows it, in multiples of the usual radius there. */
@@ -71,19 +84,35 @@ interface Sighting {
   bulk: number;
 }
 
-function fitLimb(regions: Mask, joints: Path, side: Side, usualRadius: Curve): Limb {
+/** Close-fitting cloth already shows part of a limb's curve. */
+const MODEL_CURVE_WEIGHT = 0.7;
+
+function fitLimb(
+  regions: Mask,
+  joints: Path,
+  side: Side,
+  usualRadius: Curve,
+  centreOffsetPercent: number[],
+): Limb {
   const bone = smoothPath(
     STATIONS.map(share => pointAt(joints, share)),
     3,
   );
-  const outward = STATIONS.map(share => {
-    const along = direction(pointAt(bone, share - 0.06), pointAt(bone, share + 0.06));
-    return scale({ x: along.y, y: -along.x }, OUTWARD[side]);
-  });
+  const outward = computeOutwardNormals(bone, side);
   const sightings = STATIONS.map((share, i) =>
     sight(regions, bone[i], outward[i], usualRadius(share)),
   );
-  const shifts = steady(sightings, 'shift', 0);
+  const covering = bone.map(({ x, y }) => valueAt(regions, x, y));
+  // Cloth hangs straight, so under it the limb takes the fitted model's curve.
+  const coverage = rolling(
+    covering.map(region => Number(region !== Region.skin)),
+    3,
+    mean,
+  );
+  const shifts = steady(sightings, 'shift', 0).map(
+    (shift, index) =>
+      shift + (MODEL_CURVE_WEIGHT * coverage[index] * centreOffsetPercent[2 * index]) / 100,
+  );
   const thicknesses = steady(sightings, 'thickness', 1);
   const edge = (sign: number) =>
     STATIONS.map((share, i) =>
@@ -94,9 +123,16 @@ function fitLimb(regions: Mask, joints: Path, side: Side, usualRadius: Curve): L
     inner: edge(-1),
     bone: smoothPath(smoothPath(edge(0), 8), 4),
     outward,
-    covering: bone.map(({ x, y }) => valueAt(regions, x, y)),
+    covering,
     bulk: median(sightings, sighting => sighting?.bulk ?? REACH) ?? 1,
   };
+}
+
+export function computeOutwardNormals(bone: Path, side: Side): Point[] {
+  return STATIONS.map(share => {
+    const tangent = direction(pointAt(bone, share - 0.06), pointAt(bone, share + 0.06));
+    return scale({ x: tangent.y, y: -tangent.x }, OUTWARD[side]);
+  });
 }
 
 /** Further than this many radii from the bone, an edge says nothing about the limb. */

@@ -1,7 +1,7 @@
 import type { SizeToDraw } from '@hemline/domain';
 import { Part, type GarmentReading, type TorsoShape } from '../../garment/reading';
-import { clamp, curveThrough, evenSteps, mix, pairOf } from '../../geometry';
-import { SIDES, splineThrough, type Curve, type Side } from '../../geometry';
+import { clamp, curveThrough, evenSteps, middleOf, mix, OUTWARD, pairOf } from '../../geometry';
+import { pointAt, SIDES, smoothstep, splineThrough, type Curve, type Side } from '../../geometry';
 import type { Body } from '../body/body';
 import { shareAtLevel } from '../body/limbs';
 import { ARMPIT_SHARE, type Flanks } from '../body/trunk';
@@ -23,13 +23,9 @@ export function drapeTop(
   beneath: Flanks,
 ): Draped {
   const { shape, cutout, parts } = garment;
-  const { levels, pixelsPerCm } = body;
+  const { pixelsPerCm } = body;
   const pattern = readPattern(garment);
-  const top =
-    shape.hangsFrom === 'bust'
-      ? levels.armpit - pixelsPerCm
-      : (body.shoulders.left[0].y + body.shoulders.right[0].y) / 2;
-  const cut = cutToSize(garment, pattern, size, body, top);
+  const cut = cutToSize(garment, pattern, size, body, findTopY(shape, body));
   const outline = fallOutline(cut, body, beneath, 'torso');
   const trunk: Trunk = { pattern, cut, outline, rowY: placeRows(garment, pattern, cut, body) };
 
@@ -61,25 +57,45 @@ export function drapeTop(
   for (const side of SIDES) {
     if (!cuffs) break;
     const cutFrom = sources[side];
+    const sleeve = sewTube({
+      side,
+      cutFrom,
+      parts,
+      warp,
+      limb: body.arms[side],
+      pixelsPerCm,
+      sewnTo: armholeOf(side),
+      seam: armholeOf(cutFrom),
+      cuff: cuffs[cutFrom],
+      lead: yoke.leads[side],
+      reach: { outer: [0, sleeves], inner: [armholes[side], sleeves] },
+      widthScale: cut.cmPerPixel * pixelsPerCm * cut.grade * clamp(stretch, 0.68, 0.95),
+      behind: HANDS,
+    });
     panels.push(
-      sewTube({
-        side,
-        cutFrom,
-        parts,
-        warp,
-        limb: body.arms[side],
-        pixelsPerCm,
-        sewnTo: armholeOf(side),
-        seam: armholeOf(cutFrom),
-        cuff: cuffs[cutFrom],
-        lead: yoke.leads[side],
-        reach: { outer: [0, sleeves], inner: [armholes[side], sleeves] },
-        widthScale: cut.cmPerPixel * pixelsPerCm * cut.grade * clamp(stretch, 0.68, 0.95),
-        behind: HANDS,
-      }),
+      body.isArmBehindBack[side] ? hideForearmBehindTrunk(sleeve, trunk, body, side) : sleeve,
     );
   }
   return { panels, cut, outline, hem: trunk.rowY(pattern.hem), sleeves };
+}
+
+/** The y of the garment's highest point, from which its chart's length is measured. */
+function findTopY({ hangsFrom }: TorsoShape, { levels, shoulders, pixelsPerCm }: Body): number {
+  if (hangsFrom === 'bust') return levels.armpit - pixelsPerCm;
+  const shareFromNeck = hangsFrom === 'straps' ? 0.35 : 0;
+  return middleOf(pairOf(side => pointAt(shoulders[side], shareFromNeck))).y;
+}
+
+function hideForearmBehindTrunk(sleeve: Panel, trunk: Trunk, body: Body, side: Side): Panel {
+  const hem = trunk.rowY(trunk.pattern.hem);
+  const { armpit, waist } = body.levels;
+  const getVisibility = (x: number, y: number) => {
+    const edge = (y < hem ? trunk.outline : body.flanks)[side](y);
+    // The sleeve overlaps the trunk at the armhole, and passes behind it by the waist.
+    const overlap = 12 * body.pixelsPerCm * smoothstep(waist, armpit, y);
+    return clamp(OUTWARD[side] * (x - edge) + overlap + 1, 0, 1);
+  };
+  return { ...sleeve, getVisibility };
 }
 
 /** The inside of a hood or collar, which lies behind the neck. */

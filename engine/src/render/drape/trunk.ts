@@ -8,7 +8,7 @@ import type { Body } from '../body/body';
 import { middleAt, type Flanks } from '../body/trunk';
 import { meshOver, type Panel } from '../mesh';
 import type { Cut } from './cut';
-import { hangingFolds } from './folds';
+import { computeChestDrape, hangingFolds } from './folds';
 import type { Clothing, Pattern } from './pattern';
 
 export const CLOTH_CM = 0.4;
@@ -42,7 +42,7 @@ export function fallOutline(
   const { levels, pixelsPerCm, flanks } = body;
   const spare = spareOf(cut, body);
   const rows = evenSteps(levels.armpit, levels.floor, 60);
-  const legs = legsOutline(body);
+  const legs = computeLegsOutline(body);
   const sway = (y: number) => (middleAt(legs, y) - middleAt(legs, levels.hip)) * 0.7;
 
   return pairOf(side => {
@@ -69,7 +69,7 @@ export function fallOutline(
 }
 
 /** The outermost edge of either leg, since they may cross. */
-function legsOutline({ legs }: Body): Flanks {
+export function computeLegsOutline({ legs }: Body): Flanks {
   const edges = SIDES.flatMap(side => [legs[side].outer, legs[side].inner]).map(edge =>
     curveThrough(edge.map(({ x, y }) => [y, x] as const).sort(([a], [b]) => a - b)),
   );
@@ -112,12 +112,14 @@ export function sewTrunk({ pattern, cut, outline }: Trunk, body: Body, sewing: S
   const { pixelsPerCm, levels } = body;
   const spare = spareOf(cut, body);
   const rows = evenSteps(-2, end, Math.ceil(clamp((end * cut.cmPerPixel) / 0.9, 24, 90)));
-  const mesh = meshOver(rows, evenSteps(-2, cutout.width + 2, 40), (v, u) => {
+  const mesh = meshOver(rows, evenSteps(-2, cutout.width + 2, 56), (v, u) => {
     const { x, y } = warp({ x: u, y: v });
     const [left, right] = [outline.left(y), outline.right(y)];
     const across = clamp((2 * x - left - right) / (right - left), -1, 1);
     const belowYoke = smoothstep(levels.shoulder - 4 * pixelsPerCm, levels.chest, y);
     const dropCm = (y - Math.max(cut.top, levels.armpit)) / pixelsPerCm;
+    const chestDrape =
+      cut.top < levels.chest ? computeChestDrape(across, (y - levels.chest) / pixelsPerCm) : 0;
     const inside = Math.min(u - edges.left(v), edges.right(v) - u, pattern.hem - v);
     return {
       x,
@@ -126,7 +128,8 @@ export function sewTrunk({ pattern, cut, outline }: Trunk, body: Body, sewing: S
       v,
       across: across * mix(0.55, 1, belowYoke),
       inset: inside * cut.cmPerPixel * pixelsPerCm,
-      relief: belowYoke * hangingFolds(across, dropCm, spare(Math.min(y, levels.crotch))),
+      relief:
+        chestDrape + belowYoke * hangingFolds(across, dropCm, spare(Math.min(y, levels.crotch))),
       lift: 1,
     };
   });

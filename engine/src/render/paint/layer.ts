@@ -6,6 +6,7 @@ import type { Box, Mask, Picture, Size } from '../../raster';
 import { roundness, type Light } from '../light';
 import type { Panel } from '../mesh';
 import { speckle } from '../noise';
+import type { Shading } from '../oldFolds';
 import { rasterise } from '../rasterise';
 import { boxOnCanvas, type Canvas } from './canvas';
 import type { Fabric } from './fabric';
@@ -29,7 +30,7 @@ const SHEEN = 28;
 export function drawPanel(
   panel: Panel,
   fabric: Fabric,
-  light: Light,
+  light: Light & { shading: Shading | null },
   canvas: Canvas,
   margin: number,
 ): Layer {
@@ -57,10 +58,14 @@ export function drawPanel(
     if (darned > opacity) {
       for (let i = 0; i < 3; i++) colour[i] = mix(fabric.wash(column, row, i), colour[i], opacity);
     }
-    const alpha = 255 * owned * Math.max(opacity, darned);
+    const stageX = (x - frame.offset.x) / zoom;
+    const stageY = (y - frame.offset.y) / zoom;
+    const visibility = panel.getVisibility?.(stageX, stageY) ?? 1;
+    const alpha = 255 * owned * visibility * Math.max(opacity, darned);
     if (alpha <= picture.data[pixel * 4 + 3]) return;
 
-    const gain = roundness(light, across, ROUNDNESS) + relief;
+    const gain =
+      roundness(light, across, ROUNDNESS) + relief + (light.shading?.(stageX, stageY) ?? 0);
     const floor = light.black + (gain - 1) * SHEEN + light.grain * speckle(x, y);
     for (let channel = 0; channel < 3; channel++) {
       picture.data[pixel * 4 + channel] = colour[channel] * range * gain + floor;

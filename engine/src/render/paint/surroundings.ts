@@ -19,11 +19,11 @@ export function surroundingsOf(wearer: Wearer, undressed: Undressed, behind: Beh
 
 /** With the head go its hair and hat, a bag in the hand and an old top that hangs over. */
 function inFrontOf(wearer: Wearer, { arms, overhang }: Undressed, behind: Behind): Mask {
-  const { stage, head, held, figure } = wearer;
-  const { inFront, sideOf } = wearer.arms;
+  const { stage, body, head, held, figure } = wearer;
+  const { sideOf } = wearer.arms;
   const front = blankMask(arms);
   if (behind === 'nothing') return front;
-  const chin = Math.round(wearer.body.levels.chin) * front.width;
+  const chin = Math.round(body.levels.chin) * front.width;
   for (let pixel = 0; pixel < front.data.length; pixel++) {
     const hat = pixel < chin && stage.regions.data[pixel] === Region.hat ? 255 : 0;
     let hides = Math.max(
@@ -33,7 +33,7 @@ function inFrontOf(wearer: Wearer, { arms, overhang }: Undressed, behind: Behind
       overhang.data[pixel],
       hat,
     );
-    if (arms.data[pixel] > 0 && typeof behind === 'number' && inFront[sideOf(pixel)]) {
+    if (arms.data[pixel] > 0 && typeof behind === 'number' && body.isHandVisible[sideOf(pixel)]) {
       // Hands lie beyond the modelled arm, where its share is nought.
       const along = figure.arms.along.data[pixel] || HANDS;
       hides = Math.max(hides, arms.data[pixel] * smoothstep(behind - 0.03, behind, along));

@@ -100,10 +100,10 @@ function hangFromThroat(
 /** The side of a square as large as a usual bag with its handles. */
 const BAG_CM = 36;
 
-function placeBag(cutout: Picture, { body, arms }: Wearer): Placed {
+function placeBag(cutout: Picture, { body }: Wearer): Placed {
   const { pose, pixelsPerCm } = body;
   const scale = (BAG_CM * pixelsPerCm) / Math.sqrt(cutout.width * cutout.height);
-  const free = SIDES.filter(side => arms.inFront[side]);
+  const free = SIDES.filter(side => body.isHandVisible[side]);
   const side = greatest(free, hand => pose.knuckles[hand].y) ?? 'left';
   const handle = { x: spanAt(cutout, cutout.height * 0.03).x, y: 0 };
   return {

@@ -1,27 +1,29 @@
 // The few landmarks that tell skin from plastic, as light caught (+) or lost (−).
+import { mean } from 'd3-array';
+import { fieldOf, sampleAt } from '../../raster';
+import limbModels from '../body/limbModels.json';
+
 const bump = (value: number, centre: number, spread: number) =>
   Math.exp(-(((value - centre) / spread) ** 2));
 
 /** `outward` runs from −1 on the limb's inner edge to 1 on its outer; `share` runs down it. */
 export type LimbRelief = (outward: number, share: number) => number;
 
-export const armRelief: LimbRelief = (outward, share) => {
-  const deltoid = 0.07 * bump(share, 0.04, 0.09) * bump(outward, 0.2, 0.6);
-  const underDeltoid = -0.045 * bump(share, 0.19 + 0.05 * outward, 0.045);
-  const biceps = 0.04 * bump(share, 0.32, 0.1) * bump(outward, -0.1, 0.45);
-  const elbow = -0.08 * bump(share, 0.5 - 0.02 * outward, 0.03) * bump(outward, -0.3, 0.6);
-  const forearm = 0.045 * bump(share, 0.65, 0.12) * bump(outward, 0.2, 0.4);
-  return deltoid + underDeltoid + biceps + elbow + forearm - 0.06 * bump(outward, -1, 0.6);
-};
+/** The mean shading round a limb is left out, since `Complexion.shadeAt` takes that from the photo. */
+function createLimbRelief(shadingPercent: number[][]): LimbRelief {
+  const [width, height] = [shadingPercent[0].length, shadingPercent.length];
+  const getRoundness = (column: number) =>
+    mean(shadingPercent, row => (row[column] + row[width - 1 - column]) / 2) ?? 0;
+  const relief = fieldOf({ width, height }, cell => {
+    const column = cell % width;
+    return (shadingPercent[Math.floor(cell / width)][column] - getRoundness(column)) / 100;
+  });
+  return (outward, share) =>
+    sampleAt(relief, ((1 - outward) / 2) * (width - 1), share * (height - 1));
+}
 
-export const legRelief: LimbRelief = (outward, share) => {
-  const thigh = 0.07 * bump(share, 0.3, 0.13) * bump(outward, 0.1, 0.45);
-  const kneecap = 0.19 * bump(share, 0.487, 0.028) * bump(outward, 0.05, 0.36);
-  const aroundKnee = -0.16 * bump(share, 0.5, 0.06) * bump(outward, -0.15, 0.9);
-  const underKnee = -0.1 * bump(share, 0.545 - 0.03 * outward ** 2, 0.014) * bump(outward, 0, 0.6);
-  const shin = 0.09 * bump(share, 0.73, 0.16) * bump(outward, -0.05, 0.24);
-  return thigh + kneecap + aroundKnee + underKnee + shin - 0.08 * bump(outward, -1, 0.6);
-};
+export const armRelief = createLimbRelief(limbModels.arm.shadingPercent);
+export const legRelief = createLimbRelief(limbModels.leg.shadingPercent);
 
 /** In cm from the middle of the chest, and below the chin and the notch between the collarbones. */
 export function chestRelief(aside: number, belowChin: number, belowNotch: number): number {

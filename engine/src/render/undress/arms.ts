@@ -12,7 +12,7 @@ import type { Pair, Side } from '../../geometry';
 import { Region } from '../../person/reading';
 import { blankMask, boxBlur, padBox, type Mask } from '../../raster';
 import type { Body } from '../body/body';
-import type { Limb } from '../body/limbs';
+import { HAND_LENGTH_CM } from '../body/hands';
 import type { Stage } from '../stage';
 import { resembles } from './complexion';
 import type { Figure } from './figure';
@@ -26,25 +26,26 @@ export interface SeenArms {
   /** The old top's sleeves, and the share of the arm that they reach at most. */
   sleeves: Mask;
   sleeveEnd: Pair<number>;
-  /** False for an arm whose hand is in a pocket or behind the back. */
-  inFront: Pair<boolean>;
   sideOf: (pixel: number) => Side;
 }
 
-const HAND_CM = { length: 17, reach: 7, radius: 3.4 };
-const LEAST_HAND_CM2 = 22;
+const HAND_CM = { reach: 7, radius: 3.4 };
+/** How far a slanted cuff extends above and below its mean position, as a share of the arm. */
+const CUFF_SLANT = 0.08;
 
 export function findArms(stage: Stage, body: Body, figure: Figure, skinTone: number[]): SeenArms {
   const { photo, regions, pose } = stage;
   const { pixelsPerCm, arms } = body;
   const [inset, along, core] = [
-    figure.arms.inset.data,
-    figure.arms.along.data,
+    figure.observedArms.inset.data,
+    figure.observedArms.along.data,
     figure.core.inset.data,
   ];
   const spine = middleOf(pose.elbow).x;
   const sideOf = (pixel: number): Side => (pixel % photo.width < spine ? 'left' : 'right');
-  const sleeveEnd = pairOf(side => sleeveEndOf(arms[side]));
+  const sleeveEnd = pairOf(side =>
+    body.sleeveEnd[side] > 0 ? body.sleeveEnd[side] + CUFF_SLANT : 0,
+  );
   const slack = Math.max(...SIDES.map(side => arms[side].bulk - 0.6)) * 4 * pixelsPerCm;
 
   const [bare, sleeves, cloth] = [blankMask(photo), blankMask(photo), blankMask(photo)];
@@ -53,25 +54,38 @@ export function findArms(stage: Stage, body: Body, figure: Figure, skinTone: num
     if (region === Region.upper || region === Region.lower) cloth.data[pixel] = 255;
     if (region === Region.background || along[pixel] === 0) continue;
     const nearerThanTrunk = inset[pixel] > Math.min(0, core[pixel]);
-    if (region === Region.skin) {
+    const side = sideOf(pixel);
+    const isAboveCuff =
+      body.isArmBehindBack[side] || along[pixel] < body.sleeveEnd[side] - CUFF_SLANT;
+    if (region === Region.skin && isAboveCuff && nearerThanTrunk) {
+      sleeves.data[pixel] = 255;
+    } else if (region === Region.skin) {
       const onArm =
         along[pixel] > (nearerThanTrunk ? 0.1 : 0.3) && inset[pixel] > -2.5 * pixelsPerCm;
       // The hem of a sleeve, and the dark inside it, are often misread as skin.
-      const atCuff = along[pixel] < sleeveEnd[sideOf(pixel)] && nearerThanTrunk;
+      const atCuff = along[pixel] < sleeveEnd[side] && nearerThanTrunk;
       const isCuff =
         atCuff &&
         (inset[pixel] < -0.3 * pixelsPerCm || !resembles(photo.data, pixel * 4, skinTone));
       if (onArm) (isCuff && along[pixel] < 0.95 ? sleeves : bare).data[pixel] = 255;
-    } else if (along[pixel] < sleeveEnd[sideOf(pixel)]) {
-      if (region === Region.upper && nearerThanTrunk && inset[pixel] > -slack)
-        sleeves.data[pixel] = 255;
-    } else if (along[pixel] > 0.82 && along[pixel] < 1 && inset[pixel] > 0.5 * pixelsPerCm) {
+    } else if (along[pixel] < sleeveEnd[side]) {
+      // Beside the hips, the parser often labels a sleeve as trousers.
+      const isSleeveCloth =
+        region === Region.upper ||
+        (region === Region.lower && core[pixel] < -2 * pixelsPerCm && inset[pixel] > -pixelsPerCm);
+      if (isSleeveCloth && nearerThanTrunk && inset[pixel] > -slack) sleeves.data[pixel] = 255;
+    } else if (
+      sleeveEnd[side] < 0.75 &&
+      along[pixel] > 0.82 &&
+      along[pixel] < 1 &&
+      inset[pixel] > 0.5 * pixelsPerCm
+    ) {
       bare.data[pixel] = 255;
     }
   }
-  const inFront = pairOf(
-    side => addHand(bare, stage, body, figure, side) > LEAST_HAND_CM2 * pixelsPerCm ** 2,
-  );
+  for (const side of SIDES) {
+    addHand(body.isArmBehindBack[side] ? sleeves : bare, stage, body, figure, side);
+  }
   const edges = matteAgainst(photo, bare, cloth, pixelsPerCm);
   // Stripes and frills leave a ragged edge, which the arm's smooth outline overrules.
   const overCloth = boxBlur(cloth, pixelsPerCm).data;
@@ -87,31 +101,22 @@ export function findArms(stage: Stage, body: Body, figure: Figure, skinTone: num
     const least = along[pixel] > sleeveEnd[sideOf(pixel)] ? most : 0;
     edges.alpha.data[pixel] = clamp(edges.alpha.data[pixel], least, most);
   }
-  return { bare, edges, sleeves, sleeveEnd, inFront, sideOf };
+  return { bare, edges, sleeves, sleeveEnd, sideOf };
 }
 
-function sleeveEndOf({ covering }: Limb): number {
-  const bareFrom = covering.findIndex((_, i) =>
-    covering.slice(i, i + 4).every(region => region === Region.skin),
-  );
-  if (bareFrom < 0) return 1.06;
-  // A strap can lie over the very top of a bare arm.
-  return bareFrom < 3 ? 0 : bareFrom / (covering.length - 1) + 0.08;
-}
-
-/** Adds the skin beyond a wrist to the mask, and returns its area. */
+/** Adds the skin beyond a wrist to the mask. */
 function addHand(
-  bare: Mask,
+  mask: Mask,
   { regions, pose }: Stage,
   body: Body,
   figure: Figure,
   side: Side,
-): number {
+): void {
   const { pixelsPerCm, levels } = body;
   const wrist = pose.wrist[side];
   const tip = add(
     wrist,
-    scale(direction(wrist, pose.knuckles[side]), HAND_CM.length * pixelsPerCm),
+    scale(direction(wrist, pose.knuckles[side]), HAND_LENGTH_CM * pixelsPerCm),
   );
   const { bone, covering } = body.legs[side];
   const thigh = bone.find(({ y }, i) => y > levels.crotch && covering[i] === Region.skin);
@@ -121,16 +126,13 @@ function addHand(
     25 * pixelsPerCm,
     regions,
   );
-  let area = 0;
   for (let y = box.top; y < box.top + box.height; y++) {
-    for (let x = box.left, pixel = y * bare.width + x; x < box.left + box.width; x++, pixel++) {
-      if (regions.data[pixel] !== Region.skin || bare.data[pixel] > 0) continue;
+    for (let x = box.left, pixel = y * mask.width + x; x < box.left + box.width; x++, pixel++) {
+      if (regions.data[pixel] !== Region.skin || mask.data[pixel] > 0) continue;
       const overBareLeg = y > legBareFrom && figure.core.inset.data[pixel] > -pixelsPerCm;
       const away = distanceToPath({ x, y }, [wrist, tip]) / pixelsPerCm;
       if (overBareLeg ? away > HAND_CM.radius || y > tip.y : away > HAND_CM.reach) continue;
-      bare.data[pixel] = 255;
-      area++;
+      mask.data[pixel] = 255;
     }
   }
-  return area;
 }

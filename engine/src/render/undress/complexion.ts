@@ -1,4 +1,4 @@
-import { mean, median } from 'd3-array';
+import { mean, median, sum } from 'd3-array';
 import { between, curveThrough, evenSteps, mix, SIDES, type Point } from '../../geometry';
 import { Region } from '../../person/reading';
 import { faceColour, pixelsAround } from '../../pose/face';
@@ -32,7 +32,7 @@ export function readComplexion(stage: Stage, body: Body, light: Light): Complexi
       tone: CHANNELS.map(channel => mean(colours, colour => colour[channel] + 1) ?? 1),
     }))
     .filter(({ tone }) => resembles(tone, 0, face));
-  const seen = sections.length / (sections.length + 5);
+  const seen = sections.length / (sections.length + 9);
 
   const shades = CHANNELS.map(channel => {
     const lit = curveThrough(
@@ -48,7 +48,7 @@ export function readComplexion(stage: Stage, body: Body, light: Light): Complexi
   });
   return {
     tone: CHANNELS.map(channel =>
-      mix(face[channel] * 1.02, median(sections, ({ tone }) => tone[channel]) ?? 0, 0.7 * seen),
+      mix(face[channel], median(sections, ({ tone }) => tone[channel]) ?? 0, 0.7 * seen),
     ),
     shadeAt: (across, relief, channel) =>
       shades[channel][Math.round((across + 1) * STEPS)] + relief * SCATTER[channel],
@@ -61,8 +61,11 @@ function faceAndHands({ photo, pose, regions }: Stage): number[] {
   const hands = SIDES.flatMap(side =>
     pixelsAround(photo, between(pose.wrist[side], pose.knuckles[side], 0.5), 2),
   ).filter(pixel => regions.data[pixel] === Region.skin && resembles(photo.data, pixel * 4, face));
-  const [red, green, blue] = meanColour(photo, hands).map((value, i) =>
-    mix(face[i], value, hands.length / 110),
+  const handColour = meanColour(photo, hands);
+  // A hand in the shadow of a cuff gives the skin's hue, but not its brightness.
+  const gain = Math.max(1, (0.85 * sum(face)) / (sum(handColour) + 1));
+  const [red, green, blue] = handColour.map((value, channel) =>
+    mix(face[channel], value * gain, hands.length / 110),
   );
   return [mix(red, green, 0.08), mix(green, red, 0.1), blue];
 }

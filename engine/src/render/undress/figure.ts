@@ -1,6 +1,7 @@
 import { between, clamp, curveThrough, distance, distanceToPath, evenSteps } from '../../geometry';
 import { middleOf, mix, OUTWARD, pairOf, pointAt, respace, SIDES } from '../../geometry';
-import { add, scale, smoothPath, smoothstep, subtract, type Path, type Side } from '../../geometry';
+import { add, scale, smoothPath, smoothstep, subtract } from '../../geometry';
+import type { Pair, Path, Side } from '../../geometry';
 import { blankField, type Field, type Size } from '../../raster';
 import type { Body } from '../body/body';
 import type { Limb } from '../body/limbs';
@@ -24,6 +25,8 @@ export interface Flesh {
 export interface Figure {
   core: Flesh;
   arms: Flesh;
+  /** `Body.observedArms`, which locates the old sleeves. */
+  observedArms: Flesh;
 }
 
 type Edges = Pick<Limb, 'outer' | 'inner'>;
@@ -31,14 +34,21 @@ type Edges = Pick<Limb, 'outer' | 'inner'>;
 const FAR_OUTSIDE = -1000;
 
 export function drawFigure(frame: Size, body: Body): Figure {
-  const [core, arms] = [blankFlesh(frame), blankFlesh(frame)];
+  const core = blankFlesh(frame);
   drawTrunk(core, body);
   for (const side of SIDES) {
     drawLimb(core, body.legs[side], side, legRelief);
     drawLimb(core, footOf(body, side), side, legRelief, 1);
-    drawLimb(arms, body.arms[side], side, armRelief);
   }
-  return { core, arms };
+  const arms = drawArms(frame, body.arms);
+  const isReposed = SIDES.some(side => body.isArmBehindBack[side]);
+  return { core, arms, observedArms: isReposed ? drawArms(frame, body.observedArms) : arms };
+}
+
+function drawArms(frame: Size, arms: Pair<Limb>): Flesh {
+  const flesh = blankFlesh(frame);
+  for (const side of SIDES) drawLimb(flesh, arms[side], side, armRelief);
+  return flesh;
 }
 
 function blankFlesh(frame: Size): Flesh {
@@ -102,8 +112,8 @@ function drawTrunk(flesh: Flesh, body: Body): void {
   const throat = between(shoulders.left[0], shoulders.right[0], 0.5);
   const yokes = pairOf(side => {
     const base = shoulders[side][0];
-    const underEar = { x: ears.x + (base.x - throat.x) * 0.8, y: ears.y };
-    const narrowest = { x: mix(throat.x, base.x, 0.84), y: base.y - 1.5 * pixelsPerCm };
+    const underEar = { x: ears.x + (base.x - throat.x) * 0.86, y: ears.y };
+    const narrowest = { x: mix(throat.x, base.x, 0.9), y: base.y - 1.5 * pixelsPerCm };
     const edge = [underEar, narrowest, ...shoulders[side], pointAt(arms[side].outer, 0.3)];
     const path = smoothPath(respace(edge, 24), 1);
     return {

@@ -1,3 +1,4 @@
+import { extent, group, range } from 'd3-array';
 import { distance, SIDES } from '../../geometry';
 import { Region } from '../../person/reading';
 import { blankMask, colourGap, islandsOf, maskWhere, meanColour, type Mask } from '../../raster';
@@ -7,6 +8,7 @@ import type { Figure } from './figure';
 import type { OldClothes } from './oldClothes';
 
 const LEAST_CM2 = 120;
+const MIN_SOLID_ROW_SHARE = 0.45;
 const GRIP_CM = 22;
 /** A full skirt held out by the hands can be misread as a bag. */
 const SAME_CLOTH = 14;
@@ -34,7 +36,19 @@ export function findHeld(
     if (slung || island.length < LEAST_CM2 * pixelsPerCm ** 2 || !island.some(inHand)) continue;
     if (colourGap(meanColour(photo, island), lowerColour) < SAME_CLOTH) continue;
     if (island.filter(isClear).length < island.length / 3) continue;
-    for (const pixel of island) held.data[pixel] = 255;
+    fillRowSpans(held, island, regions);
   }
   return held;
+}
+
+/** Marks the island with its holes: the parser labels a bag's flap or print as clothes. */
+function fillRowSpans(mask: Mask, island: Int32Array, regions: Mask): void {
+  for (const row of group(island, pixel => Math.floor(pixel / mask.width)).values()) {
+    const [first = 0, last = 0] = extent(row);
+    // A sparse row crosses the handles, and the gap between those is real.
+    const isSparse = row.length < MIN_SOLID_ROW_SHARE * (last - first);
+    for (const pixel of isSparse ? row : range(first, last + 1)) {
+      if (regions.data[pixel] !== Region.background) mask.data[pixel] = 255;
+    }
+  }
 }

@@ -1,9 +1,10 @@
-import { max, mean, median, range } from 'd3-array';
+import { max, mean, median } from 'd3-array';
 import { curveThrough, evenSteps, mix, OUTWARD, pairOf, rolling, SIDES } from '../../geometry';
 import { Region } from '../../person/reading';
 import { colourGap, meanColour, valueAt, type Rgb } from '../../raster';
 import type { Body } from '../body/body';
 import { middleAt, type Flanks } from '../body/trunk';
+import { sampleRegion } from '../regionColour';
 import type { Stage } from '../stage';
 
 /** What the person wears in the photo. */
@@ -12,10 +13,14 @@ export interface OldClothes {
   hips: Flanks;
   /** The y where their trousers or skirt end. */
   hem: number;
-  /** A jumper or jacket that hangs to the hips, which nobody would tuck in. */
+  /** A jumper, jacket or coat that covers the waistband, which nobody would tuck in. */
   wornOut: boolean;
+  /** Whether the top reaches below the crotch. */
+  isTopLong: boolean;
   /** The mean colour of their trousers or skirt. */
   lowerColour: Rgb;
+  /** Whether colour is useless for telling the shoes from the trousers. */
+  shoesMatchLower: boolean;
 }
 
 const MAX_BULK_CM = 2.5;
@@ -44,26 +49,19 @@ export function readOldClothes(stage: Stage, body: Body): OldClothes {
       side => valueAt(regions, mix(flanks[side](y), middleAt(flanks, y), 0.4), y) === Region.upper,
     );
   const longSleeves = SIDES.some(side => body.arms[side].covering.at(-8) === Region.upper);
-  const lowerColour = colourOf(stage, Region.lower, 0);
+  const getMeanColour = (region: Region, fromY: number) =>
+    meanColour(stage.photo, sampleRegion(stage, region, fromY));
+  const lowerColour = getMeanColour(Region.lower, 0);
+  const toeColour = getMeanColour(Region.shoes, mix(levels.ankle, levels.floor, 0.5));
   // Between like colours the hem is a guess, and a ragged one.
-  const hemShows = colourGap(lowerColour, colourOf(stage, Region.upper, levels.waist)) > 30;
-  const wornOut =
-    longSleeves &&
-    hemShows &&
-    topAt(mix(levels.waistband, levels.hip, 0.5)) &&
-    !topAt(levels.midThigh);
+  const hemShows = colourGap(lowerColour, getMeanColour(Region.upper, levels.waist)) > 30;
+  const wornOut = longSleeves && hemShows && topAt(mix(levels.waistband, levels.hip, 0.5));
   return {
     hips,
     hem: lowest ?? levels.midThigh,
     wornOut,
+    isTopLong: topAt(mix(levels.crotch, levels.midThigh, 0.5)),
     lowerColour,
+    shoesMatchLower: colourGap(toeColour, lowerColour) < 50,
   };
-}
-
-function colourOf({ photo, regions }: Stage, region: Region, fromY: number): Rgb {
-  const pixels = range(Math.round(fromY) * regions.width, regions.data.length, 7);
-  return meanColour(
-    photo,
-    pixels.filter(pixel => regions.data[pixel] === region),
-  );
 }

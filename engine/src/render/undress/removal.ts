@@ -1,4 +1,4 @@
-import { middleOf, type Curve } from '../../geometry';
+import { distance, middleOf, type Curve } from '../../geometry';
 import { Region } from '../../person/reading';
 import { blankMask, colourGap, hueGap, meanColour, type Mask } from '../../raster';
 import type { Flanks } from '../body/trunk';
@@ -38,9 +38,10 @@ export function markRemoved(wearer: Wearer, plan: Plan): Mask {
     [Region.upper]: top,
     [Region.lower]: (pixel, x, y) =>
       (y < levels.waist - 6 * pixelsPerCm ? top : bottom)(pixel, x, y),
-    [Region.shoes]: (pixel, _, y) =>
+    [Region.shoes]: (pixel, x, y) =>
       plan.shoes === 'off' ||
-      (plan.bottom === 'off' && isTurnUp(wearer, pixel)) ||
+      (plan.bottom === 'off' && !wearer.oldClothes.shoesMatchLower && isTurnUp(wearer, pixel)) ||
+      (plan.bottom === 'off' && isCuffBesideAnkle(wearer, pixel, x, y)) ||
       y < Math.min(hem, levels.ankle),
     [Region.hat]: (pixel, x, y) => (y > levels.chin ? top(pixel, x, y) : plan.hat === 'off'),
     // Straps, scarves and belts go with the clothes they lie on; a bag in the hand stays.
@@ -61,6 +62,22 @@ export function markRemoved(wearer: Wearer, plan: Plan): Mask {
   return removed;
 }
 
+/** Above a low shoe's collar, whatever stands off the ankle is the hem of the trousers. */
+function isCuffBesideAnkle(
+  { body, figure, oldClothes }: Wearer,
+  pixel: number,
+  x: number,
+  y: number,
+): boolean {
+  const { pose, levels, pixelsPerCm } = body;
+  if (oldClothes.hem < levels.ankle - 8 * pixelsPerCm) return false;
+  const { left, right } = pose.ankle;
+  const ankle = distance({ x, y }, left) < distance({ x, y }, right) ? left : right;
+  const belowAnkleCm = (y - ankle.y) / pixelsPerCm;
+  const maxOffsetCm = 0.6 + Math.max(0, belowAnkleCm + 1) ** 2 / 6;
+  return belowAnkleCm < 3 && figure.core.inset.data[pixel] < -maxOffsetCm * pixelsPerCm;
+}
+
 /** Long trousers that bunch on the shoes are often read as part of them. Only a hue can tell. */
 function isTurnUp({ stage, oldClothes: { lowerColour } }: Wearer, pixel: number): boolean {
   const colourfulness = hueGap(lowerColour, [128, 128, 128]);
@@ -72,7 +89,7 @@ function isTurnUp({ stage, oldClothes: { lowerColour } }: Wearer, pixel: number)
   );
 }
 
-function topRule({ stage, body, figure, arms }: Wearer, plan: Plan): Rule {
+function topRule({ stage, body, figure, arms, oldClothes }: Wearer, plan: Plan): Rule {
   const { upper, lower } = plan;
   const { pixelsPerCm } = body;
   if (plan.top === 'off') return always;
@@ -86,7 +103,12 @@ function topRule({ stage, body, figure, arms }: Wearer, plan: Plan): Rule {
       return y > end || figure.core.inset.data[pixel] < (y < neck ? -pixelsPerCm : 0);
     };
   }
-  if (!lower || plan.top === 'kept') return never;
+  if (!lower) return never;
+  if (plan.top === 'kept') {
+    // A coat is shortened to a jacket, so that the new garment shows.
+    const maxHemY = oldClothes.isTopLong ? body.levels.hip : body.levels.midThigh;
+    return (pixel, _, y) => y > maxHemY && !arms.sleeves.data[pixel];
+  }
   const waist = lower.cut.top;
   const blouses: Curve = y =>
     Math.sqrt(Math.max(0, waist - y) * pixelsPerCm) * 0.7 +

@@ -61,12 +61,15 @@ export function paintSkin(
     const xCm = x / pixelsPerCm;
     const yCm = y / pixelsPerCm;
     const mottle = 0.028 * ripple(xCm / 2.6, yCm / 4.5) + 0.014 * ripple(xCm * 1.3, yCm);
+    const redness = 0.02 * ripple(xCm / 3.5 + 40, yCm / 6);
     const grain = (wearer.light.grain + 1) * speckle(x, y);
     const remote = smoothstep(1, REMOTE_CM, fromTrusted[pixel] / pixelsPerCm);
     for (let channel = 0, at = pixel * 4; channel < 3; channel++, at++) {
       const colour =
         remote < 1 ? mix(nearbyTone(x, y, channel), tone[channel], remote) : tone[channel];
-      const lit = colour * shadeAt(across[pixel], relief[pixel] + mottle, channel);
+      const lit =
+        colour *
+        shadeAt(across[pixel], relief[pixel] + mottle + (channel === 0 ? redness : 0), channel);
       target.data[at] = mix(target.data[at], lit + grain, alpha);
     }
   }

@@ -3,8 +3,9 @@ import { Region } from '../../person/reading';
 import { areaOf, blankMask, distanceTo, type Mask, type Picture } from '../../raster';
 import type { Wearer } from '../wearer';
 import { fillBackdrop } from './backdrop';
+import { paintHiddenShoes } from './hiddenShoes';
 import { restoreFringe } from './matting';
-import { mendClothes } from './mend';
+import { inpaintKeptClothes } from './mend';
 import type { Plan } from './plan';
 import { markRemoved } from './removal';
 import { paintSkin } from './skin';
@@ -44,13 +45,14 @@ export function undress(wearer: Wearer, plan: Plan, covered: Mask): Undressed {
     Number(regions.data[pixel] === Region.skin && !arms.bare.data[pixel] && !head.face.data[pixel]),
   );
   paintSkin(patch, wearer, { flesh: figure.core, bared: newSkin, real });
-  mendClothes(patch, wearer, plan, { erased: shown, fromRemoved });
+  if (plan.bottom === 'off' && plan.shoes === 'kept') paintHiddenShoes(patch, wearer);
+  inpaintKeptClothes(patch, wearer, plan, { erased: shown, fromRemoved });
 
   const realArms = softMask(arms.edges.alpha, pixel =>
     Number(!(arms.bare.data[pixel] && removed.data[pixel])),
   );
   restoreFringe(patch, { ...arms.edges, alpha: realArms }, erased, covered);
-  const newArms = uncoveredArms(wearer, plan, erased);
+  const newArms = findUncoveredArms(wearer, plan, erased);
   if (areaOf(newArms) > 0)
     paintSkin(patch, wearer, { flesh: figure.arms, bared: newArms, real: arms.bare });
   if (plan.hat === 'kept') restoreFringe(patch, head.hair, erased, covered);
@@ -103,14 +105,29 @@ function clearUnchanged(patch: Picture, photo: Picture, except: Mask): void {
 }
 
 /** The stretch of each arm that the old sleeve hid and the new one does not. */
-function uncoveredArms({ figure, arms }: Wearer, plan: Plan, erased: Mask): Mask {
-  const sleevesOff = plan.top === 'off' || plan.sleeves > 0;
+function findUncoveredArms(wearer: Wearer, plan: Plan, erased: Mask): Mask {
+  const { body, figure, arms, head, held } = wearer;
+  const uncovered = blankMask(erased);
+  if (plan.top !== 'off' && plan.sleeves === 0) return uncovered;
   const from = Math.max(0, plan.sleeves - 0.25);
-  return softMask(erased, pixel => {
+  const inset = figure.arms.inset.data;
+  for (let pixel = 0; pixel < inset.length; pixel++) {
+    const coverage = Math.min(1, inset[pixel] * 0.7 + 0.5);
+    if (coverage <= 0 || held.data[pixel] > 0 || head.face.data[pixel] > 0) continue;
+    const side = arms.sideOf(pixel);
     const along = figure.arms.along.data[pixel];
-    if (!sleevesOff || along > arms.sleeveEnd[arms.sideOf(pixel)]) return 0;
-    return (
-      smoothstep(from, from + 0.1, along) * Math.min(1, figure.arms.inset.data[pixel] * 0.7 + 0.5)
-    );
-  });
+    const isBehindBack = body.isArmBehindBack[side];
+    if (along > arms.sleeveEnd[side] && !isBehindBack) continue;
+    // Near the cuff the photo may show real skin, so only erased pixels are repainted there.
+    const isUnderOldSleeve = isBehindBack || along < body.sleeveEnd[side];
+    const repainted = isUnderOldSleeve ? 255 - head.hair.alpha.data[pixel] : 0;
+    const occlusion =
+      isBehindBack && along > 0.5 ? clamp(figure.core.inset.data[pixel] + 1.5, 0, 1) : 0;
+    uncovered.data[pixel] =
+      Math.max(erased.data[pixel], repainted) *
+      smoothstep(from, from + 0.1, along) *
+      coverage *
+      (1 - occlusion);
+  }
+  return uncovered;
 }

@@ -1,0 +1,44 @@
+import { between, distanceToPath, SIDES } from '../../geometry';
+import { Region } from '../../person/reading';
+import { colourGap, islandsOf, maskWhere, padBox } from '../../raster';
+import type { Body } from '../body/body';
+import { computeMedianColour, getPixelColour, sampleRegion } from '../regionColour';
+import type { Stage } from '../stage';
+
+const FOOT_RADIUS_CM = 6;
+const MAX_SHOE_COLOUR_GAP = 60;
+
+/** A patch of dark trousers that is labelled as a shoe would stay on a redrawn shin. */
+export function relabelDetachedShoes({ regions, pose }: Stage): void {
+  const ankleY = Math.min(pose.ankle.left.y, pose.ankle.right.y);
+  for (const island of islandsOf(
+    maskWhere(regions, pixel => regions.data[pixel] === Region.shoes),
+  )) {
+    if (island.some(pixel => pixel / regions.width > ankleY)) continue;
+    const isOnBareLeg = regions.data[island[0] - regions.width] === Region.skin;
+    if (!isOnBareLeg) for (const pixel of island) regions.data[pixel] = Region.lower;
+  }
+}
+
+/** Where trousers and shoes share a colour, the parser labels parts of the shoes as trousers. */
+export function relabelShoeUppers(stage: Stage, { pixelsPerCm, levels }: Body): void {
+  const { photo, regions, pose } = stage;
+  const shoes = sampleRegion(stage, Region.shoes, levels.knee);
+  if (shoes.length === 0) return;
+  const shoeColour = computeMedianColour(photo, shoes);
+  for (const side of SIDES) {
+    const [ankle, heel, toe] = [pose.ankle[side], pose.heel[side], pose.toe[side]];
+    const foot = [heel, toe, between(ankle, toe, 0.4)];
+    const box = padBox({ left: toe.x, top: toe.y, width: 1, height: 1 }, 35 * pixelsPerCm, regions);
+    for (let y = Math.round(ankle.y + 1.5 * pixelsPerCm); y < box.top + box.height; y++) {
+      for (let x = box.left; x < box.left + box.width; x++) {
+        const pixel = y * regions.width + x;
+        const isShoe =
+          regions.data[pixel] === Region.lower &&
+          distanceToPath({ x, y }, foot) < FOOT_RADIUS_CM * pixelsPerCm &&
+          colourGap(getPixelColour(photo, pixel), shoeColour) < MAX_SHOE_COLOUR_GAP;
+        if (isShoe) regions.data[pixel] = Region.shoes;
+      }
+    }
+  }
+}

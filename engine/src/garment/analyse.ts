@@ -9,6 +9,7 @@ import { applyHandles, handlesOf } from './handles';
 import { placementOf } from './placement';
 import { readLoose, type Found } from './readLoose';
 import { readWorn } from './readWorn';
+import { correctExposure } from './repair/exposure';
 import { findWearer } from './worn';
 
 export interface AnalysisOptions extends Hints {
@@ -79,6 +80,7 @@ export async function analyseGarment(
   const placed = hasOwnOutline
     ? cropped({ cutout: photo, fromPhoto: point => point })
     : await cutOut(photo, subject.mask);
+  if (!subject.isCertain) correctExposure(placed.cutout, small);
   return conclude(await readLoose(photo, placed, subject, options), [], options);
 }
 

@@ -1,4 +1,4 @@
-import { alphaOf, cropMask, type Mask, type Picture } from '../raster';
+import { alphaOf, cropMask, islandsOf, type Mask, type Picture } from '../raster';
 import { closeBox, cropped, intoBox, maskIn, turned, type Placed } from './cutout/placed';
 import type { Subject } from './cutout/subject';
 import type { GarmentDescription, Hints } from './describe';
@@ -7,6 +7,7 @@ import { moveShape } from './moveShape';
 import { readParts } from './parts/readParts';
 import { confirmTilt } from './parts/tilt';
 import { Part, type GarmentReading, type Shape } from './reading';
+import { keepLargestPiece } from './repair/detached';
 
 export interface Found {
   reading: GarmentReading;
@@ -39,12 +40,15 @@ export async function readLoose(
   const { tilt: suggestedTilt, likeness } = subject.glance;
   const { upright, description } = await identify(placed, subject.glance, hints);
   const kind = likeness < LEAST_LIKENESS ? 'solid' : kindOf(description);
-  const tilt = kind === 'solid' ? 0 : confirmTilt(upright.cutout, suggestedTilt);
-  const level = Math.abs(tilt) > LEAST_TILT ? await turned(upright, tilt) : upright;
+  const hasStrayPieces =
+    kind !== 'solid' && !subject.isCertain && islandsOf(subject.mask).length > 1;
+  const whole = hasStrayPieces ? keepLargestPiece(upright) : upright;
+  const tilt = kind === 'solid' ? 0 : confirmTilt(whole.cutout, suggestedTilt);
+  const level = Math.abs(tilt) > LEAST_TILT ? await turned(whole, tilt) : whole;
   const { parts, shape } =
     kind === 'solid'
       ? asOnePart(level.cutout)
-      : await readParts(level.cutout, kind, description.subtype, subject.isCertain);
+      : await readParts(level.cutout, kind, description.subtype, subject.colourModel);
 
   const box = closeBox(level.cutout);
   return {

@@ -1,5 +1,6 @@
+import { range } from 'd3-array';
 import { add, rotate, subtract, type Warp } from '../../geometry';
-import { alphaOf, boundsOf, cropPicture, padBox, toPicture, toSharp } from '../../raster';
+import { boundsOf, cropPicture, INSIDE, padBox, toPicture, toSharp } from '../../raster';
 import { blankMask, type Box, type Mask, type Picture, type Size } from '../../raster';
 import { matte } from './matte';
 import { noGarment } from './subject';
@@ -16,10 +17,18 @@ export const intoBox =
   ({ left, top }: Box): Warp =>
   ({ x, y }) => ({ x: x - left, y: y - top });
 
+/** The bounds of the opaque pixels, with a small margin. Scans inward, so it reads only empty borders. */
 export function closeBox(cutout: Picture): Box {
-  const bounds = boundsOf(alphaOf(cutout));
-  if (!bounds) throw noGarment();
-  return padBox(bounds, 2, cutout);
+  const { width, height, data } = cutout;
+  const [columns, rows] = [range(width), range(height)];
+  const isOpaque = (x: number, y: number) => data[(y * width + x) * 4 + 3] >= INSIDE;
+  const isRowUsed = (y: number) => columns.some(x => isOpaque(x, y));
+  const isColumnUsed = (x: number) => rows.some(y => isOpaque(x, y));
+  const top = rows.findIndex(isRowUsed);
+  if (top < 0) throw noGarment();
+  const left = columns.findIndex(isColumnUsed);
+  const [right, bottom] = [columns.findLastIndex(isColumnUsed), rows.findLastIndex(isRowUsed)];
+  return padBox({ left, top, width: right - left + 1, height: bottom - top + 1 }, 2, cutout);
 }
 
 export function cropped({ cutout, fromPhoto }: Placed, box = closeBox(cutout)): Placed {

@@ -3,13 +3,15 @@ import type { Field, Mask, Picture } from '../../raster';
 import { PLAIN, readBackdrop } from './backdrop';
 import { backdropColoured, findFalseHoles, findSlits } from './gaps';
 import { growToEdges, UNDECIDED } from './grow';
-import { weighByColour } from './palette';
+import { fitColourModel, weighByColour, type ColourModel } from './palette';
 import { shadowsFrom, withShadows } from './shadows';
 
 export interface Outline {
   mask: Mask;
   /** Against a plain backdrop the outline can be trusted to hold nothing but the subject. */
   isCertain: boolean;
+  /** Set where the outline is not certain. */
+  colourModel?: ColourModel;
 }
 
 /** How far a rough mask's edge may be from the true one, as a share of the picture's long side. */
@@ -77,7 +79,8 @@ export async function refineMask(picture: Picture, given: Mask): Promise<Outline
   const outside = maskWhere(given, pixel => spread[pixel] < 4);
   const backdrop = await readBackdrop(picture, outside);
   const isCertain = backdrop.texture <= PLAIN;
-  const rough = isCertain ? given : weighByColour(picture, given, outside);
+  const colourModel = isCertain ? undefined : fitColourModel(picture, given, outside);
+  const rough = colourModel ? weighByColour(picture, given, colourModel) : given;
   const nearby = boxBlur(backdrop.difference, 3);
   const alike = backdropColoured(backdrop, nearby, rough);
 
@@ -97,5 +100,5 @@ export async function refineMask(picture: Picture, given: Mask): Promise<Outline
   if (box) paint(mask, findFalseHoles(mask, rough, alike, box), 255);
   const slits = box && alike ? findSlits(backdrop, nearby, alike, mask, box) : [];
   if (slits.length > 0) openSlits(picture, mask, slits, backdrop.difference);
-  return { mask, isCertain };
+  return { mask, isCertain, colourModel };
 }

@@ -5,6 +5,7 @@ import { offPlainBackdrop } from './backdrop';
 import { refineMask, type Outline } from './refine';
 import { salientMask } from './saliency';
 import { lookHarder, lookPast, lookWithin } from './secondLook';
+import { trimByColour } from './trimByColour';
 
 export interface Subject extends Outline {
   glance: Glance;
@@ -16,6 +17,9 @@ const LARGEST_PRINT = 0.15;
 const WHOLE_PAGE = 0.8;
 
 const GARMENT_LIKE = 0.55;
+
+/** When a mask is trimmed by colour, and when the result replaces it. */
+const TRIM_LIKENESS = { maxBefore: 0.8, minAfter: 0.7, minGain: 0.08 };
 
 export const noGarment = () => new Refusal('no_garment', 'No garment was found in the picture.');
 
@@ -85,5 +89,11 @@ export async function findSubject(picture: Picture, mayTurn: boolean): Promise<S
     best = better(best, await subjectOf(await lookPast(picture, salient)));
   else if (likenessOf(best) < GARMENT_LIKE && vaguenessOf(salient) > 0.25)
     best = better(best, await subjectOf(await lookHarder(picture)));
+  if (best && !best.isCertain && likenessOf(best) < TRIM_LIKENESS.maxBefore) {
+    const mask = await trimByColour(picture, best.mask);
+    const trimmed = mask && (await subjectOf(mask));
+    const minLikeness = Math.max(TRIM_LIKENESS.minAfter, likenessOf(best) + TRIM_LIKENESS.minGain);
+    if (likenessOf(trimmed) > minLikeness) best = trimmed;
+  }
   return standingOut && isMissed(standingOut) ? better(best, await subjectOf(standingOut)) : best;
 }

@@ -1,7 +1,18 @@
 import type { Subtype } from '@hemline/domain';
 import { scale } from '../../geometry';
-import { alphaOf, resizeMask, toPicture, toSharp, type Mask, type Picture } from '../../raster';
+import {
+  alphaOf,
+  resizeMask,
+  resizePicture,
+  toPicture,
+  toSharp,
+  type Mask,
+  type Picture,
+} from '../../raster';
+import { scoreColours, type ColourModel } from '../cutout/palette';
 import { moveShape } from '../moveShape';
+import { raiseCrotch } from '../repair/crotch';
+import { repairEdges } from '../repair/repairEdges';
 import { chancesOver, labelsAt } from './chances';
 import { clearClutter } from './clear';
 import { findShape, withNeckFrom } from './findShape';
@@ -16,12 +27,15 @@ import { VIEW_SIDE, type ClothShape } from './vocabulary';
 const SURVEY_SIDE = 640;
 const GRID_SIDE = 256;
 
-/** Finds the parts and key points of an upright cut-out, and erases from it what isn't garment. */
+/**
+ * Finds the parts and key points of an upright cut-out, and erases from it what isn't garment. With a
+ * `colourModel`, which only an uneven backdrop has, it also repairs the outline.
+ */
 export async function readParts(
   cutout: Picture,
   kind: ClothShape['kind'],
   subtype: Subtype,
-  isCertain: boolean,
+  colourModel: ColourModel | undefined,
 ): Promise<{ parts: Mask; shape: ClothShape }> {
   const small = await toPicture(
     toSharp(cutout).resize(SURVEY_SIDE, SURVEY_SIDE, { fit: 'inside' }),
@@ -29,6 +43,7 @@ export async function readParts(
   const alpha = alphaOf(small);
   const surveys = [await surveyWhole(small, alpha, kind, subtype)];
   let shape = findShape(surveys[0], kind);
+  if (shape.kind === 'trousers' && subtype !== 'shorts') shape = raiseCrotch(shape);
   if (shape.kind === 'torso' && neckView(shape).width > VIEW_SIDE / 2) {
     surveys.push(await survey(small, neckView(shape), 'neck'));
     shape = withNeckFrom(surveys[1], shape);
@@ -42,7 +57,7 @@ export async function readParts(
   const chances = chancesOver(cover, small, surveys);
   const opening = tidyLabels(
     { chances, cover, shape: moveShape(shape, point => scale(point, shrink)) },
-    isCertain,
+    colourModel && scoreColours(colourModel, await resizePicture(small, cover), 2),
   );
 
   if (shape.kind === 'torso') shape = { ...shape, neckline: scale(opening, 1 / shrink) };
@@ -50,5 +65,7 @@ export async function readParts(
   const parts = labelsAt(cutout, chances);
   const fullSize = moveShape(shape, point => scale(point, cutout.width / small.width));
   clearClutter(cutout, parts, fullSize);
+  if (colourModel)
+    await repairEdges({ cutout, parts, shape: snapShape(fullSize, parts) }, colourModel);
   return { parts, shape: snapShape(fullSize, parts) };
 }

@@ -8,6 +8,7 @@ import {
   INSIDE,
   islandsOf,
   maskWhere,
+  type Field,
   type Mask,
 } from '../../raster';
 import { likeliestLabels, ruleOut, type Chances } from './chances';
@@ -39,15 +40,18 @@ function keepOnly(
   });
 }
 
-/** The network doubts every edge a little. Only thick patches that it is sure of are stray backdrop. */
-function tidyBackdrop({ chances, cover }: Sheet, isCertain: boolean): void {
+/** Keeps the `none` label only on thick, high-probability patches with a negative `colourScores`. */
+function tidyBackdrop({ chances, cover }: Sheet, colourScores?: Field): void {
   const { data } = chances[Label.none];
   const rim = dilate(
     maskWhere(cover, cell => cover.data[cell] < INSIDE),
     2,
   ).data;
   const stray = dilate(
-    maskWhere(cover, cell => !isCertain && !rim[cell] && data[cell] > 0.85),
+    maskWhere(
+      cover,
+      cell => (colourScores?.data[cell] ?? 0) < 0 && !rim[cell] && data[cell] > 0.85,
+    ),
     4,
   ).data;
   for (let cell = 0; cell < data.length; cell++) if (!stray[cell]) data[cell] = 0;
@@ -115,9 +119,9 @@ function tidyInside(sheet: Sheet, opening: Opening): void {
 }
 
 /** Rules out the labels that no garment of this shape could have, and gives its neck or waist. */
-export function tidyLabels(sheet: Sheet, isCertain: boolean): Opening {
+export function tidyLabels(sheet: Sheet, colourScores?: Field): Opening {
   const { chances, shape } = sheet;
-  tidyBackdrop(sheet, isCertain);
+  tidyBackdrop(sheet, colourScores);
   tidyHanger(sheet);
   if (shape.kind === 'torso') divideAtArmholes(chances, shape);
   if (shape.kind === 'trousers') divideAtCrotch(chances, shape);

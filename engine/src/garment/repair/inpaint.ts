@@ -1,8 +1,9 @@
 // Exemplar-based inpainting: each gap is covered with the patches of known cloth that best match its
 // surroundings, so stripes, checks and prints continue across it.
-import { range } from 'd3-array';
+import { range, sort } from 'd3-array';
 import { clamp, mix, smoothstep } from '../../geometry';
-import { distanceTo, type Mask, type Picture } from '../../raster';
+import { distanceTo, maskWhere, valueAt, type Mask, type Picture } from '../../raster';
+import { growThrough } from './grow';
 
 export interface Inpainting {
   /** The pixels that must have a colour afterwards: any non-zero value. */
@@ -15,6 +16,7 @@ export interface Inpainting {
   patchRadius: number;
 }
 
+const CELLS_PER_RADIUS = 8;
 const CONTEXT_SAMPLE_COUNT = 200;
 const MAX_CANDIDATE_COUNT = 400;
 const REFINEMENT_STEPS = [8, 4, 3, 2, 1, 1];
@@ -116,25 +118,41 @@ function pastePatch(picture: Picture, patch: Patch, offset: number, known: Mask,
   }
 }
 
+/** The approximate distance from a pixel to one side of `mask`, computed on cells of `cellSide`. */
+function createDistanceLookup(mask: Mask, side: 'inside' | 'outside', cellSide: number) {
+  // The last row and column lie beyond the mask, so its border counts as outside.
+  const [width, height] = [mask.width, mask.height].map(length => Math.ceil(length / cellSide) + 1);
+  const cells = maskWhere(
+    { width, height },
+    cell => valueAt(mask, (cell % width) * cellSide, Math.floor(cell / width) * cellSide) > 0,
+  );
+  const distances = distanceTo(cells, side);
+  return (pixel: number) =>
+    cellSide *
+    valueAt(distances, (pixel % mask.width) / cellSide, Math.floor(pixel / mask.width) / cellSide);
+}
+
 function fillWithPatches(picture: Picture, inpainting: Inpainting, filled: Mask): void {
   const { region, known, source } = inpainting;
   const radius = Math.max(3, Math.round(inpainting.patchRadius));
-  const gapDepth = distanceTo(known).data;
+  const cellSide = Math.ceil(radius / CELLS_PER_RADIUS);
+  const getGapDepth = createDistanceLookup(known, 'inside', cellSide);
   const gapPixels: number[] = [];
-  for (let pixel = 0; pixel < gapDepth.length; pixel++) {
-    if (region.data[pixel] && gapDepth[pixel] > MIN_GAP_DEPTH * radius) gapPixels.push(pixel);
+  for (let pixel = 0; pixel < region.data.length; pixel += cellSide) {
+    if (!region.data[pixel] || known.data[pixel]) continue;
+    if (getGapDepth(pixel) > MIN_GAP_DEPTH * radius) gapPixels.push(pixel);
   }
   if (gapPixels.length === 0) return;
 
-  const sourceDepth = distanceTo(source, 'outside').data;
-  const isSourceCentre = (pixel: number) => sourceDepth[pixel] > 1.1 * radius;
-  const sourceCentres = range(0, sourceDepth.length, 7).filter(isSourceCentre);
+  const getSourceDepth = createDistanceLookup(source, 'outside', cellSide);
+  const isSourceCentre = (pixel: number) => getSourceDepth(pixel) > 1.1 * radius + cellSide;
+  const sourceCentres = range(0, source.data.length, 7 * cellSide ** 2).filter(isSourceCentre);
   if (sourceCentres.length === 0) return;
   const stride = Math.ceil(sourceCentres.length / MAX_CANDIDATE_COUNT);
   const candidates = sourceCentres.filter((_, i) => i % stride === 0);
 
   const usedOffsets: number[] = [];
-  for (const centre of gapPixels.sort((a, b) => gapDepth[a] - gapDepth[b])) {
+  for (const centre of sort(gapPixels, getGapDepth)) {
     if (filled.data[centre]) continue;
     const patch = { centre, radius, context: sampleContext(filled, centre, radius) };
     const offsets = [
@@ -147,28 +165,11 @@ function fillWithPatches(picture: Picture, inpainting: Inpainting, filled: Mask)
   }
 }
 
-/** Gives each unfilled pixel of `region` the colour of the nearest filled one, breadth first. */
-function fillWithNearest({ width, data }: Picture, region: Mask, filled: Mask): void {
-  const steps = [-1, 1, -width, width];
-  const queue: number[] = [];
-  for (let pixel = 0; pixel < region.data.length; pixel++) {
-    if (!region.data[pixel] || filled.data[pixel]) continue;
-    for (const step of steps) if (filled.data[pixel + step]) queue.push(pixel + step);
-  }
-  for (const pixel of queue) {
-    for (const step of steps) {
-      const neighbour = pixel + step;
-      if (!region.data[neighbour] || filled.data[neighbour]) continue;
-      data.copyWithin(neighbour * 4, pixel * 4, pixel * 4 + 3);
-      filled.data[neighbour] = 255;
-      queue.push(neighbour);
-    }
-  }
-}
-
 /** Repaints, in place, the pixels of `region` that are not `known`. Alpha is unchanged. */
 export function inpaintCloth(picture: Picture, inpainting: Inpainting): void {
   const filled = { ...inpainting.known, data: inpainting.known.data.slice() };
   fillWithPatches(picture, inpainting, filled);
-  fillWithNearest(picture, inpainting.region, filled);
+  growThrough(filled, inpainting.region, (pixel, neighbour) => {
+    picture.data.copyWithin(pixel * 4, neighbour * 4, neighbour * 4 + 3);
+  });
 }

@@ -30,7 +30,12 @@ export function drapeSkirt(
   const outline = fallOutline(cut, body, beneath, 'skirt');
   const dropCm = spaceRows(cutout, pattern, cut);
   const trunk: Trunk = { pattern, cut, outline, rowY: row => cut.top + dropCm(row) * pixelsPerCm };
-  const warp = hangFromWaist(garment.parts, trunk, body, evenSteps(pattern.top, pattern.hem, 10));
+  const warp = hangFromWaist(
+    garment.parts,
+    trunk,
+    body,
+    evenSteps(pattern.top, pattern.hem, 10).filter((_, index) => index !== 1),
+  );
   const sewing = { cutout, warp, edges: pattern.seams, end: cutout.height + 2, armsFrom };
   return {
     panels: [sewTrunk(trunk, body, sewing)],
@@ -94,6 +99,7 @@ export function drapeTrousers(
       sewnTo: seam,
       cuff: shape.cuffs[side],
       lead: [],
+      oppositeLimb: body.legs[side === 'left' ? 'right' : 'left'],
       reach: {
         outer: [from, shareAtLevel(limb.bone, hem - slant)],
         inner: [from, shareAtLevel(limb.bone, hem)],
@@ -108,7 +114,7 @@ export function drapeTrousers(
 
 /** A waistband sags or tilts in its photo, and is level when worn. */
 function hangFromWaist(parts: Mask, trunk: Trunk, body: Body, [top, ...rows]: number[]): Warp {
-  const reach = (rows[0] - top) * 0.55;
+  const reach = (rows[0] - top) * 0.7;
   const band = pinRows(trunk, body, [top]).map(({ from: { x }, to }) => {
     const inward = mix(x, middleAt(trunk.pattern.seams, top), 0.12);
     const y = evenSteps(top - reach, top + reach, 30).find(

@@ -15,6 +15,7 @@ import { mix, spanOf, pairOf, respace, rolling, smoothPath } from '../../geometr
 import type { Curve, Pair, Path, Point } from '../../geometry';
 import { valueAt, type Mask } from '../../raster';
 import { middleAt } from '../body/trunk';
+import { measureRowSkew, type RowSkew } from './rowSkew';
 
 export type Clothing = GarmentReading<TorsoShape | TrousersShape | SkirtShape>;
 
@@ -31,6 +32,7 @@ export interface Pattern {
   widthAt: Curve;
   /** How far right of the seams' middle the centre front lies, on a model who is turned. */
   turn: number;
+  getRowSkew: RowSkew;
 }
 
 export function readPattern({ shape, parts, worn }: Clothing): Pattern {
@@ -77,6 +79,7 @@ export function readPattern({ shape, parts, worn }: Clothing): Pattern {
         : lowestRow(parts),
     seams,
     widthAt: y => Math.max(1, seams.right(y) - seams.left(y)),
+    getRowSkew: shape.kind === 'trousers' ? () => 0 : measureRowSkew(parts, starts, shape.hem),
     turn:
       worn && shape.kind === 'torso'
         ? 0.8 * (middleOf(shape.neck).x - middleAt(seams, seamTop))

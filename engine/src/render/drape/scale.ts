@@ -11,6 +11,8 @@ export const WIDTH_PER_GIRTH = 0.41;
 /** From the deltoid to the wrist, as a share of height. */
 export const ARM_LENGTH = 0.303;
 
+const MAX_LENGTH_DEVIATIONS = 2;
+
 /** A length in the cut-out whose size in cm is roughly known, to within a relative spread. */
 interface Clue {
   cm: number;
@@ -43,9 +45,12 @@ export function likelyCmPerPixel(garment: Clothing, pattern: Pattern, body: Body
   }
   const usable = clues.filter(clue => clue.pixels > 0);
   const weight = (clue: Clue) => clue.spread ** -2;
-  return Math.exp(
+  const estimate = Math.exp(
     sum(usable, clue => weight(clue) * Math.log(clue.cm / clue.pixels)) / sum(usable, weight),
   );
+  // Folds on a hanger narrow every width at once, which would make a shirt as long as a coat.
+  const maxScale = (clues[0].cm / clues[0].pixels) * (1 + MAX_LENGTH_DEVIATIONS * lengthSpread);
+  return worn || !(maxScale > 0) ? estimate : Math.min(estimate, maxScale);
 }
 
 function sleeveClues({ neck, shoulder, cuffs }: TorsoShape, body: Body): Clue[] {

@@ -1,6 +1,6 @@
 import { max } from 'd3-array';
 import type { GarmentReading, TorsoShape } from '../../garment/reading';
-import { distance, lengthOf, pairOf, SIDES, type Pair, type Side } from '../../geometry';
+import { distance, lengthOf, pairOf, SIDES, spanOf, type Pair, type Side } from '../../geometry';
 import type { Body } from '../body/body';
 import type { Cut } from './cut';
 import { ARM_LENGTH } from './scale';
@@ -31,6 +31,9 @@ export function sleeveReach({ neck, shoulder, cuffs }: TorsoShape, cut: Cut, bod
   const sleeveCm = (max(SIDES, fromNape) ?? 0) * cut.cmPerPixel;
   const share = (sleeveCm - toArmCm) / (ARM_LENGTH * body.heightCm);
   // A sleeve this long is meant to reach the wrist, and any more bunches there.
-  const intended = share > 0.78 ? 1.03 : Math.max(share, 0.06);
+  const isLong =
+    share > 0.78 ||
+    SIDES.some(side => distance(shoulder[side], cuffs[side].outer) > 1.3 * spanOf(shoulder));
+  const intended = isLong ? 1.03 : Math.max(share, 0.06);
   return Math.min(1.08, intended * cut.grade);
 }

@@ -1,4 +1,4 @@
-import { max, mean } from 'd3-array';
+import { max, mean, range } from 'd3-array';
 import { Part } from '../../garment/reading';
 import { clamp, curveThrough, evenSteps, mix, OUTWARD, pairOf, rolling } from '../../geometry';
 import { SIDES, smoothstep } from '../../geometry';
@@ -90,7 +90,7 @@ export function pinRows(trunk: Trunk, body: Body, rows: number[]): Pin[] {
       const wrapped = atFront * across + (1 - atFront) * across ** 3;
       const aside = (across * pattern.widthAt(row)) / 2 + pattern.turn * (1 - across ** 2);
       return {
-        from: { x: middleAt(pattern.seams, row) + aside, y: row },
+        from: { x: middleAt(pattern.seams, row) + aside, y: row + pattern.getRowSkew(row, across) },
         to: { x: middleAt(outline, y) + wrapped * half, y: y - curl * wrapped ** 2 },
       };
     });
@@ -107,7 +107,8 @@ interface Sewing {
   armsFrom: number;
 }
 
-export function sewTrunk({ pattern, cut, outline }: Trunk, body: Body, sewing: Sewing): Panel {
+export function sewTrunk(trunk: Trunk, body: Body, sewing: Sewing): Panel {
+  const { pattern, cut, outline } = trunk;
   const { cutout, warp, edges, end, armsFrom } = sewing;
   const { pixelsPerCm, levels } = body;
   const spare = spareOf(cut, body);
@@ -133,7 +134,26 @@ export function sewTrunk({ pattern, cut, outline }: Trunk, body: Body, sewing: S
       lift: 1,
     };
   });
-  return { part: Part.body, mesh, behind: armsFrom };
+  return { part: Part.body, mesh, behind: armsFrom, getVisibility: clipToOutline(trunk, body) };
+}
+
+/** Trims the wrinkles that a garment lying flat has along its sides, and a hanging one has not. */
+function clipToOutline(
+  { pattern, rowY, outline }: Trunk,
+  { pixelsPerCm }: Body,
+): Panel['getVisibility'] {
+  const [top, hem] = [Math.round(rowY(pattern.seamTop)), rowY(pattern.hem)];
+  const limits = range(top, hem).map(y => {
+    // Armholes and the corners of a flared hem lie outside the outline.
+    const margin =
+      6 * pixelsPerCm * smoothstep(12 * pixelsPerCm, 0, Math.min(3 * (y - top), hem - y));
+    return { left: outline.left(y) - margin, right: outline.right(y) + margin };
+  });
+  return (x, y) => {
+    const row = Math.round(y) - top;
+    if (row < 0 || row >= limits.length) return 1;
+    return clamp(Math.min(x - limits[row].left, limits[row].right - x) + 0.5, 0, 1);
+  };
 }
 
 /** How much wider than tall the cloth between two rows is drawn, against its photo. */

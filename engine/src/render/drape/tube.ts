@@ -22,6 +22,8 @@ export interface Tube {
   /** The trunk's warp, which places the seam. */
   warp: Warp;
   limb: Limb;
+  /** The other leg, whose cloth this tube presses against. */
+  oppositeLimb?: Limb;
   /** The outline that the outer edge follows from the seam before it reaches the limb. */
   lead: Path;
   /** The shares of the limb where each edge starts and ends. */
@@ -33,7 +35,7 @@ export interface Tube {
 }
 
 /** The inner edge faces the trunk or the other leg, which shades it. */
-const INNER_SHADE = 0.14;
+const INNER_SHADE = 0.2;
 
 export const LIMB_PART = { left: Part.leftLimb, right: Part.rightLimb };
 
@@ -68,7 +70,7 @@ export function sewTube(tube: Tube): Panel {
       across: mix(OUTWARD[side] * (tube.lead.length > 0 ? 0.7 : 1 - inward), across, free),
       inset: Math.min(
         Math.min(inward, 1 - inward) * distance(from, to),
-        ((1 - along) * lengthCm - 1) * pixelsPerCm,
+        ((1 - along) * lengthCm - 0.4) * pixelsPerCm,
       ),
       relief:
         free *
@@ -82,7 +84,7 @@ export function sewTube(tube: Tube): Panel {
 
 /** Clings to the limb where the cloth is narrow, and hangs along the bone where it is wide. */
 function hangEdge(tube: Tube, edge: keyof Cuff, widthAt: (along: number) => number): Path {
-  const { limb, reach, pixelsPerCm } = tube;
+  const { limb, oppositeLimb, reach, pixelsPerCm } = tube;
   const [from, to] = reach[edge];
   const restsOnShoulder = edge === 'outer' && tube.lead.length > 0;
   const hung = STEPS.map((along): Point => {
@@ -90,7 +92,13 @@ function hangEdge(tube: Tube, edge: keyof Cuff, widthAt: (along: number) => numb
     const away = scale(pointAt(limb.outward, clamp(share, 0, 1)), edge === 'outer' ? 1 : -1);
     const skin = pointAt(limb[edge], share);
     const spare = widthAt(along) / 2 - dot(subtract(skin, pointAt(limb.bone, share)), away);
-    const standsOff = Math.max(0, spare) * (restsOnShoulder ? smoothstep(-0.1, 0.4, share) : 1);
+    // Two legs that overlapped would read as a skirt, so a sliver of the gap stays open.
+    const room =
+      edge === 'inner' && oppositeLimb
+        ? 0.4 * distanceToPath(skin, oppositeLimb.inner) - CLOTH_CM * pixelsPerCm
+        : Infinity;
+    const standsOff =
+      Math.max(0, Math.min(spare, room)) * (restsOnShoulder ? smoothstep(-0.1, 0.4, share) : 1);
     return add(skin, scale(away, Math.hypot(CLOTH_CM * pixelsPerCm, standsOff)));
   });
   const path = smoothPath(

@@ -23,6 +23,9 @@ export interface Layer {
 
 const ROUNDNESS = 0.24;
 
+/** In the stage's pixels. */
+const MAX_OVERHANG = { atSeam: 10, free: 2.5 };
+
 /** Black cloth shows its form by its sheen, which a plain gain would leave at nothing. */
 const SHEEN = 28;
 
@@ -61,7 +64,11 @@ export function drawPanel(
     const stageX = (x - frame.offset.x) / zoom;
     const stageY = (y - frame.offset.y) / zoom;
     const visibility = panel.getVisibility?.(stageX, stageY) ?? 1;
-    const alpha = 255 * owned * visibility * Math.max(opacity, darned);
+    // Away from its seam, a sleeve or leg is trimmed to its smoothed edges.
+    const trimmed = isLimb
+      ? clamp(inset + mix(MAX_OVERHANG.atSeam, MAX_OVERHANG.free, lift), 0, 1)
+      : 1;
+    const alpha = 255 * owned * visibility * trimmed * Math.max(opacity, darned);
     if (alpha <= picture.data[pixel * 4 + 3]) return;
 
     const gain =

@@ -1,9 +1,18 @@
 import { mean, median, sum } from 'd3-array';
-import { between, curveThrough, evenSteps, mix, SIDES, type Point } from '../../geometry';
+import {
+  between,
+  curveThrough,
+  evenSteps,
+  mix,
+  SIDES,
+  type Pair,
+  type Point,
+} from '../../geometry';
 import { Region } from '../../person/reading';
 import { faceColour, pixelsAround } from '../../pose/face';
 import { meanColour, valueAt } from '../../raster';
 import type { Body } from '../body/body';
+import type { Limb } from '../body/limbs';
 import { roundness, type Light } from '../light';
 import type { Stage } from '../stage';
 
@@ -11,6 +20,8 @@ import type { Stage } from '../stage';
 export interface Complexion {
   /** Red, green and blue. */
   tone: number[];
+  /** Bare legs are often darker than the face and arms, which are nearer the light. */
+  legTone: number[];
   /** A channel's brightness round a limb (`across`, from −1 to 1) where its form adds `relief`. */
   shadeAt: (across: number, relief: number, channel: number) => number;
 }
@@ -26,13 +37,16 @@ const USUAL_TONE = [190, 145, 120];
 /** Learns from any bare arms and legs, and otherwise goes by the face. */
 export function readComplexion(stage: Stage, body: Body, light: Light): Complexion {
   const face = faceAndHands(stage);
-  const sections = bareSections(stage, body)
-    .map(colours => ({
-      colours,
-      tone: CHANNELS.map(channel => mean(colours, colour => colour[channel] + 1) ?? 1),
-    }))
-    .filter(({ tone }) => resembles(tone, 0, face));
-  const seen = sections.length / (sections.length + 9);
+  const [armSections, legSections] = [body.observedArms, body.legs].map(limbs =>
+    sampleBareSections(stage, limbs)
+      .map(colours => ({
+        colours,
+        tone: CHANNELS.map(channel => mean(colours, colour => colour[channel] + 1) ?? 1),
+      }))
+      .filter(({ tone }) => resembles(tone, 0, face)),
+  );
+  const sections = [...armSections, ...legSections];
+  const seen = getConfidence(sections);
 
   const shades = CHANNELS.map(channel => {
     const lit = curveThrough(
@@ -46,14 +60,24 @@ export function readComplexion(stage: Stage, body: Body, light: Light): Complexi
       return mix(usual, lit(across) * (1 - 0.08 * across ** 8), 0.8 * seen);
     });
   });
+  const blendTone = (prior: number[], samples: typeof sections, weight: number) =>
+    prior.map((value, channel) =>
+      mix(value, median(samples, ({ tone }) => tone[channel]) ?? 0, weight),
+    );
+  const tone = blendTone(face, sections, 0.7 * seen);
   return {
-    tone: CHANNELS.map(channel =>
-      mix(face[channel], median(sections, ({ tone }) => tone[channel]) ?? 0, 0.7 * seen),
+    tone,
+    legTone: blendTone(
+      tone.map(value => value * 0.95),
+      legSections,
+      getConfidence(legSections),
     ),
     shadeAt: (across, relief, channel) =>
       shades[channel][Math.round((across + 1) * STEPS)] + relief * SCATTER[channel],
   };
 }
+
+const getConfidence = ({ length }: unknown[]) => length / (length + 9);
 
 /** Cheeks are redder than limbs, and a beard or a brim darkens them, so the hands have a say. */
 function faceAndHands({ photo, pose, regions }: Stage): number[] {
@@ -71,12 +95,12 @@ function faceAndHands({ photo, pose, regions }: Stage): number[] {
 }
 
 /** The colours across each stretch of bare limb, from left to right. */
-function bareSections({ photo, regions }: Stage, { arms, legs }: Body): Uint8ClampedArray[][] {
+function sampleBareSections({ photo, regions }: Stage, limbs: Pair<Limb>): Uint8ClampedArray[][] {
   const colourAt = ({ x, y }: Point) => {
     const at = (Math.round(y) * photo.width + Math.round(x)) * 4;
     return photo.data.subarray(at, at + 3);
   };
-  return SIDES.flatMap(side => [arms[side], legs[side]]).flatMap(({ outer, inner }) =>
+  return Object.values(limbs).flatMap(({ outer, inner }) =>
     outer.slice(0, -2).flatMap((point, i) => {
       const [left, right] = [point, inner[i]].sort((a, b) => a.x - b.x);
       const points = ACROSS.map(across => between(left, right, (across + 1) / 2));

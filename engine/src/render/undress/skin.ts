@@ -26,7 +26,7 @@ export function paintSkin(
 ): void {
   const { photo } = wearer.stage;
   const { pixelsPerCm } = wearer.body;
-  const { tone, shadeAt } = wearer.complexion;
+  const { tone, legTone, shadeAt } = wearer.complexion;
   const [inset, across, relief] = [flesh.inset.data, flesh.across.data, flesh.relief.data];
   const fromBared = distanceTo(bared, 'inside', REMOTE_CM * pixelsPerCm).data;
 
@@ -63,10 +63,11 @@ export function paintSkin(
     const mottle = 0.028 * ripple(xCm / 2.6, yCm / 4.5) + 0.014 * ripple(xCm * 1.3, yCm);
     const redness = 0.02 * ripple(xCm / 3.5 + 40, yCm / 6);
     const grain = (wearer.light.grain + 1) * speckle(x, y);
+    const isLeg = flesh === wearer.figure.core && y > wearer.body.levels.hip;
     const remote = smoothstep(1, REMOTE_CM, fromTrusted[pixel] / pixelsPerCm);
     for (let channel = 0, at = pixel * 4; channel < 3; channel++, at++) {
-      const colour =
-        remote < 1 ? mix(nearbyTone(x, y, channel), tone[channel], remote) : tone[channel];
+      const usual = (isLeg ? legTone : tone)[channel];
+      const colour = remote < 1 ? mix(nearbyTone(x, y, channel), usual, remote) : usual;
       const lit =
         colour *
         shadeAt(across[pixel], relief[pixel] + mottle + (channel === 0 ? redness : 0), channel);

@@ -14,7 +14,7 @@ export function colourShift(cutout: Picture, { picture, mask }: Render): number 
   return differenceCiede2000()(medianColour(cutout, alphaOf(cutout)), medianColour(picture, mask));
 }
 
-/** From the top of the visible cloth to its bottom, with the person's own outline as the ruler. */
-export function drawnLengthCm({ mask }: Render, personPixels: number, heightCm: number): number {
-  return ((boundsOf(mask)?.height ?? 0) * heightCm) / personPixels;
+/** From the top of the visible cloth to its bottom. */
+export function measureDrawnLengthCm({ mask }: Render, pixelsPerCm: number): number {
+  return (boundsOf(mask)?.height ?? 0) / pixelsPerCm;
 }

@@ -1,22 +1,31 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { type Category, Refusal } from '@hemline/domain';
+import { Refusal, type Subtype } from '@hemline/domain';
 import { analyseGarment } from '@hemline/engine/garment';
+import { standingScale } from '@hemline/engine/measure';
 import { readPerson } from '@hemline/engine/person';
 import { boundsOf, cropPicture, decodePicture, encodeJpeg, padBox } from '@hemline/engine/raster';
 import { openFittingRoom } from '@hemline/engine/render';
 import { median, quantile } from 'd3-array';
 import memoize from 'memoize';
 import { type Cell, writeContactSheets } from './contactSheet';
-import { colourShift, drawnLengthCm } from './renderMeasures';
+import { colourShift, measureDrawnLengthCm } from './renderMeasures';
 import { type Choice, choosePairs } from './tryOnPairs';
 
 const HEIGHT_CM = 174;
-const CHART_LENGTH_CM: Partial<Record<Category, number>> = { top: 66, jacket: 74, dress: 104 };
+/** Only subtypes with no collar, which would stand above the point that a chart measures from. */
+const CHART_LENGTH_CM: Partial<Record<Subtype, number>> = {
+  tee: 66,
+  sleeveless: 62,
+  skirt: 58,
+  shorts: 44,
+  miniDress: 92,
+  midiDress: 108,
+};
 
-async function meet(path: string) {
+async function loadPerson(path: string) {
   const bytes = await readFile(path);
-  const { photo, matte } = await readPerson(await decodePicture(bytes, 1280));
+  const { photo, matte, pose } = await readPerson(await decodePicture(bytes, 1280));
   const outline = boundsOf(matte) ?? { ...photo, left: 0, top: 0 };
   const width = outline.height * 0.45;
   const around = { ...outline, left: outline.left + (outline.width - width) / 2, width };
@@ -25,7 +34,10 @@ async function meet(path: string) {
   return {
     room,
     frame,
-    pixels: outline.height,
+    pixelsPerCm: {
+      byEyes: standingScale(pose, HEIGHT_CM).pixelsPerCm,
+      byOutline: outline.height / HEIGHT_CM,
+    },
     before: await encodeJpeg(cropPicture(photo, frame)),
   };
 }
@@ -36,17 +48,17 @@ export async function evaluateTryOns(
   outFolder: string,
   choice: Choice,
 ): Promise<void> {
-  const wearerAt = memoize(meet);
+  const wearerAt = memoize(loadPerson);
   const garmentAt = memoize(async (path: string) => analyseGarment(await readFile(path)));
   const shifts: number[] = [];
-  const lengthErrors: number[] = [];
+  const lengthErrors = { byEyes: [] as number[], byOutline: [] as number[] };
   const tally: Record<string, { pairs: number; refused: number }> = {};
 
   for (const [group, pairs] of Object.entries(await choosePairs(dataFolder, choice))) {
     const counts = (tally[group] = { pairs: pairs.length, refused: 0 });
     const cells: Cell[] = [];
     for (const { person, garment } of pairs) {
-      const { room, frame, pixels, before } = await wearerAt(person.path);
+      const { room, frame, pixelsPerCm, before } = await wearerAt(person.path);
       const product = await encodeJpeg(await decodePicture(await readFile(garment.path), 300));
       const caption = `${cells.length + 1}. ${person.name} (${person.skin_tone}), ${garment.name} (${garment.category})`;
       const cell = { caption, inputs: [product, before], result: before };
@@ -57,10 +69,14 @@ export async function evaluateTryOns(
         cell.result = await encodeJpeg(cropPicture(render.picture, frame));
         if (garment.pattern === 'plain') shifts.push(colourShift(reading.cutout, render));
 
-        const lengthCm = CHART_LENGTH_CM[garment.category];
+        const lengthCm = CHART_LENGTH_CM[reading.subtype];
         if (group !== 'guide-shop' || !lengthCm) continue;
         const sized = await room.dress([{ garment: reading, size: { lengthCm } }], 'standard');
-        lengthErrors.push(Math.abs(drawnLengthCm(sized, pixels, HEIGHT_CM) - lengthCm));
+        for (const ruler of ['byEyes', 'byOutline'] as const) {
+          lengthErrors[ruler].push(
+            Math.abs(measureDrawnLengthCm(sized, pixelsPerCm[ruler]) - lengthCm),
+          );
+        }
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         counts.refused += 1;
@@ -75,5 +91,7 @@ export async function evaluateTryOns(
   console.log('Try-ons');
   console.table(tally);
   console.log(`Colour shift of plain garments (CIEDE2000, target 3): ${spread(shifts)}`);
-  console.log(`Drawn length against the chart (cm, target 2): ${spread(lengthErrors)}`);
+  console.log('Drawn length against the chart (cm, target 2)');
+  console.log(`  with eye height as the ruler: ${spread(lengthErrors.byEyes)}`);
+  console.log(`  with the outline, hair and shoes included: ${spread(lengthErrors.byOutline)}`);
 }

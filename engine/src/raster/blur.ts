@@ -1,3 +1,4 @@
+import { findOccupiedRows } from './box';
 import { blankField, type Field, type Mask } from './raster';
 
 /** The mean over a square of side 2 × radius + 1, with edges repeated outward. */
@@ -11,12 +12,13 @@ export function boxBlur(source: Field | Mask, radius: number): Field {
   // Sums down each column, with room on both sides for the repeated edges.
   const columns = new Float64Array(width + side);
   const rowStart = (y: number) => Math.min(height - 1, Math.max(0, y)) * width;
+  const { top, bottom } = findOccupiedRows(source, reach);
 
-  for (let y = -reach - 1; y < reach; y++) {
+  for (let y = top - reach - 1; y < top + reach; y++) {
     const row = rowStart(y);
     for (let x = 0; x < width; x++) columns[x + reach] += data[row + x];
   }
-  for (let y = 0; y < height; y++) {
+  for (let y = top; y < bottom; y++) {
     const entering = rowStart(y + reach);
     const leaving = rowStart(y - reach - 1);
     for (let x = 0; x < width; x++) columns[x + reach] += data[entering + x] - data[leaving + x];

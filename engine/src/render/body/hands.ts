@@ -16,6 +16,7 @@ const SEARCH_RADIUS_CM = 6.5;
 const BASE_DEPTH_CM = 2.5;
 /** A whole hand covers 55 to 110 cm². Less is a wrist above a pocket, or a few fingers. */
 const MIN_VISIBLE_AREA_CM2 = 38;
+const MIN_VISIBLE_LENGTH_CM = 8;
 
 /** Returns null for a hand that is gloved, in a pocket or behind the back. */
 export function findHandBase(
@@ -48,6 +49,8 @@ export function findHandBase(
   const getDepth = (point: Point) => dot(subtract(point, wrist), axis);
   // A slanted cuff uncovers one corner of the hand first, which the quantile skips.
   const start = quantile(points, 0.07, getDepth) ?? 0;
+  if ((quantile(points, 0.98, getDepth) ?? 0) - start < MIN_VISIBLE_LENGTH_CM * pixelsPerCm)
+    return null;
   const depth = BASE_DEPTH_CM * pixelsPerCm;
   const section = points.filter(
     point => getDepth(point) >= start && getDepth(point) < start + depth,

@@ -3,7 +3,7 @@ import { mean, median } from 'd3-array';
 import { add, between, clamp, direction, mix, OUTWARD, scale } from '../../geometry';
 import type { Point, Side } from '../../geometry';
 import { curveThrough, evenSteps, rolling, type Curve, type Knot } from '../../geometry';
-import { pointAt, smoothPath, type Path } from '../../geometry';
+import { pointAt, smoothPath, smoothstep, type Path } from '../../geometry';
 import { Region, type PersonReading } from '../../person/reading';
 import { valueAt, type Mask } from '../../raster';
 import limbModels from './limbModels.json';
@@ -111,7 +111,9 @@ function fitLimb(
   );
   const shifts = steady(sightings, 'shift', 0).map(
     (shift, index) =>
-      shift + (MODEL_CURVE_WEIGHT * coverage[index] * centreOffsetPercent[2 * index]) / 100,
+      shift +
+      (MODEL_CURVE_WEIGHT * smoothstep(0.5, 1, coverage[index]) * centreOffsetPercent[2 * index]) /
+        100,
   );
   const thicknesses = steady(sightings, 'thickness', 1);
   const edge = (sign: number) =>

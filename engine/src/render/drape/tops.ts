@@ -70,7 +70,8 @@ export function drapeTop(
       lead: yoke.leads[side],
       reach: { outer: [0, sleeves], inner: [armholes[side], sleeves] },
       widthScale: cut.cmPerPixel * pixelsPerCm * cut.grade * clamp(stretch, 0.68, 0.95),
-      behind: HANDS,
+      // A raised forearm passes in front of a short sleeve.
+      behind: clamp(sleeves + 0.12, 0.55, HANDS),
     });
     panels.push(
       body.isArmBehindBack[side] ? hideForearmBehindTrunk(sleeve, trunk, body, side) : sleeve,

@@ -3,10 +3,13 @@ import { LIMITS } from '@hemline/domain';
 /** Anything longer that looks like a brand is a sentence or a title. */
 export const LONGEST_BRAND = 32;
 
+/** Format characters, except the joiners that emoji and scripts such as Persian are spelt with. */
+const INVISIBLE = /(?!(?<=[^\p{ASCII}\p{sc=Latin}])\p{Join_Control})\p{Cf}/gu;
+
 /** Visible text on one line. */
 export function tidy(text: string): string {
   return text
-    .replace(/\p{Cf}/gu, '')
+    .replace(INVISIBLE, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 }

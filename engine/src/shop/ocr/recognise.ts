@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { max, range, sort } from 'd3-array';
+import { bisect, cumsum, group, range, sum } from 'd3-array';
 import { loadOnce } from '../../models/once';
-import { onnxNetwork } from '../../models/onnx';
+import { onnxNetwork, type Tensor } from '../../models/onnx';
 import { modelPath } from '../../models/paths';
 import { cropPicture, padBox, toPicture, toSharp, type Box, type Picture } from '../../raster';
 import { toPlanes } from './findText';
@@ -16,6 +16,10 @@ export interface Letter {
 const reader = onnxNetwork('text-reader.onnx');
 /** The network learnt on lines that end in grey, and misreads short ones without that tail. */
 const LINE = { height: 48, margin: 7, tail: 32, stretch: 1.1, maxWidth: 1600 };
+/** Wider inputs no longer fit the CPU's cache, and cost more per pixel. */
+const STRIP_WIDTH = 640;
+/** A line that shared a strip and has a letter below this confidence is read again alone. */
+const MIN_STRIP_CONFIDENCE = 0.9;
 
 /** The network's classes, of which only those that European shops print are considered. */
 const alphabet = loadOnce(async () => {
@@ -52,39 +56,57 @@ async function lineOf(picture: Picture, ink: Box) {
 }
 type Line = Awaited<ReturnType<typeof lineOf>>;
 
-async function readTogether(lines: Line[], choices: Alphabet): Promise<Letter[][]> {
-  const width = (max(lines, line => line.width) ?? 0) + LINE.tail;
-  const rows = 3 * LINE.height;
-  const input = new Float32Array(lines.length * rows * width);
+/** Groups lines into strips of at most `STRIP_WIDTH`. A wider line gets a strip of its own. */
+function packStrips(lines: Line[]): Line[][] {
+  const strips: Line[][] = [];
+  for (const line of lines) {
+    const strip = strips.at(-1);
+    if (strip && sum([...strip, line], ({ width }) => width) <= STRIP_WIDTH) strip.push(line);
+    else strips.push([line]);
+  }
+  return strips;
+}
+
+/** Greedy CTC decoding. Each letter's `x` is in pixels of the input, which is `width` wide. */
+function decodeLetters({ data, dims }: Tensor, width: number, choices: Alphabet): Letter[] {
+  const [, stepCount, classCount] = dims;
+  return range(stepCount)
+    .map(step => {
+      const probabilities = data.subarray(step * classCount);
+      const { letter, index } = choices.reduce((best, next) =>
+        probabilities[next.index] > probabilities[best.index] ? next : best,
+      );
+      return { letter, x: ((step + 0.5) * width) / stepCount, confidence: probabilities[index] };
+    })
+    .filter(
+      ({ letter }, step, all) => letter !== '' && (step === 0 || letter !== all[step - 1].letter),
+    );
+}
+
+/** Runs lines end to end through the network: its cost is per pixel, and they share one tail. */
+async function readStrip(lines: Line[], choices: Alphabet): Promise<Letter[][]> {
+  // Neighbours share one margin.
+  const offsets = cumsum([0, ...lines.map(line => line.width - LINE.margin)]);
+  const width = offsets[lines.length] + LINE.margin + LINE.tail;
+  const rowCount = 3 * LINE.height;
+  const input = new Float32Array(rowCount * width);
   for (const [index, line] of lines.entries()) {
     const { data } = toPlanes(line);
-    for (let row = 0; row < rows; row++) {
-      input.set(
-        data.subarray(row * line.width, (row + 1) * line.width),
-        (index * rows + row) * width,
-      );
+    for (let row = 0; row < rowCount; row++) {
+      const pixels = data.subarray(row * line.width, (row + 1) * line.width);
+      input.set(pixels, row * width + offsets[index]);
     }
   }
-  const { data, dims } = await reader({ data: input, dims: [lines.length, 3, LINE.height, width] });
-  const [, steps, classes] = dims;
+  const output = await reader({ data: input, dims: [1, 3, LINE.height, width] });
+  const letters = decodeLetters(output, width, choices);
 
+  const boundaries = offsets.subarray(1, -1).map(offset => offset + LINE.margin / 2);
+  const lettersByLine = group(letters, ({ x }) => bisect(boundaries, x));
   return lines.map((line, index) =>
-    range(steps)
-      .map(step => {
-        const chances = data.subarray((index * steps + step) * classes);
-        const best = choices.reduce((most, next) =>
-          chances[next.index] > chances[most.index] ? next : most,
-        );
-        return {
-          letter: best.letter,
-          x: line.toPictureX(((step + 0.5) * width) / steps),
-          confidence: chances[best.index],
-        };
-      })
-      // A letter is repeated for as long as it lasts, and a blank parts a double one.
-      .filter(
-        ({ letter }, step, all) => letter !== '' && (step === 0 || letter !== all[step - 1].letter),
-      ),
+    (lettersByLine.get(index) ?? [])
+      // The margin between two lines may be read as a space.
+      .filter(({ letter }, at, all) => letter !== ' ' || (at > 0 && at < all.length - 1))
+      .map(letter => ({ ...letter, x: line.toPictureX(letter.x - offsets[index]) })),
   );
 }
 
@@ -92,16 +114,13 @@ async function readTogether(lines: Line[], choices: Alphabet): Promise<Letter[][
 export async function recognise(picture: Picture, inks: Box[], allowed = /./): Promise<Letter[][]> {
   const lines = await Promise.all(inks.map(ink => lineOf(picture, ink)));
   const choices = (await alphabet()).filter(({ letter }) => letter === '' || allowed.test(letter));
-  const read = new Map<Line, Letter[]>();
-  for (const waiting = sort(lines, ({ width }) => -width); waiting.length > 0;) {
-    const { width } = waiting[0];
-    const alike = waiting.filter(line => line.width > 0.7 * width).length;
-    const batch = waiting.splice(
-      0,
-      Math.min(alike, Math.ceil(LINE.maxWidth / (width + LINE.tail))),
-    );
-    for (const [index, letters] of (await readTogether(batch, choices)).entries())
-      read.set(batch[index], letters);
+  const results: Letter[][] = [];
+  for (const strip of packStrips(lines)) {
+    for (const [index, letters] of (await readStrip(strip, choices)).entries()) {
+      const needsRetry =
+        strip.length > 1 && letters.some(({ confidence }) => confidence < MIN_STRIP_CONFIDENCE);
+      results.push(needsRetry ? (await readStrip([strip[index]], choices))[0] : letters);
+    }
   }
-  return lines.map(line => read.get(line) ?? []);
+  return results;
 }

@@ -1,7 +1,7 @@
 import { siteOf } from '@hemline/domain';
 import { isText } from 'domhandler';
 import { nextElementSibling } from 'domutils';
-import { gist, LONGEST_BRAND } from '../words';
+import { fold, gist, LONGEST_BRAND } from '../words';
 import { scriptText, type Declared } from './declared';
 import { labelsOf, textOf, type Page } from './markup';
 
@@ -10,6 +10,7 @@ const BRAND_LABEL =
   /^\s*(?:brand|marke|marque|marca|merk|marka|märke|designer|бренд)\s*(?::\s*(.{0,40}?))?\s*$/i;
 const EMBEDDED_BRAND =
   /"(?:brand|brand_?name|product_?brand|vendor)"\s*:\s*(?:\{[^{}]{0,200}?"name"\s*:\s*)?("(?:[^"\\\p{Cc}]|\\u[\da-f]{4}|\\[/"]){2,60}")/giu;
+const MAX_QUALIFYING_WORDS = 2;
 
 const siteNames = (page: Page) => [
   ...page.meta('og:site_name', 'application-name'),
@@ -45,6 +46,26 @@ export function ownProducts(page: Page, declared: Declared[]): Declared[] {
   return names.size <= 2 ? declared : [];
 }
 
+/**
+ * A title written for search engines may qualify the name: "Quay linen shirt" for "Quay shirt".
+ * Only words inside the name count, because those around it are slogans and the shop's name.
+ */
+function findQualifiedName(name: string, segments: string[]): string | undefined {
+  const nameWords = new Set(name.split(' ').map(fold));
+  const isInName = (word: string) => nameWords.has(fold(word));
+  for (const segment of segments) {
+    const words = segment.split(' ');
+    const span = words.slice(words.findIndex(isInName), words.findLastIndex(isInName) + 1);
+    const sharedWords = span.filter(isInName);
+    const addedWordCount = span.length - sharedWords.length;
+    const hasWholeName = gist(sharedWords.join('')) === gist(name);
+    if (hasWholeName && addedWordCount > 0 && addedWordCount <= MAX_QUALIFYING_WORDS) {
+      return span.join(' ');
+    }
+  }
+  return undefined;
+}
+
 /** A name counts most where the page repeats it, since the first heading may be the basket's. */
 export function titleOf(page: Page, own: Declared[], brand: string | null): string | null {
   const [announced, headings] = [announcedTitles(page), headingsOf(page)];
@@ -66,7 +87,8 @@ export function titleOf(page: Page, own: Declared[], brand: string | null): stri
     ...declared,
     ...headings,
   ];
-  return candidates.find(title => gist(title) && !isOnlyLabel(title)) ?? null;
+  const name = candidates.find(title => gist(title) && !isOnlyLabel(title));
+  return name === undefined ? null : (findQualifiedName(name, segments) ?? name);
 }
 
 /** "Brand: Arket" in a list of details, in one element or in two. */

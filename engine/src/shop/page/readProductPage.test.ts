@@ -56,6 +56,16 @@ test.each(
   });
 });
 
+test.each([
+  ['Buy Quay linen shirt online | Shop', 'Quay linen shirt'],
+  ['New Quay shirt in stock | Shop', 'Quay shirt'],
+  ['Quay is our very best shirt', 'Quay shirt'],
+  ['Quay | Linen shirt', 'Quay shirt'],
+])('the tab title %j gives the name %j', (tabTitle, expected) => {
+  const html = `<title>${tabTitle}</title><h1>Quay shirt</h1>${jsonLd(SHIRT)}`;
+  expect(read(html).title).toBe(expected);
+});
+
 test('any declared encoding is honoured', () => {
   const html = jsonLd({ ...SHIRT, name: "Chemise d'été" });
   const pages = [
@@ -97,6 +107,10 @@ test.each([
     { size: 'S', chestCm: 94 },
     { size: 'M', chestCm: 99 },
   ]);
+});
+
+test.each(['Quay 👩\u200d💻 shirt', 'تی\u200cشرت', '连衣裙'])('the name %j is kept whole', name => {
+  expect(read(jsonLd({ ...SHIRT, name })).title).toBe(name);
 });
 
 test('a name stays text, and is cut to the limit', () => {

@@ -3,9 +3,9 @@ import { Agent, createServer } from 'node:http';
 import { gzipSync } from 'node:zlib';
 import { drawFigure } from '../../../../dev/samples/figure';
 import { sampleGarment } from '../../../../dev/samples/garments';
-import { MAX_PAGE_BYTES } from '@hemline/domain';
+import { LIMITS, MAX_PAGE_BYTES } from '@hemline/domain';
 import sharp from 'sharp';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { fetchProduct } from './fetchProduct';
 import { publicRoute } from './route';
 
@@ -31,16 +31,15 @@ const server = createServer((request, response) => {
   const hops = Number(query.get('hops'));
   const location = hops > 0 ? `/?hops=${hops - 1}&image=/tee.jpg` : query.get('to');
   const product = { '@type': 'Product', name: 'Harbour tee', image: query.getAll('image') };
+  const page = `<script type="application/ld+json">${JSON.stringify(product)}</script>`;
   if (pathname === '/slow') return response.write('<html>');
-  if (pathname === '/vast')
-    return response
-      .setHeader('Content-Encoding', 'gzip')
-      .end(gzipSync(Buffer.alloc(MAX_PAGE_BYTES + 1)));
+  if (pathname === '/gzip') {
+    const paddedPage = page.padEnd(Number(query.get('bytes')));
+    return response.setHeader('Content-Encoding', 'gzip').end(gzipSync(paddedPage));
+  }
   if (location) return response.writeHead(302, { location }).end();
   response.writeHead(Number(query.get('status') ?? 200));
-  response.end(
-    FILES[pathname] ?? `<script type="application/ld+json">${JSON.stringify(product)}</script>`,
-  );
+  response.end(FILES[pathname] ?? page);
 });
 await once(server.listen(0, '127.0.0.1'), 'listening');
 afterAll(() => server.close().closeAllConnections());
@@ -67,11 +66,35 @@ test('five redirects are followed', async () => {
   expect((await visit('/?hops=5')).productUrl).toContain('hops=0');
 });
 
+test('a page that decompresses to the size limit is read', async () => {
+  expect((await visit(`/gzip?bytes=${MAX_PAGE_BYTES}&image=/tee.jpg`)).title).toBe('Harbour tee');
+});
+
+/** Makes the next response take `elapsedMs`. Fake timers do not reach `AbortSignal.timeout`. */
+function simulateResponseTime(elapsedMs) {
+  const spy = vi.spyOn(AbortSignal, 'timeout').mockImplementationOnce(timeoutMs => {
+    const controller = new AbortController();
+    server.prependOnceListener('request', () => elapsedMs > timeoutMs && controller.abort());
+    return controller.signal;
+  });
+  onTestFinished(() => spy.mockRestore());
+}
+
+test('a page that arrives just within the timeout is read', async () => {
+  simulateResponseTime(LIMITS.shopSeconds * 1000 - 1);
+  expect((await visit('/?image=/tee.jpg')).title).toBe('Harbour tee');
+});
+
+test('a page that arrives just after the timeout is refused', async () => {
+  simulateResponseTime(LIMITS.shopSeconds * 1000 + 1);
+  await expect(visit('/?image=/tee.jpg')).rejects.toThrow('10 seconds');
+});
+
 test.each([
   ['/?hops=6', 'shop_unreachable'],
   ['/?status=404', 'shop_unreachable'],
   ['/?status=403', 'shop_blocked'],
-  ['/vast', 'page_too_large'],
+  [`/gzip?bytes=${MAX_PAGE_BYTES + 1}`, 'page_too_large'],
   ['/?to=data:text/html,hello', 'shop_unreachable'],
 ])('%s is refused as %s', (path, code) => expect(visit(path)).rejects.toMatchObject({ code }));
 

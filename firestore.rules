@@ -52,8 +52,16 @@ service cloud.firestore {
         && value.matches('[0-9a-f]{8}-[0-9a-f]{4}-[1-8][0-9a-f]{3}-[89ab][0-9a-f]{3}-[0-9a-f]{12}');
     }
 
+    // Raises an error, which denies the request, for a date that is not in the calendar.
+    function parseDate(value) {
+      let parts = value.split('-');
+      return timestamp.date(int(parts[0]), int(parts[1]), int(parts[2]));
+    }
+
     function isDate(value) {
-      return value is string && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+      return value is string
+        && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && parseDate(value) is timestamp;
     }
 
     match /profiles/{id} {
@@ -189,9 +197,8 @@ service cloud.firestore {
 
     match /planEntries/{id} {
       // Rules know no time zones, so a day counts from when it begins in the earliest.
-      function hasBegun(parts) {
-        return timestamp.date(int(parts[0]), int(parts[1]), int(parts[2]))
-          <= request.time + duration.value(14, 'h');
+      function hasBegun(date) {
+        return parseDate(date) <= request.time + duration.value(14, 'h');
       }
 
       function isPlanEntry(data) {
@@ -200,7 +207,7 @@ service cloud.firestore {
           && (data.outfitId == null || isId(data.outfitId))
           && isList(data.wornItemIds, 0, 7)
           && data.worn == (data.wornItemIds.size() > 0)
-          && (!data.worn || hasBegun(data.date.split('-')));
+          && (!data.worn || hasBegun(data.date));
       }
 
       allow read, delete: if ownsStored();

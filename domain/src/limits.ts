@@ -21,6 +21,14 @@ export const MAX_PICTURE_BYTES = LIMITS.pictureMegabytes * 1024 * 1024;
 export const MAX_PICTURE_PIXELS = LIMITS.pictureMegapixels * 1_000_000;
 export const MAX_VIDEO_BYTES = LIMITS.videoMegabytes * 1024 * 1024;
 
+/** Cuts text to the length of a name, and never through a surrogate pair. */
+export function truncateName(text: string): string {
+  return text
+    .slice(0, LIMITS.nameCharacters)
+    .replace(/[\uD800-\uDBFF]$/, '')
+    .trim();
+}
+
 /** A camera that is told to stop at the limit overruns it a little. */
 export const MAX_VIDEO_SECONDS = LIMITS.videoSeconds + 1;
 

@@ -15,13 +15,7 @@ import {
 
 const { deleteAccountCall, exportAccountCall, profiles, reportProblemCall, tryOns } = domain;
 
-function needsOwner({ read }) {
-  try {
-    return !read({ version: 1 });
-  } catch ({ issues }) {
-    return issues.some(({ path }) => path[0] === 'profileId');
-  }
-}
+const needsOwner = ({ schema }) => 'profileId' in schema.shape;
 const COLLECTIONS = Object.values(domain).filter(value => value.read && value.write);
 const OWNED = [...COLLECTIONS.filter(needsOwner).map(({ name }) => name), 'notYetInvented'].sort();
 

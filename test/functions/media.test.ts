@@ -3,6 +3,7 @@ import { requestMedia } from '@hemline/dev/clients';
 import {
   analyseGarmentCall,
   MAX_PICTURE_BYTES,
+  MAX_VIDEO_BYTES,
   RATES,
   UPLOAD_PART_BYTES,
   uploads,
@@ -62,6 +63,13 @@ test('the limit is 25 MB, and an unfinished upload cannot be used', async () => 
   const request = { garmentId: randomUUID(), uploadId };
   await expectRefusal(shopper.call(analyseGarmentCall, request), 'upload_missing');
   await expectNoUploads(shopper);
+});
+
+test('the limit for a video is 200 MB', async () => {
+  const putVideo = bytes =>
+    put(owner, { kind: 'scanVideo', bytes }, Buffer.alloc(UPLOAD_PART_BYTES));
+  await putVideo(MAX_VIDEO_BYTES);
+  await expect(putVideo(MAX_VIDEO_BYTES + 1)).rejects.toThrow('200 MB');
 });
 
 test.each([{ bytes: 3 }, { part: 1 }, { kind: 'script' }, { uploadId: '../garments' }])(

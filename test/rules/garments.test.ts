@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { chartKindSchema, GARMENT_LIMITS, LIMITS, seasonSchema, SUBTYPES } from '@hemline/domain';
+import {
+  chartKindSchema,
+  GARMENT_LIMITS,
+  garmentDetailsSchema,
+  LIMITS,
+  seasonSchema,
+  SUBTYPES,
+} from '@hemline/domain';
 import { deleteField, serverTimestamp } from 'firebase/firestore';
 import { test } from 'vitest';
 import {
@@ -9,8 +16,10 @@ import {
   onlyTheOwnerReads,
   other,
   owner,
+  SPECIAL_TEXT,
   store,
   STRANGERS,
+  testServerOnlyFields,
 } from './harness';
 
 const make = (profileId, status = 'owned') => ({
@@ -40,11 +49,12 @@ const times = (length, entry) => Array.from({ length }, () => entry);
 
 onlyTheOwnerReads('garments', make);
 nobodyWrites('garments', make, { wearCount: 9 });
+testServerOnlyFields('garments', Object.keys(garmentDetailsSchema.shape), edit);
 
 test.each(STRANGERS)('$who cannot edit it', ({ db }) => denied(edit({ name: 'Mine' }, { db })));
 
 test.each([
-  { name: `<b>"Zoë's" 👗 连衣裙` },
+  { name: SPECIAL_TEXT },
   { material: '', materialConfirmed: true },
   { colours: [] },
   { seasons: seasonSchema.options },
@@ -60,6 +70,7 @@ test.each([
   ['name', LIMITS.nameCharacters, length => 'x'.repeat(length)],
   ['material', LIMITS.nameCharacters, length => 'x'.repeat(length)],
   ['brand', LIMITS.nameCharacters, length => 'é'.repeat(length)],
+  ['brand', LIMITS.nameCharacters / '👗'.length, length => '👗'.repeat(length)],
   ['colours', GARMENT_LIMITS.colours, length => times(length, '#AAbb00')],
   ['occasions', GARMENT_LIMITS.occasions, length => times(length, 'work')],
   ['sizeChart', LIMITS.sizeChartRows, length => times(length, { size: 'M', chestCm: 100 })],

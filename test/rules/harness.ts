@@ -6,7 +6,7 @@ import {
 } from '@firebase/rules-unit-testing';
 import { adminOf } from '@hemline/dev/clients';
 import { currentStack } from '@hemline/dev/stack';
-import { profileIdFor } from '@hemline/domain';
+import * as domain from '@hemline/domain';
 import { setLogLevel } from 'firebase/firestore';
 import { expect, test } from 'vitest';
 import { HOST, PROJECT_ID } from '../emulators';
@@ -21,6 +21,15 @@ const environment = await initializeTestEnvironment({
   firestore: { host: HOST, port: stack.ports.firestore },
 });
 
+const COLLECTIONS = Object.values(domain).filter(value => value.read && value.write);
+
+/** The field names of each collection's schema, so that a new field cannot go untested. */
+export const SCHEMA_FIELDS = Object.fromEntries(
+  COLLECTIONS.map(({ name, schema }) => [name, Object.keys(schema.shape)]),
+);
+
+export const SPECIAL_TEXT = `<b>"Zoë's" \\ 👩\u200d💻 连衣裙 فستان</b>`;
+
 /** Stores a document as the server would, and returns its path. */
 export async function store(collection, document) {
   const path = `${collection}/${document.id}`;
@@ -30,7 +39,7 @@ export async function store(collection, document) {
 
 export async function newAccount(fields = {}) {
   const authId = randomUUID();
-  const id = profileIdFor(authId);
+  const id = domain.profileIdFor(authId);
   const usual = {
     plan: 'free',
     credits: 3,
@@ -86,6 +95,12 @@ export function nobodyWrites(collection, make, change) {
   });
 }
 
+/** Tests every schema field outside `editableFields`. `edit` applies changes as the owner. */
+export function testServerOnlyFields(collection, editableFields, edit) {
+  const fields = SCHEMA_FIELDS[collection].filter(field => !editableFields.includes(field));
+  test.each(fields)('the owner cannot write %s', field => assertFails(edit({ [field]: 7 })));
+}
+
 /** For a collection whose owner writes whole documents. `make` gives a valid one, with its version. */
 export function onlyTheOwnerWrites(collection, make) {
   const at = (db, { id }) => db.doc(`${collection}/${id}`);
@@ -123,6 +138,12 @@ export function onlyTheOwnerWrites(collection, make) {
       const rest = Object.entries(document).filter(([name]) => name !== field);
       await assertFails(at(owner.db, document).set(Object.fromEntries(rest)));
     }
+  });
+
+  test.each(SCHEMA_FIELDS[collection])('%s is refused with the wrong type', async field => {
+    const document = make(owner.profileId);
+    expect(document).toHaveProperty(field);
+    await assertFails(at(owner.db, document).set({ ...document, [field]: new Date(0) }));
   });
 
   const strays = [{ role: 'admin' }, { version: 99 }, { version: '1' }, { id: 'another' }];

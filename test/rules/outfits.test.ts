@@ -1,6 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { test } from 'vitest';
-import { denied, onlyTheOwnerReads, onlyTheOwnerWrites, owner } from './harness';
+import { LIMITS, MAX_OUTFIT_PIECES } from '@hemline/domain';
+import { expect, test } from 'vitest';
+import {
+  allowed,
+  denied,
+  onlyTheOwnerReads,
+  onlyTheOwnerWrites,
+  owner,
+  SPECIAL_TEXT,
+} from './harness';
 
 const make = profileId => ({
   id: randomUUID(),
@@ -14,6 +22,20 @@ const make = profileId => ({
 
 onlyTheOwnerReads('outfits', make);
 onlyTheOwnerWrites('outfits', make);
+
+test('the longest name and the most pieces are allowed', () => {
+  const name = 'x'.repeat(LIMITS.nameCharacters);
+  const itemIds = Array.from({ length: MAX_OUTFIT_PIECES }, () => randomUUID());
+  const outfit = { ...make(owner.profileId), name, itemIds };
+  return allowed(owner.db.doc(`outfits/${outfit.id}`).set(outfit));
+});
+
+test('a name with quotes, markup, emoji and other scripts is stored unchanged', async () => {
+  const outfit = { ...make(owner.profileId), name: SPECIAL_TEXT };
+  const reference = owner.db.doc(`outfits/${outfit.id}`);
+  await reference.set(outfit);
+  expect((await reference.get()).get('name')).toBe(SPECIAL_TEXT);
+});
 
 test.each([
   { id: 'friday' },

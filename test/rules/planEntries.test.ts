@@ -25,7 +25,7 @@ test.each([
   { date: '2027-03-29' },
 ])('%j is out of bounds', changes => denied(save({ ...make(owner.profileId), ...changes })));
 
-test.each(['2027-13-01', '28.03.2027'])('%s is no date', date =>
+test.each(['2027-13-01', '2027-02-29', '28.03.2027'])('%s is no date', date =>
   denied(save(make(owner.profileId, date))),
 );
 

@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { lengthUnitSchema, themeChoiceSchema } from '@hemline/domain';
 import { deleteField } from 'firebase/firestore';
 import { test } from 'vitest';
-import { allowed, closing, denied, other, owner, STRANGERS } from './harness';
+import { allowed, closing, denied, other, owner, STRANGERS, testServerOnlyFields } from './harness';
 
 const profileOf = ({ profileId }, db) => db.doc(`profiles/${profileId}`);
 const own = profileOf(owner, owner.db);
 const lyon = { name: 'Lyon', lat: 45.75, lon: 4.85 };
+
+testServerOnlyFields('profiles', ['theme', 'units', 'city'], changes => own.update(changes));
 
 test('the owner reads their profile, and cannot list profiles', async () => {
   await allowed(own.get());
@@ -23,6 +25,7 @@ test.each([
   ...themeChoiceSchema.options.map(theme => ({ theme })),
   ...lengthUnitSchema.options.map(units => ({ units })),
   { city: lyon },
+  { city: { ...lyon, name: 'x'.repeat(120) } },
   { city: null },
 ])('the owner sets %j', changes => allowed(own.update(changes)));
 

@@ -8,6 +8,7 @@ import {
   owner,
   store,
   STRANGERS,
+  testServerOnlyFields,
 } from './harness';
 
 const make = (profileId, status = 'done') => ({ id: randomUUID(), profileId, status });
@@ -18,6 +19,7 @@ async function edit(status, changes, db = owner.db) {
 
 onlyTheOwnerReads('tryOns', make);
 nobodyWrites('tryOns', make, { quality: 'hd' });
+testServerOnlyFields('tryOns', ['status'], changes => edit('done', { status: 'kept', ...changes }));
 
 test.each([
   ['done', 'kept'],

@@ -7,6 +7,7 @@ export type Migration = (stored: StoredFields) => StoredFields;
 
 export interface Collection<Doc> {
   name: string;
+  schema: z.ZodType<Doc>;
   /** The format that new documents are written in. */
   version: number;
   /** True where `updatedAt` is a `stampSchema`: every write then sets it by Firestore's clock. */
@@ -46,6 +47,7 @@ export function defineCollection<Doc extends object>(
   const version = migrations.length + 1;
   return {
     name,
+    schema,
     version,
     stamped: schema instanceof z.ZodObject && schema.shape.updatedAt === stampSchema,
     read: stored => {

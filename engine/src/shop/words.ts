@@ -1,4 +1,4 @@
-import { LIMITS } from '@hemline/domain';
+import { truncateName } from '@hemline/domain';
 
 /** Anything longer that looks like a brand is a sentence or a title. */
 export const LONGEST_BRAND = 32;
@@ -14,14 +14,8 @@ export function tidy(text: string): string {
     .trim();
 }
 
-/** Cut to the length of a name, and never through the middle of an emoji. */
 export const asName = (text: string | null | undefined): string | null =>
-  text
-    ? text
-        .slice(0, LIMITS.nameCharacters)
-        .replace(/\p{Cs}$/u, '')
-        .trim()
-    : null;
+  text ? truncateName(text) : null;
 
 const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', ł: 'l', ø: 'o', æ: 'ae', ı: 'i' };
 

@@ -1,4 +1,4 @@
-import { areSamePieces, type Category, type Day, LIMITS } from '@hemline/domain';
+import { areSamePieces, type Category, type Day, truncateName } from '@hemline/domain';
 import pluralize from 'pluralize';
 import { goTogether } from '../outfit/harmony';
 import type { Need } from '../outfit/need';
@@ -62,7 +62,7 @@ export function titleOf(proposal: Proposal): string {
   const piece = proposal.focus.at(0);
   const purpose = purposeOf(proposal)?.replace(/^(an?|the) /, '');
   const title = purpose ?? (piece ? `With the ${nameOf(piece)}` : 'Everyday');
-  return capitalised(title).slice(0, LIMITS.nameCharacters);
+  return truncateName(capitalised(title));
 }
 
 function standInsOf({ outfit, focus, need }: Proposal): Piece[] {

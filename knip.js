@@ -14,7 +14,7 @@ export default {
       // The catalogue copies its model files.
       ignoreDependencies: ['@mediapipe/pose'],
     },
-    functions: { entry: ['src/index.ts', '**/*.test.ts'] },
+    functions: { entry: ['src/index.ts', 'scripts/predeploy.ts', '**/*.test.ts'] },
     app: {
       entry: ['metro.config.js', 'checker/page.ts', 'jest/*', '**/*.web.{ts,tsx}'],
       // Knip assumes that every Expo app updates over the air; the checker's build supplies `embedded`.

@@ -17,6 +17,7 @@ export default defineConfig({
       project('unit', '{domain,engine,functions,dev,settings,test/contracts}/**/*.test.ts'),
       project('rules', 'test/rules/*.test.ts'),
       project('functions', 'test/functions/*.test.ts'),
+      project('release', 'test/release/*.test.ts'),
       project('bundles', 'test/bundles/*.test.ts'),
     ],
   },

@@ -28,13 +28,15 @@ async function run([name, { command }]: Named, stackFolder?: string): Promise<vo
 }
 
 /** One stage may use the kept stack. A whole run has its own, and a release build of the app. */
-async function openStack(withApp: boolean) {
+async function openStack(needs: Stage['needs'][]) {
   const { joinKeptStack, startFreshStack } = await import('../stack/stack');
-  const kept = only && (await joinKeptStack());
+  const { installRelease } = await import('../stack/functions');
+  const isRelease = needs.includes('release');
+  const kept = only && !isRelease && (await joinKeptStack());
   if (kept) return kept;
-  const stack = await startFreshStack();
+  const stack = await startFreshStack(isRelease ? { buildFunctions: installRelease } : {});
   onStop(stack.stop);
-  if (withApp) {
+  if (needs.includes('app')) {
     const { servePreview } = await import('../stack/preview');
     onStop(await servePreview(stack, 'built'));
   }
@@ -44,7 +46,7 @@ async function openStack(withApp: boolean) {
 async function runOnStack(stages: Named[]): Promise<void> {
   if (stages.length === 0) return;
   try {
-    const { folder } = await openStack(stages.some(([, { needs }]) => needs === 'app'));
+    const { folder } = await openStack(stages.map(([, { needs }]) => needs));
     for (const stage of stages) await run(stage, folder);
   } catch (error) {
     console.error(error);
@@ -54,7 +56,9 @@ async function runOnStack(stages: Named[]): Promise<void> {
   }
 }
 
-const chosen = Object.entries(STAGES).filter(([name]) => !only || name === only);
+const chosen = Object.entries(STAGES).filter(([name, { needs }]) =>
+  only ? name === only : needs !== 'release',
+);
 if (chosen.length === 0) {
   console.error(`There is no such stage. Choose from: ${Object.keys(STAGES).join(', ')}`);
   process.exit(2);

@@ -1,8 +1,11 @@
 export interface Stage {
   /** Run from the repository's root. Whatever follows a stage's name is added to it. */
   command: string;
-  /** Stages that share the stack run one after another. */
-  needs?: 'emulators' | 'app';
+  /**
+   * Stages that share the stack run one after another. A `release` stack installs packages of its
+   * own, so such a stage runs only when it is named.
+   */
+  needs?: 'emulators' | 'app' | 'release';
 }
 
 /** In the order they start. */
@@ -20,4 +23,5 @@ export const STAGES: Record<string, Stage> = {
   rules: { command: 'vitest run --project rules', needs: 'emulators' },
   functions: { command: 'vitest run --project functions', needs: 'emulators' },
   browser: { command: 'playwright test --config test/browser', needs: 'app' },
+  release: { command: 'vitest run --project release', needs: 'release' },
 };

@@ -34,14 +34,20 @@ test('a build with no media store names the setting', async () => {
   await expect(bundleFunctions(folder, folder)).rejects.toThrow('"adapters"');
 });
 
-test('a folder that instances do not share is not built for deployment', async () => {
-  const release = JSON.parse(await readFile('settings/server.json', 'utf8'));
-  const mediaFolder = { path: 'media', sharedMount: false };
-  await writeFile(path.join(folder, 'server.json'), JSON.stringify({ ...release, mediaFolder }));
-  const { status, stderr } = spawnSync('node', ['--import', 'tsx', 'functions/scripts/build.ts'], {
-    env: { ...process.env, HEMLINE_SETTINGS: folder },
-    encoding: 'utf8',
-  });
+const runPredeploy = directory =>
+  spawnSync(process.execPath, [path.join(directory, 'predeploy.js')], { encoding: 'utf8' });
+
+test('a deploy refuses a media directory that instances do not share', () => {
+  const { status, stderr } = runPredeploy(folder);
   expect(status).toBe(1);
   expect(stderr).toContain('mediaFolder.sharedMount');
+});
+
+test('a deploy accepts a shared mount', async () => {
+  const release = JSON.parse(await readFile('settings/server.json', 'utf8'));
+  const mediaFolder = { path: 'media', sharedMount: true };
+  await writeFile(path.join(folder, 'server.json'), JSON.stringify({ ...release, mediaFolder }));
+  const outputDirectory = path.join(folder, 'shared');
+  await bundleFunctions(outputDirectory, folder);
+  expect(runPredeploy(outputDirectory).status).toBe(0);
 });

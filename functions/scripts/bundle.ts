@@ -5,7 +5,7 @@ import { build } from 'esbuild';
 import { z } from 'zod';
 import { loadSettings } from '../../settings/index.js';
 
-const ROOT = path.join(import.meta.dirname, '../..');
+export const ROOT = path.join(import.meta.dirname, '../..');
 
 /** Packages that load native code or files of their own. Bundling the rest shortens a cold start. */
 const INSTALLED = [
@@ -52,7 +52,7 @@ async function writeIfChanged(file: string, text: string): Promise<boolean> {
 export async function bundleFunctions(folder: string, settingsFolder?: string): Promise<boolean> {
   const { outputFiles } = await build({
     absWorkingDir: ROOT,
-    entryPoints: ['functions/src/index.ts'],
+    entryPoints: { index: 'functions/src/index.ts', predeploy: 'functions/scripts/predeploy.ts' },
     outdir: folder,
     write: false,
     bundle: true,

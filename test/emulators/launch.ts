@@ -9,7 +9,7 @@ import { z } from 'zod';
 import { HOST, offCloud, type Ports, PROJECT_ID } from './addresses';
 
 const ROOT = path.join(import.meta.dirname, '../..');
-const PATIENCE_MS = 240_000;
+const STARTUP_TIMEOUT_MS = 240_000;
 
 const section = z.record(z.string(), z.unknown());
 const projectSchema = z.object({
@@ -57,6 +57,8 @@ async function offlineEnvironment(scratch: string, ports: Ports) {
   return {
     // Firestore's emulator is too lightly used to repay Java's optimising compiler.
     JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+    // As sharp advises for glibc, whose per-thread heaps fragment.
+    MALLOC_ARENA_MAX: '2',
     ...process.env,
     ...offCloud(ports),
     XDG_CONFIG_HOME: scratch,
@@ -64,7 +66,7 @@ async function offlineEnvironment(scratch: string, ports: Ports) {
     TMPDIR: scratch,
     NO_UPDATE_NOTIFIER: '1',
     npm_config_offline: 'true',
-    FUNCTIONS_DISCOVERY_TIMEOUT: String(PATIENCE_MS / 1000),
+    FUNCTIONS_DISCOVERY_TIMEOUT: String(STARTUP_TIMEOUT_MS / 1000),
   };
 }
 
@@ -80,7 +82,7 @@ export const readLog = (folder: string) => readFile(logFile(folder), 'utf8');
 
 /** Waits for a line beyond the first `from` characters of the log, and rejects on a failure. */
 export async function untilLogged(folder: string, line: string, from = 0, signal?: AbortSignal) {
-  const deadline = Date.now() + PATIENCE_MS;
+  const deadline = Date.now() + STARTUP_TIMEOUT_MS;
   for (;;) {
     const log = (await readLog(folder)).slice(from);
     if (log.includes('Failed to load function def') || signal?.aborted || Date.now() > deadline) {
@@ -91,8 +93,8 @@ export async function untilLogged(folder: string, line: string, from = 0, signal
   }
 }
 
-/** Starts Auth, Firestore and Functions with its task queues. Resolves with how to stop them. */
-export async function launchEmulators(launch: Launch): Promise<() => Promise<void>> {
+/** Starts Auth, Firestore and Functions with its task queues. Returns their `pid` and `stop`. */
+export async function launchEmulators(launch: Launch) {
   const { folder, ports, dataFolder } = launch;
   await writeConfiguration(launch);
   const options = ['--only', 'auth,firestore,functions', '--project', PROJECT_ID];
@@ -132,5 +134,5 @@ export async function launchEmulators(launch: Launch): Promise<() => Promise<voi
     await stop();
     throw error;
   }
-  return stop;
+  return { pid: Number(emulators.pid), stop };
 }

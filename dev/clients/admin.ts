@@ -86,6 +86,13 @@ export function adminOf(stack: Stack) {
     files: (folder: string) => mediaStore.list(folder),
     runSchedule: (name: string) => runSchedule(stack.ports, name),
 
+    async copyFiles(sourceDirectory: string, targetDirectory: string): Promise<void> {
+      for (const path of await mediaStore.list(sourceDirectory)) {
+        const bytes = await mediaStore.read(path);
+        if (bytes) await mediaStore.put(path.replace(sourceDirectory, targetDirectory), bytes);
+      }
+    },
+
     async list<Doc>({ name, read }: Collection<Doc>, profileId: string): Promise<Doc[]> {
       const { docs } = await firestore.collection(name).where('profileId', '==', profileId).get();
       return docs.map(snapshot => read(snapshot.data()));

@@ -8,6 +8,9 @@ import {
   outfits,
   planEntries,
   planEntryFor,
+  scanFolder,
+  type ScanJob,
+  scanJobs,
   SUBTYPES,
 } from '@hemline/domain';
 import type { WardrobeItem } from '@hemline/engine/stylist';
@@ -102,4 +105,16 @@ export function plantDay(
 ): Promise<void> {
   const plan = { date, outfitId: outfit.id, wornItemIds: worn ? outfit.itemIds : [] };
   return admin.set(planEntries, planEntryFor(outfit.profileId, plan));
+}
+
+/** Replaces a scan's pieces with `count` copies of its first, which is faster than filming them. */
+export async function repeatDetectedPiece(admin: Admin, job: ScanJob, count: number) {
+  const [first] = job.detected;
+  if (!first) throw new Error(`Scan ${job.id} has no detected piece.`);
+  const detected = Array.from({ length: count }, () => ({ ...first, id: randomUUID() }));
+  for (const { id } of detected) {
+    await admin.copyFiles(`${scanFolder(job)}/${first.id}`, `${scanFolder(job)}/${id}`);
+  }
+  await admin.update(scanJobs, job.id, { detected });
+  return detected;
 }

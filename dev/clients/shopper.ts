@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  adTickets,
   analyseGarmentCall,
   analyseScanCall,
   type Contract,
@@ -14,6 +15,7 @@ import {
   queueBatchCall,
   scanJobs,
   setPhotoConsentCall,
+  startAdCall,
   submitTryOnCall,
   type UploadKind,
 } from '@hemline/domain';
@@ -110,6 +112,13 @@ function shopperOf(stack: Stack, user: User) {
       const uploadId = await upload('referencePhoto', photo);
       const itemIds = garments.map(({ id }) => id);
       return call(queueBatchCall, { itemIds, photo: { uploadId, photoId: 'sample' } });
+    },
+
+    /** Returns a ticket whose video has played to the end. */
+    watchAd: async () => {
+      const ticket = await call(startAdCall, {});
+      await adminOf(stack).update(adTickets, profileId, { payableAt: 0 });
+      return ticket;
     },
 
     saveMeasurements(entry: Partial<MeasurementsEntry> = {}) {

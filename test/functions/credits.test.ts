@@ -21,7 +21,6 @@ import {
   PERSON,
   readyShopper,
   stack,
-  watchedTicket,
 } from './harness';
 import { buildInstance, requestFrom } from './instance';
 
@@ -92,12 +91,12 @@ test('a ticket pays its owner once, after the watch time and before its expiry',
   await admin.update(adTickets, viewer.profileId, { payableAt: inDays(1) });
   await expectRefusal(viewer.call(rewardAdCall, early), 'ad_unfinished');
 
-  const late = await watchedTicket(viewer);
+  const late = await viewer.watchAd();
   await expectRefusal(viewer.call(rewardAdCall, early), 'ad_expired');
   await admin.update(adTickets, viewer.profileId, { expiresAt: 1 });
   await expectRefusal(viewer.call(rewardAdCall, late), 'ad_expired');
 
-  const ticket = await watchedTicket(viewer);
+  const ticket = await viewer.watchAd();
   await expectRefusal(other.call(rewardAdCall, ticket), 'ad_expired');
   await Promise.all([1, 2].map(() => viewer.call(rewardAdCall, ticket)));
   await expectCredits(viewer, 4);
@@ -106,8 +105,7 @@ test('a ticket pays its owner once, after the watch time and before its expiry',
 
 test('five videos pay in a day, whatever the time zone, and none for Premium', async () => {
   const viewer = await newShopper();
-  for (let video = 0; video < 5; video++)
-    await viewer.call(rewardAdCall, await watchedTicket(viewer));
+  for (let video = 0; video < 5; video++) await viewer.call(rewardAdCall, await viewer.watchAd());
   for (const timeZone of ['UTC', 'Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
     await viewer.call(createProfileCall, { timeZone, units: 'cm' });
     await expectRefusal(viewer.call(startAdCall, {}), 'ad_cap');
@@ -115,7 +113,7 @@ test('five videos pay in a day, whatever the time zone, and none for Premium', a
 
   const adsRewarded = { startsOn: '2020-01-01', endsAt: 1, count: 5 };
   await admin.update(profiles, viewer.profileId, { adsRewarded });
-  const ticket = await watchedTicket(viewer);
+  const ticket = await viewer.watchAd();
   await admin.makePremium(viewer.profileId);
   await expectRefusal(viewer.call(rewardAdCall, ticket), 'no_ads');
   await expectRefusal(viewer.call(startAdCall, {}), 'no_ads');
@@ -169,8 +167,8 @@ test('the balance equals the ledger’s sum throughout a seeded random run', asy
     },
     async function watch() {
       if (expected.premium || expected.videos === 5)
-        return expect(watchedTicket(shopper)).rejects.toThrow();
-      const ticket = await watchedTicket(shopper);
+        return expect(shopper.watchAd()).rejects.toThrow();
+      const ticket = await shopper.watchAd();
       await send(() => shopper.call(rewardAdCall, ticket));
       expected.credits++;
       expected.videos++;

@@ -26,7 +26,8 @@ const blank = (width, height) =>
     .toBuffer();
 
 test('a photo becomes a garment with its pictures, once and for no credit', async () => {
-  const { shopper, tee } = await readyShopper();
+  const shopper = await newShopper();
+  const tee = await shopper.addGarment(TEE);
   expect(tee).toMatchObject({ category: 'top', source: 'photo', status: 'owned', owned: true });
   const cutout = await sharp(await shopper.download(tee.imageUrl)).metadata();
   expect(cutout).toMatchObject({ hasAlpha: true, width: tee.cutout.width });

@@ -1,17 +1,8 @@
-import { adminOf, signUp } from '@hemline/dev/clients';
+import { adminOf, copySampleGarment, signUp } from '@hemline/dev/clients';
 import { drawFigure } from '@hemline/dev/samples/figure';
 import { sampleGarment } from '@hemline/dev/samples/garments';
 import { currentStack } from '@hemline/dev/stack';
-import {
-  adTickets,
-  creditLedger,
-  profiles,
-  RATES,
-  rateWindowAt,
-  rateWindows,
-  startAdCall,
-  uploads,
-} from '@hemline/domain';
+import { creditLedger, profiles, RATES, rateWindowAt, rateWindows, uploads } from '@hemline/domain';
 import { expect } from 'vitest';
 
 export const stack = currentStack();
@@ -25,7 +16,7 @@ export const TEE = (await sampleGarment('tee')).photo;
 export async function readyShopper() {
   const shopper = await newShopper();
   await shopper.consent();
-  return { shopper, tee: await shopper.addGarment(TEE) };
+  return { shopper, tee: await copySampleGarment(stack, shopper.profileId, 'tee') };
 }
 
 export const expectRefusal = (attempt, code) => expect(attempt).rejects.toMatchObject({ code });
@@ -48,11 +39,4 @@ export async function spendRate(subject, work, rate = RATES[work], count = rate.
     const window = rateWindowAt(subject, work, rate, now);
     await admin.set(rateWindows, { ...window, profileId: null, count });
   }
-}
-
-/** A ticket whose video has played to the end. */
-export async function watchedTicket({ call, profileId }) {
-  const ticket = await call(startAdCall, {});
-  await admin.update(adTickets, profileId, { payableAt: 0 });
-  return ticket;
 }

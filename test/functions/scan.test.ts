@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { repeatDetectedPiece } from '@hemline/dev/clients';
 import { sampleGarment } from '@hemline/dev/samples/garments';
 import { sampleSweep } from '@hemline/dev/samples/sweeps';
 import {
@@ -36,18 +37,6 @@ function padded(video, bytes) {
   return Buffer.concat([video, box]);
 }
 
-/** Lengthens a scan with copies of its first piece, which is quicker than filming them. */
-async function withCopies(job, length) {
-  const [first] = job.detected;
-  const detected = Array.from({ length }, () => ({ ...first, id: randomUUID() }));
-  for (const path of await admin.files(`${scanFolder(job)}/${first.id}`)) {
-    const bytes = await admin.mediaStore.read(path);
-    for (const { id } of detected) await admin.mediaStore.put(path.replace(first.id, id), bytes);
-  }
-  await admin.update(scanJobs, job.id, { detected });
-  return detected;
-}
-
 test('a video sent in parts becomes garments, and what is owned already is marked', async () => {
   const { shopper, tee } = await readyShopper();
   const job = await shopper.scan(padded(await sampleSweep(['tee', 'jeans']), UPLOAD_PART_BYTES));
@@ -81,7 +70,7 @@ test('a video sent in parts becomes garments, and what is owned already is marke
 test('a free account adds ten pieces of its choosing, however it asks', async () => {
   const shopper = await newShopper();
   const job = await shopper.scan(SWEEP);
-  const pieces = await withCopies(job, 12);
+  const pieces = await repeatDetectedPiece(admin, job, 12);
   await expectRefusal(confirm(shopper, job, pieces.slice(0, 11)), 'scan_cap');
   await Promise.allSettled([
     confirm(shopper, job, pieces.slice(2)),
@@ -95,7 +84,7 @@ test('Premium adds them all, even if it was bought during the review', async () 
   const shopper = await newShopper();
   const job = await shopper.scan(SWEEP);
   await admin.makePremium(shopper.profileId);
-  await confirm(shopper, job, await withCopies(job, 11));
+  await confirm(shopper, job, await repeatDetectedPiece(admin, job, 11));
   expect(await wardrobeOf(shopper)).toHaveLength(11);
 });
 

@@ -18,6 +18,8 @@ async function open(file: string) {
   const runtime = await import('onnxruntime-node');
   const session = await runtime.InferenceSession.create(modelPath(file), {
     intraOpNumThreads: Math.min(MAX_THREADS, availableParallelism()),
+    // Each session's arena would keep its peak for good, which doubles an analysis's memory.
+    enableCpuMemArena: false,
     // Idle threads would otherwise spin on the cores that the next stage needs.
     extra: { session: { intra_op: { allow_spinning: '0' } } },
   });

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { repeatDetectedPiece } from '@hemline/dev/clients';
 import { sampleGarment } from '@hemline/dev/samples/garments';
 import { sampleSweep } from '@hemline/dev/samples/sweeps';

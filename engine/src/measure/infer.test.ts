@@ -23,8 +23,15 @@ test('the same outline in clothes means a smaller body, less surely', () => {
 });
 
 test('a full skirt is not taken for hips', () => {
-  const { measures } = inferBody(seen({ ...WIDTHS, hipWidth: 55 }), 168);
+  const { measures } = inferBody(seen({ ...WIDTHS, hipWidth: 55 }, { clothed: 1 }), 168);
   expect(Math.abs(measures.hipsCm - bare.measures.hipsCm)).toBeLessThan(8);
+});
+
+test('unusually wide hips count for more when bare than in clothes', () => {
+  const measureIncrease = clothed =>
+    inferBody(seen({ ...WIDTHS, hipWidth: 40 }, { clothed }), 168).measures.hipsCm -
+    inferBody(seen(WIDTHS, { clothed }), 168).measures.hipsCm;
+  expect(measureIncrease(0)).toBeGreaterThan(measureIncrease(1) + 2);
 });
 
 test('with nothing seen, the range is the spread of everyone that tall', () => {

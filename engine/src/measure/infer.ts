@@ -1,7 +1,8 @@
 import { BODY_BOUNDS_CM, roundToTenth, type BodyMeasures } from '@hemline/domain';
+import { sum } from 'd3-array';
 import { clamp, mix, sigmoid } from '../geometry';
 import { observe, surpriseAt, type Belief, type Observation } from './belief';
-import { DIMENSIONS, type Population, type Sighting } from './dimensions';
+import { DIMENSIONS, type Dimension, type Population, type Sighting } from './dimensions';
 import populations from './populations.json';
 
 type Measure = keyof BodyMeasures;
@@ -18,16 +19,23 @@ const SHARED_ERRORS = [
 const CIVILIAN_VARIANCE = 1.5;
 /** The army has weight limits, so body fat varies most of all, by this much again. */
 const BODY_FAT_VARIANCE = 4;
+/** In squared deviations. Unusual hips in clothes may be a full skirt, but a bare trunk is the body. */
+const OUTLIER_THRESHOLD = { default: 2, bareTrunk: 9 };
+const TRUNK_WIDTHS: Dimension[] = ['chestWidth', 'waistWidth', 'hipWidth'];
 /** Nine times in ten, a normal variable is within this many deviations of its mean. */
 const NINE_IN_TEN = 1.645;
 
-/** At a given height, the waist stands for body fat. */
-function withAnyBodyFat(belief: Belief): Belief {
-  const waist = DIMENSIONS.indexOf('waistCm');
-  const withWaist = belief.covariance[waist];
-  const extra = BODY_FAT_VARIANCE / withWaist[waist];
+/** At a given height, these together stand for body fat. The waist alone understates large hips. */
+const GIRTH_INDICES = (['chestCm', 'waistCm', 'hipsCm'] as const).map(girth =>
+  DIMENSIONS.indexOf(girth),
+);
+
+/** Adds variance along the regression of every dimension on the sum of the log girths. */
+function addBodyFatVariance(belief: Belief): Belief {
+  const covarianceWithFat = belief.covariance.map(row => sum(GIRTH_INDICES, i => row[i]));
+  const factor = BODY_FAT_VARIANCE / sum(GIRTH_INDICES, i => covarianceWithFat[i]);
   const covariance = belief.covariance.map((row, i) =>
-    row.map((value, j) => value + extra * withWaist[i] * withWaist[j]),
+    row.map((value, j) => value + factor * covarianceWithFat[i] * covarianceWithFat[j]),
   );
   return { ...belief, covariance };
 }
@@ -44,7 +52,7 @@ function priorFor({ mean, covariance }: Population, heightCm: number): Belief {
   };
   const weights = means.map((_, i) => Number(DIMENSIONS[i] === 'height'));
   const height = { weights, value: Math.log(heightCm), variance: 0 };
-  return withAnyBodyFat(observe({ ...anyone, evidence: 0 }, height));
+  return addBodyFatVariance(observe({ ...anyone, evidence: 0 }, height));
 }
 
 function toObservation({ dimension, cm, doubt, clothed }: Sighting): Observation {
@@ -52,12 +60,19 @@ function toObservation({ dimension, cm, doubt, clothed }: Sighting): Observation
   return { weights, value: Math.log(cm), variance: doubt ** 2 };
 }
 
-/** A sighting that all the others contradict, such as hips in a full skirt, counts for little. */
-function weighEvidence(prior: Belief, observations: Observation[]): Belief {
-  const tempered = observations.map(observation => {
+function getOutlierThreshold({ dimension, clothed }: Sighting): number {
+  const isBareTrunk = clothed === 0 && TRUNK_WIDTHS.includes(dimension);
+  return isBareTrunk ? OUTLIER_THRESHOLD.bareTrunk : OUTLIER_THRESHOLD.default;
+}
+
+/** Conditions `prior` on `sightings`, with extra variance for any that the others contradict. */
+function weighEvidence(prior: Belief, sightings: Sighting[]): Belief {
+  const observations = sightings.map(toObservation);
+  const tempered = observations.map((observation, i) => {
     const others = observations.filter(other => other !== observation).reduce(observe, prior);
     const { miss, variance } = surpriseAt(others, observation);
-    const excess = Math.max(0, miss ** 2 - 2 * variance);
+    const threshold = getOutlierThreshold(sightings[i]);
+    const excess = Math.max(0, miss ** 2 / threshold - variance);
     return { ...observation, variance: observation.variance + excess };
   });
   return tempered.reduce(observe, prior);
@@ -78,9 +93,9 @@ function eachMeasure(value: (measure: Measure) => number): BodyMeasures {
  * deviation of the height, as a share of it.
  */
 export function inferBody(sightings: Sighting[], heightCm: number, heightDoubt = 0) {
-  const observations = sightings.filter(({ cm }) => cm > 0 && cm < heightCm).map(toObservation);
+  const plausible = sightings.filter(({ cm }) => cm > 0 && cm < heightCm);
   const [woman, man] = [populations.women, populations.men].map(population =>
-    weighEvidence(priorFor(population, heightCm), observations),
+    weighEvidence(priorFor(population, heightCm), plausible),
   );
   // Nobody is asked their sex: the outline decides how much each population counts.
   const share = sigmoid(woman.evidence - man.evidence);

@@ -2,10 +2,18 @@
 import { drawFigure } from '@hemline/dev/samples/figure';
 import { sampleGarment } from '@hemline/dev/samples/garments';
 import { describe, expect, test } from 'vitest';
-import { between, distanceToPath, evenSteps, middleOf, pointAt, SIDES } from '../geometry';
+import {
+  between,
+  distance,
+  distanceToPath,
+  evenSteps,
+  middleOf,
+  pointAt,
+  SIDES,
+} from '../geometry';
 import { readPerson } from '../person';
 import { Region } from '../person/reading';
-import { colourGap, decodePicture } from '../raster';
+import { colourGap, decodePicture, valueAt } from '../raster';
 import { dressWearer } from './dress';
 import { getPixelColour } from './regionColour';
 import { studyWearer } from './wearer';
@@ -115,6 +123,25 @@ describe('long hems', () => {
     );
     const getColour = await renderTryOn(skirted, 'skirt');
     expect(Math.max(...getColour(between(pose.ankle.left, pose.toe.left, 0.7)))).toBeLessThan(70);
+  });
+});
+
+describe('parser errors', () => {
+  const getRegionAt = ({ regions, origin }, { x, y }) =>
+    valueAt(regions, x - origin.x, y - origin.y);
+  const belly = between(middleOf(pose.shoulder), middleOf(pose.hip), 0.45);
+  const isOnBelly = point => distance(point, belly) < 4 * PIXELS_PER_CM;
+
+  test('a fold of a pink top that is labelled as skin becomes cloth', () => {
+    const pink = [235, 190, 200];
+    const dyed = paintRegion(figure, Region.upper, pink, (_, region) => region === Region.upper);
+    const { stage } = studyWearer(paintRegion(dyed, Region.skin, pink, isOnBelly), {});
+    expect(getRegionAt(stage, belly)).toBe(Region.upper);
+  });
+
+  test('hair that is not attached to the head becomes cloth', () => {
+    const { stage } = studyWearer(paintRegion(figure, Region.hair, GREEN, isOnBelly), {});
+    expect(getRegionAt(stage, belly)).toBe(Region.upper);
   });
 });
 

@@ -4,6 +4,7 @@ import { modelBody, type Body } from './body/body';
 import { readLight, type Light } from './light';
 import { extractOldFolds, type Shading } from './oldFolds';
 import { relabelRegions } from './relabel';
+import { relabelSkinColouredCloth } from './relabel/skinColouredCloth';
 import type { KnownBody } from './request';
 import { stageOf, type Stage } from './stage';
 import { findArms, type SeenArms } from './undress/arms';
@@ -29,6 +30,7 @@ export interface Wearer {
 
 export function studyWearer(person: PersonReading, known: KnownBody): Wearer {
   const stage = stageOf(person);
+  relabelSkinColouredCloth(stage);
   const body = modelBody(stage, known);
   relabelRegions(stage, body);
   const light = readLight(stage, body);

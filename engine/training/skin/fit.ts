@@ -54,6 +54,13 @@ function getDetail({ shading }: LimbSample, row: number, column: number): number
   return clamp(shading[row][column] - (mean(neighbours) ?? NaN), -MAX_DETAIL, MAX_DETAIL) || 0;
 }
 
+/** Samples start and end on different rows, which leaves steps in brightness between rows. */
+function removeBanding(shading: number[][]): number[][] {
+  const rowMeans = shading.map(row => mean(row) ?? 0);
+  const smoothed = rolling(rolling(rowMeans, 3, mean), 2, mean);
+  return shading.map((row, index) => row.map(value => value - rowMeans[index] + smoothed[index]));
+}
+
 /** The median limb, plus one seeded draw from the Gaussian distribution of fine detail. */
 function fitLimbModel(samples: LimbSample[]) {
   const drawNormal = randomNormal.source(randomLcg(1))();
@@ -79,9 +86,9 @@ function fitLimbModel(samples: LimbSample[]) {
     centreOffsetPercent: rolling(offsets, 2, mean).map(offset =>
       toPercent(offset - (mean(offsets) ?? 0)),
     ),
-    shadingPercent: rows.map(row =>
-      range(GRID.columns).map(column => toPercent(getShading(row, column))),
-    ),
+    shadingPercent: removeBanding(
+      rows.map(row => range(GRID.columns).map(column => getShading(row, column))),
+    ).map(row => row.map(toPercent)),
   };
 }
 

@@ -2,32 +2,27 @@ import { ASSUMED_HEIGHT_CM, type BodyMeasures } from '@hemline/domain';
 import { pairOf, type Pair } from '../../geometry';
 import type { Path } from '../../geometry';
 import { measurePerson } from '../../measure';
-import type { PersonReading } from '../../person/reading';
+import { Region, type PersonReading } from '../../person/reading';
 import type { Pose } from '../../pose/pose';
 import type { KnownBody } from '../request';
-import { attachArmToHand, bendArmBehindBack } from './armPose';
-import { findHandBase } from './hands';
+import { poseArms, type PosedArms } from './arms';
+import { findFootBase } from './extremities';
+import { attachLimb } from './limbPose';
 import { fitArm, fitLeg, type Limb } from './limbs';
+import { findNeckEdges } from './neck';
 import { traceShoulders } from './shoulders';
-import { findSleeveEnd, FULL_SLEEVE, MIN_LONG_SLEEVE } from './sleeveEnd';
 import { readStature, type Stature } from './stature';
 import { fitFlanks, type Flanks } from './trunk';
 
 /** The body under the clothes, as outlines in the photo's pixels. */
-export interface Body extends Stature {
+export interface Body extends Stature, PosedArms {
   pose: Pose;
   measures: BodyMeasures;
   flanks: Flanks;
   /** From the side of the neck, over the shoulder, to where the arm's outer edge begins. */
   shoulders: Pair<Path>;
-  /** The arms to draw. A long-sleeved arm with no visible hand is posed behind the back. */
-  arms: Pair<Limb>;
-  /** The arms as they are posed in the photo. */
-  observedArms: Pair<Limb>;
-  /** The share of each arm that the old sleeve covers. */
-  sleeveEnd: Pair<number>;
-  isHandVisible: Pair<boolean>;
-  isArmBehindBack: Pair<boolean>;
+  /** The x of each side of the neck at the chin. */
+  neckEdges: Pair<number>;
   legs: Pair<Limb>;
 }
 
@@ -45,34 +40,23 @@ export function modelBody(person: PersonReading, known: KnownBody): Body {
   // Outlines follow what the photo shows, so that a typed measure never reshapes the person.
   const fittedArms = pairOf(side => fitArm(person, stature, seen, side));
   const flanks = fitFlanks(person, stature, seen, fittedArms);
-  const hands = pairOf(side => findHandBase(person, stature.pixelsPerCm, side));
-  const isHandVisible = pairOf(side => hands[side] !== null);
-  const sleeveEnd = pairOf(side => findSleeveEnd(person, fittedArms[side], isHandVisible[side]));
-  const observedArms = pairOf(side => {
-    const hand = hands[side];
-    return hand && sleeveEnd[side] === FULL_SLEEVE
-      ? attachArmToHand(fittedArms[side], hand, stature, side)
-      : fittedArms[side];
+  const posedArms = poseArms(person, stature, fittedArms, flanks);
+  const legs = pairOf(side => {
+    const leg = fitLeg(person, stature, flanks, side);
+    const isCoveredToAnkle = leg.covering.at(-2) === Region.lower;
+    const foot = isCoveredToAnkle ? findFootBase(person, stature.pixelsPerCm, side) : null;
+    return foot ? attachLimb(leg, foot, stature, side) : leg;
   });
-  const isArmBehindBack = pairOf(side => !isHandVisible[side] && sleeveEnd[side] > MIN_LONG_SLEEVE);
-  const arms = pairOf(side =>
-    isArmBehindBack[side]
-      ? bendArmBehindBack(observedArms[side], flanks, stature, side)
-      : observedArms[side],
-  );
-  const legs = pairOf(side => fitLeg(person, stature, flanks, side));
-  const shoulders = traceShoulders(person, stature, arms);
+  const shoulders = traceShoulders(person, stature, posedArms.arms);
+  const neckEdges = findNeckEdges(person, stature, shoulders);
   return {
     ...stature,
+    ...posedArms,
     pose: person.pose,
     measures,
     flanks,
     shoulders,
-    arms,
-    observedArms,
-    sleeveEnd,
-    isHandVisible,
-    isArmBehindBack,
+    neckEdges,
     legs,
   };
 }

@@ -44,7 +44,10 @@ export function fitArm(
   { chestCm }: BodyMeasures,
   side: Side,
 ): Limb {
-  const build = 0.92 * clamp(chestCm / 95, 0.6, 1.45) ** 0.75;
+  const elbow = pose.elbow[side];
+  // A jacket inflates the estimate of the chest, and would thicken the arms with it.
+  const sleeveAllowanceCm = valueAt(regions, elbow.x, elbow.y) === Region.upper ? 8 : 0;
+  const build = 0.92 * clamp((chestCm - sleeveAllowanceCm) / 95, 0.6, 1.45) ** 0.75;
   const radius = (share: number) => ARM_RADIUS(share) * mix(build, 1, share / 2) * pixelsPerCm;
   // The joint is found near the top of the deltoid, where the arm has not reached its full width.
   const root = between(pose.shoulder[side], pose.elbow[side], 0.07);
@@ -115,7 +118,13 @@ function fitLimb(
       (MODEL_CURVE_WEIGHT * smoothstep(0.5, 1, coverage[index]) * centreOffsetPercent[2 * index]) /
         100,
   );
-  const thicknesses = steady(sightings, 'thickness', 1);
+  // The bare stretch of a limb shows how thick its covered stretch is.
+  const bareThickness = median(sightings, (sighting, index) =>
+    coverage[index] === 0 ? sighting?.thickness : undefined,
+  );
+  const thicknesses = steady(sightings, 'thickness', 1).map((thickness, index) =>
+    mix(thickness, Math.min(thickness, bareThickness ?? 1), coverage[index]),
+  );
   const edge = (sign: number) =>
     STATIONS.map((share, i) =>
       add(bone[i], scale(outward[i], (shifts[i] + sign * thicknesses[i]) * usualRadius(share))),

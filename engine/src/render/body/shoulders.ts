@@ -14,6 +14,9 @@ const UP = { x: 0, y: -1 };
 /** Heights above the line through the shoulder joints, as shares of the span between them. */
 const RISE = { neck: 0.205, tip: 0.105, leeway: 0.05 };
 
+/** As a share of the same span. */
+const CLOTH_THICKNESS = 0.015;
+
 export function traceShoulders(
   { pose, regions }: PersonReading,
   { levels }: Stature,
@@ -40,7 +43,7 @@ export function traceShoulders(
     const run = probe(regions, start, UP, span * 0.3, stops);
     if (run === null || valueAt(regions, x, start.y - run - 1) !== Region.background) return NaN;
     const bare = valueAt(regions, x, start.y - run + 2) === Region.skin;
-    const lift = run - span * 0.1;
+    const lift = run - span * (bare ? 0.1 : 0.1 + CLOTH_THICKNESS);
     return clamp(lift, -1.6 * RISE.leeway * span, (bare ? 1.6 : 0.7) * RISE.leeway * span);
   };
   const lifts = pairOf(side => {

@@ -1,8 +1,7 @@
 import { cumsum, maxIndex, mean } from 'd3-array';
 import { between } from '../../geometry';
 import { Region, type PersonReading } from '../../person/reading';
-import { faceColour } from '../../pose/face';
-import { colourGap, hueGap, meanColour, valueAt } from '../../raster';
+import { valueAt } from '../../raster';
 import { STATIONS, type Limb } from './limbs';
 
 /** The value of `findSleeveEnd` for a sleeve that reaches the hand. */
@@ -19,30 +18,16 @@ const MIN_BARE_SKIN_SHARE = 0.35;
 
 /** The share of the arm that the old sleeve covers: the split that best separates cloth from skin. */
 export function findSleeveEnd(
-  { photo, regions, pose }: PersonReading,
+  { regions }: PersonReading,
   arm: Limb,
   isHandVisible: boolean,
 ): number {
-  const sections = arm.outer.map((outer, index) =>
-    CROSS_SECTION_SAMPLES.map(inward => between(outer, arm.inner[index], inward))
-      .filter(({ x, y }) => !IGNORED_REGIONS.includes(valueAt(regions, x, y)))
-      .map(({ x, y }) => Math.round(y) * photo.width + Math.round(x)),
-  );
-  const selectRegion = (pixels: number[], region: Region) =>
-    pixels.filter(pixel => regions.data[pixel] === region);
-  const sleeveColour = meanColour(photo, selectRegion(sections.flat(), Region.upper));
-  const skinColour = faceColour(photo, pose);
-
-  const clothScores = sections.map(pixels => {
-    const colour = meanColour(photo, selectRegion(pixels, Region.skin));
-    // The parser labels folds of beige and pink cloth as skin.
-    const isMislabelledCloth =
-      skinColour !== null &&
-      colourGap(colour, sleeveColour) < 75 &&
-      hueGap(colour, sleeveColour) < 0.8 * hueGap(colour, skinColour);
-    const skinShare = mean(pixels, pixel => Number(regions.data[pixel] === Region.skin));
-    if (skinShare === undefined) return 0;
-    return MIN_BARE_SKIN_SHARE - (isMislabelledCloth ? 0 : skinShare);
+  const clothScores = arm.outer.map((outer, index) => {
+    const labels = CROSS_SECTION_SAMPLES.map(inward => between(outer, arm.inner[index], inward))
+      .map(({ x, y }) => valueAt(regions, x, y))
+      .filter(region => !IGNORED_REGIONS.includes(region));
+    const skinShare = mean(labels, region => Number(region === Region.skin));
+    return skinShare === undefined ? 0 : MIN_BARE_SKIN_SHARE - skinShare;
   });
   const coveredCount = maxIndex(cumsum([0, ...clothScores]));
   const isWristBare = clothScores.slice(-WRIST_STATIONS).some(score => score < 0);

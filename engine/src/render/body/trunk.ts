@@ -1,8 +1,8 @@
 import type { BodyMeasures } from '@hemline/domain';
-import { median } from 'd3-array';
+import { max, median } from 'd3-array';
 import { clamp, middleOf, mix, OUTWARD, pairOf, type Pair, type Side } from '../../geometry';
 import { curveThrough, evenSteps, type Curve, type Knot } from '../../geometry';
-import { distanceToPath, pointAt } from '../../geometry';
+import { distanceToPath, pointAt, SIDES } from '../../geometry';
 import { Region, type PersonReading } from '../../person/reading';
 import { valueAt } from '../../raster';
 import type { Limb } from './limbs';
@@ -20,6 +20,14 @@ const HALF_WIDTH = { chest: 0.158, waist: 0.168, hip: 0.174 };
 
 export const middleAt = (flanks: Flanks, y: number): number =>
   (flanks.left(y) + flanks.right(y)) / 2;
+
+/** The outermost edge of either leg, since they may cross. */
+export function computeLegsOutline(legs: Pair<Limb>): Flanks {
+  const edges = SIDES.flatMap(side => [legs[side].outer, legs[side].inner]).map(edge =>
+    curveThrough(edge.map(({ x, y }) => [y, x] as const).sort(([a], [b]) => a - b)),
+  );
+  return pairOf(side => y => OUTWARD[side] * (max(edges, edge => OUTWARD[side] * edge(y)) ?? 0));
+}
 
 export function fitFlanks(
   person: PersonReading,

@@ -5,7 +5,7 @@ import {
   type SkirtShape,
   type TrousersShape,
 } from '../../garment/reading';
-import { clamp, evenSteps, mix, SIDES, splineThrough, type Warp } from '../../geometry';
+import { between, clamp, evenSteps, mix, SIDES, splineThrough, type Warp } from '../../geometry';
 import { valueAt, type Mask } from '../../raster';
 import type { Body } from '../body/body';
 import { shareAtLevel } from '../body/limbs';
@@ -76,6 +76,10 @@ export function drapeTrousers(
 
   const seatScale = (outline.right(fork) - outline.left(fork)) / pattern.widthAt(shape.crotch.y);
   const furtherFirst = SIDES.toSorted((a, b) => body.pose.toe[a].y - body.pose.toe[b].y);
+  // A bent or rear leg is drawn shorter, but its hem ends as far along it as the other's.
+  const meanBone = body.legs.left.bone.map((point, index) =>
+    between(point, body.legs.right.bone[index], 0.5),
+  );
   const legs = furtherFirst.map(side => {
     const limb = body.legs[side];
     const from = shareAtLevel(limb.bone, fork);
@@ -101,8 +105,8 @@ export function drapeTrousers(
       lead: [],
       oppositeLimb: body.legs[side === 'left' ? 'right' : 'left'],
       reach: {
-        outer: [from, shareAtLevel(limb.bone, hem - slant)],
-        inner: [from, shareAtLevel(limb.bone, hem)],
+        outer: [from, shareAtLevel(meanBone, hem - slant)],
+        inner: [from, shareAtLevel(meanBone, hem)],
       },
       // Rounded into a tube, a leg is narrower than it lies flat.
       widthScale: seatScale * 0.94,

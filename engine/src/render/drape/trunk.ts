@@ -1,17 +1,20 @@
-import { max, mean, range } from 'd3-array';
+import { mean, range } from 'd3-array';
 import { Part } from '../../garment/reading';
 import { clamp, curveThrough, evenSteps, mix, OUTWARD, pairOf, rolling } from '../../geometry';
-import { SIDES, smoothstep } from '../../geometry';
+import { smoothstep } from '../../geometry';
 import type { Curve, Pair, Pin, Warp } from '../../geometry';
 import type { Size } from '../../raster';
 import type { Body } from '../body/body';
-import { middleAt, type Flanks } from '../body/trunk';
+import { computeLegsOutline, middleAt, type Flanks } from '../body/trunk';
 import { meshOver, type Panel } from '../mesh';
 import type { Cut } from './cut';
 import { computeChestDrape, hangingFolds } from './folds';
 import type { Clothing, Pattern } from './pattern';
 
 export const CLOTH_CM = 0.4;
+
+/** Beyond this distance from the hips, a full skirt collapses into folds. */
+const MAX_FLARE_CM = 20;
 
 /** A garment's front and where it falls on the body. */
 export interface Trunk {
@@ -42,7 +45,7 @@ export function fallOutline(
   const { levels, pixelsPerCm, flanks } = body;
   const spare = spareOf(cut, body);
   const rows = evenSteps(levels.armpit, levels.floor, 60);
-  const legs = computeLegsOutline(body);
+  const legs = computeLegsOutline(body.legs);
   const sway = (y: number) => (middleAt(legs, y) - middleAt(legs, levels.hip)) * 0.7;
 
   return pairOf(side => {
@@ -57,8 +60,10 @@ export function fallOutline(
       const gathered =
         kind !== 'torso' ? mix(0.3, 1, smoothstep(0, 14 * pixelsPerCm, y - cut.top)) : 1;
       const tapers = smoothstep(levels.hip, levels.midThigh, y);
-      const room = spare(y) * standsOut * (spare(y) > 0 ? gathered : tapers);
-      const hanging = out * (flanks[side](Math.min(y, levels.hip)) + sway(y)) + room * pixelsPerCm;
+      const rigidFlareCm = spare(y) * standsOut * (spare(y) > 0 ? gathered : tapers);
+      const flareCm = MAX_FLARE_CM * Math.tanh(rigidFlareCm / MAX_FLARE_CM);
+      const hanging =
+        out * (flanks[side](Math.min(y, levels.hip)) + sway(y)) + flareCm * pixelsPerCm;
       const covering = y > levels.hip ? out * legs[side](y) : -Infinity;
       return Math.max(hanging, covering, out * beneath[side](y)) + CLOTH_CM * pixelsPerCm;
     });
@@ -66,14 +71,6 @@ export function fallOutline(
     const bridged = rolling(reaches, 3, mean).map((reach, i) => Math.max(reach, reaches[i]));
     return curveThrough(rolling(bridged, 1, mean).map((reach, i) => [rows[i], out * reach]));
   });
-}
-
-/** The outermost edge of either leg, since they may cross. */
-export function computeLegsOutline({ legs }: Body): Flanks {
-  const edges = SIDES.flatMap(side => [legs[side].outer, legs[side].inner]).map(edge =>
-    curveThrough(edge.map(({ x, y }) => [y, x] as const).sort(([a], [b]) => a - b)),
-  );
-  return pairOf(side => y => OUTWARD[side] * (max(edges, edge => OUTWARD[side] * edge(y)) ?? 0));
 }
 
 /** Pins rows of the cloth round the body: true to scale at the front, foreshortened at the sides. */

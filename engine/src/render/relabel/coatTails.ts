@@ -9,7 +9,7 @@ import { computeMedianColour, getPixelColour, sampleRegion } from '../regionColo
 import type { Stage } from '../stage';
 
 const MAX_COAT_COLOUR_GAP = 40;
-const MIN_TROUSERS_CONTRAST = 80;
+const MIN_TROUSERS_CONTRAST = 55;
 const MIN_TROUSERS_STATIONS = 4;
 const MAX_HEM_SLANT_CM = 20;
 const CLOTHES: number[] = [Region.upper, Region.lower];

@@ -12,9 +12,9 @@ import type { Pair, Side } from '../../geometry';
 import { Region } from '../../person/reading';
 import { blankMask, boxBlur, padBox, type Mask } from '../../raster';
 import type { Body } from '../body/body';
-import { HAND_LENGTH_CM } from '../body/hands';
+import { HAND_LENGTH_CM } from '../body/extremities';
 import type { Stage } from '../stage';
-import { resembles } from './complexion';
+import { matchesSkinTone } from './skinTone';
 import type { Figure } from './figure';
 import { matteAgainst, type Matted } from './matting';
 
@@ -66,7 +66,7 @@ export function findArms(stage: Stage, body: Body, figure: Figure, skinTone: num
       const atCuff = along[pixel] < sleeveEnd[side] && nearerThanTrunk;
       const isCuff =
         atCuff &&
-        (inset[pixel] < -0.3 * pixelsPerCm || !resembles(photo.data, pixel * 4, skinTone));
+        (inset[pixel] < -0.3 * pixelsPerCm || !matchesSkinTone(photo.data, pixel * 4, skinTone));
       if (onArm) (isCuff && along[pixel] < 0.95 ? sleeves : bare).data[pixel] = 255;
     } else if (along[pixel] < sleeveEnd[side]) {
       // Beside the hips, the parser often labels a sleeve as trousers.

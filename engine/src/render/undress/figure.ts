@@ -5,7 +5,7 @@ import type { Pair, Path, Side } from '../../geometry';
 import { blankField, type Field, type Size } from '../../raster';
 import type { Body } from '../body/body';
 import type { Limb } from '../body/limbs';
-import { ARMPIT_SHARE, middleAt } from '../body/trunk';
+import { ARMPIT_SHARE, computeLegsOutline, middleAt } from '../body/trunk';
 import { meshOver } from '../mesh';
 import { rasterise } from '../rasterise';
 import { armRelief, chestRelief, legRelief, type LimbRelief } from './anatomy';
@@ -112,8 +112,8 @@ function drawTrunk(flesh: Flesh, body: Body): void {
   const throat = between(shoulders.left[0], shoulders.right[0], 0.5);
   const yokes = pairOf(side => {
     const base = shoulders[side][0];
-    const underEar = { x: ears.x + (base.x - throat.x) * 0.86, y: ears.y };
-    const narrowest = { x: mix(throat.x, base.x, 0.9), y: base.y - 1.5 * pixelsPerCm };
+    const underEar = { x: body.neckEdges[side], y: ears.y };
+    const narrowest = { x: mix(body.neckEdges[side], base.x, 0.15), y: base.y - 1.5 * pixelsPerCm };
     const edge = [underEar, narrowest, ...shoulders[side], pointAt(arms[side].outer, 0.3)];
     const path = smoothPath(respace(edge, 24), 1);
     return {
@@ -122,11 +122,16 @@ function drawTrunk(flesh: Flesh, body: Body): void {
     };
   });
   const notch = mix(throat.y, levels.shoulder, 0.62);
+  const legsOutline = computeLegsOutline(body.legs);
   const margin = 4 * pixelsPerCm;
 
   for (let y = Math.max(0, Math.ceil(ears.y)); y < Math.min(inset.height, levels.crotch); y++) {
     const onYoke = y < levels.armpit;
-    const edges = pairOf(side => (onYoke ? yokes[side].xAt(y) : flanks[side](y)));
+    const edges = pairOf(side =>
+      onYoke
+        ? yokes[side].xAt(y)
+        : mix(flanks[side](y), legsOutline[side](y), smoothstep(levels.hip, levels.crotch, y)),
+    );
     const middle = mix(throat.x, middleAt(flanks, y), smoothstep(throat.y, levels.armpit, y));
     const radius = mix(4.8, 12, smoothstep(levels.armpit, levels.waist, y)) * pixelsPerCm;
     const last = Math.min(inset.width - 1, edges.right + margin);

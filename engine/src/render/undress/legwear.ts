@@ -4,30 +4,34 @@ import { Region } from '../../person/reading';
 import { valueAt } from '../../raster';
 import type { Body } from '../body/body';
 import { probe } from '../body/probe';
-import { middleAt } from '../body/trunk';
-import { computeLegsOutline } from '../drape/trunk';
+import { computeLegsOutline, middleAt } from '../body/trunk';
 import type { Stage } from '../stage';
 import type { Wearer } from '../wearer';
 
 const EASE_CM = { min: 0.4, max: 2.5 };
+const GAP_SLOPE = 0.2;
 
 /** How many pixels a point lies inside the outline of the old trousers or skirt, hidden parts included. */
 export function modelLegwearOutline({ stage, body, figure, oldClothes }: Wearer) {
   const { levels, pixelsPerCm } = body;
-  const legs = computeLegsOutline(body);
+  const legs = computeLegsOutline(body.legs);
   const ease = measureEaseCm(stage, body) * pixelsPerCm;
-  const isSkirt = oldClothes.hem < levels.knee || hasClothBetweenLegs(stage, body, oldClothes.hem);
+  const isSkirt =
+    oldClothes.hem < levels.knee ||
+    (!oldClothes.isTopLong && hasClothBetweenLegs(stage, body, oldClothes.hem));
   const rows = Array.from({ length: stage.photo.height }, (_, y) => {
     const margin = mix(EASE_CM.min * pixelsPerCm, ease, smoothstep(levels.hip, levels.knee, y));
     const getEdge = (side: Side) =>
       mix(oldClothes.hips[side](y), legs[side](y), smoothstep(levels.hip, levels.crotch, y));
-    const spansLegs = y < levels.crotch || isSkirt;
-    return { margin, left: spansLegs ? getEdge('left') : Infinity, right: getEdge('right') };
+    // The gap between the legs narrows to a point at the crotch.
+    const gapNarrowing =
+      isSkirt || y < levels.crotch ? Infinity : GAP_SLOPE * Math.max(0, levels.midThigh - y);
+    return { margin, gapNarrowing, left: getEdge('left'), right: getEdge('right') };
   });
   return (x: number, y: number): number => {
-    const { margin, left, right } = rows[y];
-    const insideBody = figure.core.inset.data[y * stage.photo.width + x];
-    return Math.max(insideBody + margin, Math.min(x - left, right - x));
+    const { margin, gapNarrowing, left, right } = rows[y];
+    const insideLeg = figure.core.inset.data[y * stage.photo.width + x] + margin;
+    return Math.max(insideLeg, Math.min(insideLeg + gapNarrowing, x - left, right - x));
   };
 }
 
@@ -46,7 +50,7 @@ function measureEaseCm({ regions }: Stage, { legs, pixelsPerCm }: Body): number 
 }
 
 function hasClothBetweenLegs({ regions }: Stage, body: Body, hemY: number): boolean {
-  const legs = computeLegsOutline(body);
+  const legs = computeLegsOutline(body.legs);
   const visible = evenSteps(body.levels.midThigh, Math.min(hemY, body.levels.knee), 12)
     .map(y => valueAt(regions, middleAt(legs, y), y))
     .filter(region => region === Region.lower || region === Region.background);

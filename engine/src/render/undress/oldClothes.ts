@@ -3,6 +3,7 @@ import { curveThrough, evenSteps, mix, OUTWARD, pairOf, rolling, SIDES } from '.
 import { Region } from '../../person/reading';
 import { colourGap, meanColour, valueAt, type Rgb } from '../../raster';
 import type { Body } from '../body/body';
+import { MIN_LONG_SLEEVE } from '../body/sleeveEnd';
 import { middleAt, type Flanks } from '../body/trunk';
 import { sampleRegion } from '../regionColour';
 import type { Stage } from '../stage';
@@ -46,9 +47,9 @@ export function readOldClothes(stage: Stage, body: Body): OldClothes {
   });
   const topAt = (y: number) =>
     SIDES.every(
-      side => valueAt(regions, mix(flanks[side](y), middleAt(flanks, y), 0.4), y) === Region.upper,
+      side => valueAt(regions, mix(flanks[side](y), middleAt(flanks, y), 0.25), y) === Region.upper,
     );
-  const longSleeves = SIDES.some(side => body.arms[side].covering.at(-8) === Region.upper);
+  const longSleeves = SIDES.some(side => body.sleeveEnd[side] > MIN_LONG_SLEEVE);
   const getMeanColour = (region: Region, fromY: number) =>
     meanColour(stage.photo, sampleRegion(stage, region, fromY));
   const lowerColour = getMeanColour(Region.lower, 0);

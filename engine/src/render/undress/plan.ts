@@ -19,6 +19,8 @@ export interface Plan {
   lower: Draped | undefined;
   /** The share of the arms that new sleeves cover. */
   sleeves: number;
+  /** The y where the longest new piece ends. */
+  hemY: number;
 }
 
 export function planChange(outfit: Worn[], { body, oldClothes }: Wearer, covered: Mask): Plan {
@@ -57,5 +59,6 @@ export function planChange(outfit: Worn[], { body, oldClothes }: Wearer, covered
     upper,
     lower,
     sleeves,
+    hemY: Math.max(lower?.hem ?? 0, upper?.hem ?? 0),
   };
 }

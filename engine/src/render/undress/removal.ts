@@ -1,4 +1,4 @@
-import { distance, middleOf, type Curve } from '../../geometry';
+import { distanceToPath, middleOf, pairOf, SIDES, type Curve } from '../../geometry';
 import { Region } from '../../person/reading';
 import { blankMask, colourGap, hueGap, meanColour, type Mask } from '../../raster';
 import type { Flanks } from '../body/trunk';
@@ -17,7 +17,7 @@ export function markRemoved(wearer: Wearer, plan: Plan): Mask {
   const { levels, pixelsPerCm } = body;
   const core = figure.core.inset.data;
 
-  const hem = Math.max(plan.lower?.hem ?? 0, plan.upper?.hem ?? 0) - pixelsPerCm;
+  const hem = plan.hemY - pixelsPerCm;
   const top = topRule(wearer, plan);
   const bottom = bottomRule(wearer, plan);
   const brim = middleOf(body.pose.eye).y - 4 * pixelsPerCm;
@@ -28,6 +28,16 @@ export function markRemoved(wearer: Wearer, plan: Plan): Mask {
       return along > 0 && along < Math.min(0.96, plan.sleeves - 0.07);
     }
     if (core[pixel] > 0.3 * pixelsPerCm) return false;
+    // Just below the old hem, the real leg is tapered onto the redrawn one.
+    const belowOldHem = y - wearer.oldClothes.hem;
+    if (
+      plan.bottom === 'off' &&
+      y >= hem &&
+      y > levels.crotch &&
+      y < levels.ankle - 8 * pixelsPerCm
+    ) {
+      return belowOldHem < 10 * pixelsPerCm && core[pixel] < -1 - 0.25 * Math.max(0, belowOldHem);
+    }
     if (y > levels.armpit) return y < hem;
     return plan.sleeves > 0 && (x < body.shoulders.left[7].x || x > body.shoulders.right[7].x);
   };
@@ -71,8 +81,8 @@ function isCuffBesideAnkle(
 ): boolean {
   const { pose, levels, pixelsPerCm } = body;
   if (oldClothes.hem < levels.ankle - 8 * pixelsPerCm) return false;
-  const { left, right } = pose.ankle;
-  const ankle = distance({ x, y }, left) < distance({ x, y }, right) ? left : right;
+  const distances = pairOf(side => distanceToPath({ x, y }, [pose.ankle[side], pose.toe[side]]));
+  const ankle = distances.left < distances.right ? pose.ankle.left : pose.ankle.right;
   const belowAnkleCm = (y - ankle.y) / pixelsPerCm;
   const maxOffsetCm = 0.6 + Math.max(0, belowAnkleCm + 1) ** 2 / 6;
   return belowAnkleCm < 3 && figure.core.inset.data[pixel] < -maxOffsetCm * pixelsPerCm;
@@ -106,8 +116,16 @@ function topRule({ stage, body, figure, arms, oldClothes }: Wearer, plan: Plan):
   if (!lower) return never;
   if (plan.top === 'kept') {
     // A coat is shortened to a jacket, so that the new garment shows.
-    const maxHemY = oldClothes.isTopLong ? body.levels.hip : body.levels.midThigh;
-    return (pixel, _, y) => y > maxHemY && !arms.sleeves.data[pixel];
+    const { levels, pose } = body;
+    const pocketYs = SIDES.filter(side => !body.isHandVisible[side]).map(
+      side => pose.knuckles[side].y,
+    );
+    const hemY = oldClothes.isTopLong
+      ? Math.min(Math.max(levels.hip, ...pocketYs), levels.crotch)
+      : levels.midThigh;
+    const centreX = middleOf(pose.hip).x;
+    const getHemRise = (x: number) => (x - centreX) ** 2 / (160 * pixelsPerCm);
+    return (pixel, x, y) => y > hemY - getHemRise(x) && !arms.sleeves.data[pixel];
   }
   const waist = lower.cut.top;
   const blouses: Curve = y =>

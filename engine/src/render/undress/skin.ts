@@ -2,7 +2,7 @@ import { clamp, mix, smoothstep } from '../../geometry';
 import { blankMask, blankPicture, distanceTo, washOf, type Mask, type Picture } from '../../raster';
 import { ripple, speckle } from '../noise';
 import type { Wearer } from '../wearer';
-import { resembles } from './complexion';
+import { matchesSkinTone } from './skinTone';
 import type { Flesh } from './figure';
 
 /** Old hems leave shadows on the skin beside them, which new skin fades out over. */
@@ -11,27 +11,31 @@ const BLEND_CM = { from: 0.5, to: 3 };
 /** From here on, real skin says no more about the colour than the wearer's usual tone does. */
 const REMOTE_CM = 9;
 
+const HEM_SHADOW = { depth: 0.22, lengthCm: 18 };
+
 export interface SkinPatch {
   flesh: Flesh;
   /** How fully each pixel needs new skin. */
   bared: Mask;
   /** The real skin of the same limbs, which the new skin carries on from. */
   real: Mask;
+  /** The y of a new hem, which shades the legs below it. */
+  hemY?: number;
 }
 
 export function paintSkin(
   target: Picture,
   wearer: Wearer,
-  { flesh, bared, real }: SkinPatch,
+  { flesh, bared, real, hemY = -Infinity }: SkinPatch,
 ): void {
   const { photo } = wearer.stage;
-  const { pixelsPerCm } = wearer.body;
-  const { tone, legTone, shadeAt } = wearer.complexion;
+  const { levels, pixelsPerCm } = wearer.body;
+  const { tone, neckTone, legTone, shadeAt } = wearer.complexion;
   const [inset, across, relief] = [flesh.inset.data, flesh.across.data, flesh.relief.data];
   const fromBared = distanceTo(bared, 'inside', REMOTE_CM * pixelsPerCm).data;
 
   // A skirt or shorts stand further off than a sleeve, and shade more of the leg.
-  const legsFrom = Math.round(wearer.body.levels.midThigh) * photo.width;
+  const legsFrom = Math.round(levels.midThigh) * photo.width;
   for (let pixel = legsFrom; pixel < fromBared.length; pixel++) fromBared[pixel] /= 2.5;
 
   const trusted = blankMask(photo);
@@ -39,7 +43,8 @@ export function paintSkin(
   for (let pixel = 0; pixel < inset.length; pixel++) {
     if (fromBared[pixel] > REMOTE_CM * pixelsPerCm) continue;
     if (real.data[pixel] === 0 || inset[pixel] < 0.4 * pixelsPerCm) continue;
-    if (fromBared[pixel] < 1.6 * pixelsPerCm || !resembles(photo.data, pixel * 4, tone)) continue;
+    if (fromBared[pixel] < 1.6 * pixelsPerCm || !matchesSkinTone(photo.data, pixel * 4, tone))
+      continue;
     trusted.data[pixel] = 255;
     for (let channel = 0, at = pixel * 4; channel < 3; channel++, at++) {
       unlit.data[at] = photo.data[at] / shadeAt(across[pixel], relief[pixel], channel);
@@ -60,17 +65,25 @@ export function paintSkin(
     const y = (pixel - x) / photo.width;
     const xCm = x / pixelsPerCm;
     const yCm = y / pixelsPerCm;
-    const mottle = 0.028 * ripple(xCm / 2.6, yCm / 4.5) + 0.014 * ripple(xCm * 1.3, yCm);
+    const mottle = 0.028 * ripple(xCm / 2.6, yCm / 4.5) + 0.022 * ripple(xCm * 1.5, yCm);
     const redness = 0.02 * ripple(xCm / 3.5 + 40, yCm / 6);
     const grain = (wearer.light.grain + 1) * speckle(x, y);
-    const isLeg = flesh === wearer.figure.core && y > wearer.body.levels.hip;
+    const isLeg = flesh === wearer.figure.core && y > levels.hip;
+    const hemShadow = isLeg
+      ? HEM_SHADOW.depth * smoothstep(HEM_SHADOW.lengthCm, 0, (y - hemY) / pixelsPerCm)
+      : 0;
+    const neckWeight = smoothstep(levels.armpit, levels.chin, y);
     const remote = smoothstep(1, REMOTE_CM, fromTrusted[pixel] / pixelsPerCm);
     for (let channel = 0, at = pixel * 4; channel < 3; channel++, at++) {
-      const usual = (isLeg ? legTone : tone)[channel];
+      const usual = isLeg ? legTone[channel] : mix(tone[channel], neckTone[channel], neckWeight);
       const colour = remote < 1 ? mix(nearbyTone(x, y, channel), usual, remote) : usual;
       const lit =
         colour *
-        shadeAt(across[pixel], relief[pixel] + mottle + (channel === 0 ? redness : 0), channel);
+        shadeAt(
+          across[pixel],
+          relief[pixel] + mottle - hemShadow * remote + (channel === 0 ? redness : 0),
+          channel,
+        );
       target.data[at] = mix(target.data[at], lit + grain, alpha);
     }
   }

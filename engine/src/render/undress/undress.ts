@@ -44,7 +44,7 @@ export function undress(wearer: Wearer, plan: Plan, covered: Mask): Undressed {
   const real = softMask(matte, pixel =>
     Number(regions.data[pixel] === Region.skin && !arms.bare.data[pixel] && !head.face.data[pixel]),
   );
-  paintSkin(patch, wearer, { flesh: figure.core, bared: newSkin, real });
+  paintSkin(patch, wearer, { flesh: figure.core, bared: newSkin, real, hemY: plan.hemY });
   if (plan.bottom === 'off' && plan.shoes === 'kept') paintHiddenShoes(patch, wearer);
   inpaintKeptClothes(patch, wearer, plan, { erased: shown, fromRemoved });
 
@@ -117,7 +117,13 @@ function findUncoveredArms(wearer: Wearer, plan: Plan, erased: Mask): Mask {
     const side = arms.sideOf(pixel);
     const along = figure.arms.along.data[pixel];
     const isBehindBack = body.isArmBehindBack[side];
-    if (along > arms.sleeveEnd[side] && !isBehindBack) continue;
+    // Below the cuff, a hole is a tattoo that was read as cloth, unless the trunk hides the arm there.
+    const isBelowCuff = along > arms.sleeveEnd[side] && !isBehindBack;
+    if (
+      isBelowCuff &&
+      (arms.bare.data[pixel] > 0 || inset[pixel] < 1.5 || figure.core.inset.data[pixel] > 0)
+    )
+      continue;
     // Near the cuff the photo may show real skin, so only erased pixels are repainted there.
     const isUnderOldSleeve = isBehindBack || along < body.sleeveEnd[side];
     const repainted = isUnderOldSleeve ? 255 - head.hair.alpha.data[pixel] : 0;

@@ -6,7 +6,7 @@ export default {
     '.': {
       entry: ['settings/index.{js,d.ts}'],
       // Run by name from dev/checks/stages.ts.
-      ignoreDependencies: ['dependency-cruiser', 'pyright'],
+      ignoreDependencies: ['dependency-cruiser', 'oxlint', 'oxlint-tsgolint', 'pyright'],
     },
     domain: { entry: ['**/*.test.ts'], includeEntryExports: true },
     engine: {

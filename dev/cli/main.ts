@@ -10,7 +10,9 @@ async function run(words: string[]): Promise<boolean> {
     await batch(words.slice(1));
     return true;
   } catch (error) {
-    return report(() => Promise.reject(error as Error));
+    return report(() => {
+      throw error;
+    });
   }
 }
 

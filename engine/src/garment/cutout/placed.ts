@@ -11,6 +11,8 @@ export interface Placed {
   fromPhoto: Warp;
 }
 
+const MAX_MASK_SIDE = 1024;
+
 const centreOf = ({ width, height }: Size) => ({ x: (width - 1) / 2, y: (height - 1) / 2 });
 
 export const intoBox =
@@ -59,14 +61,20 @@ export async function turned({ cutout, fromPhoto }: Placed, radians: number): Pr
   });
 }
 
-/** Where the cut-out lies in the photo that it was taken from. */
+/** Where the cut-out lies in the photo that it was taken from, reduced to `MAX_MASK_SIDE`. */
 export function maskIn(photo: Size, { cutout, fromPhoto }: Placed): Mask {
-  const mask = blankMask(photo);
+  const reduction = Math.max(1, photo.width / MAX_MASK_SIDE, photo.height / MAX_MASK_SIDE);
+  const mask = blankMask({
+    width: Math.ceil(photo.width / reduction),
+    height: Math.ceil(photo.height / reduction),
+  });
+  const toCutout = (column: number, row: number) =>
+    fromPhoto({ x: (column + 0.5) * reduction - 0.5, y: (row + 0.5) * reduction - 0.5 });
   const { width, height, data } = cutout;
-  const step = subtract(fromPhoto({ x: 1, y: 0 }), fromPhoto({ x: 0, y: 0 }));
-  for (let row = 0, pixel = 0; row < photo.height; row++) {
-    const start = fromPhoto({ x: 0, y: row });
-    for (let column = 0; column < photo.width; column++, pixel++) {
+  const step = subtract(toCutout(1, 0), toCutout(0, 0));
+  for (let row = 0, pixel = 0; row < mask.height; row++) {
+    const start = toCutout(0, row);
+    for (let column = 0; column < mask.width; column++, pixel++) {
       const x = start.x + column * step.x + 0.5;
       const y = start.y + column * step.y + 0.5;
       if (x >= 0 && y >= 0 && x < width && y < height)

@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import { mix, smoothstep } from '../../geometry';
 import { blankField, blankMask, sampleAt, type Field, type Mask, type Size } from '../../raster';
 import type { Survey } from './survey';
@@ -38,9 +39,12 @@ export function chancesOver(grid: Size, cutout: Size, surveys: Survey[]): Chance
 
 export function likeliestLabels(chances: (Field | Mask)[]): Mask {
   const labels = blankMask(chances[0]);
+  const bestChances = new Float32Array(labels.data.length);
   chances.forEach(({ data }, label) => {
     for (let cell = 0; cell < data.length; cell++) {
-      if (data[cell] > chances[labels.data[cell]].data[cell]) labels.data[cell] = label;
+      if (data[cell] <= bestChances[cell]) continue;
+      bestChances[cell] = data[cell];
+      labels.data[cell] = label;
     }
   });
   return labels;
@@ -54,31 +58,41 @@ export function ruleOut(chances: Chances, label: Label, cells: Iterable<number>)
   }
 }
 
-/** The likeliest label of every pixel, with borders that are smooth at any size. */
-export function labelsAt(size: Size, chances: Chances): Mask {
+function sampleLikeliestLabel(chances: Chances, u: number, v: number): number {
+  let [bestLabel, bestChance] = [0, 0];
+  for (let label = 0; label < chances.length; label++) {
+    const chance = sampleAt(chances[label], u, v);
+    if (chance <= bestChance) continue;
+    bestLabel = label;
+    bestChance = chance;
+  }
+  return bestLabel;
+}
+
+/** The likeliest label of every pixel of `size`. Chances are interpolated only where labels meet. */
+export function upsampleLabels(size: Size, chances: Chances): Mask {
   const { width, height, data: coarse } = likeliestLabels(chances);
   const labels = blankMask(size);
-  const [across, down] = [width / size.width, height / size.height];
-  for (let y = 0, pixel = 0; y < size.height; y++) {
-    const v = Math.max(0, (y + 0.5) * down - 0.5);
+  const [xScale, yScale] = [width / size.width, height / size.height];
+  /** The first pixel column whose interpolation starts at each grid column. */
+  const starts = range(width).map(column =>
+    column === 0 ? 0 : Math.ceil((column + 0.5) / xScale - 0.5),
+  );
+  starts.push(size.width);
+  for (let y = 0, rowStart = 0; y < size.height; y++, rowStart += size.width) {
+    const v = Math.max(0, (y + 0.5) * yScale - 0.5);
     const [above, below] = [Math.floor(v) * width, Math.min(height - 1, Math.floor(v) + 1) * width];
-    for (let x = 0; x < size.width; x++, pixel++) {
-      const u = Math.max(0, (x + 0.5) * across - 0.5);
-      const left = Math.floor(u);
-      const right = Math.min(width - 1, left + 1);
-      const first = coarse[above + left];
-      labels.data[pixel] = first;
-      if (
-        first === coarse[above + right] &&
-        first === coarse[below + left] &&
-        first === coarse[below + right]
-      )
-        continue;
-      for (let label = 0, best = 0; label < chances.length; label++) {
-        const chance = sampleAt(chances[label], u, v);
-        if (chance <= best) continue;
-        best = chance;
-        labels.data[pixel] = label;
+    for (let column = 0; column < width; column++) {
+      const next = Math.min(width - 1, column + 1);
+      const label = coarse[above + column];
+      const isUniform =
+        label === coarse[above + next] &&
+        label === coarse[below + column] &&
+        label === coarse[below + next];
+      for (let x = starts[column]; x < starts[column + 1]; x++) {
+        labels.data[rowStart + x] = isUniform
+          ? label
+          : sampleLikeliestLabel(chances, (x + 0.5) * xScale - 0.5, v);
       }
     }
   }

@@ -1,8 +1,11 @@
 import { middleOf, spanOf } from '../../geometry';
-import { boundsOf, boxBlur, cropMask, cropPicture, maskWhere, padBox, washOf } from '../../raster';
+import { cropMask, cropPicture, maskWhere, padBox, washOf } from '../../raster';
 import type { Mask, Picture } from '../../raster';
 import type { TorsoShape } from '../reading';
 import { Label, type ClothShape } from './vocabulary';
+
+/** Each erased neighbour multiplies a pixel's alpha by this, which antialiases the new edge. */
+const EDGE_OPACITY = 0.6;
 
 /** Where a hanger crosses the neck it hides the inside of the back, which is painted in again. */
 function paintOverHanger(cutout: Picture, labels: Mask, { neck, neckline }: TorsoShape): void {
@@ -36,19 +39,15 @@ export function clearClutter(cutout: Picture, labels: Mask, shape: ClothShape): 
     paintOverHanger(cutout, labels, shape);
   }
   const { width, data } = labels;
-  const clutter = { ...labels, data: new Uint8Array(data.length) };
+  const clutter: number[] = [];
   for (let pixel = 0; pixel < data.length; pixel++) {
     if (cutout.data[pixel * 4 + 3] === 0) data[pixel] = Label.none;
-    else if (data[pixel] === Label.none || data[pixel] === Label.hanger) clutter.data[pixel] = 255;
+    else if (data[pixel] === Label.none || data[pixel] === Label.hanger) clutter.push(pixel);
   }
-  const bounds = boundsOf(clutter);
-  if (!bounds) return;
-
-  const box = padBox(bounds, 2, labels);
-  boxBlur(cropMask(clutter, box), 1).data.forEach((nearness, at) => {
-    if (nearness < 1) return;
-    const pixel = (box.top + Math.floor(at / box.width)) * width + box.left + (at % box.width);
-    cutout.data[pixel * 4 + 3] *= clutter.data[pixel] ? 0 : 1 - nearness / 160;
-    if (cutout.data[pixel * 4 + 3] === 0) data[pixel] = Label.none;
-  });
+  const neighbourOffsets = [-1, 1, -width, width];
+  for (const pixel of clutter) {
+    data[pixel] = Label.none;
+    cutout.data[pixel * 4 + 3] = 0;
+    for (const offset of neighbourOffsets) cutout.data[(pixel + offset) * 4 + 3] *= EDGE_OPACITY;
+  }
 }

@@ -1,19 +1,12 @@
 import type { Subtype } from '@hemline/domain';
 import { scale } from '../../geometry';
-import {
-  alphaOf,
-  resizeMask,
-  resizePicture,
-  toPicture,
-  toSharp,
-  type Mask,
-  type Picture,
-} from '../../raster';
-import { scoreColours, type ColourModel } from '../cutout/palette';
+import { alphaOf, resizeMask, toPicture, toSharp, type Mask, type Picture } from '../../raster';
+import type { ColourModel } from '../cutout/palette';
 import { moveShape } from '../moveShape';
+import { deepenArmholes } from '../repair/armholes';
 import { raiseCrotch } from '../repair/crotch';
 import { repairEdges } from '../repair/repairEdges';
-import { chancesOver, labelsAt } from './chances';
+import { chancesOver, upsampleLabels } from './chances';
 import { clearClutter } from './clear';
 import { findShape, withNeckFrom } from './findShape';
 import { snapShape } from './snap';
@@ -43,7 +36,8 @@ export async function readParts(
   const alpha = alphaOf(small);
   const surveys = [await surveyWhole(small, alpha, kind, subtype)];
   let shape = findShape(surveys[0], kind);
-  if (shape.kind === 'trousers' && subtype !== 'shorts') shape = raiseCrotch(shape);
+  if (shape.kind === 'trousers') shape = raiseCrotch(shape);
+  if (shape.kind === 'torso') shape = deepenArmholes(shape, alpha, subtype);
   if (shape.kind === 'torso' && neckView(shape).width > VIEW_SIDE / 2) {
     surveys.push(await survey(small, neckView(shape), 'neck'));
     shape = withNeckFrom(surveys[1], shape);
@@ -57,12 +51,12 @@ export async function readParts(
   const chances = chancesOver(cover, small, surveys);
   const opening = tidyLabels(
     { chances, cover, shape: moveShape(shape, point => scale(point, shrink)) },
-    colourModel && scoreColours(colourModel, await resizePicture(small, cover), 2),
+    colourModel === undefined,
   );
 
   if (shape.kind === 'torso') shape = { ...shape, neckline: scale(opening, 1 / shrink) };
 
-  const parts = labelsAt(cutout, chances);
+  const parts = upsampleLabels(cutout, chances);
   const fullSize = moveShape(shape, point => scale(point, cutout.width / small.width));
   clearClutter(cutout, parts, fullSize);
   if (colourModel)

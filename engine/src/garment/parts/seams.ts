@@ -33,6 +33,15 @@ export function divideAtCrotch(chances: Chances, { crotch, cuffs }: TrousersShap
   }
 }
 
+/** Below the crotch, whatever belongs to neither leg is the backdrop between them. */
+export function clearBetweenLegs(chances: Chances, { crotch }: TrousersShape): void {
+  const { width, data: body } = chances[Label.body];
+  for (let cell = Math.ceil(crotch.y + 2) * width; cell < body.length; cell++) {
+    chances[Label.none].data[cell] += body[cell];
+    body[cell] = 0;
+  }
+}
+
 /** Makes each sleeve begin at the armhole between its key points, and follows the network below that. */
 export function divideAtArmholes(chances: Chances, shape: TorsoShape): void {
   const { cuffs } = shape;

@@ -22,6 +22,9 @@ const USUAL_SLEEVES: Partial<Record<Subtype, Hint>> = {
   coat: 'longSleeves',
 };
 
+export const usuallyHasSleeves = (subtype: Subtype): boolean =>
+  (USUAL_SLEEVES[subtype] ?? 'noSleeves') !== 'noSleeves';
+
 /** Whether each sleeve that the key points claim has cloth for most of its length. */
 function sleevesHold(found: Survey, cover: Mask): boolean {
   const shape = findShape(found, 'torso');

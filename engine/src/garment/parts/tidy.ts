@@ -8,12 +8,11 @@ import {
   INSIDE,
   islandsOf,
   maskWhere,
-  type Field,
   type Mask,
 } from '../../raster';
 import { likeliestLabels, ruleOut, type Chances } from './chances';
 import { carveOpening, fitOpening, type Opening } from './opening';
-import { divideAtArmholes, divideAtCrotch } from './seams';
+import { clearBetweenLegs, divideAtArmholes, divideAtCrotch } from './seams';
 import { Label, type ClothShape } from './vocabulary';
 
 /** Everything is on the grid of the chances. */
@@ -40,18 +39,15 @@ function keepOnly(
   });
 }
 
-/** Keeps the `none` label only on thick, high-probability patches with a negative `colourScores`. */
-function tidyBackdrop({ chances, cover }: Sheet, colourScores?: Field): void {
+/** The network doubts every edge a little. Only thick patches that it is sure of are stray backdrop. */
+function tidyBackdrop({ chances, cover }: Sheet, isCertain: boolean): void {
   const { data } = chances[Label.none];
   const rim = dilate(
     maskWhere(cover, cell => cover.data[cell] < INSIDE),
     2,
   ).data;
   const stray = dilate(
-    maskWhere(
-      cover,
-      cell => (colourScores?.data[cell] ?? 0) < 0 && !rim[cell] && data[cell] > 0.85,
-    ),
+    maskWhere(cover, cell => !isCertain && !rim[cell] && data[cell] > 0.85),
     4,
   ).data;
   for (let cell = 0; cell < data.length; cell++) if (!stray[cell]) data[cell] = 0;
@@ -119,9 +115,9 @@ function tidyInside(sheet: Sheet, opening: Opening): void {
 }
 
 /** Rules out the labels that no garment of this shape could have, and gives its neck or waist. */
-export function tidyLabels(sheet: Sheet, colourScores?: Field): Opening {
+export function tidyLabels(sheet: Sheet, isCertain: boolean): Opening {
   const { chances, shape } = sheet;
-  tidyBackdrop(sheet, colourScores);
+  tidyBackdrop(sheet, isCertain);
   tidyHanger(sheet);
   if (shape.kind === 'torso') divideAtArmholes(chances, shape);
   if (shape.kind === 'trousers') divideAtCrotch(chances, shape);
@@ -132,6 +128,7 @@ export function tidyLabels(sheet: Sheet, colourScores?: Field): Opening {
   }
   const opening = findOpening(sheet);
   tidyInside(sheet, opening);
+  if (shape.kind === 'trousers' && !isCertain) clearBetweenLegs(chances, shape);
 
   // Whatever is left with no label at all is body.
   const body = chances[Label.body].data;

@@ -7,6 +7,7 @@ import { analyseMasked } from '../analyse';
 import { fitColourModel } from '../cutout/palette';
 import { trimByColour } from '../cutout/trimByColour';
 import { Part } from '../reading';
+import { deepenArmholes } from './armholes';
 import { raiseCrotch } from './crotch';
 import { correctExposure } from './exposure';
 import { repairEdges } from './repairEdges';
@@ -68,10 +69,26 @@ describe('repairEdges', () => {
   test('repaints floor that was kept beside an inseam', async () => {
     const jeans = await createGarment('jeans');
     const { crotch, cuffs } = jeans.shape;
-    const patch = add(between(crotch, cuffs.left.inner, 0.5), { x: -16, y: 0 });
+    const patch = add(between(crotch, cuffs.left.inner, 0.2), { x: -16, y: 0 });
     paintDisc(jeans, patch, 16, Part.leftLimb);
     await repairEdges(jeans, jeans.colourModel);
     expect(getLuma(jeans.cutout, patch)).toBeLessThan(110);
+  });
+
+  test('keeps a floor-coloured print beside an outer seam', async () => {
+    const jeans = await createGarment('jeans');
+    const print = add(jeans.shape.cuffs.left.outer, { x: 30, y: -80 });
+    paintDisc(jeans, print, 16, Part.leftLimb);
+    await repairEdges(jeans, jeans.colourModel);
+    expect(getLuma(jeans.cutout, print)).toBeGreaterThan(150);
+  });
+
+  test("repaints a hanger's clip on a waistband", async () => {
+    const skirt = await createGarment('skirt');
+    const clip = add(skirt.shape.waist.left, { x: 50, y: 20 });
+    paintDisc(skirt, clip, 12, Part.body);
+    await repairEdges(skirt, skirt.colourModel);
+    expect(getLuma(skirt.cutout, clip)).toBeLessThan(110);
   });
 
   test.each(['vest', 'jeans', 'hoodie'])('keeps the correct outline of the %s', async name => {
@@ -121,9 +138,24 @@ describe('raiseCrotch', () => {
     expect(raiseCrotch({ ...shape, crotch }).crotch.y / shape.cuffs.left.inner.y).toBeLessThan(0.4);
   });
 
-  test('keeps a plausible crotch', async () => {
-    const { shape } = await createGarment('jeans');
+  test.each(['jeans', 'shorts'])('keeps the correct crotch of %s', async name => {
+    const { shape } = await createGarment(name);
     expect(raiseCrotch(shape)).toEqual(shape);
+  });
+});
+
+describe('deepenArmholes', () => {
+  test('moves an armpit from the shoulder to the level of the other', async () => {
+    const { shape, cutout } = await createGarment('tee');
+    const armpit = { ...shape.armpit, right: shape.shoulder.right };
+    const repaired = deepenArmholes({ ...shape, armpit }, alphaOf(cutout), 'tee');
+    expect(repaired.armpit.right.y / shape.armpit.right.y).toBeCloseTo(1, 1);
+  });
+
+  test('hangs a tee that was read as strapless from the shoulders', async () => {
+    const { shape, cutout } = await createGarment('tee');
+    const strapless = { ...shape, hangsFrom: 'bust', cuffs: null };
+    expect(deepenArmholes(strapless, alphaOf(cutout), 'tee').hangsFrom).toBe('shoulders');
   });
 });
 

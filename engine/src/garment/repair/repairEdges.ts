@@ -1,114 +1,69 @@
-import { add, scale, smoothstep } from '../../geometry';
-import {
-  alphaOf,
-  areaOf,
-  blankMask,
-  cropMask,
-  dilate,
-  INSIDE,
-  maskWhere,
-  padBox,
-} from '../../raster';
-import {
-  resizeMask,
-  toMask,
-  toPicture,
-  toSharp,
-  type Mask,
-  type Picture,
-  type Size,
-} from '../../raster';
-import { scoreColour, type ColourModel } from '../cutout/palette';
-import { moveShape } from '../moveShape';
-import type { ClothShape } from '../parts/vocabulary';
+import { smoothstep } from '../../geometry';
+import { alphaOf, areaOf, blankMask, islandsOf, maskWhere, type Mask } from '../../raster';
+import type { ColourModel } from '../cutout/palette';
 import { Part } from '../reading';
+import { findForeignCells } from './foreignCells';
+import { createGrid, listCellPixels, upsampleGridMask, type PartedCutout } from './grid';
 import { growThrough } from './grow';
 import { inpaintCloth } from './inpaint';
 import { fillNotches } from './notches';
 import { smoothOutline } from './outline';
-import { findSideFringes } from './sideFringes';
 
-interface PartedCutout {
-  cutout: Picture;
-  parts: Mask;
-  shape: ClothShape;
-}
+/** Alpha for each level of the soft outline. It starts above half, which cuts off the fringe. */
+const ALPHA_BY_LEVEL = Uint8Array.from(
+  { length: 256 },
+  (_, level) => 255 * smoothstep(140, 185, level),
+);
 
-const GRID_SIDE = 256;
-/** Empty cells around the grid, since a blur repeats its border. */
-const GRID_MARGIN = 12;
-/** Opacity rises between these levels of the soft outline. Both are above half, to cut off the fringe. */
-const [EDGE_START, EDGE_END] = [140, 185];
-const MAX_BACKDROP_SCORE = -0.7;
+/** As a fraction of the garment's area. */
+const MAX_SPECK_AREA = 0.03;
 
 // Fractions of the garment's size, which is the square root of its area.
-const MAX_NOTCH_HEIGHT = 0.25;
-const MAX_FRINGE_WIDTH = 0.07;
+const MAX_NOTCH_LENGTH = 0.25;
 const PATCH_RADIUS = 0.05;
 
-/** A copy whose long side is `GRID_SIDE`, within a margin. */
-async function toGrid({ cutout, parts, shape }: PartedCutout): Promise<PartedCutout> {
-  const shrink = (raster: Picture | Mask) =>
-    toSharp(raster).resize(GRID_SIDE, GRID_SIDE, { fit: 'inside', kernel: 'nearest' }).extend({
-      top: GRID_MARGIN,
-      bottom: GRID_MARGIN,
-      left: GRID_MARGIN,
-      right: GRID_MARGIN,
-      background: '#0000',
-    });
-  const gridScale = GRID_SIDE / Math.max(cutout.width, cutout.height);
-  return {
-    cutout: await toPicture(shrink(cutout)),
-    parts: await toMask(shrink(parts)),
-    shape: moveShape(shape, point =>
-      add(scale(point, gridScale), { x: GRID_MARGIN, y: GRID_MARGIN }),
-    ),
-  };
+/** Erases the slivers that erased backdrop leaves behind, which `fillNotches` would join to the garment. */
+function eraseSpecks({ cutout, parts }: PartedCutout): void {
+  const islands = islandsOf(maskWhere(parts, cell => parts.data[cell] !== Part.none));
+  for (const speck of islands.filter(({ length }) => length < MAX_SPECK_AREA * islands[0].length)) {
+    for (const cell of speck) {
+      parts.data[cell] = Part.none;
+      cutout.data[cell * 4 + 3] = 0;
+    }
+  }
 }
 
-function fromGrid(mask: Mask, size: Size): Promise<Mask> {
-  return resizeMask(cropMask(mask, padBox({ ...mask, left: 0, top: 0 }, -GRID_MARGIN, mask)), size);
-}
-
-/** Backdrop that the mask kept beside a seam, as under an arm or between the legs. */
-function findTrappedBackdrop(
-  { cutout, parts, shape }: PartedCutout,
-  colourModel: ColourModel,
-  maxWidth: number,
-): Mask {
-  const bodyTop = shape.kind === 'torso' ? shape.armpit.left.y : 0;
-  const fringes = findSideFringes(cutout, { parts, visible: parts, bodyTop, maxWidth });
-  const isBackdrop = (cell: number) =>
-    fringes.data[cell] > 0 && scoreColour(colourModel, cutout, cell) < MAX_BACKDROP_SCORE;
-  return dilate(maskWhere(fringes, isBackdrop), 1.5);
+/** Sets alpha from `outline`. Returns the new alpha, and the pixels within it that were opaque. */
+function applyOutline({ cutout, parts, shape }: PartedCutout, outline: Mask) {
+  const [region, known] = [blankMask(cutout), blankMask(cutout)];
+  // Straps can be thinner than a grid cell, so above the neckline they keep their own outline.
+  const hasStraps = shape.kind === 'torso' && shape.hangsFrom !== 'shoulders';
+  const strapsEnd = hasStraps ? Math.round(shape.neckline.y) * cutout.width : 0;
+  for (let pixel = 0; pixel < outline.data.length; pixel++) {
+    const alpha =
+      pixel < strapsEnd ? cutout.data[pixel * 4 + 3] : ALPHA_BY_LEVEL[outline.data[pixel]];
+    if (alpha === 0) parts.data[pixel] = Part.none;
+    else if (pixel < strapsEnd || cutout.data[pixel * 4 + 3] === 255) known.data[pixel] = 255;
+    region.data[pixel] = alpha;
+    cutout.data[pixel * 4 + 3] = alpha;
+  }
+  return { region, known };
 }
 
 /** Smooths, in place, an outline that was cut from an uneven backdrop, and inpaints what that adds. */
 export async function repairEdges(garment: PartedCutout, colourModel: ColourModel): Promise<void> {
   const { cutout, parts } = garment;
-  const grid = await toGrid(garment);
+  const grid = createGrid(garment);
+  eraseSpecks(grid);
   const gridAlpha = alphaOf(grid.cutout);
   const garmentSize = Math.sqrt(areaOf(gridAlpha));
-  const backdrop = await fromGrid(
-    findTrappedBackdrop(grid, colourModel, MAX_FRINGE_WIDTH * garmentSize),
-    cutout,
-  );
-  fillNotches(gridAlpha, grid.parts, grid.shape, MAX_NOTCH_HEIGHT * garmentSize);
-  const outline = await fromGrid(
-    smoothOutline(gridAlpha, grid.parts, grid.shape, garmentSize),
-    cutout,
-  );
+  const foreignCells = findForeignCells(grid, colourModel, garmentSize);
+  fillNotches(gridAlpha, grid.parts, grid.shape, MAX_NOTCH_LENGTH * garmentSize);
+  const outline = smoothOutline(gridAlpha, grid.parts, grid.shape, garmentSize);
 
-  const [region, known] = [blankMask(cutout), blankMask(cutout)];
-  for (let pixel = 0; pixel < outline.data.length; pixel++) {
-    region.data[pixel] = 255 * smoothstep(EDGE_START, EDGE_END, outline.data[pixel]);
-    if (region.data[pixel] === 0) parts.data[pixel] = Part.none;
-    else if (cutout.data[pixel * 4 + 3] === 255 && backdrop.data[pixel] < INSIDE)
-      known.data[pixel] = 255;
-    cutout.data[pixel * 4 + 3] = region.data[pixel];
-  }
-  const pixelsPerCell = Math.max(cutout.width, cutout.height) / GRID_SIDE;
-  const patchRadius = PATCH_RADIUS * garmentSize * pixelsPerCell;
+  const { region, known } = applyOutline(garment, await upsampleGridMask(outline, cutout));
+  for (const pixel of listCellPixels(foreignCells, cutout)) known.data[pixel] = 0;
+  const patchRadius = PATCH_RADIUS * garmentSize * grid.cellSide;
   inpaintCloth(cutout, { region, known, source: known, patchRadius });
   growThrough(parts, region);
 }

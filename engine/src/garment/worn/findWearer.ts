@@ -17,6 +17,7 @@ import {
   meanColour,
   valueAt,
   type Picture,
+  type Rgb,
 } from '../../raster';
 import { detectTrousers } from './legs';
 import { completeFromLegs } from './legsOnly';
@@ -31,6 +32,10 @@ export interface Wearer extends PersonReading {
 }
 
 const MIN_CONFIDENCE = 0.9;
+/** The RGB distance within which two pixels are the same backdrop. */
+const BACKDROP_TOLERANCE = 14;
+/** A studio backdrop varies less than this near its corners. Most floors and beds vary more. */
+const MAX_MARGIN_VARIATION = 30;
 /** As a fraction of the photo's height. A person in a print is smaller. */
 const MIN_FIGURE_HEIGHT = 0.55;
 /** In squared distances between the eyes. */
@@ -41,7 +46,7 @@ export async function findWearer(picture: Picture): Promise<Wearer | null> {
   const networks = await poseNetworks();
   const found =
     (await findPeople(picture, networks))?.main ??
-    (runsOffTheTop(picture) ? await findHeadlessFigure(picture, networks) : null);
+    (crossesTopEdge(picture) ? await findHeadlessFigure(picture, networks) : null);
   const figure = found && completeFromLegs(found, picture);
   if (!figure || !isPosing(figure, picture)) return null;
 
@@ -59,13 +64,19 @@ function isPosing({ pose, confidence }: Figure, { width }: Picture): boolean {
 }
 
 /** Whether something at least as wide as a neck crosses the top edge of an even backdrop. */
-function runsOffTheTop(picture: Picture): boolean {
-  const colourAt = (share: number) => meanColour(picture, [Math.floor(share * picture.width)]);
-  const corners = [colourAt(0.02), colourAt(0.98)] as const;
-  if (colourGap(...corners) > 60) return false;
-  const standsOut = (share: number) =>
-    corners.every(corner => colourGap(colourAt(share), corner) > 14);
-  return (mean(evenSteps(0.2, 0.8, 60), share => Number(standsOut(share))) ?? 0) > 0.08;
+function crossesTopEdge(picture: Picture): boolean {
+  const sampleTopRow = (start: number, end: number, count: number) =>
+    evenSteps(start, end, count).map(fraction =>
+      meanColour(picture, [Math.floor(fraction * picture.width)]),
+    );
+  const margins = [sampleTopRow(0.02, 0.1, 8), sampleTopRow(0.98, 0.9, 8)];
+  const [leftCorner, rightCorner] = margins.map(([corner]) => corner);
+  const isEven = (colours: Rgb[]) =>
+    colours.every(colour => colourGap(colour, colours[0]) <= MAX_MARGIN_VARIATION);
+  if (!margins.every(isEven) || colourGap(leftCorner, rightCorner) > 60) return false;
+  const isForeground = (colour: Rgb) =>
+    Math.min(colourGap(colour, leftCorner), colourGap(colour, rightCorner)) > BACKDROP_TOLERANCE;
+  return (mean(sampleTopRow(0.2, 0.8, 60), colour => Number(isForeground(colour))) ?? 0) > 0.08;
 }
 
 /** Whether a figure that spans most of the photo has hair and a face with eyes darker than its cheeks. */

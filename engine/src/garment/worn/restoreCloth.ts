@@ -1,8 +1,9 @@
 import { median } from 'd3-array';
 import { erode, maskWhere, type Mask, type Picture } from '../../raster';
 import type { ClothShape } from '../parts/vocabulary';
+import { Part } from '../reading';
 import { inpaintCloth } from '../repair/inpaint';
-import { findSideFringes } from '../repair/sideFringes';
+import { findSideFringes, listLimbStrips } from '../repair/sideFringes';
 import type { PanelRaster } from './rasterisePanels';
 import { pixelsOf } from './swatch';
 
@@ -37,8 +38,14 @@ export function restoreCloth(
   shape: ClothShape,
   cm: number,
 ): void {
-  const bodyTop = shape.kind === 'torso' ? shape.armpit.left.y - 2 * cm : 0;
-  const fringes = findSideFringes(cutout, { parts, visible, bodyTop, maxWidth: ARM_GAP_CM * cm });
+  const maxWidth = ARM_GAP_CM * cm;
+  // Above the armpits, a contrasting border is the trim of an armhole.
+  const top = shape.kind === 'torso' ? shape.armpit.left.y - 2 * cm : 0;
+  const strips = [
+    { part: Part.body, top, bottom: parts.height, maxWidth },
+    ...listLimbStrips(parts, maxWidth),
+  ];
+  const fringes = findSideFringes(cutout, { parts, visible, strips });
   const cloth = maskWhere(visible, pixel => visible.data[pixel] > fringes.data[pixel]);
   const known = erode(cloth, Math.max(1.5, FRINGE_CM * cm));
   inpaintCloth(cutout, {

@@ -20,7 +20,9 @@ export async function readWorn(
   const category = isUpper(piece) && isUpper(hinted) ? hinted : piece;
   let description = await describeAs(
     piece === 'top' && !hinted ? undefined : category,
-    lifted.shape.kind === 'skirt' ? 'skirt' : (hints.subtype ?? inferSubtype(wearer, piece, mask)),
+    lifted.shape.kind === 'skirt'
+      ? 'skirt'
+      : (hints.subtype ?? inferSubtype(piece, { ...lifted, mask })),
   );
   if (isUpper(piece) && !isUpper(description.category))
     description = await describeAs(category, hints.subtype);

@@ -119,7 +119,10 @@ function layRightLeg(legs: Pair<LegEdges>, seat: Edge): LegEdges {
   const widths = LEG_FRACTIONS.map(
     (_, i) => mean(SIDES, side => Math.abs(legs[side].outer[i].x - legs[side].inner[i].x)) ?? 0,
   );
-  const rows = rolling(widths, 1, mean).map((width, i) => {
+  // Where the legs cross, both are measured as one, so a bulge between thigh and cuff is cut off.
+  const maxWidth = Math.max(widths[0], getLast(widths));
+  const cappedWidths = widths.map(width => Math.min(width, maxWidth));
+  const rows = rolling(cappedWidths, 1, mean).map((width, i) => {
     const drop = LEG_FRACTIONS[i] * length;
     return { x: Math.max(0, (hip.x - width) / 2) + 0.04 * drop, y: hip.y + drop, width };
   });

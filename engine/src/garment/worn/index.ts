@@ -1,3 +1,3 @@
 export { findWearer, type Wearer } from './findWearer';
 export { liftPiece, type LiftedPiece } from './liftPiece';
-export { inferSubtype } from './pieces';
+export { inferSubtype } from './subtype';

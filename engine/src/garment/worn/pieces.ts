@@ -1,10 +1,10 @@
 // Tells a dress from separates, and guesses which of them the shop is selling.
-import type { Subtype, WornPiece } from '@hemline/domain';
+import type { WornPiece } from '@hemline/domain';
 import { sum } from 'd3-array';
-import { middleOf, mix } from '../../geometry';
+import { middleOf } from '../../geometry';
 import { Region, type PersonReading } from '../../person/reading';
 import { torsoLength } from '../../pose/pose';
-import { boundsOf, hueGap, meanColour, type Mask } from '../../raster';
+import { hueGap, meanColour } from '../../raster';
 import { overlapOf, paletteOf, pixelsOf } from './swatch';
 
 /** Whether the upper and lower garments have the same colours, as the halves of a dress do. */
@@ -41,20 +41,4 @@ export function listPieces(person: PersonReading, hasTrousers: boolean): WornPie
   if (skirted && oneCloth && !runsOff) pieces.unshift('dress');
   else if (skirted && (oneCloth || hasBottom)) pieces.push('dress');
   return pieces;
-}
-
-/** The subtype that the hem's height on the wearer's legs implies, if any. `mask` is the piece's. */
-export function inferSubtype(
-  { pose }: PersonReading,
-  piece: WornPiece,
-  mask: Mask,
-): Subtype | undefined {
-  const { top = 0, height = 0 } = boundsOf(mask) ?? {};
-  const hemY = top + height;
-  if (hemY >= mask.height - 1) return undefined;
-  const [kneeY, ankleY] = [middleOf(pose.knee).y, middleOf(pose.ankle).y];
-  if (piece === 'bottom') return hemY < mix(kneeY, ankleY, 0.2) ? 'shorts' : undefined;
-  if (piece !== 'dress') return undefined;
-  if (hemY < kneeY) return 'miniDress';
-  return hemY < mix(kneeY, ankleY, 0.75) ? 'midiDress' : 'maxiDress';
 }

@@ -48,10 +48,15 @@ export function restoreCloth(
   const fringes = findSideFringes(cutout, { parts, visible, strips });
   const cloth = maskWhere(visible, pixel => visible.data[pixel] > fringes.data[pixel]);
   const known = erode(cloth, Math.max(1.5, FRINGE_CM * cm));
+  // Sleeves may have a colour of their own, so only the body is limited to its base colour.
+  const baseCloth = selectBaseCloth(cutout, known);
   inpaintCloth(cutout, {
     region: parts,
     known,
-    source: selectBaseCloth(cutout, known),
+    source: maskWhere(
+      known,
+      pixel => (parts.data[pixel] === Part.body ? baseCloth : known).data[pixel] > 0,
+    ),
     patchRadius: PATCH_RADIUS_CM * cm,
   });
 }

@@ -25,22 +25,36 @@ function shareLedBy({ data }, channel) {
 const findDrawnWearer = async options =>
   findWearer(await decodePicture(await drawFigure(options), 1280));
 
-/** A copy of `wearer` with a stroke of `colour` painted along `path` and labelled as `region`. */
-function paintStroke(wearer, path, radius, colour, region) {
+/** A copy of `wearer` whose selected pixels have `colour` and are labelled as `region`. */
+function paintPixels(wearer, isSelected, colour, region) {
   const { photo, regions } = wearer;
-  const stroke = strokes(photo, [path], radius).data;
   const rgba = [...colour, 255];
   return {
     ...wearer,
-    photo: { ...photo, data: photo.data.map((value, i) => (stroke[i >> 2] ? rgba[i % 4] : value)) },
-    regions: { ...regions, data: regions.data.map((value, i) => (stroke[i] ? region : value)) },
+    photo: {
+      ...photo,
+      data: photo.data.map((value, i) => (isSelected(i >> 2) ? rgba[i % 4] : value)),
+    },
+    regions: { ...regions, data: regions.data.map((value, i) => (isSelected(i) ? region : value)) },
   };
+}
+
+function paintStroke(wearer, path, radius, colour, region) {
+  const stroke = strokes(wearer.photo, [path], radius).data;
+  return paintPixels(wearer, pixel => stroke[pixel] > 0, colour, region);
 }
 
 function coverShoulderWithHair(wearer) {
   const { ear, shoulder, hip } = wearer.pose;
   const path = [ear.left, between(shoulder.left, hip.right, 0.4)];
   return paintStroke(wearer, path, 28, [200, 40, 20], Region.hair);
+}
+
+function bareShoulders(wearer) {
+  const { photo, regions, pose } = wearer;
+  const chestY = between(middleOf(pose.shoulder), middleOf(pose.hip), 0.2).y;
+  const isBared = pixel => pixel < chestY * photo.width && regions.data[pixel] === Region.upper;
+  return paintPixels(wearer, isBared, [210, 159, 120], Region.skin);
 }
 
 const countClothPixels = ({ parts }) => parts.data.filter(Boolean).length;
@@ -113,10 +127,28 @@ describe('a model in a vest and shorts', () => {
     expect(overlapOf(alphaOf(cutout), mirrored)).toBeGreaterThan(0.99);
   });
 
+  test('with bare shoulders gives a strapless top', () => {
+    expect(liftPiece(bareShoulders(wearer), 'top').shape.hangsFrom).toBe('bust');
+  });
+
+  test('keeps straps so thin that they were labelled as skin', () => {
+    const { shoulder } = wearer.pose;
+    let strapped = bareShoulders(wearer);
+    for (const fraction of [0.18, 0.82]) {
+      const { x, y } = between(shoulder.left, shoulder.right, fraction);
+      const strap = [
+        { x, y: y - 45 },
+        { x, y: y + 70 },
+      ];
+      strapped = paintStroke(strapped, strap, 3, [47, 85, 176], Region.skin);
+    }
+    expect(liftPiece(strapped, 'top').shape.hangsFrom).toBe('straps');
+  });
+
   test('gives shorts, not a skirt', () => {
-    const { shape, mask } = liftPiece(wearer, 'bottom');
-    expect(shape.kind).toBe('trousers');
-    expect(inferSubtype(wearer, 'bottom', mask)).toBe('shorts');
+    const lifted = liftPiece(wearer, 'bottom');
+    expect(lifted.shape.kind).toBe('trousers');
+    expect(inferSubtype('bottom', lifted)).toBe('shorts');
   });
 });
 

@@ -2,7 +2,7 @@
 import { max, maxIndex, mean } from 'd3-array';
 import { distance, middleOf, SIDES } from '../geometry';
 import { torsoLength } from '../pose/pose';
-import { blankMask, islandsOf, type Mask } from '../raster';
+import { islandsOf, selectLabels, type Mask } from '../raster';
 import { REGION_COUNT, type Parse } from './parse';
 import { Region } from './reading';
 import { armOf, strokes } from './skeleton';
@@ -25,22 +25,19 @@ const LARGEST_FOLD = 200;
 /** Changes `regions` in place. */
 export function removeStrays(regions: Mask, parse: Parse): void {
   const { data } = regions;
-  const mask = blankMask(regions);
-  const islandsBetween = (lowest: number, highest: number) => {
-    for (let cell = 0; cell < data.length; cell++) {
-      mask.data[cell] = data[cell] >= lowest && data[cell] <= highest ? 255 : 0;
-    }
+  const findIslands = (first: number, last: number) => {
+    const mask = selectLabels(regions, first, last);
     return mask.data.includes(255) ? islandsOf(mask) : [];
   };
 
   const isMisplaced = anatomyOf(parse);
   for (const region of Object.values(Region).reverse()) {
-    for (const island of islandsBetween(region, region)) {
+    for (const island of findIslands(region, region)) {
       const isStray = island.length < SMALLEST[region] || isMisplaced(region, island);
       if (isStray) absorb(regions, island, parse);
     }
   }
-  for (const island of islandsBetween(1, REGION_COUNT).slice(1)) {
+  for (const island of findIslands(1, REGION_COUNT).slice(1)) {
     const isInMatte = (mean(island, cell => parse.matte.data[cell]) ?? 0) > 0.5;
     if (!isInMatte) for (const cell of island) data[cell] = Region.background;
   }

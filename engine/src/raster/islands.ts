@@ -13,6 +13,7 @@ export function islandsOf({ width, data }: Mask): Int32Array[] {
   };
 
   for (let seed = 0; seed < data.length; seed++) {
+    if (data[seed] < INSIDE || seen[seed]) continue;
     const start = end;
     visit(seed);
     for (let next = start; next < end; next++) {
@@ -23,7 +24,7 @@ export function islandsOf({ width, data }: Mask): Int32Array[] {
       if (pixel >= width) visit(pixel - width);
       if (pixel + width < data.length) visit(pixel + width);
     }
-    if (end > start) islands.push(queue.subarray(start, end));
+    islands.push(queue.subarray(start, end));
   }
   return islands.sort((a, b) => b.length - a.length);
 }

@@ -44,6 +44,16 @@ export function maskWhere(size: Size, holds: (pixel: number) => boolean): Mask {
   return mask;
 }
 
+/** The pixels whose label is from `first` to `last`. Several times faster than `maskWhere`. */
+export function selectLabels(labels: Mask, first: number, last = first): Mask {
+  const mask = blankMask(labels);
+  const { data } = labels;
+  for (let pixel = 0; pixel < mask.data.length; pixel++) {
+    if (data[pixel] >= first && data[pixel] <= last) mask.data[pixel] = 255;
+  }
+  return mask;
+}
+
 export function fieldOf(size: Size, valueAt: (pixel: number) => number): Field {
   const field = blankField(size);
   for (let pixel = 0; pixel < field.data.length; pixel++) field.data[pixel] = valueAt(pixel);

@@ -1,3 +1,4 @@
+import { findOccupiedRows } from './box';
 import { blankField, INSIDE, type Field, type Mask, type Picture } from './raster';
 import { sampleAt } from './sample';
 
@@ -17,7 +18,8 @@ export function washOf(picture: Picture, known: Mask, side: number): Wash {
   const level = blankLevel(Math.ceil(width / cell), Math.ceil(height / cell));
   const [reds, greens, blues] = level.colours.map(field => field.data);
   const weight = 2 / cell ** 2;
-  for (let y = 0, pixel = 0; y < height; y++) {
+  const { top, bottom } = findOccupiedRows(known);
+  for (let y = top, pixel = top * width; y < bottom; y++) {
     const row = Math.floor(y / cell) * level.weights.width;
     for (let x = 0; x < width; x++, pixel++) {
       if (known.data[pixel] < INSIDE) continue;

@@ -18,7 +18,7 @@ export interface Light {
   sharpness: number;
 }
 
-const SAMPLES = 6000;
+const SAMPLES = 3000;
 
 export function readLight(stage: Stage, body: Body): Light {
   const { photo, regions } = stage;

@@ -109,8 +109,8 @@ export function sewTrunk(trunk: Trunk, body: Body, sewing: Sewing): Panel {
   const { cutout, warp, edges, end, armsFrom } = sewing;
   const { pixelsPerCm, levels } = body;
   const spare = spareOf(cut, body);
-  const rows = evenSteps(-2, end, Math.ceil(clamp((end * cut.cmPerPixel) / 0.9, 24, 90)));
-  const mesh = meshOver(rows, evenSteps(-2, cutout.width + 2, 56), (v, u) => {
+  const rows = evenSteps(-2, end, Math.ceil(clamp((end * cut.cmPerPixel) / 1.1, 24, 72)));
+  const mesh = meshOver(rows, evenSteps(-2, cutout.width + 2, 50), (v, u) => {
     const { x, y } = warp({ x: u, y: v });
     const [left, right] = [outline.left(y), outline.right(y)];
     const across = clamp((2 * x - left - right) / (right - left), -1, 1);

@@ -1,5 +1,13 @@
 import { mix, type Point } from '../../geometry';
-import { blankMask, padBox, type Box, type Mask, type Picture } from '../../raster';
+import {
+  alphaOf,
+  blankMask,
+  boundsOf,
+  padBox,
+  type Box,
+  type Mask,
+  type Picture,
+} from '../../raster';
 import { sampleColour } from './sampleColour';
 
 /** The picture being made, which may be finer than the photo that was read. */
@@ -36,7 +44,9 @@ export function boxOnCanvas({ picture, zoom, offset }: Canvas, box: Box, padding
 /** Lays a picture of the stage over the canvas, wherever it is not transparent. */
 export function layPatch(canvas: Canvas, patch: Picture): void {
   const { picture, zoom, offset } = canvas;
-  const box = boxOnCanvas(canvas, { ...patch, left: -0.5, top: -0.5 }, 0);
+  const bounds = boundsOf(alphaOf(patch));
+  if (!bounds) return;
+  const box = boxOnCanvas(canvas, bounds, 1);
   const colour = new Float32Array(4);
   for (let y = box.top; y < box.top + box.height; y++) {
     for (let x = box.left; x < box.left + box.width; x++) {

@@ -1,6 +1,6 @@
 import { between, distanceToPath, SIDES } from '../../geometry';
 import { Region } from '../../person/reading';
-import { colourGap, islandsOf, maskWhere, padBox } from '../../raster';
+import { colourGap, islandsOf, padBox, selectLabels } from '../../raster';
 import type { Body } from '../body/body';
 import { computeMedianColour, getPixelColour, sampleRegion } from '../regionColour';
 import type { Stage } from '../stage';
@@ -11,9 +11,7 @@ const MAX_SHOE_COLOUR_GAP = 60;
 /** A patch of dark trousers that is labelled as a shoe would stay on a redrawn shin. */
 export function relabelDetachedShoes({ regions, pose }: Stage): void {
   const ankleY = Math.min(pose.ankle.left.y, pose.ankle.right.y);
-  for (const island of islandsOf(
-    maskWhere(regions, pixel => regions.data[pixel] === Region.shoes),
-  )) {
+  for (const island of islandsOf(selectLabels(regions, Region.shoes))) {
     if (island.some(pixel => pixel / regions.width > ankleY)) continue;
     const isOnBareLeg = regions.data[island[0] - regions.width] === Region.skin;
     if (!isOnBareLeg) for (const pixel of island) regions.data[pixel] = Region.lower;

@@ -1,6 +1,6 @@
 import { middleOf, SIDES } from '../../geometry';
 import { Region } from '../../person/reading';
-import { islandsOf, maskWhere } from '../../raster';
+import { islandsOf, selectLabels } from '../../raster';
 import type { Body } from '../body/body';
 import type { Stage } from '../stage';
 
@@ -17,8 +17,8 @@ export function relabelStraySkin({ regions, pose }: Stage, body: Body): void {
     pixel / width < pose.nose.y ||
     Math.abs((pixel % width) - neckX) < NECK_HALF_WIDTH_CM * body.pixelsPerCm;
 
-  const upperBody = { width, height: Math.max(1, Math.ceil(maxY) + 2) };
-  for (const island of islandsOf(maskWhere(upperBody, pixel => data[pixel] === Region.skin))) {
+  const upperBody = { ...regions, height: Math.max(1, Math.ceil(maxY) + 2) };
+  for (const island of islandsOf(selectLabels(upperBody, Region.skin))) {
     if (island.some(isConnected)) continue;
     for (const pixel of island) data[pixel] = Region.upper;
   }

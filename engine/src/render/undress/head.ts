@@ -19,7 +19,10 @@ const STRANDS_CM = 1.2;
 export function findHead(stage: Stage, body: Body): Head {
   const { photo, regions } = stage;
   const face = findFace(stage, body);
-  const hair = maskWhere(regions, pixel => regions.data[pixel] === Region.hair);
+  const hair = maskWhere(
+    regions,
+    pixel => regions.data[pixel] === Region.hair || regions.data[pixel] === Region.hat,
+  );
   const under = maskWhere(
     regions,
     pixel =>

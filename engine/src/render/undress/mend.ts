@@ -7,6 +7,7 @@ import type { Wearer } from '../wearer';
 import { synthesiseClothTexture } from './clothTexture';
 import { modelLegwearOutline } from './legwear';
 import type { Plan } from './plan';
+import { softMask } from './softMask';
 
 /** A hem that has been taken off shaded the cloth under it for about this far. */
 const OLD_SHADOW_CM = 1.5;
@@ -81,15 +82,15 @@ function inpaintGarment(patch: Picture, wearer: Wearer, gap: Gap, garment: KeptG
 function paintDistantCloth(patch: Picture, wearer: Wearer, known: Mask, missing: Mask): void {
   const { stage, body, light } = wearer;
   const { across, along } = wearer.figure.core;
+  const distances = distanceTo(known).data;
+  const distant = softMask(missing, pixel =>
+    smoothstep(MIRROR_RANGE_CM.from, MIRROR_RANGE_CM.to, distances[pixel] / body.pixelsPerCm),
+  );
+  if (areaOf(distant) === 0) return;
   const texture = synthesiseClothTexture(stage.photo, known, 4 * body.pixelsPerCm);
   if (!texture) return;
-  const distances = distanceTo(known).data;
   for (let pixel = 0; pixel < distances.length; pixel++) {
-    if (missing.data[pixel] === 0) continue;
-    const distanceCm = distances[pixel] / body.pixelsPerCm;
-    const alpha =
-      (missing.data[pixel] / 255) *
-      smoothstep(MIRROR_RANGE_CM.from, MIRROR_RANGE_CM.to, distanceCm);
+    const alpha = distant.data[pixel] / 255;
     if (alpha === 0) continue;
     const gain =
       roundness(light, across.data[pixel], 0.4) +

@@ -1,4 +1,5 @@
 import { overPhoto, radius, space, themedStyles } from '@/theme';
+import { FontScaleLimit } from './FontScaleLimit';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -12,11 +13,13 @@ interface Props {
 export function Badge({ text, on = 'page', testID }: Props) {
   const styles = useStyles();
   return (
-    <Row style={[styles.badge, styles[on]]}>
-      <Text preset="tag" numberOfLines={1} testID={testID} style={on === 'photo' && styles.light}>
-        {text}
-      </Text>
-    </Row>
+    <FontScaleLimit area="singleLine">
+      <Row style={[styles.badge, styles[on]]}>
+        <Text preset="tag" numberOfLines={1} testID={testID} style={on === 'photo' && styles.light}>
+          {text}
+        </Text>
+      </Row>
+    </FontScaleLimit>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { margin, radius, size, space, themedStyles } from '@/theme';
+import { FontScaleLimit } from './FontScaleLimit';
 import { Row } from './Stack';
 import { type ControlProps, Tappable } from './Tappable';
 import { Text } from './Text';
@@ -20,7 +21,7 @@ export function Chip({ selected, role = 'radio', leading, ...control }: Props) {
         <Text
           preset="label"
           colour={selected ? 'onInk' : 'ink'}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.label}
         >
           {control.label}
@@ -53,18 +54,24 @@ export function ChipGroup({ label, scrolls, children }: GroupProps) {
       style={styles.strip}
       contentContainerStyle={styles.stripContent}
     >
-      {chips}
+      <FontScaleLimit area="pinned">{chips}</FontScaleLimit>
     </ScrollView>
   );
 }
 
 const useStyles = themedStyles(colours => ({
-  target: { minHeight: size.touch, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: size.touch,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+  },
   chip: {
     minHeight: 36,
     minWidth: size.touch,
     paddingHorizontal: 14,
-    borderRadius: radius.round,
+    paddingVertical: 2,
+    borderRadius: radius.xl,
     backgroundColor: colours.track,
   },
   label: { flexShrink: 1 },

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { overPhoto, radius, shadow, space, themedStyles } from '@/theme';
 import { Button } from './Button';
@@ -35,6 +36,7 @@ export function DialogHost() {
   const { t } = useTranslation();
   const styles = useStyles();
   const { question, resolve } = useDialog();
+  const insets = useSafeAreaInsets();
   if (!question) return null;
 
   return (
@@ -48,7 +50,11 @@ export function DialogHost() {
       onRequestClose={() => answer(false)}
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre} bounces={false}>
-        <Stack gap="sm" testID="dialog" style={styles.dialog}>
+        <Stack
+          gap="sm"
+          testID="dialog"
+          style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}
+        >
           <Text role="heading" preset="heading" centred>
             {question.title}
           </Text>

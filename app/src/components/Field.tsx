@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { radius, size, space, themedStyles, type, useColours } from '@/theme';
+import { useMaxFontScale } from './FontScaleLimit';
 import { Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { type ControlProps, Tappable } from './Tappable';
@@ -24,6 +25,7 @@ export interface FieldProps extends Omit<TextInputProps, 'style'> {
 export function Field(props: FieldProps) {
   const { label, hint, error, trailing, cell, labelHidden, onFocus, onBlur, ...input } = props;
   const styles = useStyles();
+  const maxFontScale = useMaxFontScale();
   const colours = useColours();
   const [focused, setFocused] = useState(false);
   const invalid = error !== undefined;
@@ -35,7 +37,7 @@ export function Field(props: FieldProps) {
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxFontScale}
           placeholderTextColor={colours.muted}
           style={[
             styles.input,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { margin, size } from '@/theme';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -17,22 +18,29 @@ interface Props {
 export function Header({ title, onBack, leading, trailing }: Props) {
   const { t } = useTranslation();
   return (
-    <Row gap="sm" style={styles.header}>
-      <Row gap="sm" fill>
-        {onBack && (
-          <IconButton icon={ChevronLeft} label={t('back')} testID="header-back" onPress={onBack} />
+    <FontScaleLimit area="singleLine">
+      <Row gap="sm" style={styles.header}>
+        <Row gap="sm" fill>
+          {onBack && (
+            <IconButton
+              icon={ChevronLeft}
+              label={t('back')}
+              testID="header-back"
+              onPress={onBack}
+            />
+          )}
+          {leading}
+        </Row>
+        {title !== undefined && (
+          <Text role="heading" preset="strong" centred numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
         )}
-        {leading}
+        <Row gap="sm" fill justify="flex-end">
+          {trailing}
+        </Row>
       </Row>
-      {title !== undefined && (
-        <Text role="heading" preset="strong" centred numberOfLines={1} style={styles.title}>
-          {title}
-        </Text>
-      )}
-      <Row gap="sm" fill justify="flex-end">
-        {trailing}
-      </Row>
-    </Row>
+    </FontScaleLimit>
   );
 }
 

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { size, space, themedStyles } from '@/theme';
+import { useIsLargeText } from './FontScaleLimit';
 import { type Glyph, Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import { Tappable } from './Tappable';
@@ -11,7 +12,7 @@ interface Props {
   testID: string;
   icon?: Glyph;
   description?: string;
-  /** Text or a control at the right. */
+  /** Text or a control: at the right, or below the label when text is large. */
   value?: ReactNode;
   destructive?: boolean;
   onPress?: () => void;
@@ -20,9 +21,18 @@ interface Props {
 export function ListRow({ label, testID, icon, description, value, destructive, onPress }: Props) {
   const styles = useStyles();
   const colour = destructive ? 'danger' : 'ink';
+  const isLargeText = useIsLargeText();
+  const valueView =
+    typeof value === 'string' ? (
+      <Text colour="muted" style={!isLargeText && styles.value}>
+        {value}
+      </Text>
+    ) : (
+      value
+    );
   const row = (
     <Row gap="md" style={styles.row} testID={onPress ? undefined : testID}>
-      {icon && <Icon glyph={icon} colour={colour} />}
+      {icon && !isLargeText && <Icon glyph={icon} colour={colour} />}
       <Stack fill>
         <Text colour={colour}>{label}</Text>
         {description !== undefined && (
@@ -30,14 +40,9 @@ export function ListRow({ label, testID, icon, description, value, destructive, 
             {description}
           </Text>
         )}
+        {isLargeText && valueView}
       </Stack>
-      {typeof value === 'string' ? (
-        <Text colour="muted" style={styles.value}>
-          {value}
-        </Text>
-      ) : (
-        value
-      )}
+      {!isLargeText && valueView}
       {onPress && !destructive && <Icon glyph={ChevronRight} size={18} colour="muted" />}
     </Row>
   );

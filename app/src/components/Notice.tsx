@@ -1,7 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { radius, space, themedStyles } from '@/theme';
 import { Button } from './Button';
+import { useIsLargeText } from './FontScaleLimit';
 import { type Glyph, Icon } from './Icon';
 import { Row, Stack } from './Stack';
 import type { ControlProps } from './Tappable';
@@ -22,6 +25,23 @@ export function Notice({ tone = 'info', icon, title, message, testID, action }: 
   const styles = useStyles();
   const problem = tone === 'problem';
   const colour = problem ? 'warning' : 'muted';
+  const isLargeText = useIsLargeText();
+
+  useEffect(() => {
+    // iOS has no live regions, so VoiceOver would not report an error that appears.
+    if (problem && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [problem, message]);
+
+  const actionButton = action && (
+    <Stack style={isLargeText ? styles.actionBelow : styles.actionBeside}>
+      <Button
+        kind={isLargeText ? 'outline' : 'quiet'}
+        compact
+        testID={`${testID}-action`}
+        {...action}
+      />
+    </Stack>
+  );
   return (
     <Row
       role={problem ? 'alert' : 'status'}
@@ -41,19 +61,17 @@ export function Notice({ tone = 'info', icon, title, message, testID, action }: 
         <Text preset="small" colour={colour}>
           {message}
         </Text>
+        {isLargeText && actionButton}
       </Stack>
-      {action && (
-        <Stack style={styles.action}>
-          <Button kind="quiet" compact testID={`${testID}-action`} {...action} />
-        </Stack>
-      )}
+      {!isLargeText && actionButton}
     </Row>
   );
 }
 
 const useStyles = themedStyles(colours => ({
   notice: { padding: space.md, borderRadius: radius.md },
-  action: { alignSelf: 'center', maxWidth: '40%', margin: -space.md, marginRight: -space.sm },
+  actionBelow: { marginTop: space.sm },
+  actionBeside: { alignSelf: 'center', maxWidth: '40%', margin: -space.md, marginRight: -space.sm },
   info: { backgroundColor: colours.panel },
   problem: { backgroundColor: colours.warningGround },
 }));

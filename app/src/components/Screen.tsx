@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { margin, space, themedStyles } from '@/theme';
+import { FontScaleLimit } from './FontScaleLimit';
 import { AboveKeyboard, KeyboardScroll } from './keyboard';
 import { useLayoutSize } from './useLayoutSize';
 
@@ -25,7 +26,7 @@ export function Screen({ testID, header, footer, layout = 'scroll', inTab, child
 
   return (
     <View testID={testID} style={[styles.screen, safeArea]}>
-      {header}
+      <FontScaleLimit area="pinned">{header}</FontScaleLimit>
       {layout === 'fill' ? (
         <View style={styles.fill}>{children}</View>
       ) : (
@@ -44,7 +45,7 @@ export function Screen({ testID, header, footer, layout = 'scroll', inTab, child
             style={[styles.footer, layout === 'fill' && styles.underPictures]}
             onLayout={onFooterLayout}
           >
-            {footer}
+            <FontScaleLimit area="pinned">{footer}</FontScaleLimit>
           </View>
         </AboveKeyboard>
       ) : null}

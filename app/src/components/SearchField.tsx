@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import { radius, size, space, themedStyles, type, useColours } from '@/theme';
+import { useMaxFontScale } from './FontScaleLimit';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
@@ -20,6 +21,7 @@ interface Props {
 export function SearchField({ label, onClose, ...input }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const maxFontScale = useMaxFontScale();
   return (
     <Row style={styles.box}>
       <Icon glyph={Search} size={18} colour="muted" />
@@ -30,7 +32,7 @@ export function SearchField({ label, onClose, ...input }: Props) {
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontScale}
         placeholderTextColor={useColours().muted}
         style={styles.input}
         {...input}

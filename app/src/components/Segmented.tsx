@@ -51,7 +51,6 @@ const styles = StyleSheet.create({
     minHeight: size.touch,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
     paddingVertical: space.sm,
   },
 });

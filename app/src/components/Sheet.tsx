@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { margin, motion, overPhoto, radius, space, themedStyles } from '@/theme';
+import { FontScaleLimit } from './FontScaleLimit';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -45,20 +46,26 @@ export function Sheet({ title, testID, open, onClose, tall, footer, children }: 
       gap="sm"
       style={{ paddingBottom: insets.bottom + space.lg }}
     >
-      <Row style={styles.header}>
-        <Text role="heading" preset="heading" style={styles.fill}>
-          {title}
-        </Text>
-        <IconButton
-          icon={X}
-          kind="bare"
-          label={t('close')}
-          testID="sheet-close"
-          onPress={onClose}
-        />
-      </Row>
+      <FontScaleLimit area="pinned">
+        <Row style={styles.header}>
+          <Text role="heading" preset="heading" style={styles.fill}>
+            {title}
+          </Text>
+          <IconButton
+            icon={X}
+            kind="bare"
+            label={t('close')}
+            testID="sheet-close"
+            onPress={onClose}
+          />
+        </Row>
+      </FontScaleLimit>
       <View style={tall ? styles.fill : styles.padded}>{children}</View>
-      {footer ? <View style={[styles.padded, styles.footer]}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.padded, styles.footer]}>
+          <FontScaleLimit area="pinned">{footer}</FontScaleLimit>
+        </View>
+      ) : null}
     </Stack>
   );
 

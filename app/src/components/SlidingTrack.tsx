@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { motion, radius, shadow, space, themedStyles } from '@/theme';
+import { FontScaleLimit } from './FontScaleLimit';
 import { useLayoutSize } from './useLayoutSize';
 
 interface Props {
@@ -23,12 +24,14 @@ export function SlidingTrack({ role, label, count, index, children }: Props) {
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: position.get() * width }] }));
 
   return (
-    <View role={role} aria-label={label} style={styles.track} onLayout={onLayout}>
-      <Animated.View style={[styles.slot, { width }, slide]}>
-        <View style={styles.thumb} />
-      </Animated.View>
-      {children}
-    </View>
+    <FontScaleLimit area="singleLine">
+      <View role={role} aria-label={label} style={styles.track} onLayout={onLayout}>
+        <Animated.View style={[styles.slot, { width }, slide]}>
+          <View style={styles.thumb} />
+        </Animated.View>
+        {children}
+      </View>
+    </FontScaleLimit>
   );
 }
 

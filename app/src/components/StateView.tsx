@@ -20,7 +20,11 @@ interface Props {
 export function StateView({ icon, drawing, title, body, testID, children }: Props) {
   const styles = useStyles();
   return (
-    <ScrollView testID={testID} contentContainerStyle={styles.state}>
+    <ScrollView
+      testID={testID}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.state}
+    >
       <Stack gap="sm" align="center">
         {drawing}
         {icon && (

@@ -36,6 +36,7 @@ export function Steps({ steps, current, testID }: Props) {
           <Text
             preset={index === current ? 'action' : 'body'}
             colour={index > current ? 'muted' : 'ink'}
+            style={{ flex: 1 }}
           >
             {step}
           </Text>

@@ -33,7 +33,7 @@ export function TabBar({ label, tabs, index }: Props) {
                 style={styles.tab}
               >
                 <Icon glyph={icon} colour={colour} />
-                <Text preset="tag" colour={colour} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                <Text preset="tag" colour={colour} numberOfLines={1}>
                   {tab.label}
                 </Text>
               </Tappable>

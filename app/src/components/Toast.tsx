@@ -4,6 +4,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { margin, radius, shadow, size, space, themedStyles } from '@/theme';
+import { FontScaleLimit } from './FontScaleLimit';
 import { Row } from './Stack';
 import { type ControlProps, Tappable } from './Tappable';
 import { Text } from './Text';
@@ -45,26 +46,28 @@ export function ToastHost() {
       pointerEvents={action ? 'box-none' : 'none'}
       style={[styles.place, { top: top + size.header + space.sm }]}
     >
-      <Row role="status" gap="lg" testID="toast" style={styles.toast}>
-        <Text preset="label" colour="onInk" style={styles.message}>
-          {message}
-        </Text>
-        {action && (
-          <Tappable
-            label={action.label}
-            testID="toast-action"
-            style={styles.action}
-            onPress={() => {
-              hideToast();
-              action.onPress();
-            }}
-          >
-            <Text preset="strong" colour="onInk">
-              {action.label}
-            </Text>
-          </Tappable>
-        )}
-      </Row>
+      <FontScaleLimit area="pinned">
+        <Row role="status" gap="lg" testID="toast" style={styles.toast}>
+          <Text preset="label" colour="onInk" style={styles.message}>
+            {message}
+          </Text>
+          {action && (
+            <Tappable
+              label={action.label}
+              testID="toast-action"
+              style={styles.action}
+              onPress={() => {
+                hideToast();
+                action.onPress();
+              }}
+            >
+              <Text preset="strong" colour="onInk">
+                {action.label}
+              </Text>
+            </Tappable>
+          )}
+        </Row>
+      </FontScaleLimit>
     </Animated.View>
   );
 }

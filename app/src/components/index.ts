@@ -1,3 +1,4 @@
+export * from './AdaptiveRow';
 export * from './AspectFit';
 export * from './Badge';
 export * from './Button';
@@ -12,6 +13,7 @@ export * from './drawings/Mark';
 export * from './drawings/Stitches';
 export * from './drawings/useDrawingSide';
 export * from './Field';
+export * from './FontScaleLimit';
 export * from './Footnote';
 export * from './FormField';
 export * from './Header';

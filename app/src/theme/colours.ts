@@ -23,7 +23,7 @@ const dark: Colours = {
   page: '#151413',
   raised: '#24221F',
   panel: '#2B2825',
-  track: '#322E2A',
+  track: '#3A3531',
   thumb: '#57504A',
   // A mid-tone, because a black garment would vanish on a dark tile.
   tile: '#8A8279',

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Chip, ChipGroup, Icon, Stack, Text } from '@/components';
+import { Chip, ChipGroup, FontScaleLimit, Icon, Stack, Text } from '@/components';
 import type { Addition } from '@/stores/deviceRecord';
 import { space } from '@/theme';
 import { failureText } from '../shared/FailureNotice';
@@ -21,18 +21,20 @@ export function AddedCard({ garment, onKind }: { garment: Garment; onKind: () =>
         testID="addition-added"
         onPress={() => navigation.navigate('Garment', { id: garment.id })}
       />
-      <Stack align="flex-start" style={styles.caption}>
-        <Text preset="label" numberOfLines={1}>
-          {garment.name}
-        </Text>
-        <Chip
-          role="button"
-          label={t(`subtype.${garment.subtype}`)}
-          leading={<Icon glyph={ChevronDown} size={16} />}
-          testID="addition-kind"
-          onPress={onKind}
-        />
-      </Stack>
+      <FontScaleLimit area="pinned">
+        <Stack align="flex-start" style={styles.caption}>
+          <Text preset="label" numberOfLines={2}>
+            {garment.name}
+          </Text>
+          <Chip
+            role="button"
+            label={t(`subtype.${garment.subtype}`)}
+            leading={<Icon glyph={ChevronDown} size={16} />}
+            testID="addition-kind"
+            onPress={onKind}
+          />
+        </Stack>
+      </FontScaleLimit>
     </>
   );
 }
@@ -43,19 +45,21 @@ export function PendingCard({ addition }: { addition: Addition }) {
   return (
     <>
       <PendingTile addition={addition} />
-      <Stack style={styles.caption}>
-        {addition.status === 'failed' && (
-          <>
-            <Text role="alert" preset="caption" colour="warning" testID="addition-error">
-              {failureText(failure)}
-            </Text>
-            <ChipGroup label={t('add.notAdded')}>
-              {retry && <Chip role="button" testID="addition-retry" {...retry} />}
-              <Chip role="button" testID="addition-remove" {...remove} />
-            </ChipGroup>
-          </>
-        )}
-      </Stack>
+      <FontScaleLimit area="pinned">
+        <Stack style={styles.caption}>
+          {addition.status === 'failed' && (
+            <>
+              <Text role="alert" preset="caption" colour="warning" testID="addition-error">
+                {failureText(failure)}
+              </Text>
+              <ChipGroup label={t('add.notAdded')}>
+                {retry && <Chip role="button" testID="addition-retry" {...retry} />}
+                <Chip role="button" testID="addition-remove" {...remove} />
+              </ChipGroup>
+            </>
+          )}
+        </Stack>
+      </FontScaleLimit>
     </>
   );
 }

@@ -38,7 +38,7 @@ export function QueueIntro({ queue, cost }: { queue: Queue; cost: number }) {
     <Stack gap="xs">
       <Row gap="xs" testID={`batch-${state}`}>
         <Icon glyph={confirmed ? CircleCheck : Circle} size={16} colour={colour} />
-        <Text preset="label" colour={colour}>
+        <Text preset="label" colour={colour} style={{ flex: 1 }}>
           {t(`state.${state}`)}
         </Text>
       </Row>

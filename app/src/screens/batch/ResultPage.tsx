@@ -4,7 +4,7 @@ import SquareSplit from 'lucide-react-native/icons/square-split-horizontal';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconButton, PhotoStage, Row, Stack, Text } from '@/components';
+import { FontScaleLimit, IconButton, PhotoStage, Row, Stack, Text } from '@/components';
 import { usePicture } from '@/queries/pictures';
 import { margin, space } from '@/theme';
 import { describeLook } from '../result/useResultPicture';
@@ -30,24 +30,26 @@ export function ResultPage({ tryOn, ...card }: Props) {
           {!picture.data && <QueryState query={picture} />}
         </PhotoStage>
       </SwipeCard>
-      <Row gap="md" style={styles.caption}>
-        <Stack fill>
-          <Text preset="strong" numberOfLines={1}>
-            {tryOn.pieces[0]?.name}
-          </Text>
-          <Text preset="small" colour="muted">
-            {facts.filter(Boolean).join(' · ')}
-          </Text>
-        </Stack>
-        <IconButton
-          kind="flat"
-          icon={SquareSplit}
-          label={t('morning.open')}
-          testID="morning-open"
-          disabled={!card.current}
-          onPress={() => navigation.navigate('Result', { id: tryOn.id })}
-        />
-      </Row>
+      <FontScaleLimit area="pinned">
+        <Row gap="md" style={styles.caption}>
+          <Stack fill>
+            <Text preset="strong" numberOfLines={1}>
+              {tryOn.pieces[0]?.name}
+            </Text>
+            <Text preset="small" colour="muted">
+              {facts.filter(Boolean).join(' · ')}
+            </Text>
+          </Stack>
+          <IconButton
+            kind="flat"
+            icon={SquareSplit}
+            label={t('morning.open')}
+            testID="morning-open"
+            disabled={!card.current}
+            onPress={() => navigation.navigate('Result', { id: tryOn.id })}
+          />
+        </Row>
+      </FontScaleLimit>
     </Stack>
   );
 }

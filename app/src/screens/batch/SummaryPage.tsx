@@ -3,7 +3,17 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Intro, Panel, Portrait, Section, Tile, TileRows, Tip } from '@/components';
+import {
+  FontScaleLimit,
+  Intro,
+  Panel,
+  Portrait,
+  Section,
+  Text,
+  Tile,
+  TileRows,
+  Tip,
+} from '@/components';
 import { usePicture } from '@/queries/pictures';
 import { Failure } from '@/services/failure';
 import { margin, overPhoto, space } from '@/theme';
@@ -77,21 +87,35 @@ function Thumbnail({ tryOn, decision, onPress }: Card & { onPress: () => void })
   const { t } = useTranslation('batch');
   const [result] = tryOn.results;
   const uri = usePicture(result?.path).data;
+  const decisionLabel = t(`morning.${decision ?? 'undecided'}`);
   return (
-    <Tile
-      uri={undefined}
-      label={describeLook(tryOn)}
-      badge={t(`morning.${decision ?? 'undecided'}`)}
-      testID="morning-thumbnail"
-      onPress={onPress}
-    >
-      {result && <Portrait uri={uri} framing={result} />}
-      {decision === 'discarded' && <View style={styles.faded} />}
-    </Tile>
+    <>
+      <Tile
+        uri={undefined}
+        label={`${describeLook(tryOn)}, ${decisionLabel}`}
+        testID="morning-thumbnail"
+        onPress={onPress}
+      >
+        {result && <Portrait uri={uri} framing={result} />}
+        {decision === 'discarded' && <View style={styles.faded} />}
+      </Tile>
+      <FontScaleLimit area="singleLine">
+        <Text
+          aria-hidden
+          preset="tag"
+          colour={decision === 'kept' ? 'positive' : 'muted'}
+          centred
+          style={styles.decision}
+        >
+          {decisionLabel}
+        </Text>
+      </FontScaleLimit>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   page: { gap: space.lg, paddingHorizontal: margin.text, paddingVertical: space.sm },
+  decision: { paddingVertical: space.xs },
   faded: { position: 'absolute', inset: 0, backgroundColor: overPhoto.scrim },
 });

@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Moon from 'lucide-react-native/icons/moon';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useTranslation } from 'react-i18next';
-import { Icon, Panel, Row, Stack, Text } from '@/components';
+import { AdaptiveRow, Icon, Panel, Row, Stack, Text } from '@/components';
 
 const HOURS = [
   { key: 'submitAt', icon: Lock },
@@ -16,7 +16,7 @@ export function Timetable({ times }: { times: Pick<Batch, (typeof HOURS)[number]
   const { t } = useTranslation('batch');
   return (
     <Panel testID="batch-timetable">
-      <Row align="flex-start">
+      <AdaptiveRow gap="sm" align="flex-start">
         {HOURS.map(({ key, icon }) => (
           <Stack key={key} accessible fill align="center">
             <Row wrap gap="xs" justify="center">
@@ -28,7 +28,7 @@ export function Timetable({ times }: { times: Pick<Batch, (typeof HOURS)[number]
             </Text>
           </Stack>
         ))}
-      </Row>
+      </AdaptiveRow>
     </Panel>
   );
 }

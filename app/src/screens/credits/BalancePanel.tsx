@@ -1,7 +1,7 @@
 import { AD_REWARD, adsLeft, type Profile } from '@hemline/domain';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
-import { Button, Panel, Row, Rule, Stack, Text } from '@/components';
+import { AdaptiveRow, Button, Panel, Row, Rule, Stack, Text } from '@/components';
 import { useOnline } from '@/services/connection';
 import { settings } from '@/services/settings';
 import { useNow } from '../shared/clock';
@@ -15,7 +15,7 @@ export function BalancePanel({ profile, onWatch }: { profile: Profile; onWatch: 
 
   return (
     <Panel>
-      <Row gap="lg">
+      <AdaptiveRow gap="lg">
         <SewnButton size={56} />
         <Stack fill>
           <Text role="heading" preset="title" testID="credits-balance">
@@ -25,7 +25,7 @@ export function BalancePanel({ profile, onWatch }: { profile: Profile; onWatch: 
             {t('worth')}
           </Text>
         </Stack>
-      </Row>
+      </AdaptiveRow>
       {settings.rewardedVideoUrl !== undefined && (
         <>
           <Rule />

@@ -7,7 +7,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Mark, Row, Stack, Text } from '@/components';
+import { Icon, Mark, Row, Stack, Text, useIsLargeText } from '@/components';
 import { radius, space, themedStyles } from '@/theme';
 
 const BENEFITS = [
@@ -23,6 +23,7 @@ const BENEFITS = [
 export function PremiumPitch({ title, body }: { title: string; body: string }) {
   const { t } = useTranslation('credits', { keyPrefix: 'benefit' });
   const styles = useStyles();
+  const benefitWidth = useIsLargeText() ? '100%' : '50%';
   return (
     <>
       <View style={styles.label}>
@@ -38,7 +39,13 @@ export function PremiumPitch({ title, body }: { title: string; body: string }) {
       </View>
       <Row wrap align="flex-start" style={styles.benefits}>
         {BENEFITS.map(({ key, icon }) => (
-          <Row key={key} accessible gap="sm" align="flex-start" style={styles.benefit}>
+          <Row
+            key={key}
+            accessible
+            gap="sm"
+            align="flex-start"
+            style={[styles.benefit, { width: benefitWidth }]}
+          >
             <Icon glyph={icon} size={20} />
             <Stack fill>
               <Text preset="label">{t(`${key}.title`)}</Text>
@@ -63,5 +70,5 @@ const useStyles = themedStyles(colours => ({
     borderRadius: radius.md,
   },
   benefits: { rowGap: space.lg },
-  benefit: { width: '50%', paddingHorizontal: space.xs },
+  benefit: { paddingHorizontal: space.xs },
 }));

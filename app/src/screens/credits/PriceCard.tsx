@@ -1,7 +1,7 @@
 import { GOODS, percentSaved, type StoreProduct, unitPrice } from '@hemline/domain';
 import { t } from 'i18next';
 import { View } from 'react-native';
-import { Row, Stack, Tappable, Text } from '@/components';
+import { AdaptiveRow, Row, Stack, Tappable, Text, useIsLargeText } from '@/components';
 import { radius, space, themedStyles } from '@/theme';
 
 export function describeOffer(product: StoreProduct) {
@@ -35,6 +35,7 @@ interface Props {
 
 export function PriceCard({ product, onOffer, chosen, onPress }: Props) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { title, note, price } = describeOffer(product);
   const percent = percentSaved(product, onOffer);
   const saving = percent > 0 && t('credits:saving', { percent });
@@ -50,20 +51,22 @@ export function PriceCard({ product, onOffer, chosen, onPress }: Props) {
     >
       <Row gap="md">
         <View style={[styles.radio, chosen && styles.radioOn]} />
-        <Stack fill>
-          <Text preset="strong">{title}</Text>
-          <Text preset="small" colour="muted">
-            {note}
-          </Text>
-        </Stack>
-        <Stack align="flex-end">
-          <Text preset="strong">{price}</Text>
-          {saving && (
-            <Text preset="label" colour="positive">
-              {saving}
+        <AdaptiveRow fill gap="md">
+          <Stack fill>
+            <Text preset="strong">{title}</Text>
+            <Text preset="small" colour="muted">
+              {note}
             </Text>
-          )}
-        </Stack>
+          </Stack>
+          <Stack align={isLargeText ? 'flex-start' : 'flex-end'}>
+            <Text preset="strong">{price}</Text>
+            {saving && (
+              <Text preset="label" colour="positive">
+                {saving}
+              </Text>
+            )}
+          </Stack>
+        </AdaptiveRow>
       </Row>
     </Tappable>
   );

@@ -9,11 +9,10 @@ import { describeLook } from '../result/useResultPicture';
 /** Taller than a garment's tile, to keep heads and feet. */
 const ASPECT = 2 / 3;
 
-const BADGES: Partial<Record<TryOn['status'], 'drawing' | 'failed' | 'undecided'>> = {
+const BADGES: Partial<Record<TryOn['status'], 'drawing' | 'failed'>> = {
   queued: 'drawing',
   rendering: 'drawing',
   failed: 'failed',
-  done: 'undecided',
 };
 
 export function LookTile({
@@ -27,10 +26,10 @@ export function LookTile({
   const [result] = tryOn.results;
   const size = result?.size;
   const wide = result && result.width / result.height > ASPECT;
-  const facts =
-    badge === 'undecided'
-      ? [t('until', { date: format(tryOn.expiresAt, 'd MMM') })]
-      : [format(tryOn.createdAt, 'd MMM'), size && t('size', { size })];
+  const isUndecided = tryOn.status === 'done';
+  const facts = isUndecided
+    ? [t('until', { date: format(tryOn.expiresAt, 'd MMM') })]
+    : [format(tryOn.createdAt, 'd MMM'), size && t('size', { size })];
 
   return (
     <>
@@ -46,7 +45,11 @@ export function LookTile({
         {wide && <Portrait uri={picture} recyclingKey={picture} framing={result} />}
         {badge === 'drawing' && <Sweep />}
       </Tile>
-      <TileCaption title={tryOn.pieces.map(({ name }) => name).join(', ')} facts={facts} />
+      <TileCaption
+        title={tryOn.pieces.map(({ name }) => name).join(', ')}
+        warning={isUndecided ? t('undecided') : undefined}
+        facts={facts}
+      />
     </>
   );
 }

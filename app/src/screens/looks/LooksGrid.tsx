@@ -4,7 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Notice, StateView, TileGrid } from '@/components';
+import { Button, FontScaleLimit, Notice, StateView, TileGrid } from '@/components';
 import { useTryOns } from '@/queries/tryOns';
 import { margin, space } from '@/theme';
 import { QueryState } from '../shared/QueryState';
@@ -59,25 +59,27 @@ export function LooksGrid() {
         )}
       />
       {(comparing ?? drawn.length > 1) && (
-        <View style={styles.compare}>
-          {comparing ? (
-            <Notice
-              icon={Columns}
-              message={t(comparing.left ? 'compare.second' : 'compare.first')}
-              testID="looks-comparing"
-              action={{ label: t('common:cancel'), onPress: () => setComparing(undefined) }}
-            />
-          ) : (
-            <Button
-              kind="outline"
-              compact
-              icon={Columns}
-              label={t('compare.action')}
-              testID="looks-compare"
-              onPress={() => setComparing({})}
-            />
-          )}
-        </View>
+        <FontScaleLimit area="pinned">
+          <View style={styles.compare}>
+            {comparing ? (
+              <Notice
+                icon={Columns}
+                message={t(comparing.left ? 'compare.second' : 'compare.first')}
+                testID="looks-comparing"
+                action={{ label: t('common:cancel'), onPress: () => setComparing(undefined) }}
+              />
+            ) : (
+              <Button
+                kind="outline"
+                compact
+                icon={Columns}
+                label={t('compare.action')}
+                testID="looks-compare"
+                onPress={() => setComparing({})}
+              />
+            )}
+          </View>
+        </FontScaleLimit>
       )}
     </>
   );

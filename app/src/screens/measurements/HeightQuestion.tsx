@@ -1,6 +1,6 @@
 import { ASSUMED_HEIGHT_CM } from '@hemline/domain';
 import { useTranslation } from 'react-i18next';
-import { Intro, Row, Stack } from '@/components';
+import { AdaptiveRow, Intro, Stack } from '@/components';
 import { UnitSwitch } from '../shared/UnitSwitch';
 import { useLengths } from '../shared/useLengths';
 import { type DraftControl, MeasureField } from './MeasureField';
@@ -13,12 +13,12 @@ export function HeightQuestion({ control }: { control: DraftControl }) {
   return (
     <>
       <Intro title={t('height.title')} body={t('height.body')} />
-      <Row gap="md">
+      <AdaptiveRow gap="md">
         <Stack fill>
           <MeasureField control={control} name="heightCm" hint={hint} />
         </Stack>
         <UnitSwitch testID="measurements-unit" />
-      </Row>
+      </AdaptiveRow>
       <MeasureFigure tapes={['heightCm']} />
     </>
   );

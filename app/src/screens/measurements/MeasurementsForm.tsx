@@ -2,7 +2,7 @@ import type { MeasurementsEstimate } from '@hemline/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Row, Stack, Text } from '@/components';
+import { AdaptiveRow, Button, Notice, Stack, Text } from '@/components';
 import { radius, space, themedStyles } from '@/theme';
 import { UnitSwitch } from '../shared/UnitSwitch';
 import { useLengths } from '../shared/useLengths';
@@ -29,7 +29,7 @@ export function MeasurementsForm({ control, estimate, onEstimate }: Props) {
 
   return (
     <Stack gap="lg">
-      <Row gap="lg">
+      <AdaptiveRow gap="lg">
         <Text preset="small" colour="muted" testID="measurements-basis" style={styles.lead}>
           {estimated
             ? t(estimate.heightAssumed ? 'form.assumed' : 'form.estimated', {
@@ -38,8 +38,8 @@ export function MeasurementsForm({ control, estimate, onEstimate }: Props) {
             : t('form.typed')}
         </Text>
         <UnitSwitch testID="measurements-unit" />
-      </Row>
-      <Row gap="lg" align="stretch">
+      </AdaptiveRow>
+      <AdaptiveRow gap="lg" align="stretch">
         <Stack style={styles.guide}>
           <MeasureFigure
             tapes={active === 'heightCm' ? [...MEASURES, active] : MEASURES}
@@ -49,7 +49,7 @@ export function MeasurementsForm({ control, estimate, onEstimate }: Props) {
             {t(`how.${active ?? 'none'}`)}
           </Text>
         </Stack>
-        <Stack fill gap="sm">
+        <Stack gap="sm" style={styles.fields}>
           {MEASURES.map(name => (
             <MeasureField
               key={name}
@@ -61,7 +61,7 @@ export function MeasurementsForm({ control, estimate, onEstimate }: Props) {
           ))}
           <MeasureField control={control} name="heightCm" onFocus={() => setActive('heightCm')} />
         </Stack>
-      </Row>
+      </AdaptiveRow>
       {outdated && onEstimate && (
         <Notice testID="measurements-outdated" message={t('form.outdated')} />
       )}
@@ -80,6 +80,7 @@ export function MeasurementsForm({ control, estimate, onEstimate }: Props) {
 
 const useStyles = themedStyles(colours => ({
   lead: { flex: 1 },
-  guide: { width: '42%', borderRadius: radius.lg, backgroundColor: colours.track },
+  guide: { flex: 4, borderRadius: radius.lg, backgroundColor: colours.track },
+  fields: { flex: 5 },
   how: { minHeight: 80, paddingHorizontal: space.md, paddingBottom: space.md },
 }));

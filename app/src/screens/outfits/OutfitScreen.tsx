@@ -7,7 +7,17 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ask, Button, Header, IconButton, Row, Screen, showToast, Stack, Text } from '@/components';
+import {
+  AdaptiveRow,
+  ask,
+  Button,
+  Header,
+  IconButton,
+  Screen,
+  showToast,
+  Stack,
+  Text,
+} from '@/components';
 import type { ScreenProps } from '@/navigation/routes';
 import { useDeleteOutfit, useOutfit } from '@/queries/outfits';
 import { margin } from '@/theme';
@@ -100,7 +110,7 @@ function Details({
             {facts.slice(0, 2).join(' · ')}
           </Text>
         </Stack>
-        <Row gap="sm">
+        <AdaptiveRow gap="sm">
           <Button
             kind="outline"
             compact
@@ -119,7 +129,7 @@ function Details({
             testID="outfit-duplicate"
             onPress={() => navigation.navigate('OutfitBuilder', copy)}
           />
-        </Row>
+        </AdaptiveRow>
         <PieceCards pieces={pieces} />
         <Button
           kind="quiet"

@@ -1,13 +1,13 @@
 import type { Garment } from '@hemline/domain';
 import { StyleSheet, View } from 'react-native';
-import { Row, Stack } from '@/components';
+import { AdaptiveRow, Stack } from '@/components';
 import { Collage } from './Collage';
 import { PieceCard } from './PieceCard';
 
 /** A collage with its pieces listed beside it, as on a magazine's page. */
 export function OutfitSpread({ pieces }: { pieces: Garment[] }) {
   return (
-    <Row gap="sm" align="flex-start">
+    <AdaptiveRow gap="sm" align="flex-start">
       <View style={styles.collage}>
         <Collage pieces={pieces} />
       </View>
@@ -16,8 +16,8 @@ export function OutfitSpread({ pieces }: { pieces: Garment[] }) {
           <PieceCard key={piece.id} garment={piece} />
         ))}
       </Stack>
-    </Row>
+    </AdaptiveRow>
   );
 }
 
-const styles = StyleSheet.create({ collage: { width: '58%' } });
+const styles = StyleSheet.create({ collage: { flex: 1.45 } });

@@ -1,7 +1,7 @@
 import type { Garment } from '@hemline/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Row, Stack, Tappable, Text } from '@/components';
+import { Row, Stack, Tappable, Text, useIsLargeText } from '@/components';
 import { GarmentThumbnail } from '../shared/GarmentTile';
 
 const THUMBNAIL_WIDTH = 36;
@@ -34,10 +34,11 @@ export function PieceCard({ garment }: { garment: Garment }) {
 }
 
 export function PieceCards({ pieces }: { pieces: Garment[] }) {
+  const width = useIsLargeText() ? '100%' : '48%';
   return (
     <Row wrap gap="sm">
       {pieces.map(piece => (
-        <Stack key={piece.id} style={{ width: '48%' }}>
+        <Stack key={piece.id} style={{ width }}>
           <PieceCard garment={piece} />
         </Stack>
       ))}

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Chip, ChipGroup, Icon, Stack, Text } from '@/components';
+import { Chip, ChipGroup, FontScaleLimit, Icon, Stack, Text } from '@/components';
 import { margin, space, TILE_ASPECT } from '@/theme';
 import { GarmentTile } from '../shared/GarmentTile';
 import { idsOf } from './usePieces';
@@ -33,56 +33,58 @@ export function SlotPicker({ wardrobe, pieces, firstSlot, onToggle }: Props) {
     .sort((a, b) => rank(a) - rank(b));
 
   return (
-    <Stack gap="xs">
-      <ChipGroup label={t('builder.slots')} scrolls>
-        {SLOTS.map(each => {
-          const taken = pieces.filter(({ category }) => slotOf(category) === each).length;
-          const [name, places] = [t(`builder.slot.${each}`), SLOT_PLACES[each]];
-          return (
-            <Chip
-              key={each}
-              label={places > 1 ? t('builder.places', { slot: name, taken, places }) : name}
-              leading={
-                taken > 0 && (
-                  <Icon glyph={Check} size={14} colour={each === slot ? 'onInk' : 'ink'} />
-                )
-              }
-              testID={`builder-slot-${each}`}
-              selected={each === slot}
-              onPress={() => setSlot(each)}
+    <FontScaleLimit area="pinned">
+      <Stack gap="xs">
+        <ChipGroup label={t('builder.slots')} scrolls>
+          {SLOTS.map(each => {
+            const taken = pieces.filter(({ category }) => slotOf(category) === each).length;
+            const [name, places] = [t(`builder.slot.${each}`), SLOT_PLACES[each]];
+            return (
+              <Chip
+                key={each}
+                label={places > 1 ? t('builder.places', { slot: name, taken, places }) : name}
+                leading={
+                  taken > 0 && (
+                    <Icon glyph={Check} size={14} colour={each === slot ? 'onInk' : 'ink'} />
+                  )
+                }
+                testID={`builder-slot-${each}`}
+                selected={each === slot}
+                onPress={() => setSlot(each)}
+              />
+            );
+          })}
+        </ChipGroup>
+        <Stack justify="center" style={{ height: width / TILE_ASPECT }}>
+          {offered.length === 0 ? (
+            <Text preset="small" colour="muted" centred testID="builder-none" style={styles.rail}>
+              {t('builder.none')}
+            </Text>
+          ) : (
+            <FlatList
+              key={slot}
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              keyboardShouldPersistTaps="handled"
+              data={offered}
+              extraData={pieces}
+              contentContainerStyle={styles.rail}
+              renderItem={({ item }) => (
+                <View style={{ width }}>
+                  <GarmentTile
+                    garment={item}
+                    badge={item.owned ? undefined : t('wished')}
+                    selected={pieces.includes(item)}
+                    testID="builder-garment"
+                    onPress={() => onToggle(item)}
+                  />
+                </View>
+              )}
             />
-          );
-        })}
-      </ChipGroup>
-      <Stack justify="center" style={{ height: width / TILE_ASPECT }}>
-        {offered.length === 0 ? (
-          <Text preset="small" colour="muted" centred testID="builder-none" style={styles.rail}>
-            {t('builder.none')}
-          </Text>
-        ) : (
-          <FlatList
-            key={slot}
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            data={offered}
-            extraData={pieces}
-            contentContainerStyle={styles.rail}
-            renderItem={({ item }) => (
-              <View style={{ width }}>
-                <GarmentTile
-                  garment={item}
-                  badge={item.owned ? undefined : t('wished')}
-                  selected={pieces.includes(item)}
-                  testID="builder-garment"
-                  onPress={() => onToggle(item)}
-                />
-              </View>
-            )}
-          />
-        )}
+          )}
+        </Stack>
       </Stack>
-    </Stack>
+    </FontScaleLimit>
   );
 }
 

@@ -8,7 +8,7 @@ import Shirt from 'lucide-react-native/icons/shirt';
 import Sun from 'lucide-react-native/icons/sun';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Footnote, Intro, Row, Screen, Stack, Tip } from '@/components';
+import { AdaptiveRow, Button, Footnote, Intro, Screen, Stack, Tip } from '@/components';
 import { failureOf } from '@/services/failure';
 import { pickPicture, requireCamera } from '@/services/pictures/pick';
 import { type PreparedPicture, preparePicture, type RawPicture } from '@/services/pictures/prepare';
@@ -70,11 +70,11 @@ export function PhotoGuide({ header, onPhoto }: Props) {
   return (
     <Screen testID="photo-guide" header={header} footer={actions}>
       <Intro title={t('guide.title')} body={t('guide.body')} />
-      <Row gap="lg" align="stretch" style={{ flexGrow: 1 }}>
-        <Stack style={{ width: '38%' }}>
+      <AdaptiveRow gap="lg" align="stretch" style={{ flexGrow: 1 }}>
+        <Stack style={{ flex: 2 }}>
           <GuideDrawing />
         </Stack>
-        <Stack fill gap="md" justify="space-evenly">
+        <Stack gap="md" justify="space-evenly" style={{ flex: 3 }}>
           {TIPS.map(({ key, icon }) => (
             <Tip
               key={key}
@@ -84,7 +84,7 @@ export function PhotoGuide({ header, onPhoto }: Props) {
             />
           ))}
         </Stack>
-      </Row>
+      </AdaptiveRow>
       <Footnote icon={Lock} text={t('privacy')} />
       {cameraOpen && (
         <GuidedCamera

@@ -2,7 +2,7 @@ import { canMarkWorn, type Day } from '@hemline/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Notice } from '@/components';
+import { Button, FontScaleLimit, Notice } from '@/components';
 import { planDay } from '@/queries/planEntries';
 import { useOnline } from '@/services/connection';
 import { useDeviceRecord } from '@/stores/deviceRecord';
@@ -30,32 +30,34 @@ export function DayAction({
   const mark = (wornItemIds: string[]) =>
     planDay({ date, outfitId: outfit?.id ?? null, wornItemIds });
   return (
-    <View style={styles.place}>
-      {worn && (
-        <Notice
-          icon={CircleCheck}
-          title={t('day.worn')}
-          message={t(waiting ? 'day.waiting' : 'day.counted')}
-          testID="planner-worn"
-          action={{ label: t('day.undo'), onPress: () => mark([]) }}
-        />
-      )}
-      {!worn && outfit && (
-        <Button
-          label={t('day.markWorn')}
-          testID="planner-mark-worn"
-          disabled={pieces.length === 0}
-          onPress={() => mark(idsOf(pieces))}
-        />
-      )}
-      {!worn && !outfit && (
-        <Button
-          label={t(date < today ? 'day.record' : 'day.choose')}
-          testID="planner-choose"
-          onPress={onChoose}
-        />
-      )}
-    </View>
+    <FontScaleLimit area="pinned">
+      <View style={styles.place}>
+        {worn && (
+          <Notice
+            icon={CircleCheck}
+            title={t('day.worn')}
+            message={t(waiting ? 'day.waiting' : 'day.counted')}
+            testID="planner-worn"
+            action={{ label: t('day.undo'), onPress: () => mark([]) }}
+          />
+        )}
+        {!worn && outfit && (
+          <Button
+            label={t('day.markWorn')}
+            testID="planner-mark-worn"
+            disabled={pieces.length === 0}
+            onPress={() => mark(idsOf(pieces))}
+          />
+        )}
+        {!worn && !outfit && (
+          <Button
+            label={t(date < today ? 'day.record' : 'day.choose')}
+            testID="planner-choose"
+            onPress={onChoose}
+          />
+        )}
+      </View>
+    </FontScaleLimit>
   );
 }
 

@@ -18,9 +18,6 @@ interface Props {
   onPress: () => void;
 }
 
-/** Seven share the screen's width. The panel below repeats the chosen one at any text size. */
-const TIGHT = { maxFontSizeMultiplier: 1.2, numberOfLines: 1 };
-
 export function DayCell({ day, today, selected, onPress }: Props) {
   const { t } = useTranslation('planner');
   const styles = useStyles();
@@ -43,11 +40,11 @@ export function DayCell({ day, today, selected, onPress }: Props) {
       onPress={onPress}
     >
       <Stack align="center">
-        <Text {...TIGHT} preset="tag" colour="muted">
+        <Text numberOfLines={1} preset="tag" colour="muted">
           {format(dateOf(date), 'EEE')}
         </Text>
         <View style={[styles.number, date === today && styles.today]}>
-          <Text {...TIGHT} preset="strong" colour={date === today ? 'onInk' : 'ink'}>
+          <Text numberOfLines={1} preset="strong" colour={date === today ? 'onInk' : 'ink'}>
             {format(dateOf(date), 'd')}
           </Text>
         </View>
@@ -55,14 +52,14 @@ export function DayCell({ day, today, selected, onPress }: Props) {
       {weather && (
         <Stack align="center" testID="planner-weather">
           <Icon glyph={SKIES[weather.icon]} />
-          <Text {...TIGHT} preset="label">
+          <Text numberOfLines={1} preset="label">
             {degrees(weather.maxC)}
           </Text>
-          <Text {...TIGHT} preset="caption" colour="muted">
+          <Text numberOfLines={1} preset="caption" colour="muted">
             {degrees(weather.minC)}
           </Text>
           <Text
-            {...TIGHT}
+            numberOfLines={1}
             preset={isRainLikely(weather) ? 'tag' : 'caption'}
             colour={isRainLikely(weather) ? 'warning' : 'muted'}
           >

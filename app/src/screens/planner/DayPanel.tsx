@@ -2,7 +2,7 @@ import type { Alert, Day } from '@hemline/domain';
 import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { Button, Panel, Row, showToast, Stack, Text } from '@/components';
+import { AdaptiveRow, Button, Panel, showToast, Stack, Text } from '@/components';
 import { planDay } from '@/queries/planEntries';
 import { OutfitDrawing } from '../outfits/OutfitDrawing';
 import { OutfitSpread } from '../outfits/OutfitSpread';
@@ -76,7 +76,7 @@ export function DayPanel({
         </Panel>
       )}
       {outfit && !worn && (
-        <Row gap="sm" align="stretch">
+        <AdaptiveRow gap="sm" align="stretch">
           <Button
             {...look}
             label={t('day.open')}
@@ -90,7 +90,7 @@ export function DayPanel({
             testID="planner-remove"
             onPress={() => remove(outfit.id)}
           />
-        </Row>
+        </AdaptiveRow>
       )}
     </Stack>
   );

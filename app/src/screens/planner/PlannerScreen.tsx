@@ -10,7 +10,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button, ListRow, Row, Screen, Stack } from '@/components';
+import { Button, FontScaleLimit, ListRow, Row, Screen, Stack } from '@/components';
 import type { TabProps } from '@/navigation/routes';
 import { useGarments } from '@/queries/garments';
 import { useOutfits } from '@/queries/outfits';
@@ -67,22 +67,24 @@ export function PlannerScreen({ navigation, route }: TabProps<'Planner'>) {
           <ScrollView contentContainerStyle={styles.page}>
             <Stack gap="xs">
               <WeekBar start={start} onMove={by => select(shiftDay(date, by))} />
-              <Row
-                role="radiogroup"
-                aria-label={t('week.label')}
-                align="stretch"
-                style={styles.week}
-              >
-                {days.map(each => (
-                  <DayCell
-                    key={each.date}
-                    day={each}
-                    today={today}
-                    selected={each === day}
-                    onPress={() => select(each.date)}
-                  />
-                ))}
-              </Row>
+              <FontScaleLimit area="singleLine">
+                <Row
+                  role="radiogroup"
+                  aria-label={t('week.label')}
+                  align="stretch"
+                  style={styles.week}
+                >
+                  {days.map(each => (
+                    <DayCell
+                      key={each.date}
+                      day={each}
+                      today={today}
+                      selected={each === day}
+                      onPress={() => select(each.date)}
+                    />
+                  ))}
+                </Row>
+              </FontScaleLimit>
             </Stack>
             <ForecastNotice />
             <DayPanel day={day} today={today} onChoose={choose} />

@@ -6,7 +6,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
-import { Chip, Icon, IconButton, Row, Text } from '@/components';
+import { Chip, FontScaleLimit, Icon, IconButton, Row, Text } from '@/components';
 import { useProfile } from '@/queries/profile';
 
 export const WEEK = 7;
@@ -23,33 +23,35 @@ export function WeekBar({ start, onMove }: { start: Day; onMove: (days: number) 
   };
 
   return (
-    <Row>
-      <Row fill>
-        <Chip
-          role="button"
-          leading={<Icon glyph={MapPin} size={16} />}
-          label={city?.name ?? t('city.choose')}
-          testID="planner-city"
-          onPress={() => navigation.navigate('City')}
+    <FontScaleLimit area="singleLine">
+      <Row>
+        <Row fill>
+          <Chip
+            role="button"
+            leading={<Icon glyph={MapPin} size={16} />}
+            label={city?.name ?? t('city.choose')}
+            testID="planner-city"
+            onPress={() => navigation.navigate('City')}
+          />
+        </Row>
+        <IconButton
+          kind="bare"
+          icon={ChevronLeft}
+          label={t('week.earlier')}
+          testID="planner-earlier"
+          onPress={() => onMove(-WEEK)}
+        />
+        <Text preset="label" aria-live="polite" testID="planner-week">
+          {t('week.range', range)}
+        </Text>
+        <IconButton
+          kind="bare"
+          icon={ChevronRight}
+          label={t('week.later')}
+          testID="planner-later"
+          onPress={() => onMove(WEEK)}
         />
       </Row>
-      <IconButton
-        kind="bare"
-        icon={ChevronLeft}
-        label={t('week.earlier')}
-        testID="planner-earlier"
-        onPress={() => onMove(-WEEK)}
-      />
-      <Text preset="label" aria-live="polite" maxFontSizeMultiplier={1.2} testID="planner-week">
-        {t('week.range', range)}
-      </Text>
-      <IconButton
-        kind="bare"
-        icon={ChevronRight}
-        label={t('week.later')}
-        testID="planner-later"
-        onPress={() => onMove(WEEK)}
-      />
-    </Row>
+    </FontScaleLimit>
   );
 }

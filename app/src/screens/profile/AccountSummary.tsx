@@ -2,7 +2,7 @@ import { planAt, type Profile } from '@hemline/domain';
 import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Panel, Row, Stack, Text } from '@/components';
+import { AdaptiveRow, Button, Notice, Panel, Stack, Text } from '@/components';
 import { useIsGuest, useSession } from '@/queries/session';
 import { radius, themedStyles } from '@/theme';
 import { useNow } from '../shared/clock';
@@ -29,7 +29,7 @@ export function AccountSummary({ profile }: { profile: Profile }) {
         </Text>
       </Stack>
       <Panel>
-        <Row>
+        <AdaptiveRow gap="sm">
           <Stat label={t('credits')} value={String(profile.credits)} testID="profile-credits" />
           <Stat
             label={
@@ -40,8 +40,8 @@ export function AccountSummary({ profile }: { profile: Profile }) {
             value={t(`plan.${plan}`)}
             testID="profile-plan"
           />
-        </Row>
-        <Row gap="sm">
+        </AdaptiveRow>
+        <AdaptiveRow gap="sm">
           {!premium && (
             <Button
               fill
@@ -60,7 +60,7 @@ export function AccountSummary({ profile }: { profile: Profile }) {
             testID="profile-premium"
             onPress={() => navigation.navigate('Credits', { show: 'premium' })}
           />
-        </Row>
+        </AdaptiveRow>
       </Panel>
       {guest && (
         <Notice
@@ -79,7 +79,7 @@ function Stat({ label, value, testID }: { label: string; value: string; testID: 
       <Text preset="heading" testID={testID}>
         {value}
       </Text>
-      <Text preset="small" colour="muted">
+      <Text preset="small" colour="muted" centred>
         {label}
       </Text>
     </Stack>

@@ -6,12 +6,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
+  AdaptiveRow,
   Button,
   FormField,
   Header,
   Intro,
   Panel,
-  Row,
   Screen,
   Section,
   showToast,
@@ -78,14 +78,20 @@ export function ReportScreen({ navigation }: ScreenProps<'Report'>) {
       <Section title={t('attached')}>
         <Panel testID="report-device">
           {DETAILS.map(detail => (
-            <Row key={detail} accessible gap="lg" align="flex-start">
+            <AdaptiveRow
+              key={detail}
+              accessible
+              gap="sm"
+              align="flex-start"
+              justify="space-between"
+            >
               <Text preset="small" colour="muted">
                 {t(`device.${detail}`)}
               </Text>
-              <Text preset="label" style={{ flex: 1, textAlign: 'right' }}>
+              <Text preset="label" style={{ flexShrink: 1 }}>
                 {device[detail]}
               </Text>
-            </Row>
+            </AdaptiveRow>
           ))}
         </Panel>
       </Section>

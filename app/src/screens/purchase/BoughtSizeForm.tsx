@@ -1,7 +1,7 @@
 import { advisedSize, type Garment, orderedSizes, SIZE_NAME_CHARACTERS } from '@hemline/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, Field, Row, Section } from '@/components';
+import { AdaptiveRow, Button, Chip, Field, Section } from '@/components';
 import { useMarkBought } from '@/queries/purchases';
 import { useSizeAdvice } from '@/queries/sizeAdvice';
 import { FailureNotice } from '../shared/FailureNotice';
@@ -56,7 +56,7 @@ export function BoughtSizeForm({ garment, onClose }: { garment: Garment; onClose
         />
       )}
       <FailureNotice error={marking.error} testID="purchase-error" />
-      <Row gap="sm">
+      <AdaptiveRow gap="sm">
         <Button
           kind="quiet"
           compact
@@ -74,7 +74,7 @@ export function BoughtSizeForm({ garment, onClose }: { garment: Garment; onClose
           busy={marking.isPending}
           onPress={confirm}
         />
-      </Row>
+      </AdaptiveRow>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { DetectedPiece } from '@hemline/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GridIntro, Row, Stack, Text } from '@/components';
+import { FontScaleLimit, GridIntro, Row, Stack, Text } from '@/components';
 import { useGarments } from '@/queries/garments';
 import { space } from '@/theme';
 import { type Choosing, PieceFace, PieceTile } from './PieceTile';
@@ -27,14 +27,16 @@ export function Duplicates({ detected, ...choosing }: Choosing & { detected: Det
             <View style={styles.third} testID="scan-match">
               <PieceFace path={path} />
             </View>
-            <Stack fill style={styles.words}>
-              <Text preset="label" numberOfLines={3}>
-                {(owned ?? scanned)?.name}
-              </Text>
-              <Text preset="caption" colour="muted">
-                {t(owned ? 'review.inWardrobe' : 'review.inScan')}
-              </Text>
-            </Stack>
+            <FontScaleLimit area="singleLine">
+              <Stack fill style={styles.words}>
+                <Text preset="label" numberOfLines={3}>
+                  {(owned ?? scanned)?.name}
+                </Text>
+                <Text preset="caption" colour="muted">
+                  {t(owned ? 'review.inWardrobe' : 'review.inScan')}
+                </Text>
+              </Stack>
+            </FontScaleLimit>
           </>
         )}
       </Row>

@@ -1,9 +1,9 @@
 import type { DetectedPiece } from '@hemline/domain';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Tile, TileFace } from '@/components';
 import { usePicture } from '@/queries/pictures';
-import { radius, themedStyles } from '@/theme';
+import { overPhoto, radius, shadow } from '@/theme';
 
 export function PieceFace({ path }: { path: string }) {
   return <TileFace uri={usePicture(path).data} />;
@@ -23,7 +23,6 @@ export function PieceTile({
   onToggle,
 }: Choosing & { piece: DetectedPiece }) {
   const { t } = useTranslation(['scan', 'wardrobe']);
-  const styles = useStyles();
   const selected = chosenIds.includes(piece.id);
   const note = piece.needsFrontPhoto ? t('wardrobe:badge.needsPhoto') : undefined;
   return (
@@ -41,16 +40,17 @@ export function PieceTile({
   );
 }
 
-const useStyles = themedStyles(colours => ({
+const styles = StyleSheet.create({
   box: {
     position: 'absolute',
     top: 6,
     right: 6,
     width: 24,
     height: 24,
-    borderWidth: 1.5,
-    borderColor: colours.border,
+    borderWidth: 2,
+    borderColor: overPhoto.ink,
     borderRadius: radius.round,
-    backgroundColor: colours.raised,
+    backgroundColor: overPhoto.tint,
+    boxShadow: shadow.onPhoto,
   },
-}));
+});

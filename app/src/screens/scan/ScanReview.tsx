@@ -9,7 +9,16 @@ import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, GridIntro, Intro, Notice, Screen, Text, TileGrid } from '@/components';
+import {
+  Button,
+  FontScaleLimit,
+  GridIntro,
+  Intro,
+  Notice,
+  Screen,
+  Text,
+  TileGrid,
+} from '@/components';
 import { space } from '@/theme';
 import { useNow } from '../shared/clock';
 import { FailureNotice } from '../shared/FailureNotice';
@@ -80,15 +89,17 @@ export function ScanReview({ header, job, profile, busy, error, onConfirm }: Pro
         renderTile={piece => (
           <>
             <PieceTile piece={piece} {...choosing} />
-            <Text
-              aria-hidden
-              preset="caption"
-              colour="muted"
-              numberOfLines={1}
-              style={{ padding: space.xs }}
-            >
-              {piece.name}
-            </Text>
+            <FontScaleLimit area="pinned">
+              <Text
+                aria-hidden
+                preset="caption"
+                colour="muted"
+                numberOfLines={2}
+                style={{ padding: space.xs }}
+              >
+                {piece.name}
+              </Text>
+            </FontScaleLimit>
           </>
         )}
       />

@@ -152,3 +152,12 @@ describe('a scan video', () => {
     expect(server.uploads).toEqual([]);
   });
 });
+
+test('quotes, markup, emoji, other scripts and translation syntax in a name stay text', async () => {
+  const name = `"Zoë's" <b>top</b> 👗 真丝 حرير {{name}} $t(back) $&`;
+  const { id } = server.put(garments, aGarment({ name }));
+  await openApp({ at: ['Garment', { id }] });
+  await press('garment-delete');
+
+  expect(screen.getByTestId('dialog')).toHaveTextContent(name, { exact: false });
+});

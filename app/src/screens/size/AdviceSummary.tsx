@@ -2,7 +2,7 @@ import { advisedSize } from '@hemline/domain';
 import { useNavigation } from '@react-navigation/native';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useTranslation } from 'react-i18next';
-import { Button, Icon, Row, Stack, Text } from '@/components';
+import { AdaptiveRow, Button, Icon, Stack, Text } from '@/components';
 import { type AdvisedPiece, useSizeAdvice } from '@/queries/sizeAdvice';
 import { radius, size, space, themedStyles } from '@/theme';
 import { useAdviceText } from './useAdviceText';
@@ -24,7 +24,7 @@ export function AdviceSummary({ piece }: { piece: AdvisedPiece }) {
   };
   return (
     <>
-      <Row gap="md" align="flex-start">
+      <AdaptiveRow gap="md" align="flex-start">
         <SizeLabel name={advice.kind === 'recommended' ? advice.size : null} />
         <Stack fill>
           <Text preset="strong">{text.title}</Text>
@@ -34,19 +34,17 @@ export function AdviceSummary({ piece }: { piece: AdvisedPiece }) {
             </Text>
           ))}
         </Stack>
-      </Row>
+      </AdaptiveRow>
       {advice.kind === 'noMeasurements' && (
         <Button {...toMeasurements} kind="outline" label={t('advice.addMeasurements')} />
       )}
       {isEstimated && advisedSize(advice) !== null && (
-        <Row style={styles.estimate}>
-          <Stack fill>
-            <Text preset="caption" colour="muted">
-              {t('advice.estimated')}
-            </Text>
-          </Stack>
+        <AdaptiveRow style={styles.estimate}>
+          <Text preset="caption" colour="muted" style={styles.estimateText}>
+            {t('advice.estimated')}
+          </Text>
           <Button {...toMeasurements} kind="quiet" label={t('advice.checkMeasurements')} />
-        </Row>
+        </AdaptiveRow>
       )}
     </>
   );
@@ -87,10 +85,10 @@ const useStyles = themedStyles(colours => ({
     backgroundColor: colours.raised,
   },
   estimate: {
-    paddingLeft: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.md,
     backgroundColor: colours.raised,
   },
+  estimateText: { flex: 1, paddingLeft: space.md },
   advised: { borderColor: colours.positive },
 }));

@@ -4,7 +4,7 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Field, Row } from '@/components';
+import { AdaptiveRow, Button, Field } from '@/components';
 import { readChartPicture, readChartText } from '@/queries/shop';
 import { readClipboard } from '@/services/clipboard';
 import { requireOnline } from '@/services/connection';
@@ -60,10 +60,10 @@ export function ChartImport({ onRead }: { onRead: (reading: ChartReading) => voi
 
   return (
     <>
-      <Row gap="sm" align="stretch">
+      <AdaptiveRow gap="sm" align="stretch">
         <Button {...buttonFor('clipboard')} fill icon={ClipboardPaste} />
         <Button {...buttonFor('picture')} fill icon={ScanText} />
-      </Row>
+      </AdaptiveRow>
       <FailureNotice error={reading.error} testID="chart-import-error" />
       {text !== null && (
         <>

@@ -7,7 +7,7 @@ import {
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Field, FieldError, IconButton, Row, Stack, Text } from '@/components';
+import { Field, FieldError, FontScaleLimit, IconButton, Row, Stack, Text } from '@/components';
 import { size, space } from '@/theme';
 import { LengthField } from '../shared/LengthField';
 import { useLengths } from '../shared/useLengths';
@@ -21,19 +21,21 @@ interface Props {
 
 export function ChartTable({ rows, onChange, showProblems }: Props) {
   return (
-    <Stack gap="xs">
-      <Headings />
-      {rows.map((row, index) => (
-        <ChartRow
-          key={index}
-          number={index + 1}
-          row={row}
-          problems={showProblems ? rowProblems(row, rows) : {}}
-          onChange={changed => onChange(rows.map(other => (other === row ? changed : other)))}
-          onRemove={() => onChange(rows.filter(other => other !== row))}
-        />
-      ))}
-    </Stack>
+    <FontScaleLimit area="singleLine">
+      <Stack gap="xs">
+        <Headings />
+        {rows.map((row, index) => (
+          <ChartRow
+            key={index}
+            number={index + 1}
+            row={row}
+            problems={showProblems ? rowProblems(row, rows) : {}}
+            onChange={changed => onChange(rows.map(other => (other === row ? changed : other)))}
+            onRemove={() => onChange(rows.filter(other => other !== row))}
+          />
+        ))}
+      </Stack>
+    </FontScaleLimit>
   );
 }
 

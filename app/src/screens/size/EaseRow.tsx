@@ -1,6 +1,6 @@
 import { fitForEase, type Girths, girthsOf } from '@hemline/domain';
 import { useTranslation } from 'react-i18next';
-import { Row, Stack, Text } from '@/components';
+import { AdaptiveRow, Stack, Text } from '@/components';
 import { useLengths } from '../shared/useLengths';
 
 const AMPLE_CM = 10;
@@ -19,7 +19,7 @@ export function EaseRow({ ease, drawn }: Props) {
   if (girths.length === 0) return null;
 
   return (
-    <Row gap="sm" align="flex-start">
+    <AdaptiveRow gap="sm" align="flex-start">
       {girths.map(({ girth, cm }) => {
         const tight = cm < 0;
         const feel = t(`ease.${tight ? 'tight' : fitForEase(cm)}`);
@@ -35,6 +35,6 @@ export function EaseRow({ ease, drawn }: Props) {
           </Stack>
         );
       })}
-    </Row>
+    </AdaptiveRow>
   );
 }

@@ -11,7 +11,7 @@ export function FitIndicator({ fit }: { fit: Fit }) {
   const { t } = useTranslation('size');
   const styles = useStyles();
   return (
-    <Row gap="md" justify="space-between" testID="fit-indicator">
+    <Row wrap gap="xs" justify="space-between" testID="fit-indicator">
       <Text preset="strong">{t(`fit.${fit}`)}</Text>
       <Row aria-hidden gap="xs">
         {SCALE.map(step => (

@@ -6,7 +6,7 @@ import Check from 'lucide-react-native/icons/check';
 import Shirt from 'lucide-react-native/icons/shirt';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Row, showToast } from '@/components';
+import { AdaptiveRow, Button, showToast } from '@/components';
 import { useOutfit, useSaveOutfit } from '@/queries/outfits';
 import { idsOf } from '../outfits/usePieces';
 import { DaySheet } from '../planner/DaySheet';
@@ -37,7 +37,7 @@ export function AnswerActions({ id, name, pieces, date }: Props) {
   const look = { kind: 'outline', compact: true, fill: true } as const;
 
   return (
-    <Row gap="sm" align="stretch">
+    <AdaptiveRow gap="sm" align="stretch">
       {saved ? (
         <Button
           {...look}
@@ -76,6 +76,6 @@ export function AnswerActions({ id, name, pieces, date }: Props) {
         onClose={() => setPlanning(false)}
         onChoose={day => save(() => planOutfit(id, day))}
       />
-    </Row>
+    </AdaptiveRow>
   );
 }

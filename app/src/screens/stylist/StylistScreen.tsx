@@ -1,7 +1,7 @@
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { ask, IconButton, Intro, KeyboardRoom, Screen, Stack } from '@/components';
+import { ask, FontScaleLimit, IconButton, Intro, KeyboardRoom, Screen, Stack } from '@/components';
 import { useChat, useClearChat, useUnansweredQuestion } from '@/queries/stylist';
 import { useOnline } from '@/services/connection';
 import { margin, space } from '@/theme';
@@ -66,10 +66,12 @@ export function StylistScreen() {
         {online && replies.length > 0 && (
           <Suggestions scrolls texts={replies} disabled={disabled} onPick={say} />
         )}
-        <Stack gap="sm" style={styles.composer}>
-          {query.data && <ConnectionNotice message={t('needsConnection')} />}
-          <Composer disabled={disabled} onSend={say} />
-        </Stack>
+        <FontScaleLimit area="pinned">
+          <Stack gap="sm" style={styles.composer}>
+            {query.data && <ConnectionNotice message={t('needsConnection')} />}
+            <Composer disabled={disabled} onSend={say} />
+          </Stack>
+        </FontScaleLimit>
       </KeyboardRoom>
     </Screen>
   );

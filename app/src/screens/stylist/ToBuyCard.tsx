@@ -1,13 +1,13 @@
 import type { MissingSuggestion } from '@hemline/domain';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useTranslation } from 'react-i18next';
-import { Badge, Icon, Row, Stack, Text } from '@/components';
+import { AdaptiveRow, Badge, Icon, Stack, Text } from '@/components';
 import { radius, space, themedStyles } from '@/theme';
 
 export function ToBuyCard({ description, newOutfits }: MissingSuggestion) {
   const { t } = useTranslation('stylist');
   return (
-    <Row gap="md" accessible testID="stylist-to-buy" style={useStyles().card}>
+    <AdaptiveRow gap="md" accessible testID="stylist-to-buy" style={useStyles().card}>
       <Icon glyph={ShoppingBag} colour="muted" />
       <Stack fill>
         <Text preset="label">{description}</Text>
@@ -16,7 +16,7 @@ export function ToBuyCard({ description, newOutfits }: MissingSuggestion) {
         </Text>
       </Stack>
       <Badge text={t('toBuy')} />
-    </Row>
+    </AdaptiveRow>
   );
 }
 

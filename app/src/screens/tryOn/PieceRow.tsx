@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Scissors from 'lucide-react-native/icons/scissors';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Row, Stack, Text } from '@/components';
+import { AdaptiveRow, IconButton, Row, Stack, Text } from '@/components';
 import { useSizeAdvice } from '@/queries/sizeAdvice';
 import { type ColourRole, space, themedStyles } from '@/theme';
 import { GarmentThumbnail } from '../shared/GarmentTile';
@@ -23,7 +23,7 @@ export function PieceRow({ garment, leads, onEdit, onAdjust, onRemove }: Props) 
   const styles = useStyles();
   const { name } = garment;
   return (
-    <Row gap="md" testID="try-on-piece" style={styles.row}>
+    <AdaptiveRow gap="md" testID="try-on-piece" style={styles.row}>
       {onRemove && <GarmentThumbnail garment={garment} width={44} />}
       <Stack fill>
         <Text preset="action" numberOfLines={2}>
@@ -62,7 +62,7 @@ export function PieceRow({ garment, leads, onEdit, onAdjust, onRemove }: Props) 
           />
         )}
       </Row>
-    </Row>
+    </AdaptiveRow>
   );
 }
 

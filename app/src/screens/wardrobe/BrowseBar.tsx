@@ -3,7 +3,15 @@ import Search from 'lucide-react-native/icons/search';
 import Sliders from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconButton, Row, SearchField, Segmented, Stack, useAndroidBack } from '@/components';
+import {
+  FontScaleLimit,
+  IconButton,
+  Row,
+  SearchField,
+  Segmented,
+  Stack,
+  useAndroidBack,
+} from '@/components';
 import { margin, space } from '@/theme';
 import { type Browsing, filterCount, SEGMENTS } from './browse';
 
@@ -19,44 +27,46 @@ export function BrowseBar({ browsing, onChange, onFilter }: Props) {
   const closeSearch = () => onChange({ search: null });
   useAndroidBack(useIsFocused() && browsing.search !== null, closeSearch);
   return (
-    <Row gap="xs" style={styles.bar}>
-      <Stack fill style={styles.main}>
-        {browsing.search === null ? (
-          <Segmented
-            label={t('title')}
-            testID="wardrobe-segment"
-            options={SEGMENTS.map(value => ({ value, label: t(`segment.${value}`) }))}
-            value={browsing.segment}
-            onChange={segment => onChange({ segment })}
-          />
-        ) : (
-          <SearchField
+    <FontScaleLimit area="singleLine">
+      <Row gap="xs" style={styles.bar}>
+        <Stack fill style={styles.main}>
+          {browsing.search === null ? (
+            <Segmented
+              label={t('title')}
+              testID="wardrobe-segment"
+              options={SEGMENTS.map(value => ({ value, label: t(`segment.${value}`) }))}
+              value={browsing.segment}
+              onChange={segment => onChange({ segment })}
+            />
+          ) : (
+            <SearchField
+              label={t('search.label')}
+              placeholder={t(`search.${browsing.segment}`)}
+              testID="wardrobe-search"
+              value={browsing.search}
+              onChangeText={search => onChange({ search })}
+              onClose={closeSearch}
+            />
+          )}
+        </Stack>
+        {browsing.search === null && (
+          <IconButton
+            icon={Search}
+            kind="bare"
             label={t('search.label')}
-            placeholder={t(`search.${browsing.segment}`)}
-            testID="wardrobe-search"
-            value={browsing.search}
-            onChangeText={search => onChange({ search })}
-            onClose={closeSearch}
+            testID="wardrobe-search-open"
+            onPress={() => onChange({ search: '' })}
           />
         )}
-      </Stack>
-      {browsing.search === null && (
         <IconButton
-          icon={Search}
-          kind="bare"
-          label={t('search.label')}
-          testID="wardrobe-search-open"
-          onPress={() => onChange({ search: '' })}
+          icon={Sliders}
+          kind={filters > 0 ? 'filled' : 'bare'}
+          label={filters > 0 ? t('filters.active', { count: filters }) : t('filters.title')}
+          testID="wardrobe-filters"
+          onPress={onFilter}
         />
-      )}
-      <IconButton
-        icon={Sliders}
-        kind={filters > 0 ? 'filled' : 'bare'}
-        label={filters > 0 ? t('filters.active', { count: filters }) : t('filters.title')}
-        testID="wardrobe-filters"
-        onPress={onFilter}
-      />
-    </Row>
+      </Row>
+    </FontScaleLimit>
   );
 }
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import { useTranslation } from 'react-i18next';
 import Svg from 'react-native-svg';
-import { Button, HungPiece, Row, StateView, Stitches, useDrawingSide } from '@/components';
+import { AdaptiveRow, Button, HungPiece, StateView, Stitches, useDrawingSide } from '@/components';
 import { OTHER_WAYS } from './AddGarmentSheet';
 
 export function EmptyWardrobe({ onPhoto }: { onPhoto: () => void }) {
@@ -28,7 +28,7 @@ export function EmptyWardrobe({ onPhoto }: { onPhoto: () => void }) {
         testID="wardrobe-empty-photo"
         onPress={onPhoto}
       />
-      <Row gap="sm" align="stretch">
+      <AdaptiveRow gap="sm" align="stretch">
         {OTHER_WAYS.map(({ way, icon, route }) => (
           <Button
             key={way}
@@ -40,7 +40,7 @@ export function EmptyWardrobe({ onPhoto }: { onPhoto: () => void }) {
             onPress={() => navigation.navigate(route)}
           />
         ))}
-      </Row>
+      </AdaptiveRow>
     </StateView>
   );
 }

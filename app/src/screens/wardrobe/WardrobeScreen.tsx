@@ -1,9 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Screen, Stack } from '@/components';
+import { ScrollView, StyleSheet } from 'react-native';
+import { FontScaleLimit, IconButton, Screen } from '@/components';
 import { useGarments } from '@/queries/garments';
-import { margin } from '@/theme';
+import { margin, space } from '@/theme';
 import { AddingNotice } from '../adding/AddingNotice';
 import { useAddPhotos } from '../adding/useAddPhotos';
 import { BatchButton } from '../batch/BatchButton';
@@ -51,13 +52,20 @@ export function WardrobeScreen() {
       inTab
       header={<TabHeader title={t('title')} trailing={actions} />}
     >
-      <Stack gap="xs" style={{ paddingHorizontal: margin.pictures }}>
-        <FailureNotice error={picking.error} testID="wardrobe-pick-error" />
-        <AddingNotice />
-        <ScanNotice />
-        <BatchNotice />
-        <AwaitingVerdict />
-      </Stack>
+      <FontScaleLimit area="pinned">
+        <ScrollView
+          alwaysBounceVertical={false}
+          scrollsToTop={false}
+          style={styles.noticeList}
+          contentContainerStyle={styles.notices}
+        >
+          <FailureNotice error={picking.error} testID="wardrobe-pick-error" />
+          <AddingNotice />
+          <ScanNotice />
+          <BatchNotice />
+          <AwaitingVerdict />
+        </ScrollView>
+      </FontScaleLimit>
       {query.data ? (
         <WardrobeBrowser
           garments={query.data}
@@ -79,3 +87,9 @@ export function WardrobeScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Several notices at once would otherwise push the garments off a small screen.
+  noticeList: { flexGrow: 0, flexShrink: 0, maxHeight: '33%' },
+  notices: { gap: space.xs, paddingHorizontal: margin.pictures },
+});

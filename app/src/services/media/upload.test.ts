@@ -1,4 +1,4 @@
-import { MAX_PICTURE_BYTES, UPLOAD_PART_BYTES } from '@hemline/domain';
+import { MAX_PICTURE_BYTES, MAX_VIDEO_BYTES, UPLOAD_PART_BYTES } from '@hemline/domain';
 import { requestMedia } from './request';
 import { upload } from './upload';
 
@@ -26,4 +26,17 @@ test('an oversized file is refused before a byte is sent', async () => {
   const bytes = new Uint8Array(MAX_PICTURE_BYTES + 1);
   await expect(upload('garmentPhoto', { bytes })).rejects.toThrow('picture_too_large');
   expect(requestMedia).not.toHaveBeenCalled();
+});
+
+const createVideo = length => ({ bytes: { length, slice: () => new Uint8Array() } });
+
+test('a video at the size limit is sent', async () => {
+  await upload('scanVideo', createVideo(MAX_VIDEO_BYTES));
+  expect(requestMedia).toHaveBeenCalledTimes(MAX_VIDEO_BYTES / UPLOAD_PART_BYTES);
+});
+
+test('a video one byte above the size limit is refused', async () => {
+  await expect(upload('scanVideo', createVideo(MAX_VIDEO_BYTES + 1))).rejects.toThrow(
+    'video_too_large',
+  );
 });

@@ -76,7 +76,7 @@ export const wardrobe = {
     added_zero: 'Nothing added',
     added_one: 'One piece added',
     added_other: '{{count}} pieces added',
-    withFailed: '{{progress}}, {{failed}} failed',
+    withFailed: '{{progress}}, {{failed}}\u00a0failed',
     hint: 'Each is saved as it arrives. Change any that we got wrong.',
     review: 'Review',
     remove: 'Remove',

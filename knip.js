@@ -6,7 +6,7 @@ export default {
     '.': {
       entry: ['settings/index.{js,d.ts}'],
       // Run by name from dev/checks/stages.ts.
-      ignoreDependencies: ['dependency-cruiser', 'oxlint', 'oxlint-tsgolint', 'pyright'],
+      ignoreDependencies: ['dependency-cruiser', 'pyright'],
     },
     domain: { entry: ['**/*.test.ts'], includeEntryExports: true },
     engine: {

@@ -12,7 +12,7 @@ export interface Stage {
 export const STAGES: Record<string, Stage> = {
   format: { command: 'prettier --check --cache --log-level warn .' },
   types: { command: 'tsc --build' },
-  lint: { command: 'oxlint' },
+  lint: { command: 'eslint --max-warnings 0' },
   imports: { command: 'depcruise app dev domain engine functions settings test' },
   unused: { command: 'knip --no-progress' },
   ruff: { command: 'tsx dev/checks/ruff.ts' },

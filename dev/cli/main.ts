@@ -10,9 +10,7 @@ async function run(words: string[]): Promise<boolean> {
     await batch(words.slice(1));
     return true;
   } catch (error) {
-    return report(() => {
-      throw error;
-    });
+    return report(() => Promise.reject(error as Error));
   }
 }
 

@@ -67,9 +67,9 @@ export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
 export const navigator = createNavigationContainerRef<Routes>();
 
 declare global {
-  // oxlint-disable-next-line typescript/no-namespace -- How `useNavigation` learns the routes.
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- How `useNavigation` learns the routes.
   namespace ReactNavigation {
-    // oxlint-disable-next-line typescript/no-empty-object-type
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends Routes {}
   }
 }

@@ -84,13 +84,13 @@ export async function analyseGarment(
   return conclude(await readLoose(photo, placed, subject, options), [], options);
 }
 
-/** The same for an upright garment already found in a picture. The mask may be rough, and any size. */
+/** The same for an upright garment with a known rough `mask`, which is refined at its own size. */
 export async function analyseMasked(
   picture: Picture,
   mask: Mask,
   options: AnalysisOptions = {},
 ): Promise<GarmentAnalysis> {
-  const small = await onWhite(picture, OUTLINE_SIDE);
+  const small = await onWhite(picture, Math.min(OUTLINE_SIDE, Math.max(mask.width, mask.height)));
   const subject = await subjectWithin(
     small,
     await refineMask(small, await resizeMask(mask, small)),

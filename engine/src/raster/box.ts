@@ -6,13 +6,16 @@ import type { Box, Field, Mask, Picture, Size } from './raster';
 export function boundsOf({ width, height, data }: Mask): Box | null {
   let [left, right, top, bottom] = [width, -1, height, -1];
   for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      if (data[y * width + x] < INSIDE) continue;
-      if (x < left) left = x;
-      if (x > right) right = x;
-      if (y < top) top = y;
-      bottom = y;
-    }
+    const rowOffset = y * width;
+    let first = 0;
+    while (first < width && data[rowOffset + first] < INSIDE) first++;
+    if (first === width) continue;
+    let last = width - 1;
+    while (data[rowOffset + last] < INSIDE) last--;
+    left = Math.min(left, first);
+    right = Math.max(right, last);
+    top = Math.min(top, y);
+    bottom = y;
   }
   return right < 0 ? null : { left, top, width: right - left + 1, height: bottom - top + 1 };
 }

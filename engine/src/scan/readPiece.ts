@@ -4,6 +4,7 @@ import { cropped, cutOut } from '../garment/cutout/placed';
 import { refineMask } from '../garment/cutout/refine';
 import { salientMask } from '../garment/cutout/saliency';
 import { areaOf, blankMask, INSIDE, maskWhere, resizeMask, toPicture, toSharp } from '../raster';
+import type { Picture } from '../raster';
 import { closeUpOf, type CloseUp } from './closeUp';
 import type { Track } from './follow';
 import { HUNG_CATEGORIES } from './vocabulary';
@@ -22,22 +23,28 @@ function weighed(track: Track, valueOf: (sighting: Track[number]) => number): nu
   return sum(track, seen => seen.area * valueOf(seen)) / sum(track, ({ area }) => area);
 }
 
-/** U²-Net outlines a whole garment more finely, so long as it has picked the same one. */
-async function readFront({ picture, mask, neighbours }: CloseUp): Promise<GarmentAnalysis> {
-  const salient = await salientMask(picture);
-  neighbours.data.forEach((cover, pixel) => (salient.data[pixel] *= 1 - cover / 255));
-  const both = areaOf(
+const downscalePicture = (picture: Picture) =>
+  toPicture(toSharp(picture).resize(OUTLINE_SIDE, OUTLINE_SIDE, { fit: 'inside' }));
+
+/** U²-Net's mask is finer than the rail network's, and is used if both cover the same garment. */
+async function readFront(closeUp: CloseUp): Promise<GarmentAnalysis> {
+  const small = await downscalePicture(closeUp.picture);
+  const [salient, mask, neighbours] = await Promise.all([
+    salientMask(small),
+    resizeMask(closeUp.mask, small),
+    resizeMask(closeUp.neighbours, small),
+  ]);
+  neighbours.data.forEach((coverage, pixel) => (salient.data[pixel] *= 1 - coverage / 255));
+  const intersection = areaOf(
     maskWhere(mask, pixel => Math.min(mask.data[pixel], salient.data[pixel]) >= INSIDE),
   );
-  const agrees = both > 0.92 * areaOf(mask) && both > 0.6 * areaOf(salient);
-  return analyseMasked(picture, agrees ? salient : mask);
+  const isSameGarment = intersection > 0.92 * areaOf(mask) && intersection > 0.6 * areaOf(salient);
+  return analyseMasked(closeUp.picture, isSameGarment ? salient : mask);
 }
 
 /** A sliver would pass for a tie or a scarf, so there the rail network says what kind it is. */
 async function readGlimpse(track: Track, { picture, mask }: CloseUp): Promise<GarmentAnalysis> {
-  const small = await toPicture(
-    toSharp(picture).resize(OUTLINE_SIDE, OUTLINE_SIDE, { fit: 'inside' }),
-  );
+  const small = await downscalePicture(picture);
   const outline = await refineMask(small, await resizeMask(mask, small));
   const { cutout } = cropped(await cutOut(picture, outline.mask));
 

@@ -1,33 +1,44 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { Readable } from 'node:stream';
 import { Refusal } from '@hemline/domain';
-import { followPieces } from './follow';
+import { followPieces, type Track } from './follow';
 import { readPiece, type ScannedPiece } from './readPiece';
 import { watchFrames } from './sightings';
 import { extractFrames, type VideoBytes } from './video';
 
-/** What was followed can turn out, close up, to be too slight to be a garment. */
-function unlessNoGarment(error: unknown): null {
-  if (error instanceof Refusal && error.code === 'no_garment') return null;
-  throw error;
+/** One piece's image operations run on the thread pool while another's use the main thread. */
+const PIECE_CONCURRENCY = 2;
+
+/** `piece` is null if `track` turns out, at full resolution, not to be a garment. */
+async function tryReadPiece(track: Track): Promise<{ piece: ScannedPiece | null }> {
+  try {
+    return { piece: await readPiece(track) };
+  } catch (error) {
+    if (error instanceof Refusal && error.code === 'no_garment') return { piece: null };
+    throw error;
+  }
 }
 
-/** Gives each piece in a sweep along a rail, as soon as it is cut out, and how many to expect. */
+function readPieces(tracks: Track[]): AsyncIterable<{ piece: ScannedPiece | null }> {
+  return Readable.from(tracks).map(tryReadPiece, { concurrency: PIECE_CONCURRENCY });
+}
+
+/** Yields the pieces of a rail video in order, each with the expected total count. */
 export async function* scanRail(
   video: VideoBytes,
 ): AsyncGenerator<{ piece: ScannedPiece; expected: number }> {
-  const folder = await mkdtemp(join(tmpdir(), 'hemline-scan-'));
+  const framesDirectory = await mkdtemp(join(tmpdir(), 'hemline-scan-'));
   try {
-    const tracks = followPieces(await watchFrames(await extractFrames(video, folder)));
+    const tracks = followPieces(await watchFrames(await extractFrames(video, framesDirectory)));
     let expected = tracks.length;
-    for (const track of tracks) {
-      const piece = await readPiece(track).catch(unlessNoGarment);
+    for await (const { piece } of readPieces(tracks)) {
       if (piece) yield { piece, expected };
       else expected--;
     }
     if (expected === 0) throw new Refusal('empty_rail', 'No clothes were found in the video.');
   } finally {
-    await rm(folder, { recursive: true, force: true });
+    await rm(framesDirectory, { recursive: true, force: true });
   }
 }

@@ -8,8 +8,9 @@ import { z } from 'zod';
 
 const CLIP = 'clip';
 const FRAME_SIDE = 1920;
-const MOST_FRAMES = 120;
-const MOST_FRAMES_A_SECOND = 12;
+/** Scan time grows with the frame count, and six frames a piece are enough to track a dozen. */
+const MAX_FRAME_COUNT = 72;
+const MAX_FRAME_RATE = 12;
 
 /** One local file in a phone's container, up to 8K: never a playlist, which could name others. */
 const INPUT = [
@@ -70,7 +71,7 @@ export async function extractFrames(video: VideoBytes, folder: string): Promise<
   const { duration, isWideGamut } = await probe(folder);
   if (duration > MAX_VIDEO_SECONDS) throw tooLong();
 
-  const rate = Math.min(MOST_FRAMES_A_SECOND, MOST_FRAMES / (duration || LIMITS.videoSeconds));
+  const rate = Math.min(MAX_FRAME_RATE, MAX_FRAME_COUNT / (duration || LIMITS.videoSeconds));
   const filters = [
     `fps=${rate}`,
     `scale='min(iw,${FRAME_SIDE})':'min(ih,${FRAME_SIDE})':force_original_aspect_ratio=decrease:force_divisible_by=2`,

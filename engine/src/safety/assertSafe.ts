@@ -11,8 +11,7 @@ export async function assertSafe(picture: Picture): Promise<void> {
     .resize(MOBILENET_SIDE, MOBILENET_SIDE, { fit: 'fill' })
     .raw()
     .toBuffer();
-  const [scores] = await runMobilenet(rgb, ['classes']);
-  judgeScores(scores);
+  judgeScores(await runMobilenet(rgb));
 }
 
 export function judgeScores([, hentai, , porn]: Iterable<number>): void {

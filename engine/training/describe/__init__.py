@@ -1,1 +1,1 @@
-"""The network that names a garment from the features that the engine gives it."""
+"""The network that classifies a garment's cut-out and gives its embedding."""

@@ -23,28 +23,6 @@ export async function tilted(cutout: Picture, degrees: number, dice: Dice): Prom
   return trimmed(await toPicture(image));
 }
 
-/** The same piece in another photo or frame: moved, less sharp, and in other light. */
-export async function secondView(cutout: Picture, dice: Dice): Promise<Picture> {
-  const hidden = Math.floor(cutout.width * dice.sometimes(0.4, 0, 0.15));
-  const seen = { ...cutout, left: dice.whole(0, 1) * hidden, top: 0, width: cutout.width - hidden };
-  const exposure = 1 + dice.around(0.25);
-  const gains = [0, 1, 2].map(() => exposure * (1 + dice.around(0.04)));
-  const softness = (dice.within(0, 1) * Math.max(cutout.width, cutout.height)) / 300;
-  const moved = await tilted(cropPicture(cutout, seen), 14, dice);
-  const view = await toPicture(toSharp(moved).blur(0.3 + softness));
-  return { ...view, data: view.data.map((value, i) => value * (gains.at(i % 4) ?? 1)) };
-}
-
-/** Mirrored, in another colour, and as bright as a shop would light it. */
-export function recoloured(cutout: Picture, dice: Dice): Promise<Picture> {
-  const change = {
-    hue: dice.whole(60, 300),
-    saturation: dice.within(0.3, 1.3),
-    brightness: dice.within(0.9, 1.4),
-  };
-  return toPicture(toSharp(cutout).flop().modulate(change));
-}
-
 /** Stretches what lies below the share `from` of the height, and narrows the whole as a body would. */
 export function reshaped(cutout: Picture, from: number, stretch: number, narrowing: number) {
   const { width, height, data } = cutout;

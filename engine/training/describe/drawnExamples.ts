@@ -12,7 +12,9 @@ import { tilted } from './alter';
 import { paintAccessory, type Accessory } from './drawing';
 import type { Example } from './example';
 
-const GARMENTS = 900;
+const GARMENTS = 1200;
+const GARMENT_WEIGHT = 0.4;
+const ACCESSORY_WEIGHT = 0.27;
 const SIZE = { width: 256, height: 256 };
 
 // prettier-ignore
@@ -29,7 +31,7 @@ function topsLike({ neck, sleeve, details, opening }: TorsoCut): Subtype[] {
     return neck.finish === 'band' ? ['cardigan', 'jacket'] : ['jacket'];
   }
   if (!sleeve) return ['sleeveless'];
-  if (neck.finish === 'hood') return ['hoodie'];
+  if (neck.finish === 'hood') return [details.includes('buttons') ? 'jacket' : 'hoodie'];
   if (neck.finish === 'collar') return [details.includes('buttons') ? 'shirt' : 'polo'];
   if (sleeve.length < 34) return ['tee'];
   return details.includes('buttons') ? ['cardigan', 'shirt'] : ['longSleeve', 'jumper'];
@@ -64,7 +66,8 @@ function garmentExamples(): Example[] {
       return photograph(paintSketch(sketch, look, frame), frame, false, dice);
     };
     const name = `drawn-${number}`;
-    return subtype.length > 0 ? { name, subtype, pattern: patternsOf(look), cutOut } : [];
+    if (subtype.length === 0) return [];
+    return { name, subtype, pattern: patternsOf(look), samplingWeight: GARMENT_WEIGHT, cutOut };
   });
 }
 
@@ -86,6 +89,7 @@ export function drawnExamples(): Example[] {
     range(ACCESSORIES[name]).map(number => ({
       name: `drawn-${name}-${number}`,
       subtype: [name],
+      samplingWeight: ACCESSORY_WEIGHT,
       cutOut: (dice: Dice) => photographAccessory(name, dice),
     })),
   );

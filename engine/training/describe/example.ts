@@ -13,8 +13,7 @@ export interface Labels {
 export interface Example extends Labels {
   /** Unique, and the seed of the dice that `cutOut` is given. */
   name: string;
-  /** The name of the example that this is another view of. */
-  repeats?: string;
-  isValidation?: boolean;
+  /** How often training samples it, relative to the others. 0 marks a validation example. */
+  samplingWeight: number;
   cutOut: (dice: Dice) => Picture | Promise<Picture>;
 }

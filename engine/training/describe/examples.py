@@ -1,6 +1,7 @@
 """Reads what prepare.ts wrote."""
 
 import json
+import math
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -11,30 +12,29 @@ from torch import Tensor
 
 @dataclass(frozen=True)
 class Examples:
-    stored: Tensor
-    scale: float
+    image_paths: list[Path]
+    """Files of raw RGBA bytes, each a square."""
     allowed: dict[str, Tensor]
-    """For each thing scored, which of its labels each example may have."""
+    """For each scored attribute, which of its labels each example may have."""
     categories: Tensor
     """Which category each subtype is in."""
-    piece: Tensor
-    """The number of the example that first showed the same piece."""
-    is_validation: Tensor
+    sampling_weights: Tensor
+    """0 for validation examples."""
 
-    def features(self, chosen: Tensor) -> Tensor:
-        return self.stored[chosen] / self.scale
+    def get_images(self, indices: Tensor) -> Tensor:
+        images = [np.fromfile(self.image_paths[index], np.uint8) for index in indices.tolist()]
+        pixels = torch.as_tensor(np.stack(images))
+        side = math.isqrt(pixels.shape[1] // 4)
+        return pixels.view(-1, side, side, 4).permute(0, 3, 1, 2) / 255
 
 
-def read_examples(work: Path) -> Examples:
-    manifest = json.loads((work / "examples.json").read_text())
-    rows = [row for row in manifest["examples"] if (work / "features" / row["name"]).exists()]
-    numbers = {row["name"]: number for number, row in enumerate(rows)}
+def read_examples(work_directory: Path) -> Examples:
+    manifest = json.loads((work_directory / "examples.json").read_text())
+    rows = manifest["examples"]
     scored: dict[str, list[str]] = manifest["scored"]
     groups: list[list[str]] = list(manifest["categories"].values())
-    features = [np.fromfile(work / "features" / row["name"], np.int16) for row in rows]
     return Examples(
-        stored=torch.as_tensor(np.stack(features)),
-        scale=manifest["scale"],
+        image_paths=[work_directory / "images" / f"{row['name']}.rgba" for row in rows],
         allowed={
             key: torch.tensor([[name in row.get(key, names) for name in names] for row in rows])
             for key, names in scored.items()
@@ -42,6 +42,5 @@ def read_examples(work: Path) -> Examples:
         categories=torch.tensor(
             [[float(name in group) for group in groups] for name in scored["subtype"]]
         ),
-        piece=torch.tensor([numbers[row.get("repeats", row["name"])] for row in rows]),
-        is_validation=torch.tensor([row.get("isValidation", False) for row in rows]),
+        sampling_weights=torch.tensor([float(row["samplingWeight"]) for row in rows]),
     )

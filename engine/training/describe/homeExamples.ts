@@ -1,12 +1,11 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Subtype } from '@hemline/domain';
+import type { Category, Subtype } from '@hemline/domain';
 import sharp from 'sharp';
 import { salientMask } from '../../src/garment/cutout/saliency';
 import { smoothstep } from '../../src/geometry';
 import { blankMask, islandsOf, toMask, toPicture, toSharp, type Picture } from '../../src/raster';
-import type { Dice } from '../garment/drawing';
-import { cutWith, recoloured, reshaped, secondView } from './alter';
+import { cutWith, reshaped } from './alter';
 import type { Example } from './example';
 import { listHomePhotos, type HomePhoto } from './homePhotos';
 
@@ -36,7 +35,7 @@ const RESTYLINGS: Partial<Record<Subtype, Restyling>> = {
   jacket: { from: 0.4, stretch: [0.8, 1.1], becomes: ['jacket'] },
 };
 
-export async function cutOutHomePhoto({ name, path }: HomePhoto, masks: string): Promise<Picture> {
+async function cutOutHomePhoto({ name, path }: HomePhoto, masks: string): Promise<Picture> {
   const photo = await toPicture(sharp(path));
   const kept = join(masks, `${name}.png`);
   if (!existsSync(kept)) await toSharp(await salientMask(photo)).toFile(kept);
@@ -49,32 +48,58 @@ export async function cutOutHomePhoto({ name, path }: HomePhoto, masks: string):
   return islands.length > 0 ? cutWith(photo, mask) : photo;
 }
 
-function viewsOf(photo: HomePhoto, number: number, masks: string): Example[] {
-  const { name, labels } = photo;
-  const cutOut = () => cutOutHomePhoto(photo, masks);
-  if (photo.part === 'validation') return [{ ...labels, name, isValidation: true, cutOut }];
+/** The categories that are confused with each other are sampled most. */
+const SAMPLING_WEIGHTS: Record<Category, number> = {
+  top: 1,
+  dress: 2.1,
+  jacket: 2.5,
+  bottom: 0.55,
+  shoes: 0.3,
+  accessory: 0.5,
+};
+/** Skirts are a sixth of the bottoms, and are confused with shorts. */
+const SKIRT_WEIGHT = 1.5;
+const RESTYLED_WEIGHT = 0.4;
+const UNCUT_WEIGHT_FACTOR = 0.18;
 
-  const views: Example[] = [{ ...labels, name, cutOut }];
-  if (number % 3 > 0) {
-    const again = async (dice: Dice) => secondView(await cutOut(), dice);
-    views.push({ ...labels, name: `${name}-again`, repeats: name, cutOut: again });
-  }
+function createExamples(photo: HomePhoto, masksDirectory: string): Example[] {
+  const { name, labels, path, category } = photo;
+  const cutOut = () => cutOutHomePhoto(photo, masksDirectory);
+  if (photo.part === 'validation') return [{ ...labels, name, samplingWeight: 0, cutOut }];
+
+  const samplingWeight = labels.subtype[0] === 'skirt' ? SKIRT_WEIGHT : SAMPLING_WEIGHTS[category];
+  const examples: Example[] = [
+    { ...labels, name, samplingWeight, cutOut },
+    // A failed cut-out keeps much of the background.
+    {
+      ...labels,
+      name: `${name}-uncut`,
+      samplingWeight: UNCUT_WEIGHT_FACTOR * samplingWeight,
+      cutOut: () => toPicture(sharp(path)),
+    },
+  ];
   const restyling = RESTYLINGS[labels.subtype[0]];
-  if (restyling ?? number % 3 === 0) {
-    const { from = 0, stretch = [1, 1], becomes = labels.subtype } = restyling ?? {};
-    const restyled = async (dice: Dice) => {
-      const cloth = await recoloured(await cutOut(), dice);
-      return reshaped(cloth, from, dice.within(...stretch), dice.within(0.78, 1));
-    };
-    views.push({ ...labels, name: `${name}-restyled`, subtype: becomes, cutOut: restyled });
+  if (restyling) {
+    const { from, stretch, becomes } = restyling;
+    examples.push({
+      ...labels,
+      name: `${name}-restyled`,
+      subtype: becomes,
+      samplingWeight: RESTYLED_WEIGHT,
+      cutOut: async dice =>
+        reshaped(await cutOut(), from, dice.within(...stretch), dice.within(0.72, 1)),
+    });
   }
-  return views;
+  return examples;
 }
 
-/** `masks` is a folder that keeps each photo's salience, which is slow to find. */
-export async function homeExamples(dataFolder: string, masks: string): Promise<Example[]> {
-  const photos = await listHomePhotos(dataFolder);
+/** `masksDirectory` caches each photo's saliency mask, which is slow to compute. */
+export async function listHomeExamples(
+  dataDirectory: string,
+  masksDirectory: string,
+): Promise<Example[]> {
+  const photos = await listHomePhotos(dataDirectory);
   return photos
     .filter(({ part }) => part !== 'test')
-    .flatMap((photo, number) => viewsOf(photo, number, masks));
+    .flatMap(photo => createExamples(photo, masksDirectory));
 }

@@ -1,47 +1,74 @@
-"""A small head on MobileNet's features, laid out as the engine's `featuresOf` gives them."""
+"""A fine-tuned MobileNetV2 that reads an RGBA cut-out of any size."""
 
 import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-PARTS = (14, 14, 136)
-OBJECTS = (7, 7, 224)
-POOLED = 1792
-OUTLINE_SIDE = 56
-LIKENESS = 48
+from describe.backbone import (
+    InvertedResidual,
+    build_expansion,
+    build_frozen_stem,
+    read_pretrained_weights,
+)
+
+EMBEDDING_SIZE = 48
+FROZEN_BLOCK_COUNT = 7
+MIDDLE_CHANNELS = 136
+TOP_CHANNELS = 1344
+OUTLINE_SIDE = 16
+OUTLINE_FEATURES = 64
+STEM_CHUNK_SIZE = 2
+"""The stem is twice as fast when its activations fit the CPU's cache."""
 
 
-def layer(inputs: int, outputs: int, side: int, stride: int = 1) -> nn.Module:
-    convolution = nn.Conv2d(inputs, outputs, side, stride, (side - 1) // 2, bias=False)
-    return nn.Sequential(convolution, nn.BatchNorm2d(outputs), nn.ReLU())
+def composite_on_backdrop(images: Tensor) -> Tensor:
+    """Returns RGB from -1 to 1. The drop shadow keeps a white garment's outline visible."""
+    colour, alpha = images.split([3, 1], 1)
+    shadow = functional.avg_pool2d(alpha.contiguous(), 5, stride=1, padding=2)
+    backdrop = 0.94 - 0.6 * shadow
+    return 2 * (backdrop + alpha * (colour - backdrop)) - 1
 
 
 class Describer(nn.Module):
-    """Gives a score for each label, then a unit vector that is alike for views of one piece."""
+    """Outputs a logit for each label, then a unit embedding that views of one piece share."""
 
-    def __init__(self, scores: int) -> None:
+    def __init__(self, label_count: int) -> None:
         super().__init__()
-        self.parts = nn.Sequential(nn.Dropout2d(0.15), layer(PARTS[2], 96, 1))
-        self.outline = layer(1, 16, 7, stride=4)
-        self.nearby = nn.Sequential(nn.Dropout2d(0.1), layer(112, 96, 3, stride=2))
-        self.objects = nn.Sequential(nn.Dropout2d(0.3), layer(OBJECTS[2], 32, 1))
-        self.place = nn.Parameter(torch.zeros(1, 128, 7, 7))
-        self.whole = nn.Sequential(nn.Dropout2d(0.15), layer(128, 96, 3))
-        self.pooled = nn.Sequential(nn.Dropout(0.6), nn.Linear(POOLED, 64), nn.BatchNorm1d(64))
-        summary = 96 * 7 + 96 + 96 + 64
-        self.scores = nn.Sequential(nn.Dropout(0.35), nn.Linear(summary, scores))
-        self.likeness = nn.Sequential(nn.Linear(summary, LIKENESS), nn.BatchNorm1d(LIKENESS))
+        weights = read_pretrained_weights()
+        self.stem = build_frozen_stem(weights, FROZEN_BLOCK_COUNT)
+        self.middle = nn.Sequential(
+            *(InvertedResidual(weights, index) for index in range(FROZEN_BLOCK_COUNT, 13))
+        )
+        self.top = nn.Sequential(
+            InvertedResidual(weights, 13),
+            InvertedResidual(weights, 14),
+            build_expansion(weights, 15),
+        )
+        self.outline = nn.Sequential(
+            nn.Upsample(OUTLINE_SIDE, mode="bilinear"),
+            nn.Conv2d(1, OUTLINE_FEATURES, OUTLINE_SIDE),
+            nn.ReLU(),
+        )
+        feature_count = MIDDLE_CHANNELS + TOP_CHANNELS + OUTLINE_FEATURES
+        self.normalisation = nn.BatchNorm2d(feature_count)
+        # Small features keep the untrained heads from disturbing the pretrained blocks.
+        nn.init.constant_(self.normalisation.weight, 0.3)
+        self.classifier = nn.Sequential(nn.Dropout(0.25), nn.Conv2d(feature_count, label_count, 1))
+        self.embedding = nn.Sequential(
+            nn.Conv2d(feature_count, EMBEDDING_SIZE, 1), nn.BatchNorm2d(EMBEDDING_SIZE)
+        )
 
-    def forward(self, features: Tensor) -> Tensor:
-        sizes = [torch.Size(PARTS).numel(), torch.Size(OBJECTS).numel(), POOLED, OUTLINE_SIDE**2]
-        parts, objects, pooled, outline = torch.split(features.flatten(1), sizes, 1)
-        parts = self.parts(parts.reshape(-1, *PARTS).permute(0, 3, 1, 2))
-        objects = self.objects(objects.reshape(-1, *OBJECTS).permute(0, 3, 1, 2))
-        outline = self.outline(outline.reshape(-1, 1, OUTLINE_SIDE, OUTLINE_SIDE))
-        nearby = self.nearby(torch.cat([parts, outline], 1))
-        whole = self.whole(torch.cat([nearby, objects], 1) + self.place)
-        # How far down a collar or a waistband lies matters. Which side it is on does not.
-        rows = whole.mean(3).flatten(1)
-        summary = torch.cat([rows, whole.amax((2, 3)), parts.mean((2, 3)), self.pooled(pooled)], 1)
-        likeness = functional.normalize(self.likeness(summary))
-        return torch.cat([self.scores(summary), likeness], 1)[:, :, None, None]
+    def run_stem(self, images: Tensor) -> Tensor:
+        colour = composite_on_backdrop(images)
+        if not self.training:
+            return self.stem(colour)
+        chunks = colour.contiguous(memory_format=torch.channels_last).split(STEM_CHUNK_SIZE)
+        return torch.cat([self.stem(chunk) for chunk in chunks])
+
+    def forward(self, images: Tensor) -> Tensor:
+        middle = self.middle(self.run_stem(images))
+        maps = [middle, self.top(middle), self.outline(images[:, 3:] - 0.5)]
+        pooled = torch.cat([functional.adaptive_avg_pool2d(values, 1) for values in maps], 1)
+        features = self.normalisation(pooled)
+        embedding = functional.normalize(self.embedding(features))
+        return torch.cat([self.classifier(features), embedding], 1)

@@ -1,36 +1,36 @@
-// Writes the features of every example, and their labels, for train.py. It can be stopped and rerun.
-// Usage: tsx engine/training/describe/prepare.ts DATA_FOLDER WORK_FOLDER
+// Writes every example's image and labels for train.py. An interrupted run can be resumed.
+// Usage: tsx engine/training/describe/prepare.ts DATA_DIRECTORY WORK_DIRECTORY
 import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { crc32 } from 'node:zlib';
 import { SUBTYPES } from '@hemline/domain';
 import sharp from 'sharp';
-import { featuresOf } from '../../src/garment/describe/features';
+import { centreCutout } from '../../src/garment/describe/networkInput';
 import { SCORED } from '../../src/garment/describe/vocabulary';
 import { Dice } from '../garment/drawing';
 import { drawnExamples } from './drawnExamples';
-import { homeExamples } from './homeExamples';
+import { listHomeExamples } from './homeExamples';
 import { streetExamples } from './streetExamples';
 
-/** Features are stored as whole thousandths. */
-const FEATURE_SCALE = 1000;
-
-const [data, work] = process.argv.slice(2);
-const [features, masks] = [join(work, 'features'), join(work, 'masks')];
-await Promise.all([features, masks].map(folder => mkdir(folder, { recursive: true })));
+const [dataDirectory, workDirectory] = process.argv.slice(2);
+const imagesDirectory = join(workDirectory, 'images');
+const masksDirectory = join(workDirectory, 'masks');
+await mkdir(imagesDirectory, { recursive: true });
+await mkdir(masksDirectory, { recursive: true });
 sharp.concurrency(1);
 
 const examples = [
-  ...(await homeExamples(data, masks)),
   ...drawnExamples(),
-  ...(await streetExamples(data)),
+  ...(await streetExamples(dataDirectory)),
+  ...(await listHomeExamples(dataDirectory, masksDirectory)),
 ];
-const manifest = { scale: FEATURE_SCALE, scored: SCORED, categories: SUBTYPES, examples };
-await writeFile(join(work, 'examples.json'), JSON.stringify(manifest));
+const manifest = { scored: SCORED, categories: SUBTYPES, examples };
+await writeFile(join(workDirectory, 'examples.json'), JSON.stringify(manifest));
 
 for (const { name, cutOut } of examples) {
-  if (existsSync(join(features, name))) continue;
-  const values = await featuresOf(await cutOut(new Dice(crc32(name) / 2 ** 32)));
-  await writeFile(join(features, name), new Int16Array(values.map(v => v * FEATURE_SCALE)));
+  const imagePath = join(imagesDirectory, `${name}.rgba`);
+  if (existsSync(imagePath)) continue;
+  const image = await centreCutout(await cutOut(new Dice(crc32(name) / 2 ** 32)));
+  await writeFile(imagePath, image.data);
 }

@@ -26,6 +26,7 @@ const MEANINGS: Partial<Record<string, Labels>> = {
   't-shirt': { subtype: ['tee', 'longSleeve', 'sleeveless'] },
 };
 
+const SAMPLING_WEIGHT = 0.35;
 const MIN_PIXELS = 2500;
 /** A piece that fills less of its box than this is mostly hidden by another. */
 const MIN_FILL = 0.6;
@@ -50,6 +51,7 @@ export async function streetExamples(dataFolder: string): Promise<Example[]> {
       examples.push({
         ...labels,
         name: `street-${file.replace('.png', '')}-${itemName}`,
+        samplingWeight: SAMPLING_WEIGHT,
         cutOut: async () => cutWith(await toPicture(sharp(photo)), mask()),
       });
     });

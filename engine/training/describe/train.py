@@ -5,98 +5,103 @@ from collections.abc import Iterator
 from functools import partial
 from pathlib import Path
 
-import numpy as np
-import onnx
 import torch
-from onnx import helper, numpy_helper
 from torch import Tensor, nn
 
 from common.loop import Recipe, train
+from describe.augment import augment_images
 from describe.examples import Examples, read_examples
-from describe.network import LIKENESS, Describer
+from describe.network import EMBEDDING_SIZE, Describer
 
-PIECES_IN_A_BATCH = 64
-LIKENESS_TEMPERATURE = 0.1
-WEIGHTS = {"subtype": 1.0, "pattern": 0.7, "surface": 0.7}
-LIKENESS_WEIGHT = 0.4
-SMOOTHING = 0.1
+BATCH_SIZE = 29
+REPEAT_COUNT = 3
+"""How many of a batch's examples appear twice, as positive pairs for the embedding."""
+LOSS_WEIGHTS = {"subtype": 1.0, "pattern": 0.6, "surface": 0.6}
+EMBEDDING_LOSS_WEIGHT = 0.2
+EMBEDDING_TEMPERATURE = 0.15
+LABEL_SMOOTHING = 0.1
 
 
-def batches(examples: Examples) -> Iterator[tuple[Tensor, Tensor]]:
-    """Each batch holds every view of the pieces in it."""
-    pieces = torch.unique(examples.piece[~examples.is_validation])
+def generate_indices(examples: Examples) -> Iterator[Tensor]:
+    """Each epoch holds an example as often as its sampling weight, rounded at random."""
+    weights = examples.sampling_weights
     while True:
-        for some in pieces[torch.randperm(len(pieces))].split(PIECES_IN_A_BATCH)[:-1]:
-            chosen = torch.isin(examples.piece, some).nonzero()[:, 0]
-            yield examples.features(chosen)[:, None, None], chosen
+        epoch = torch.repeat_interleave((weights + torch.rand_like(weights)).long())
+        for indices in epoch[torch.randperm(len(epoch))].split(BATCH_SIZE)[:-1]:
+            yield torch.cat([indices, indices[:REPEAT_COUNT]])
 
 
-def read_output(examples: Examples, output: Tensor) -> tuple[dict[str, Tensor], Tensor]:
+def generate_batches(
+    examples: Examples, step_count: int, image_sides: list[int]
+) -> Iterator[tuple[Tensor, Tensor]]:
+    """Spends an equal share of the steps at each of `image_sides`. Small images cost less."""
+    for step, indices in enumerate(generate_indices(examples)):
+        side = image_sides[step * len(image_sides) // step_count]
+        yield augment_images(examples.get_images(indices), side), indices
+
+
+def split_output(examples: Examples, output: Tensor) -> tuple[dict[str, Tensor], Tensor]:
     sizes = [allowed.shape[1] for allowed in examples.allowed.values()]
-    *scores, likeness = torch.split(output.flatten(1), [*sizes, LIKENESS], 1)
-    return dict(zip(examples.allowed, scores, strict=True)), likeness
+    *logits, embeddings = torch.split(output.flatten(1), [*sizes, EMBEDDING_SIZE], 1)
+    return dict(zip(examples.allowed, logits, strict=True)), embeddings
 
 
-def any_of_loss(scores: Tensor, allowed: Tensor) -> Tensor:
-    """Cross-entropy where any of the allowed labels is right."""
-    return -scores.log_softmax(1).masked_fill(~allowed, -1e4).logsumexp(1).mean()
+def compute_partial_label_loss(logits: Tensor, allowed: Tensor) -> Tensor:
+    """Cross-entropy where any of the `allowed` labels is correct."""
+    return -logits.log_softmax(1).masked_fill(~allowed, -1e4).logsumexp(1).mean()
 
 
-def likeness_loss(likeness: Tensor, piece: Tensor) -> Tensor:
-    itself = torch.eye(len(piece), dtype=torch.bool)
-    same = (piece[:, None] == piece) & ~itself
-    scores = (likeness @ likeness.T / LIKENESS_TEMPERATURE).masked_fill(itself, -1e4)
-    return any_of_loss(scores[same.any(1)], same[same.any(1)])
+def compute_contrastive_loss(embeddings: Tensor, indices: Tensor) -> Tensor:
+    diagonal = torch.eye(len(indices), dtype=torch.bool)
+    is_pair = (indices[:, None] == indices) & ~diagonal
+    has_pair = is_pair.any(1)
+    logits = (embeddings @ embeddings.T / EMBEDDING_TEMPERATURE).masked_fill(diagonal, -1e4)
+    return compute_partial_label_loss(logits[has_pair], is_pair[has_pair])
 
 
-def loss_of(examples: Examples, output: Tensor, chosen: Tensor) -> Tensor:
-    scores, likeness = read_output(examples, output)
+def compute_loss(examples: Examples, output: Tensor, indices: Tensor) -> Tensor:
+    logits, embeddings = split_output(examples, output)
     siblings = examples.categories @ examples.categories.T
-    in_category = examples.allowed["subtype"][chosen].float() @ siblings > 0
-    loss = any_of_loss(scores["subtype"], in_category)
-    loss -= SMOOTHING * scores["subtype"].log_softmax(1).mean()
-    for key, weight in WEIGHTS.items():
-        loss += weight * any_of_loss(scores[key], examples.allowed[key][chosen])
-    return loss + LIKENESS_WEIGHT * likeness_loss(likeness, examples.piece[chosen])
+    in_category = examples.allowed["subtype"][indices].float() @ siblings > 0
+    loss = compute_partial_label_loss(logits["subtype"], in_category)
+    loss -= LABEL_SMOOTHING * logits["subtype"].log_softmax(1).mean()
+    for key, weight in LOSS_WEIGHTS.items():
+        loss += weight * compute_partial_label_loss(logits[key], examples.allowed[key][indices])
+    return loss + EMBEDDING_LOSS_WEIGHT * compute_contrastive_loss(embeddings, indices)
 
 
-def validate(examples: Examples, network: nn.Module) -> str:
-    chosen = examples.is_validation
-    scores, _ = read_output(examples, network(examples.features(chosen)))
-    truth = {key: allowed[chosen] for key, allowed in examples.allowed.items()}
+def validate_network(examples: Examples, network: nn.Module) -> str:
+    indices = (examples.sampling_weights == 0).nonzero()[:, 0]
+    output = torch.cat([network(examples.get_images(chunk)) for chunk in indices.split(2)])
+    scores, _ = split_output(examples, output)
+    expected = {key: allowed[indices] for key, allowed in examples.allowed.items()}
     scores["category"] = scores["subtype"].softmax(1) @ examples.categories
-    truth["category"] = truth["subtype"].float() @ examples.categories > 0
+    expected["category"] = expected["subtype"].float() @ examples.categories > 0
 
-    def accuracy(key: str) -> float:
-        is_right = truth[key].gather(1, scores[key].argmax(1, keepdim=True))
-        return is_right[~truth[key].all(1)].float().mean().item()
+    def compute_accuracy(key: str) -> float:
+        is_correct = expected[key].gather(1, scores[key].argmax(1, keepdim=True))
+        return is_correct[~expected[key].all(1)].float().mean().item()
 
-    return ", ".join(f"{key} {accuracy(key):.3f}" for key in truth)
-
-
-def store_as_half_precision(path: Path) -> None:
-    """Halves the file. The runtime widens the weights again as it loads them."""
-    model = onnx.load(path)
-    for weights in model.graph.initializer:
-        if weights.data_type == onnx.TensorProto.FLOAT and len(weights.dims) > 1:
-            name = weights.name
-            half = numpy_helper.to_array(weights).astype(np.float16)
-            weights.CopyFrom(numpy_helper.from_array(half, f"{name}.half"))
-            widen = helper.make_node("Cast", [weights.name], [name], to=onnx.TensorProto.FLOAT)
-            model.graph.node.insert(0, widen)
-    onnx.save(model, path)
+    return ", ".join(f"{key} {compute_accuracy(key):.3f}" for key in expected)
 
 
 def main() -> None:
     parser = ArgumentParser(description=__doc__)
-    parser.add_argument("work", type=Path, help="the folder that prepare.ts filled")
+    parser.add_argument("work_directory", type=Path, help="the output directory of prepare.ts")
+    parser.add_argument("--image-sides", type=int, nargs="+", default=[128, 160, 192])
     Recipe.add_arguments(parser)
     arguments = parser.parse_args()
     recipe = Recipe.from_arguments(arguments)
-    examples = read_examples(arguments.work)
-    build = partial(Describer, sum(allowed.shape[1] for allowed in examples.allowed.values()))
-    train(recipe, build, batches(examples), partial(loss_of, examples), partial(validate, examples))
-    store_as_half_precision(recipe.out / "network.onnx")
+    examples = read_examples(arguments.work_directory)
+    label_count = sum(allowed.shape[1] for allowed in examples.allowed.values())
+    torch.set_flush_denormal(True)
+    train(
+        recipe,
+        partial(Describer, label_count),
+        generate_batches(examples, recipe.steps, arguments.image_sides),
+        partial(compute_loss, examples),
+        partial(validate_network, examples),
+    )
 
 
 if __name__ == "__main__":

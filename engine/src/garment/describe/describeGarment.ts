@@ -8,7 +8,7 @@ import {
 import type { Picture } from '../../raster';
 import { coloursOf } from './colours';
 import { embeddingOf } from './embedding';
-import { recognise, type Hints } from './recognise';
+import { recogniseGarment, type Hints } from './recognise';
 import { shadesOf } from './shades';
 import { traitsOf } from './traits';
 import type { Pattern } from './vocabulary';
@@ -42,7 +42,10 @@ export async function describeGarment(
   cutout: Picture,
   hints: Hints = {},
 ): Promise<GarmentDescription> {
-  const { category, subtype, pattern, surface, likeness } = await recognise(cutout, hints);
+  const { category, subtype, pattern, surface, featureVector } = await recogniseGarment(
+    cutout,
+    hints,
+  );
   const shades = shadesOf(cutout);
   const colours = coloursOf(shades);
   const { noun, ...traits } = traitsOf(subtype, pattern, surface);
@@ -53,6 +56,6 @@ export async function describeGarment(
     pattern,
     ...traits,
     colours: colours.map(({ hex }) => hex),
-    embedding: embeddingOf(likeness, shades),
+    embedding: embeddingOf(featureVector, shades),
   };
 }

@@ -3,7 +3,7 @@ import type { Category, Subtype } from '@hemline/domain';
 import { maxIndex, sum } from 'd3-array';
 import { onnxNetwork } from '../../models/onnx';
 import type { Picture } from '../../raster';
-import { featuresOf } from './features';
+import { createNetworkInput } from './networkInput';
 import { SCORED } from './vocabulary';
 
 /** What is already known of a piece, and is kept. Where the two disagree, the category wins. */
@@ -14,33 +14,44 @@ export interface Hints {
 
 const network = onnxNetwork('garment-describer.onnx');
 
-function likeliest<T>(choices: readonly T[], odds: (choice: T) => number): T {
-  return choices[maxIndex(choices, odds)];
+function selectMostLikely<T>(choices: readonly T[], getOdds: (choice: T) => number): T {
+  return choices[maxIndex(choices, getOdds)];
 }
 
-function identify(odds: (subtype: Subtype) => number, hints: Hints) {
-  const hinted = (subtype: Subtype) => (subtype === hints.subtype ? Infinity : odds(subtype));
+function selectSubtype(getOdds: (subtype: Subtype) => number, hints: Hints) {
+  const getHintedOdds = (subtype: Subtype) =>
+    subtype === hints.subtype ? Infinity : getOdds(subtype);
   // A piece that could be any of several tops is a top, even if "dress" is the best single guess.
   const category =
-    hints.category ?? likeliest(categorySchema.options, name => sum(SUBTYPES[name], hinted));
+    hints.category ??
+    selectMostLikely(categorySchema.options, name => sum(SUBTYPES[name], getHintedOdds));
   const subtypes = SCORED.subtype.filter(subtype => isSubtypeOf(category, subtype));
-  return { category, subtype: likeliest(subtypes, hinted) };
+  return { category, subtype: selectMostLikely(subtypes, getHintedOdds) };
 }
 
-export async function recognise(cutout: Picture, hints: Hints) {
-  const features = await featuresOf(cutout);
-  const unread = [...(await network({ data: features, dims: [1, 1, 1, features.length] })).data];
+/** The network's output, averaged over `cutout` and its mirror image. */
+async function runNetwork(cutout: Picture): Promise<number[]> {
+  const { data, dims } = await network(await createNetworkInput(cutout));
+  const [, length] = dims;
+  return Array.from({ length }, (_, index) => (data[index] + data[length + index]) / 2);
+}
+
+export async function recogniseGarment(cutout: Picture, hints: Hints) {
+  const remainingOutput = await runNetwork(cutout);
   const readOdds = <T>(choices: readonly T[]) => {
-    const scores = unread.splice(0, choices.length);
-    return (choice: T) => Math.exp(scores[choices.indexOf(choice)]);
+    const logits = remainingOutput.splice(0, choices.length);
+    return (choice: T) => Math.exp(logits[choices.indexOf(choice)]);
   };
-  const kind = identify(readOdds(SCORED.subtype), hints);
-  const pattern = likeliest(SCORED.pattern, readOdds(SCORED.pattern));
+  const { category, subtype } = selectSubtype(readOdds(SCORED.subtype), hints);
+  const pattern = selectMostLikely(SCORED.pattern, readOdds(SCORED.pattern));
+  const surface = selectMostLikely(SCORED.surface, readOdds(SCORED.surface));
+  const norm = Math.hypot(...remainingOutput);
   return {
-    ...kind,
-    // The network learnt patterns on cloth, and takes a shoe's straps and laces for one.
-    pattern: kind.category === 'shoes' ? 'plain' : pattern,
-    surface: likeliest(SCORED.surface, readOdds(SCORED.surface)),
-    likeness: unread,
+    category,
+    subtype,
+    // Patterns were trained on cloth only, and a shoe's straps and laces are misread as one.
+    pattern: category === 'shoes' ? 'plain' : pattern,
+    surface,
+    featureVector: remainingOutput.map(value => value / norm),
   };
 }

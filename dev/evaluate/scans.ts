@@ -116,6 +116,25 @@ async function sweepRow(
   }));
 }
 
+/** Compares every two scanned pieces, also across rows, as a scan is compared with the wardrobe. */
+function measurePairDuplicateRates(outcomes: Awaited<ReturnType<typeof sweepRow>>) {
+  const scanned = outcomes.flatMap(({ known, finds }) =>
+    finds.map(({ piece }) => ({ known, embedding: piece.description.embedding })),
+  );
+  const pairs = scanned.flatMap((piece, index) =>
+    scanned.slice(0, index).map(other => ({
+      isSameGarment: piece.known === other.known,
+      isMarked: findDuplicate(piece.embedding, [other]) !== null,
+    })),
+  );
+  const getMarkedRate = (isSameGarment: boolean) =>
+    percent(pairs.filter(pair => pair.isSameGarment === isSameGarment).map(pair => pair.isMarked));
+  return {
+    'pairs of one garment, in any rows': getMarkedRate(true),
+    'pairs of different garments, in any rows': getMarkedRate(false),
+  };
+}
+
 /** Rows of shop garments that the network has never seen, each row with two of them twice. */
 async function evaluateRows(garments: Known[], folder: string): Promise<void> {
   const shuffle = shuffler(randomLcg(1));
@@ -159,7 +178,11 @@ async function evaluateRows(garments: Known[], folder: string): Promise<void> {
   console.log('Sweeps of 12 pieces (targets: 90% found once when apart; IoU 0.8 when overlapping)');
   console.table({ apart: figuresOf(apart), overlapping: figuresOf(overlapping) });
   console.log('Marked as duplicates (targets: 90% of repeats, under 2% of different pieces)');
-  console.table({ repeats: percent(marked.repeat), 'different pieces': percent(marked.different) });
+  console.table({
+    repeats: percent(marked.repeat),
+    'different pieces': percent(marked.different),
+    ...measurePairDuplicateRates(apart),
+  });
 }
 
 /** A window two thirds as wide as the photo travels from one side of it to the other. */

@@ -1,11 +1,16 @@
 import AxeBuilder from '@axe-core/playwright';
 import { plantDay, plantOutfit } from '@hemline/dev/clients';
 import { drawFigure } from '@hemline/dev/samples/figure';
-import { sampleGarment } from '@hemline/dev/samples/garments';
 import { dayIn, profiles, stylistCall } from '@hemline/domain';
 import { expect, test } from './fixtures';
 
-test('the core screens meet WCAG AA, light and dark', async ({ page, signIn, shopper, admin }) => {
+test('the core screens meet WCAG AA, light and dark', async ({
+  page,
+  signIn,
+  shopper,
+  admin,
+  addGarment,
+}) => {
   test.slow();
   const audit = async (path, readyWhen) => {
     await page.goto(path);
@@ -24,7 +29,7 @@ test('the core screens meet WCAG AA, light and dark', async ({ page, signIn, sho
   await audit('/', 'welcome-create');
 
   const photo = await drawFigure();
-  const garment = await shopper.addGarment((await sampleGarment('tee')).photo);
+  const garment = await addGarment('tee');
   await shopper.saveMeasurements();
   await shopper.consent();
   const look = await admin.ended(await shopper.submitTryOn(photo, [garment]));

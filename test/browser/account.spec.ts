@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { signUpAsGuest, TEST_PASSWORD } from '@hemline/dev/clients';
 import { drawFigure } from '@hemline/dev/samples/figure';
-import { sampleGarment } from '@hemline/dev/samples/garments';
 import { profiles } from '@hemline/domain';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test } from './fixtures';
@@ -31,8 +30,9 @@ test('an account is exported as a zip, then deleted from the server and the phon
   shopper,
   admin,
   signIn,
+  addGarment,
 }) => {
-  const tee = await shopper.addGarment((await sampleGarment('tee')).photo);
+  const tee = await addGarment('tee');
   const photo = await drawFigure();
   await signIn({ path: '/profile', photo });
   await page.getByTestId('profile-export').click();

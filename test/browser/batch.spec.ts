@@ -1,6 +1,5 @@
 import { plantCopies, runNight } from '@hemline/dev/clients';
 import { drawFigure } from '@hemline/dev/samples/figure';
-import { sampleGarment } from '@hemline/dev/samples/garments';
 import { batches } from '@hemline/domain';
 import { expect, test } from './fixtures';
 import { dragBy } from './phone';
@@ -10,9 +9,10 @@ test('a whole night from queue to Looks, and acceptance 11: the next is locked',
   shopper,
   admin,
   signIn,
+  addGarment,
 }) => {
   const { profileId } = shopper;
-  const tee = await shopper.addGarment((await sampleGarment('tee')).photo);
+  const tee = await addGarment('tee');
   await plantCopies(admin, profileId, tee, 2);
   await admin.setCredits(profileId, 2);
   await signIn({ path: '/batch', photo: await drawFigure() });

@@ -1,5 +1,4 @@
 import { drawFigure } from '@hemline/dev/samples/figure';
-import { sampleGarment } from '@hemline/dev/samples/garments';
 import { profiles } from '@hemline/domain';
 import { expect, test } from './fixtures';
 
@@ -8,8 +7,9 @@ test('acceptance 6: with no credits Try on opens Get credits, and a video earns 
   shopper,
   admin,
   signIn,
+  addGarment,
 }) => {
-  const tee = await shopper.addGarment((await sampleGarment('tee')).photo);
+  const tee = await addGarment('tee');
   await admin.setCredits(shopper.profileId, 0);
   await signIn({ path: `/try-on/${tee.id}`, photo: await drawFigure() });
   await expect(page.getByTestId('credit-balance')).toHaveText('0 credits');

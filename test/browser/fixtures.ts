@@ -1,15 +1,23 @@
-import { type Admin, adminOf, type Shopper, signUp } from '@hemline/dev/clients';
+import { type Admin, adminOf, copySampleGarment, type Shopper, signUp } from '@hemline/dev/clients';
+import type { GarmentName } from '@hemline/dev/samples/garments';
 import { currentStack, LOCAL_PROJECT, type Stack } from '@hemline/dev/stack';
+import type { Garment } from '@hemline/domain';
 import { test as base, expect, type Page } from '@playwright/test';
 import { skipOnboarding } from './phone';
 
 export { expect };
+
+/** What Chromium and Firestore log for the failed and blocked requests that tests provoke. */
+const REQUEST_FAILURE =
+  /Failed to load resource|Content Security Policy|Could not reach Cloud Firestore/;
 
 interface Fixtures {
   stack: Stack;
   admin: Admin;
   /** A new account with its starter credits, made through the server's interface. */
   shopper: Shopper;
+  /** Gives `shopper` a copy of an analysed sample garment. */
+  addGarment: (name: GarmentName) => Promise<Garment>;
   /** Opens the app with a kept login: that of `shopper`, unless another is given. */
   signIn: (options?: { as?: Shopper; path?: string; photo?: Buffer }) => Promise<void>;
 }
@@ -35,12 +43,18 @@ export const test = base.extend<Fixtures>({
   stack: [currentStack(), { option: true }],
   admin: ({ stack }, provide) => provide(adminOf(stack)),
   shopper: async ({ stack }, provide) => provide(await signUp(stack)),
+  addGarment: ({ stack, shopper }, provide) =>
+    provide(name => copySampleGarment(stack, shopper.profileId, name)),
 
   page: async ({ page }, provide) => {
-    const uncaught: Error[] = [];
-    page.on('pageerror', error => uncaught.push(error));
+    const errors: string[] = [];
+    page.on('pageerror', error => errors.push(String(error)));
+    page.on('console', message => {
+      if (message.type() === 'error' && !REQUEST_FAILURE.test(message.text()))
+        errors.push(message.text());
+    });
     await provide(page);
-    expect(uncaught, 'uncaught errors in the page').toEqual([]);
+    expect(errors, 'uncaught and logged errors in the page').toEqual([]);
   },
 
   signIn: ({ page, shopper }, provide) =>

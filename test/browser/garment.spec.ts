@@ -22,8 +22,8 @@ test('acceptance 8: a 100 cm chest on a 97 cm body is a regular fit', async ({
   await expect(detail).toContainText('Recommended size: M');
 });
 
-test('a dragged hem is saved, and costs nothing', async ({ page, signIn, shopper, admin }) => {
-  const { id, cutout } = await shopper.addGarment((await sampleGarment('tee')).photo);
+test('a dragged hem is saved, and costs nothing', async ({ page, signIn, admin, addGarment }) => {
+  const { id, cutout } = await addGarment('tee');
   await signIn({ path: `/try-on/${id}` });
   await page.getByTestId('try-on-adjust').click();
   const { height } = await page.getByTestId('cutout-picture').boundingBox();

@@ -1,5 +1,4 @@
 import { drawFigure } from '@hemline/dev/samples/figure';
-import { sampleGarment } from '@hemline/dev/samples/garments';
 import { outfits, profiles, tryOns } from '@hemline/domain';
 import { expect, test } from './fixtures';
 
@@ -8,8 +7,9 @@ test('an answer is kept, saved as an outfit and tried on whole for one credit', 
   signIn,
   admin,
   shopper,
+  addGarment,
 }) => {
-  for (const name of ['tee', 'jeans']) await shopper.addGarment((await sampleGarment(name)).photo);
+  for (const name of ['tee', 'jeans']) await addGarment(name);
   await shopper.consent();
   await signIn({ path: '/stylist', photo: await drawFigure() });
 

@@ -1,5 +1,4 @@
 import { drawFigure } from '@hemline/dev/samples/figure';
-import { sampleGarment } from '@hemline/dev/samples/garments';
 import { creditLedger, garments } from '@hemline/domain';
 import { test as base, expect } from './fixtures';
 import { dragBy } from './phone';
@@ -13,8 +12,8 @@ const sizeChart = [
 const test = base.extend({
   /** A T-shirt with a size chart, open in Try on, for a shopper with one credit. */
   tee: [
-    async ({ shopper, admin, signIn }, provide) => {
-      const tee = await shopper.addGarment((await sampleGarment('tee')).photo);
+    async ({ shopper, admin, signIn, addGarment }, provide) => {
+      const tee = await addGarment('tee');
       await admin.update(garments, tee.id, { sizeChart });
       await admin.setCredits(shopper.profileId, 1);
       await shopper.saveMeasurements({ chestCm: 92 });
@@ -77,8 +76,9 @@ test('an outfit costs one credit, and stays a look until it is discarded', async
   page,
   admin,
   shopper,
+  addGarment,
 }) => {
-  await shopper.addGarment((await sampleGarment('jeans')).photo);
+  await addGarment('jeans');
   await page.getByTestId('try-on-add-piece').click();
   await page.getByRole('checkbox', { checked: false }).click();
   await page.getByTestId('piece-picker-done').click();

@@ -33,9 +33,9 @@ test('acceptance 7: the same shirt twice is marked and unticked, and the video i
 test('acceptance 12: after a restart in airplane mode the wardrobe shows, and Try on needs connection', async ({
   page,
   signIn,
-  shopper,
+  addGarment,
 }) => {
-  const { thumbnailUrl } = await shopper.addGarment(await photoOf('tee'));
+  const { thumbnailUrl } = await addGarment('tee');
   // The grid is never opened online, so its pictures must have been fetched ahead.
   await signIn({ path: '/profile' });
   await expect.poll(() => storedPictures(page)).toContain(`/${thumbnailUrl}`);

@@ -61,15 +61,13 @@ export async function analyseGarment(
   const photo = quarterTurns
     ? await toPicture(toSharp(decoded).rotate(90 * quarterTurns))
     : decoded;
-  const [medium, small] = await Promise.all([
-    onWhite(photo, WEARER_SIDE),
-    onWhite(photo, OUTLINE_SIDE),
-  ]);
+  const medium = await onWhite(photo, WEARER_SIDE);
 
   const isClothing = options.category !== 'shoes' && options.category !== 'accessory';
   const wearer = isClothing ? await findWearer(medium) : null;
   if (wearer) return conclude(await readWorn(wearer, wornPiece, options), wearer.pieces, options);
 
+  const small = await onWhite(medium, OUTLINE_SIDE);
   const mayTurn = quarterTurns === 0;
   const alpha = await resizeMask(alphaOf(photo), small);
   const hasOwnOutline = !isOblong(alpha);

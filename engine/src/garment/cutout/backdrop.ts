@@ -1,6 +1,6 @@
-import { quantile } from 'd3-array';
+import { quantile, range } from 'd3-array';
 import { blankField, blankPicture, dilate, erode, islandsOf, maskWhere } from '../../raster';
-import { resizePicture, washOf, type Field, type Mask, type Picture } from '../../raster';
+import { lumaAt, resizePicture, washOf, type Field, type Mask, type Picture } from '../../raster';
 
 export interface Backdrop {
   /** How far each pixel's colour is from what the backdrop would be there, in levels of 255. */
@@ -39,8 +39,20 @@ export async function readBackdrop(picture: Picture, known: Mask): Promise<Backd
   return { difference, texture: quantile(samples, 0.8) ?? 255 };
 }
 
+/** A quick test that spares modelling a backdrop which cannot be plain. */
+function hasTexturedBorder(picture: Picture): boolean {
+  const { width, height } = picture;
+  const steps = range(width - WASH_CELL).flatMap(x =>
+    [x, (height - 1) * width + x].map(pixel =>
+      Math.abs(lumaAt(picture, pixel) - lumaAt(picture, pixel + WASH_CELL)),
+    ),
+  );
+  return (quantile(steps, 0.6) ?? 0) > 2 * PLAIN;
+}
+
 /** Whatever stands out at all from a plain backdrop, or null where the picture has none. */
 export async function offPlainBackdrop(picture: Picture): Promise<Mask | null> {
+  if (hasTexturedBorder(picture)) return null;
   const { width, height } = picture;
   const rim = Math.ceil(Math.min(width, height) / 100);
   const border = maskWhere(picture, pixel => {

@@ -5,7 +5,7 @@ import { usuallyHasSleeves } from '../parts/surveyWhole';
 import type { TorsoShape } from '../reading';
 
 /** The height from the shoulder to the armpit, as a fraction of the chest's width. */
-const ARMHOLE_DEPTH = { min: 0.18, usual: 0.33 };
+const ARMHOLE_DEPTH = { min: 0.25, usual: 0.36 };
 
 /**
  * Where a short sleeve is folded or cropped, the network can put its armpit at the shoulder, or read the

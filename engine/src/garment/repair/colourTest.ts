@@ -5,6 +5,7 @@ import type { Picture } from '../../raster';
 const REFERENCE_COUNT = 120;
 /** More than one, since a few references can be foreign pixels themselves. */
 const MIN_MATCH_COUNT = 4;
+const MAX_RARE_FRACTION = 0.04;
 /** Cloth darkens where it curves away, so a reference colour matches over this range of gains. */
 const [MIN_GAIN, MAX_GAIN] = [0.62, 1.12];
 const MAX_COLOUR_DISTANCE = 26;
@@ -20,7 +21,10 @@ function matchesColour({ data }: Picture, pixel: number, reference: number): boo
   return red * red + green * green + blue * blue < MAX_COLOUR_DISTANCE ** 2;
 }
 
-/** Tests whether a pixel's colour is common among `clothPixels`. With too few of those, any colour is. */
+/**
+ * Tests whether a pixel's colour is common among `clothPixels`. Every colour passes if those are too few, or
+ * so varied that many of them are rare themselves.
+ */
 export function createColourTest(
   cutout: Picture,
   clothPixels: number[],
@@ -30,7 +34,7 @@ export function createColourTest(
   const references = range(REFERENCE_COUNT).map(
     i => clothPixels[Math.floor(((i * 0.618034) % 1) * clothPixels.length)],
   );
-  return pixel => {
+  const isCommon = (pixel: number) => {
     let matchCount = 0;
     for (const reference of references) {
       if (matchesColour(cutout, pixel, reference)) matchCount++;
@@ -38,4 +42,6 @@ export function createColourTest(
     }
     return false;
   };
+  const rareCount = references.filter(reference => !isCommon(reference)).length;
+  return rareCount > MAX_RARE_FRACTION * REFERENCE_COUNT ? () => true : isCommon;
 }

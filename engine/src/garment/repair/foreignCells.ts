@@ -1,6 +1,6 @@
-import { range } from 'd3-array';
+import { extent, range } from 'd3-array';
 import { middleOf, spanOf } from '../../geometry';
-import { blankMask, dilate, distanceTo, maskWhere, type Mask } from '../../raster';
+import { blankMask, dilate, distanceTo, islandsOf, maskWhere, type Mask } from '../../raster';
 import { scoreColour, type ColourModel } from '../cutout/palette';
 import { Part } from '../reading';
 import { createColourTest } from './colourTest';
@@ -12,6 +12,8 @@ const MAX_BACKDROP_SCORE = 0.7;
 
 // Fractions of the garment's size.
 const MAX_GAP_WIDTH = 0.13;
+/** A shorter patch is a zip, a button or a letter. */
+const MIN_GAP_HEIGHT = 0.08;
 const CUFF_HEIGHT = 0.06;
 const MAX_CLIP_DEPTH = 0.07;
 
@@ -59,7 +61,11 @@ export function findForeignCells(
     gapBorders[cell] > 0 &&
     scoreColour(colourModel, cutout, cell) < MAX_BACKDROP_SCORE &&
     !hasClothColour(cell);
-  const clips = findClips(grid, garmentSize).data;
-  const foreign = maskWhere(parts, cell => clips[cell] > 0 || isBackdrop(cell));
+  const foreign = findClips(grid, garmentSize);
+  for (const patch of islandsOf(maskWhere(parts, isBackdrop))) {
+    const [top = 0, bottom = 0] = extent(patch, cell => cell / parts.width);
+    if (bottom - top < MIN_GAP_HEIGHT * garmentSize) continue;
+    for (const cell of patch) foreign.data[cell] = 255;
+  }
   return dilate(foreign, 1.5);
 }

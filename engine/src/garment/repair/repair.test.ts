@@ -70,7 +70,7 @@ describe('repairEdges', () => {
     const jeans = await createGarment('jeans');
     const { crotch, cuffs } = jeans.shape;
     const patch = add(between(crotch, cuffs.left.inner, 0.2), { x: -16, y: 0 });
-    paintDisc(jeans, patch, 16, Part.leftLimb);
+    for (const y of [-25, 0, 25]) paintDisc(jeans, add(patch, { x: 0, y }), 16, Part.leftLimb);
     await repairEdges(jeans, jeans.colourModel);
     expect(getLuma(jeans.cutout, patch)).toBeLessThan(110);
   });

@@ -13,6 +13,8 @@ export interface PanelRaster {
   parts: Mask;
   /** The pixels whose cloth the photo shows. The others need inpainting. */
   visible: Mask;
+  /** The pixels that fingers or a held object may cover. */
+  nearHands: Mask;
   /** The flat coordinates of the top left pixel. */
   origin: Point;
 }
@@ -20,6 +22,7 @@ export interface PanelRaster {
 /** The spline is evaluated on a grid with this spacing in pixels, and interpolated between. */
 const GRID_SPACING = 8;
 const PADDING = 2;
+const HAND_REACH_CM = 13;
 
 /** One pass of Chaikin's corner cutting that keeps both end points. */
 function roundCorners(path: Path): Path {
@@ -102,8 +105,8 @@ function copySample(source: Picture, { x, y }: Point, target: Picture, pixel: nu
   }
 }
 
-function drawPanel(raster: PanelRaster, panel: Panel, { photo, frame, cm }: Upright): void {
-  const { cutout, parts, visible, origin } = raster;
+function drawPanel(raster: PanelRaster, panel: Panel, { photo, frame, pose, cm }: Upright): void {
+  const { cutout, parts, visible, nearHands, origin } = raster;
   const polygon = buildPolygon(panel).map(point => subtract(point, origin));
   const pins = [...panel.outline.flat(), ...panel.interiorPins].map(({ from, to }) => ({
     from: subtract(from, origin),
@@ -121,6 +124,11 @@ function drawPanel(raster: PanelRaster, panel: Panel, { photo, frame, cm }: Upri
         parts.data[pixel] = panel.part;
         const point = toUpright(x, y);
         if (panel.isVisible(point.x, point.y)) visible.data[pixel] = 255;
+        const toHand = Math.min(
+          distance(point, pose.knuckles.left),
+          distance(point, pose.knuckles.right),
+        );
+        if (toHand < HAND_REACH_CM * cm) nearHands.data[pixel] = 255;
         copySample(photo, outOfFrame(frame, point), cutout, pixel);
       }
     }
@@ -134,6 +142,7 @@ export function rasterisePanels(panels: Panel[], upright: Upright): PanelRaster 
     cutout: blankPicture(bounds),
     parts: blankMask(bounds),
     visible: blankMask(bounds),
+    nearHands: blankMask(bounds),
     origin: { x: bounds.left, y: bounds.top },
   };
   for (const panel of panels) drawPanel(raster, panel, upright);

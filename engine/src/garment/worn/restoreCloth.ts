@@ -1,7 +1,8 @@
 import { median } from 'd3-array';
-import { erode, maskWhere, type Mask, type Picture } from '../../raster';
+import { blankMask, erode, maskWhere, type Mask, type Picture } from '../../raster';
 import type { ClothShape } from '../parts/vocabulary';
 import { Part } from '../reading';
+import { createColourTest } from '../repair/colourTest';
 import { inpaintCloth } from '../repair/inpaint';
 import { findSideFringes, listLimbStrips } from '../repair/sideFringes';
 import type { PanelRaster } from './rasterisePanels';
@@ -32,12 +33,29 @@ function selectBaseCloth({ data }: Picture, cloth: Mask): Mask {
   return maskWhere(cloth, pixel => cloth.data[pixel] > 0 && hasBaseColour(pixel));
 }
 
+/** Fingers that the parser labelled as cloth: colours near a hand that the same rows lack elsewhere. */
+function findFingers({ cutout, parts, visible, nearHands }: PanelRaster, shape: ClothShape): Mask {
+  const suspects: number[] = [];
+  const references: number[] = [];
+  for (let rowStart = 0; rowStart < parts.data.length; rowStart += parts.width) {
+    const rowEnd = rowStart + parts.width;
+    if (!nearHands.data.subarray(rowStart, rowEnd).includes(255)) continue;
+    for (let pixel = rowStart; pixel < rowEnd; pixel++) {
+      // A cuff is always near a hand, and often has a colour of its own.
+      const isSleeve = shape.kind === 'torso' && parts.data[pixel] !== Part.body;
+      if (visible.data[pixel] && !isSleeve)
+        (nearHands.data[pixel] ? suspects : references).push(pixel);
+    }
+  }
+  const hasClothColour = createColourTest(cutout, references);
+  const fingers = blankMask(parts);
+  for (const pixel of suspects) if (!hasClothColour(pixel)) fingers.data[pixel] = 255;
+  return fingers;
+}
+
 /** Inpaints, in place, the cloth that hair, arms or a bag occluded. `cm` is pixels a centimetre. */
-export function restoreCloth(
-  { cutout, parts, visible }: PanelRaster,
-  shape: ClothShape,
-  cm: number,
-): void {
+export function restoreCloth(raster: PanelRaster, shape: ClothShape, cm: number): void {
+  const { cutout, parts, visible } = raster;
   const maxWidth = ARM_GAP_CM * cm;
   // Above the armpits, a contrasting border is the trim of an armhole.
   const top = shape.kind === 'torso' ? shape.armpit.left.y - 2 * cm : 0;
@@ -46,7 +64,11 @@ export function restoreCloth(
     ...listLimbStrips(parts, maxWidth),
   ];
   const fringes = findSideFringes(cutout, { parts, visible, strips });
-  const cloth = maskWhere(visible, pixel => visible.data[pixel] > fringes.data[pixel]);
+  const fingers = findFingers(raster, shape);
+  const cloth = maskWhere(
+    visible,
+    pixel => visible.data[pixel] > 0 && !fringes.data[pixel] && !fingers.data[pixel],
+  );
   const known = erode(cloth, Math.max(1.5, FRINGE_CM * cm));
   // Sleeves may have a colour of their own, so only the body is limited to its base colour.
   const baseCloth = selectBaseCloth(cutout, known);

@@ -96,6 +96,18 @@ describe('a model in a blue tee and green leggings', () => {
     );
   });
 
+  test('has fingers that were labelled as cloth repainted', () => {
+    const { hip, knee } = wearer.pose;
+    const hand = between(hip.left, knee.left, 0.2);
+    const finger = [hand, { x: hand.x, y: hand.y + 40 }];
+    const painted = paintStroke(wearer, finger, 5, [240, 170, 130], Region.lower);
+    const pose = { ...wearer.pose, knuckles: { ...wearer.pose.knuckles, left: hand } };
+    const { cutout, parts } = liftPiece({ ...painted, pose }, 'bottom');
+    expect(parts.data.filter((part, pixel) => part && cutout.data[pixel * 4] > 230)).toHaveLength(
+      0,
+    );
+  });
+
   test('cropped at the chin and thighs, offers only the top', async () => {
     const cropped = cropPicture(photo, { left: 220, top: 225, width: 520, height: 520 });
     expect((await findWearer(cropped)).pieces).toEqual(['top', 'jacket']);

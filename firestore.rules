@@ -39,8 +39,10 @@ service cloud.firestore {
       return value is number && value >= least && value <= most;
     }
 
-    function isText(value, least, most) {
-      return value is string && isBetween(value.size(), least, most);
+    // Counts code points, as the schemas do. size() would count an emoji as two.
+    function isText(value, minLength, maxLength) {
+      return value is string
+        && value.matches('(?s).{' + string(minLength) + ',' + string(maxLength) + '}');
     }
 
     function isList(value, least, most) {

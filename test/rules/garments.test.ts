@@ -70,7 +70,7 @@ test.each([
   ['name', LIMITS.nameCharacters, length => 'x'.repeat(length)],
   ['material', LIMITS.nameCharacters, length => 'x'.repeat(length)],
   ['brand', LIMITS.nameCharacters, length => 'é'.repeat(length)],
-  ['brand', LIMITS.nameCharacters / '👗'.length, length => '👗'.repeat(length)],
+  ['brand', LIMITS.nameCharacters, length => '👗'.repeat(length)],
   ['colours', GARMENT_LIMITS.colours, length => times(length, '#AAbb00')],
   ['occasions', GARMENT_LIMITS.occasions, length => times(length, 'work')],
   ['sizeChart', LIMITS.sizeChartRows, length => times(length, { size: 'M', chestCm: 100 })],

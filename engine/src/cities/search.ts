@@ -30,6 +30,16 @@ const places = cities
     return [city.name, ...(otherName ? [otherName] : [])].map(name => ({ city, key: keyOf(name) }));
   });
 
+/** Each place under the first character of each of its words, in the order of `places`. */
+const placesByInitial = new Map<string, typeof places>();
+for (const place of places) {
+  for (const word of place.key.trim().split(' ')) {
+    const bucket = placesByInitial.get(word[0]) ?? [];
+    if (bucket.at(-1) !== place) bucket.push(place);
+    placesByInitial.set(word[0], bucket);
+  }
+}
+
 const regionOf = ({ country, adminCode }: City) =>
   regionNames.get(`${country}.${adminCode}`) ?? null;
 const countryOf = ({ country }: City) => countryNames.of(country) ?? country;
@@ -63,7 +73,8 @@ export function searchCities(query: string): CityMatch[] {
   const words = keyOf(query).split(' ').filter(Boolean);
   if (words.length === 0) return [];
   const start = ` ${words[0]}`;
-  const candidates = places.filter(({ key }) => key.includes(start));
+  const candidates =
+    placesByInitial.get(words[0][0])?.filter(({ key }) => key.includes(start)) ?? [];
 
   for (let length = Math.min(words.length, LONGEST_NAME_WORDS); length > 0; length--) {
     const [name, area] = [` ${words.slice(0, length).join(' ')}`, words.slice(length)];

@@ -1,11 +1,10 @@
 import { deleteAccountCall, type Profile, profileIdFor, profiles } from '@hemline/domain';
 import { getAuth } from 'firebase-admin/auth';
-import type { Query } from 'firebase-admin/firestore';
 import {
   adapters,
+  deleteAll,
   find,
   firebaseApp,
-  firestore,
   loginCallable,
   RUNTIMES,
   table,
@@ -13,18 +12,6 @@ import {
   update,
 } from '../platform';
 import { holdingsOf } from './holdings';
-
-const DELETED_AT_ONCE = 400;
-
-async function deleteAll(documents: Query): Promise<void> {
-  for (;;) {
-    const { docs } = await documents.select().limit(DELETED_AT_ONCE).get();
-    if (docs.length === 0) return;
-    const deletions = firestore.batch();
-    for (const { ref } of docs) deletions.delete(ref);
-    await deletions.commit();
-  }
-}
 
 async function eraseContents(profileId: string): Promise<void> {
   await adapters.mediaStore.deleteFolder(profileId);

@@ -17,13 +17,15 @@ export async function advanceBatch(batch: Batch): Promise<void> {
   await releaseUpload(batch, id);
 
   const unfinished = (await tryOnsOf(id)).filter(tryOn => tryOn.deadlineAt !== null);
-  if (deadlineAt <= Date.now()) {
+  const isOverdue = deadlineAt <= Date.now();
+  if (isOverdue) {
     for (const tryOn of unfinished) await endTryOn(tryOn, 'render_timed_out');
   } else if (startAt <= Date.now()) {
     await Promise.all(unfinished.map(enqueueTryOn));
     await moveBatch(id, ['submitted'], { status: 'rendering', dueAt: deadlineAt });
   }
-  await settleBatch(id);
+  // Before the deadline, the worker that ends the last unfinished try-on settles the batch.
+  if (unfinished.length === 0 || isOverdue) await settleBatch(id);
 }
 
 /** On the quarter hours, since every time zone's 23:00 falls on one. */

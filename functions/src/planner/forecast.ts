@@ -9,15 +9,41 @@ import {
 } from '@hemline/domain';
 import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
-import { adapters, callable, find, limitRate, pagesOf, RUNTIMES, table } from '../platform';
+import {
+  adapters,
+  callable,
+  find,
+  firestore,
+  limitRate,
+  pagesOf,
+  RUNTIMES,
+  table,
+} from '../platform';
 
 const SNAPSHOT_LIFE_MS = 3 * 24 * 60 * 60_000;
 
-/** The first forecast of a day is the one that the next day's is compared with. */
-async function keepSnapshot(id: string, read: () => Weather[] | Promise<Weather[]>) {
-  if (await find(forecastSnapshots, id)) return;
-  const snapshot = { id, days: await read(), expiresAt: Date.now() + SNAPSHOT_LIFE_MS };
-  await table(forecastSnapshots).doc(id).set(snapshot);
+type ForecastReaders = Map<string, () => Promise<Weather[]>>;
+
+/**
+ * Stores a snapshot under each id that has none: the first forecast of a day is the one that the
+ * next day's is compared with. A reader that fails is logged, and does not stop the others.
+ */
+async function storeMissingSnapshots(readers: ForecastReaders): Promise<void> {
+  if (readers.size === 0) return;
+  const snapshots = table(forecastSnapshots);
+  const references = [...readers.keys()].map(id => snapshots.doc(id));
+  const stored = await firestore.getAll(...references, { fieldMask: [] });
+  const missing = [...readers].filter((_, index) => !stored[index]?.exists);
+  if (missing.length === 0) return;
+
+  const expiresAt = Date.now() + SNAPSHOT_LIFE_MS;
+  const batch = firestore.batch();
+  await Promise.all(
+    missing.map(([id, read]) =>
+      read().then(days => batch.set(snapshots.doc(id), { id, days, expiresAt }), logger.error),
+    ),
+  );
+  await batch.commit();
 }
 
 export const forecast = callable(forecastCall, RUNTIMES.light, async (place, { profile }) => {
@@ -28,7 +54,9 @@ export const forecast = callable(forecastCall, RUNTIMES.light, async (place, { p
     adapters.forecaster.daily(place, today),
     find(forecastSnapshots, snapshotIdFor(place, shiftDay(today, -1))),
   ]);
-  await keepSnapshot(snapshotIdFor(place, today), () => days);
+  await storeMissingSnapshots(
+    new Map([[snapshotIdFor(place, today), () => Promise.resolve(days)]]),
+  );
   return days.map(day => ({
     ...day,
     expectedMaxC: yesterdays?.days.find(({ date }) => date === day.date)?.maxC ?? null,
@@ -41,16 +69,13 @@ export const snapshotForecasts = onSchedule(
   async () => {
     const { forecaster } = adapters;
     if (!forecaster) return;
-    const taken = new Set<string>();
     for await (const page of pagesOf(table(profiles).orderBy('city.lat'))) {
-      const snapshots = page.map(async ({ city, timeZone }) => {
+      const readers: ForecastReaders = new Map();
+      for (const { city, timeZone } of page) {
         const today = dayIn(timeZone, Date.now());
-        const id = city && snapshotIdFor(city, today);
-        if (!id || taken.has(id)) return;
-        taken.add(id);
-        await keepSnapshot(id, () => forecaster.daily(city, today)).catch(logger.error);
-      });
-      await Promise.all(snapshots);
+        if (city) readers.set(snapshotIdFor(city, today), () => forecaster.daily(city, today));
+      }
+      await storeMissingSnapshots(readers).catch(logger.error);
     }
   },
 );

@@ -1,7 +1,8 @@
 import { searchCityCall } from '@hemline/domain';
-import { callable, RUNTIMES } from '../platform';
+import { loginCallable, RUNTIMES } from '../platform';
 
-export const searchCity = callable(searchCityCall, RUNTIMES.light, async ({ query }) => {
+/** The list is public and this runs as the user types, so it does not read the profile. */
+export const searchCity = loginCallable(searchCityCall, RUNTIMES.light, async ({ query }) => {
   const { searchCities } = await import('@hemline/engine/cities');
   return searchCities(query);
 });

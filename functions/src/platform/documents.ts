@@ -88,6 +88,19 @@ export async function forEachOf<Doc>(query: Query<Doc>, visit: (doc: Doc) => Pro
   }
 }
 
+const DELETE_BATCH_SIZE = 400;
+
+/** Deletes any number of matches in batched writes, without reading their fields. */
+export async function deleteAll<Doc>(query: Query<Doc>): Promise<void> {
+  for (;;) {
+    const { docs } = await query.select().limit(DELETE_BATCH_SIZE).get();
+    if (docs.length === 0) return;
+    const batch = firestore.batch();
+    for (const { ref } of docs) batch.delete(ref);
+    await batch.commit();
+  }
+}
+
 export type Changes<Doc> = { [Field in keyof Doc]?: Doc[Field] | FieldValue };
 
 /** Firestore's own `update` would take any field with any value, and leave no stamp. */

@@ -14,12 +14,11 @@ import * as logger from 'firebase-functions/logger';
 import {
   adapters,
   callable,
+  deleteAll,
   find,
   findAll,
-  firestore,
   limitRate,
   ownedBy,
-  pagesOf,
   requireProfile,
   RUNTIMES,
   table,
@@ -121,11 +120,7 @@ export const clearStylistChat = callable(
   clearStylistChatCall,
   RUNTIMES.light,
   async (_, { profile }) => {
-    for await (const page of pagesOf(ownedBy(stylistMessages, profile.id))) {
-      const batch = firestore.batch();
-      for (const { id } of page) batch.delete(table(stylistMessages).doc(id));
-      await batch.commit();
-    }
+    await deleteAll(ownedBy(stylistMessages, profile.id));
     return null;
   },
 );

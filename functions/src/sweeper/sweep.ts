@@ -16,7 +16,7 @@ import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { eraseAccount } from '../account/deleteAccount';
 import { advanceBatch } from '../batch/nightBatch';
 import { eraseUpload } from '../media/uploads';
-import { adapters, forEachOf, RUNTIMES, table } from '../platform';
+import { adapters, deleteAll, forEachOf, RUNTIMES, table } from '../platform';
 import { expireScan } from '../scan/lifetime';
 import { erasePictures } from '../tryOn/discardTryOn';
 import { endTryOn } from '../tryOn/progress';
@@ -26,11 +26,8 @@ function chore<Doc>(due: (now: number) => Query<Doc>, tidy: (document: Doc) => P
 }
 
 /** For documents that have no files. */
-function deleteExpired<Doc extends { id: string; expiresAt: number }>(collection: Collection<Doc>) {
-  return chore(
-    now => table(collection).where('expiresAt', '<=', now),
-    ({ id }) => table(collection).doc(id).delete(),
-  );
+function deleteExpired<Doc extends { expiresAt: number }>(collection: Collection<Doc>) {
+  return () => deleteAll(table(collection).where('expiresAt', '<=', Date.now()));
 }
 
 const CHORES = [

@@ -43,12 +43,25 @@ export async function requireDrawable(profileId: string, id: string, transaction
   return garment;
 }
 
-/** What a try-on of these garments would draw. Refuses any that is not the owner's, or undrawable. */
-export async function planTryOn(profileId: string, garmentIds: string[]): Promise<TryOnPlan> {
-  const [[first, ...others], body = null, fits] = await Promise.all([
-    Promise.all(garmentIds.map(id => requireDrawable(profileId, id))),
+/** The account's measurements and brand feedback, which all its size advice depends on. */
+export async function readSizingInputs(profileId: string) {
+  const [body = null, fits] = await Promise.all([
     find(measurements, profileId),
     findAll(ownedBy(brandFits, profileId)),
+  ]);
+  return { body, fits };
+}
+export type SizingInputs = Awaited<ReturnType<typeof readSizingInputs>>;
+
+/** What a try-on of these garments would draw. Refuses any that is not the owner's, or undrawable. */
+export async function planTryOn(
+  profileId: string,
+  garmentIds: string[],
+  sizingInputs?: SizingInputs,
+): Promise<TryOnPlan> {
+  const [[first, ...others], { body, fits }] = await Promise.all([
+    Promise.all(garmentIds.map(id => requireDrawable(profileId, id))),
+    sizingInputs ?? readSizingInputs(profileId),
   ]);
   if (!first) throw new Refusal('invalid_request', 'A try-on needs a garment.');
 

@@ -1,5 +1,5 @@
 import { Refusal, REFUSAL_HEADER, refusalCodeSchema } from '@hemline/domain';
-import { functionsUrl } from '@hemline/test/emulators';
+import { functionsUrl, NO_KEEP_ALIVE } from '@hemline/test/emulators';
 import type { User } from 'firebase/auth';
 import { z } from 'zod';
 import type { Stack } from '../stack';
@@ -8,8 +8,8 @@ const refusedSchema = z.object({
   error: z.object({ message: z.string(), details: z.object({ refusal: refusalCodeSchema }) }),
 });
 
-async function authorisation(user: User | null): Promise<Record<string, string>> {
-  return user ? { Authorization: `Bearer ${await user.getIdToken()}` } : {};
+async function createHeaders(user: User | null): Promise<Record<string, string>> {
+  return { ...NO_KEEP_ALIVE, ...(user && { Authorization: `Bearer ${await user.getIdToken()}` }) };
 }
 
 /** Sends anything to a callable function, as a user or as nobody. */
@@ -22,7 +22,7 @@ export async function callFunction(
 ): Promise<unknown> {
   const response = await fetch(`${functionsUrl(ports)}/${name}`, {
     method: 'POST',
-    headers: { ...headers, ...(await authorisation(user)), 'Content-Type': 'application/json' },
+    headers: { ...headers, ...(await createHeaders(user)), 'Content-Type': 'application/json' },
     body: JSON.stringify({ data }),
   });
   const text = await response.text();
@@ -44,7 +44,7 @@ export async function requestMedia(
   for (const [name, value] of Object.entries(query)) url.searchParams.set(name, String(value));
   const response = await fetch(url, {
     method: body ? 'PUT' : 'GET',
-    headers: { ...(await authorisation(user)), 'Content-Type': 'application/octet-stream' },
+    headers: { ...(await createHeaders(user)), 'Content-Type': 'application/octet-stream' },
     body: body && new Uint8Array(body),
   });
   if (response.ok) return Buffer.from(await response.arrayBuffer());

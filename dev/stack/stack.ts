@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { bundleFunctions } from '@hemline/functions/bundle';
@@ -21,7 +22,7 @@ export interface OpenStack extends Stack {
 }
 
 interface StackOptions {
-  /** Added to the usual ports. Without it the stack takes any that are free. */
+  /** Added to the usual ports. Without it the stack takes a random one. */
   portOffset?: number;
   /** Where its accounts and documents are kept. Without it the stack starts empty. */
   dataFolder?: string;
@@ -64,7 +65,7 @@ export async function startStack(folder: string, options: StackOptions = {}): Pr
 
 /** An empty stack on free ports, which leaves nothing behind. */
 export async function startFreshStack(options?: StackOptions): Promise<OpenStack> {
-  const stack = await startStack(stackFolder(`run-${process.pid}`), options);
+  const stack = await startStack(stackFolder(`run-${randomUUID()}`), options);
   return { ...stack, stop: () => stack.stop().then(() => remove(stack.folder)) };
 }
 

@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import getPort from 'get-port';
 
 export const HOST = '127.0.0.1';
@@ -19,17 +20,20 @@ const USUAL_PORTS = {
 };
 export type Ports = typeof USUAL_PORTS;
 
-/** The usual ports raised by `offset` wherever those are free; with no offset, any free ones. */
-export async function freePorts(offset?: number): Promise<Ports> {
+/**
+ * The usual ports raised by `offset`, wherever those are free. The default stays below the ephemeral
+ * range, where an outgoing connection could take a port before its emulator binds it.
+ */
+export async function freePorts(offset = randomInt(11_000, 23_000)): Promise<Ports> {
   const ports = { ...USUAL_PORTS };
   for (const name of Object.keys(ports) as (keyof Ports)[]) {
-    ports[name] = await getPort({
-      host: HOST,
-      port: offset === undefined ? 0 : ports[name] + offset,
-    });
+    ports[name] = await getPort({ host: HOST, port: ports[name] + offset });
   }
   return ports;
 }
+
+/** A client that is busy drawing samples may reuse a socket just as the emulator closes it. */
+export const NO_KEEP_ALIVE = { Connection: 'close' };
 
 export const urlOf = (port: number) => `http://${HOST}:${port}`;
 

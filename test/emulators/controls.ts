@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { functionsUrl, type Ports, PROJECT_ID, REGION, urlOf } from './addresses';
+import { functionsUrl, NO_KEEP_ALIVE, type Ports, PROJECT_ID, REGION, urlOf } from './addresses';
 
 const triggerSchema = z.object({ name: z.string(), schedule: z.unknown().optional() });
 const backendsSchema = z.object({
@@ -7,7 +7,7 @@ const backendsSchema = z.object({
 });
 
 async function post(url: string, body: object): Promise<void> {
-  const headers = { 'Content-Type': 'application/json' };
+  const headers = { ...NO_KEEP_ALIVE, 'Content-Type': 'application/json' };
   const response = await fetch(url, { method: 'POST', headers, body: JSON.stringify(body) });
   const answer = await response.text();
   if (!response.ok) throw new Error(`${url} answered ${response.status}: ${answer}`);

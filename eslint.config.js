@@ -20,7 +20,7 @@ export default defineConfig(
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       eqeqeq: 'error',
-      // These were a third of the time spent in rules, and the code has no enums and few classes.
+      // These are slow, and the code has no enums and few classes.
       '@typescript-eslint/no-unsafe-class-instance-assignment': 'off',
       '@typescript-eslint/no-unsafe-enum-assignment': 'off',
       '@typescript-eslint/no-unsafe-never': 'off',

@@ -8,18 +8,18 @@ export interface Stage {
   needs?: 'emulators' | 'app' | 'release';
 }
 
-/** In the order they start. */
+/** In the order they start. The short ones come last, so that both lanes end together. */
 export const STAGES: Record<string, Stage> = {
-  format: { command: 'prettier --check --cache --log-level warn .' },
+  app: { command: 'npm test --silent --workspace app --' },
+  unit: { command: 'vitest run --project unit' },
+  bundles: { command: 'vitest run --project bundles' },
   types: { command: 'tsc --build' },
   lint: { command: 'eslint --max-warnings 0' },
-  imports: { command: 'depcruise app dev domain engine functions settings test' },
+  format: { command: 'prettier --check --cache --log-level warn .' },
   unused: { command: 'knip --no-progress' },
+  imports: { command: 'depcruise app dev domain engine functions settings test' },
   ruff: { command: 'tsx dev/checks/ruff.ts' },
   pyright: { command: 'pyright --project engine/training' },
-  unit: { command: 'vitest run --project unit' },
-  app: { command: 'npm test --silent --workspace app --' },
-  bundles: { command: 'vitest run --project bundles' },
   rules: { command: 'vitest run --project rules', needs: 'emulators' },
   functions: { command: 'vitest run --project functions', needs: 'emulators' },
   browser: { command: 'playwright test --config test/browser', needs: 'app' },

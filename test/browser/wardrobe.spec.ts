@@ -1,3 +1,4 @@
+import { insertGarmentCopies } from '@hemline/dev/clients';
 import { sampleGarment } from '@hemline/dev/samples/garments';
 import { sampleSweep } from '@hemline/dev/samples/sweeps';
 import { garments, uploads } from '@hemline/domain';
@@ -52,6 +53,21 @@ test('acceptance 12: after a restart in airplane mode the wardrobe shows, and Tr
   await tile.click();
   await page.getByTestId('garment-try-on').click();
   await expect(page.getByTestId('try-on-screen')).toContainText('Needs connection');
+});
+
+test('a wardrobe of several pages syncs completely and stays live', async ({
+  page,
+  signIn,
+  shopper,
+  admin,
+}) => {
+  const oldest = await shopper.addGarment(await photoOf('tee'));
+  await insertGarmentCopies(admin, oldest, 449);
+  await signIn();
+  await expect(page.getByTestId('wardrobe-count')).toHaveText('450 pieces');
+
+  await admin.update(garments, oldest.id, { status: 'wishlist', owned: false });
+  await expect(page.getByTestId('wardrobe-count')).toHaveText('449 pieces');
 });
 
 test('photos added together outlast a bad file, a failed upload and a restart', async ({

@@ -13,7 +13,7 @@ import {
 } from '../geometry';
 import { readPerson } from '../person';
 import { Region } from '../person/reading';
-import { colourGap, decodePicture, valueAt } from '../raster';
+import { areaOf, colourGap, decodePicture, maskWhere, valueAt } from '../raster';
 import { dressWearer } from './dress';
 import { getPixelColour } from './regionColour';
 import { studyWearer } from './wearer';
@@ -124,6 +124,25 @@ describe('long hems', () => {
     const getColour = await renderTryOn(skirted, 'skirt');
     expect(Math.max(...getColour(between(pose.ankle.left, pose.toe.left, 0.7)))).toBeLessThan(70);
   });
+});
+
+test('the old top stays under a shirt that is open off centre', async () => {
+  const garment = structuredClone((await sampleGarment('shirt', '#2456c8')).reading);
+  const { width, height, data } = garment.cutout;
+  for (let row = 0; row < height; row++) {
+    data.fill(0, Math.round((row + 0.42) * width) * 4, Math.round((row + 0.48) * width) * 4);
+  }
+  const { picture } = await dressWearer(
+    studyWearer(figure, {}),
+    [{ garment, size: {} }],
+    figure.photo,
+    1,
+  );
+  const greenPixels = maskWhere(
+    picture,
+    pixel => colourGap(getPixelColour(picture, pixel), GREEN) < 50,
+  );
+  expect(areaOf(greenPixels) / PIXELS_PER_CM ** 2).toBeGreaterThan(40);
 });
 
 describe('parser errors', () => {

@@ -1,7 +1,6 @@
 import { greatest, max } from 'd3-array';
 import { evenSteps, mix } from '../../geometry';
 import { INSIDE, valueAt, type Mask } from '../../raster';
-import { middleAt } from '../body/trunk';
 import type { Draped } from '../drape/draped';
 import type { Worn } from '../outfit';
 import { solidPlacement } from '../solid/placement';
@@ -40,9 +39,11 @@ export function planChange(outfit: Worn[], { body, oldClothes }: Wearer, covered
   const midriff = evenSteps(deepest, deepest + 0.25, 4).map(down =>
     mix(levels.chest, levels.waist, down),
   );
-  const hangsOpen =
-    (upper?.hem ?? 0) > levels.waist &&
-    midriff.every(y => valueAt(covered, middleAt(flanks, y), y) < INSIDE);
+  const hasGapAt = (y: number) =>
+    evenSteps(0.3, 0.7, 11).some(
+      across => valueAt(covered, mix(flanks.left(y), flanks.right(y), across), y) < INSIDE,
+    );
+  const hangsOpen = (upper?.hem ?? 0) > levels.waist && midriff.every(hasGapAt);
   const replacesTop = !hangsOpen && torsos.some(({ category }) => category !== 'jacket');
   const longDress = torsos.some(
     ({ category, draped }) => category === 'dress' && (draped?.hem ?? 0) > levels.crotch,

@@ -12,13 +12,13 @@ import { measureStrainedShare } from './strain';
 const MOST_STRAINED = 0.45;
 /** Shops often fold trouser legs to half their width, so those tolerate more. */
 const MAX_STRETCH_RATIO = { torso: 2.1, skirt: 2.1, trousers: 3, solid: Infinity };
-const LEAST_COVER = 0.7;
+const MIN_COVER = { closed: 0.7, open: 0.4 };
 const LEAST_VISIBLE_CM2 = 4;
 
 /** Refuses a garment that is pulled out of shape, or that leaves holes where it should cover. */
 export function checkDrape(
   { cut, hem, panels }: Draped,
-  { parts, shape }: GarmentReading,
+  { parts, shape, category }: GarmentReading,
   { levels, flanks }: Body,
   covered: Mask,
 ): void {
@@ -35,7 +35,10 @@ export function checkDrape(
       across => valueAt(covered, mix(flanks.left(y), flanks.right(y), across), y) / 255,
     );
   });
-  if (to > from && (mean(cover) ?? 0) < LEAST_COVER) {
+  if (
+    to > from &&
+    (mean(cover) ?? 0) < (category === 'jacket' ? MIN_COVER.open : MIN_COVER.closed)
+  ) {
     throw new Refusal(
       'render_uncovered',
       'Part of the garment is missing from its cut-out. Photograph it flat, on a plain surface of another colour.',

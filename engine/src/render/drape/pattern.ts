@@ -14,7 +14,6 @@ import {
 import { mix, spanOf, pairOf, respace, rolling, smoothPath } from '../../geometry';
 import type { Curve, Pair, Path, Point } from '../../geometry';
 import { valueAt, type Mask } from '../../raster';
-import { middleAt } from '../body/trunk';
 import { measureRowSkew, type RowSkew } from './rowSkew';
 
 export type Clothing = GarmentReading<TorsoShape | TrousersShape | SkirtShape>;
@@ -30,12 +29,10 @@ export interface Pattern {
   /** The x of each side seam, without its wrinkles. */
   seams: Pair<Curve>;
   widthAt: Curve;
-  /** How far right of the seams' middle the centre front lies, on a model who is turned. */
-  turn: number;
   getRowSkew: RowSkew;
 }
 
-export function readPattern({ shape, parts, worn }: Clothing): Pattern {
+export function readPattern({ shape, parts }: Clothing): Pattern {
   const starts = shape.kind === 'torso' ? shape.armpit : shape.waist;
   const seams = pairOf(side => {
     const start = starts[side];
@@ -80,10 +77,6 @@ export function readPattern({ shape, parts, worn }: Clothing): Pattern {
     seams,
     widthAt: y => Math.max(1, seams.right(y) - seams.left(y)),
     getRowSkew: shape.kind === 'trousers' ? () => 0 : measureRowSkew(parts, starts, shape.hem),
-    turn:
-      worn && shape.kind === 'torso'
-        ? 0.8 * (middleOf(shape.neck).x - middleAt(seams, seamTop))
-        : 0,
   };
 }
 

@@ -63,6 +63,7 @@ export function drapeTop(
       parts,
       warp,
       limb: body.arms[side],
+      trunkEdge: outline[side],
       pixelsPerCm,
       sewnTo: armholeOf(side),
       seam: armholeOf(cutFrom),

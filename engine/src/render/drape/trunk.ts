@@ -85,7 +85,7 @@ export function pinRows(trunk: Trunk, body: Body, rows: number[]): Pin[] {
     const curl = 0.075 * half * smoothstep(body.levels.chest, body.levels.hip, y);
     return evenSteps(-1, 1, 7).map(across => {
       const wrapped = atFront * across + (1 - atFront) * across ** 3;
-      const aside = (across * pattern.widthAt(row)) / 2 + pattern.turn * (1 - across ** 2);
+      const aside = (across * pattern.widthAt(row)) / 2;
       return {
         from: { x: middleAt(pattern.seams, row) + aside, y: row + pattern.getRowSkew(row, across) },
         to: { x: middleAt(outline, y) + wrapped * half, y: y - curl * wrapped ** 2 },

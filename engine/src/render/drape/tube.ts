@@ -1,7 +1,15 @@
 import { Part, type Cuff } from '../../garment/reading';
 import { add, between, clamp, distance, distanceToPath, evenSteps, lengthOf } from '../../geometry';
 import { mix, OUTWARD, pointAt, respace, scale, smoothPath, smoothstep } from '../../geometry';
-import { dot, subtract, type Path, type Point, type Side, type Warp } from '../../geometry';
+import {
+  dot,
+  subtract,
+  type Curve,
+  type Path,
+  type Point,
+  type Side,
+  type Warp,
+} from '../../geometry';
 import type { Mask } from '../../raster';
 import type { Limb } from '../body/limbs';
 import { meshOver, type Behind, type Panel } from '../mesh';
@@ -24,6 +32,8 @@ export interface Tube {
   limb: Limb;
   /** The other leg, whose cloth this tube presses against. */
   oppositeLimb?: Limb;
+  /** For a sleeve, the x of the trunk panel's edge at each y. */
+  trunkEdge?: Curve;
   /** The outline that the outer edge follows from the seam before it reaches the limb. */
   lead: Path;
   /** The shares of the limb where each edge starts and ends. */
@@ -37,6 +47,9 @@ export interface Tube {
 /** The inner edge faces the trunk or the other leg, which shades it. */
 const INNER_SHADE = 0.2;
 
+/** A cuff wider than this, relative to the upper arm, is a misread fold. */
+const MAX_SLEEVE_FLARE = 1.2;
+
 export const LIMB_PART = { left: Part.leftLimb, right: Part.rightLimb };
 
 const STEPS = evenSteps(0, 1, 61);
@@ -45,14 +58,17 @@ export function sewTube(tube: Tube): Panel {
   const { side, seam, cuff, sewnTo, reach, warp, pixelsPerCm } = tube;
   const part = LIMB_PART[tube.cutFrom];
   const flat = traceEdges(tube.parts, part, seam, cuff);
-  const widthAt = (along: number) =>
-    distanceToPath(pointAt(flat.inner, along), flat.outer) * tube.widthScale;
+  const getFlatWidth = (along: number) => distanceToPath(pointAt(flat.inner, along), flat.outer);
+  const maxWidth = tube.trunkEdge
+    ? MAX_SLEEVE_FLARE * Math.max(getFlatWidth(0), getFlatWidth(0.3))
+    : Infinity;
+  const widthAt = (along: number) => Math.min(maxWidth, getFlatWidth(along)) * tube.widthScale;
   const outer = hangEdge(tube, 'outer', widthAt);
-  const inner = hangEdge(tube, 'inner', widthAt);
+  const inner = closeArmpitGap(hangEdge(tube, 'inner', widthAt), tube);
   const lengthCm = lengthOf(outer) / pixelsPerCm;
 
   // The grid overshoots the smoothed edges, so that their wrinkles are drawn too.
-  const rows = [-0.4 / lengthCm, ...STEPS, 1 + 4 / lengthCm];
+  const rows = [-1 / lengthCm, ...STEPS, 1 + 4 / lengthCm];
   const mesh = meshOver(rows, [-0.2, ...evenSteps(0, 1, 13), 1.2], (along, inward) => {
     const [from, to] = [pointAt(outer, along), pointAt(inner, along)];
     const onSeam = warp(between(sewnTo.outer, sewnTo.inner, inward));
@@ -80,6 +96,17 @@ export function sewTube(tube: Tube): Panel {
     };
   });
   return { part, mesh, behind: tube.behind };
+}
+
+/** A sleeve's spare cloth rests against the trunk just below the armpit, where a gap would look like a tear. */
+function closeArmpitGap(innerEdge: Path, { trunkEdge, side, pixelsPerCm }: Tube): Path {
+  if (!trunkEdge) return innerEdge;
+  return innerEdge.map(({ x, y }) => {
+    const dropCm = (y - innerEdge[0].y) / pixelsPerCm;
+    const gapCm = clamp((OUTWARD[side] * (x - trunkEdge(y))) / pixelsPerCm + 0.8, 0, 2.5);
+    const weight = smoothstep(0, 2, dropCm) * smoothstep(18, 8, dropCm);
+    return { x: x - OUTWARD[side] * gapCm * weight * pixelsPerCm, y };
+  });
 }
 
 /** Clings to the limb where the cloth is narrow, and hangs along the bone where it is wide. */

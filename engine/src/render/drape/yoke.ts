@@ -71,7 +71,7 @@ export function pinYoke(
   const row = (pattern.top + pattern.seamTop) / 2;
   const breastbone = {
     from: {
-      x: (middleOf(shape.neck).x + middleAt(pattern.seams, pattern.seamTop) + pattern.turn) / 2,
+      x: (middleOf(shape.neck).x + middleAt(pattern.seams, pattern.seamTop)) / 2,
       y: row,
     },
     to: { x: (middleOf(neck).x + middleAt(outline, body.levels.armpit)) / 2, y: rowY(row) },

@@ -98,7 +98,8 @@ export function findArms(stage: Stage, body: Body, figure: Figure, skinTone: num
     )
       continue;
     const most = 255 * clamp(inset[pixel] * 0.7 + 0.6, 0, 1);
-    const least = along[pixel] > sleeveEnd[sideOf(pixel)] ? most : 0;
+    const isArm = bare.data[pixel] > 0 || inset[pixel] > pixelsPerCm;
+    const least = isArm && along[pixel] > sleeveEnd[sideOf(pixel)] ? most : 0;
     edges.alpha.data[pixel] = clamp(edges.alpha.data[pixel], least, most);
   }
   return { bare, edges, sleeves, sleeveEnd, sideOf };

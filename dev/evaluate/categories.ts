@@ -12,7 +12,7 @@ import { percent, readTable } from './tables';
 
 const shopRowSchema = z.object({ file: z.string(), category: categorySchema });
 
-const RETAKEN_ONE_IN = 6;
+const RETAKEN_ONE_IN = 12;
 
 async function analyse(photo: Buffer) {
   return analyseGarment(photo).catch((error: unknown) => {

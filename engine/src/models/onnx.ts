@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { loadOnce } from './once';
 import { modelPath } from './paths';
@@ -12,11 +13,15 @@ export interface Tensor {
 /** Beyond this, small networks spend more time meeting than computing. */
 const MAX_THREADS = 4;
 
-async function open(file: string) {
+async function createSession(file: string, externalFiles: string[]) {
   // The native library reads this once, as it loads.
   process.env.ORT_DISABLE_TELEMETRY = '1';
   const runtime = await import('onnxruntime-node');
+  const externalData = await Promise.all(
+    externalFiles.map(async path => ({ path, data: await readFile(modelPath(path)) })),
+  );
   const session = await runtime.InferenceSession.create(modelPath(file), {
+    externalData,
     intraOpNumThreads: Math.min(MAX_THREADS, availableParallelism()),
     // Each session's arena would keep its peak for good, which doubles an analysis's memory.
     enableCpuMemArena: false,
@@ -26,9 +31,15 @@ async function open(file: string) {
   return { runtime, session };
 }
 
-/** A network as a function from its first input to its first output, loaded on first use. */
-export function onnxNetwork(file: string): (input: Tensor) => Promise<Tensor> {
-  const load = loadOnce(() => open(file));
+/**
+ * A network as a function from its first input to its first output, loaded on first use.
+ * `externalFiles` hold tensors that `file` refers to.
+ */
+export function onnxNetwork(
+  file: string,
+  externalFiles: string[] = [],
+): (input: Tensor) => Promise<Tensor> {
+  const load = loadOnce(() => createSession(file, externalFiles));
 
   return async ({ data, dims }) => {
     const { runtime, session } = await load();

@@ -1,15 +1,11 @@
-"""MobileNetV2 blocks, initialised from the TensorFlow.js files that `npm run models` fetches."""
+"""MobileNetV2 blocks, initialised from pretrained weights."""
 
-import json
-import math
-from pathlib import Path
-
-import numpy as np
 import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-MODELS_DIRECTORY = Path(__file__).parents[2] / "models" / "fetched"
+from describe.pretrained import read_pretrained_tensors
+
 STRIDED_BLOCKS = (1, 3, 6, 13)
 UPDATE_SCALE = 1.5
 """An update's size relative to its kernel's RMS, in multiples of the learning rate."""
@@ -18,18 +14,8 @@ type Weights = dict[str, Tensor]
 
 
 def read_pretrained_weights() -> Weights:
-    """Returns the dequantised tensors by name, such as `expanded_conv_3/expand/Conv2D_weights`."""
-    graph = json.loads((MODELS_DIRECTORY / "mobilenet-graph.json").read_text())
-    quantised = torch.as_tensor(np.fromfile(MODELS_DIRECTORY / "mobilenet-weights.bin", np.uint8))
-    entries = graph["weightsManifest"][0]["weights"]
-    chunks = quantised.split([math.prod(entry["shape"]) for entry in entries])
-    return {
-        entry["name"].split("MobilenetV2/")[-1]: (
-            chunk.view(entry["shape"]) * entry["quantization"]["scale"]
-            + entry["quantization"]["min"]
-        )
-        for entry, chunk in zip(entries, chunks, strict=True)
-    }
+    tensors = read_pretrained_tensors().items()
+    return {name: torch.tensor(tensor.values).contiguous() for name, tensor in tensors}
 
 
 class PretrainedConvolution(nn.Module):
@@ -42,8 +28,7 @@ class PretrainedConvolution(nn.Module):
     def __init__(self, weights: Weights, name: str, stride: int = 1) -> None:
         super().__init__()
         is_depthwise = name.endswith("depthwise")
-        axes = (2, 3, 0, 1) if is_depthwise else (3, 2, 0, 1)
-        kernel = weights[f"{name}_weights"].permute(axes).contiguous()
+        kernel = weights[f"{name}_weights"]
         self.stride = stride
         self.padding = kernel.shape[2] // 2
         self.group_count = len(kernel) if is_depthwise else 1

@@ -12,7 +12,7 @@ export interface Hints {
   subtype?: Subtype;
 }
 
-const network = onnxNetwork('garment-describer.onnx');
+const network = onnxNetwork('garment-describer.onnx', ['mobilenet-weights.bin']);
 
 function selectMostLikely<T>(choices: readonly T[], getOdds: (choice: T) => number): T {
   return choices[maxIndex(choices, getOdds)];

@@ -1,4 +1,4 @@
-import { cross, least, max, mean, median, quantile, sort, sum } from 'd3-array';
+import { cross, least, max, mean, median, sort, sum } from 'd3-array';
 import { subtract } from '../geometry';
 import type { Frame, Sighting } from './sightings';
 
@@ -87,23 +87,15 @@ function isSteady(track: Track, frames: Frame[]): boolean {
   return track.length > 0.25 * inView.length;
 }
 
-/** A piece enters and leaves the frame in a sweep. A zoomed-in detail fills its width throughout. */
-function isZoomedIn(track: Track): boolean {
-  const getWidthRatio = ({ bounds, frame }: Sighting) => bounds.width / frame.view.width;
-  return (quantile(track, 0.25, getWidthRatio) ?? 0) > 0.9;
-}
-
 const areaOf = (track: Track) => max(track, ({ area }) => area) ?? 0;
 const heightOf = (track: Track) => max(track, ({ bounds }) => bounds.height) ?? 0;
 
 /** Follows each piece across the frames. The pieces come in the order that the camera met them. */
 export function followPieces(frames: Frame[]): Track[] {
   const steady = link(frames).filter(track => isSteady(track, frames));
-  const outlined = steady.filter(track => !isZoomedIn(track));
-  const candidates = outlined.length > 0 ? outlined : steady;
   const weightOf = (track: Track) => sum(track, ({ bounds }) => bounds.height);
   const pieces: Track[] = [];
-  for (const track of sort(candidates, track => -weightOf(track))) {
+  for (const track of sort(steady, track => -weightOf(track))) {
     if (!pieces.some(piece => areOnePiece(piece, track))) pieces.push(track);
   }
 

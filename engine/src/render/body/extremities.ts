@@ -55,7 +55,7 @@ export function findFootBase(
   return findBase(regions, pixelsPerCm, {
     labels: [Region.skin, Region.shoes],
     joint: pose.ankle[side],
-    axis: direction(pose.knee[side], pose.ankle[side]),
+    axis: direction(pose.knee[side], pose.toe[side]),
     minSize: MIN_EXTREMITY,
   });
 }

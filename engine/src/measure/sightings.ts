@@ -2,7 +2,8 @@ import { evenSteps, mix } from '../geometry';
 import type { Dimension, Sighting } from './dimensions';
 import type { Stance } from './stance';
 import { enlargement } from './tilt';
-import { legWidth, neckWidth, trunkWidth, wholeWidth, type WidthReader } from './widths';
+import { legWidth, neckWidth, readHipWidth, trunkWidth, wholeWidth } from './widths';
+import type { WidthReader } from './widths';
 
 interface Place {
   dimension: Dimension;
@@ -20,8 +21,8 @@ const PLACES: Place[] = [
   { dimension: 'chestWidth', read: trunkWidth, levels: [0.68, 0.73], rank: 0.5, doubt: 0.05 },
   // Size charts mean the natural waist, between the navel and the lowest rib.
   { dimension: 'waistWidth', read: trunkWidth, levels: [0.6, 0.645], rank: 0.5, doubt: 0.025 },
-  { dimension: 'hipWidth', read: trunkWidth, levels: [0.5, 0.54], rank: 0.5, doubt: 0.02 },
-  { dimension: 'thighWidth', read: legWidth, levels: [0.41, 0.45], rank: 0.9, doubt: 0.06 },
+  { dimension: 'hipWidth', read: readHipWidth, levels: [0.5, 0.54], rank: 0.5, doubt: 0.02 },
+  { dimension: 'thighWidth', read: legWidth, levels: [0.41, 0.45], rank: 0.5, doubt: 0.06 },
   { dimension: 'calfWidth', read: legWidth, levels: [0.17, 0.24], rank: 0.9, doubt: 0.06 },
 ];
 

@@ -15,6 +15,8 @@ interface Run {
 
 /** The levels where the leg is narrowest, the thighs part, and the outline widens to shoulders. */
 const LEVELS = { ankle: 0.07, fork: 0.44, shoulders: 0.825 };
+/** Toes are nearer the camera than the body is, so they appear below the floor under it. */
+const TOE_LEVEL = -0.05;
 
 function refuse(): never {
   const message = 'The picture is not the silhouette of a whole standing person, white on black.';
@@ -72,8 +74,10 @@ export function stanceOfSilhouette(picture: Picture, heightCm: number): Stance {
     return mean(shin, ({ y, width }) => (width <= narrowest * 1.06 ? y : undefined));
   });
 
-  // Toes are nearer the camera than the body is, so they reach too low to mark the floor.
-  const floor = Math.min(toes, crown + ((ankle ?? toes) - crown) / (1 - LEVELS.ankle));
+  // The ankles and the toes each place the floor, with independent errors, so the two are averaged.
+  const getFloorFrom = (y: number, level: number) => crown + (y - crown) / (1 - level);
+  const floorFromAnkles = Math.min(toes, getFloorFrom(ankle ?? toes, LEVELS.ankle));
+  const floor = (floorFromAnkles + getFloorFrom(toes, TOE_LEVEL)) / 2;
   const pixelsPerCm = (floor - crown) / heightCm;
   // Bodies differ in their proportions too, so each landmark is only partly believed.
   const tiltAt = (y: number, level: number) => tiltShowing(level, (floor - y) / (floor - crown));

@@ -24,6 +24,11 @@ interface Edge {
 /** How much of the outline's width is trunk, where the arms rest against it. */
 const TRUNK_SHARE = { besideArm: 0.65, besideHand: 0.8 };
 
+const ABOVE_ANKLE_LEVEL = 0.08;
+const CLOSED_ANKLE_SPAN_CM = 8;
+/** A leg pivots at the hip joint, about 5 cm above the widest point and 80 cm above the ankle. */
+const HIP_SPREAD_RATIO = 0.06;
+
 const isCloth = (region: number) => region === Region.upper || region === Region.lower;
 const isOutside = (region: number): boolean => region === Region.background;
 
@@ -70,6 +75,15 @@ export const trunkWidth: WidthReader = (stance, y) =>
     stance,
     SIDES.map(side => flank(stance, y, side)),
   );
+
+/** As the survey measured it, with the heels together. */
+export const readHipWidth: WidthReader = (stance, y) => {
+  const width = trunkWidth(stance, y);
+  const [left, right] = SIDES.map(side => stance.legAt(side, stance.rowAt(ABOVE_ANKLE_LEVEL)));
+  if (!width || left === null || right === null) return width;
+  const spreadCm = Math.max(0, (right - left) / stance.pixelsPerCm - CLOSED_ANKLE_SPAN_CM);
+  return { ...width, cm: width.cm - HIP_SPREAD_RATIO * spreadCm };
+};
 
 export const wholeWidth: WidthReader = (stance, y) =>
   widthBetween(

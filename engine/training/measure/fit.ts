@@ -13,8 +13,6 @@ type Subject = Record<string, number>;
 const CHEST_BOXINESS = 1.11;
 /** A thigh is deeper than it is wide. Necks and calves are round. */
 const THIGH_GIRTH_IN_WIDTHS = 3.35;
-/** The survey's subjects stood with their heels together. Hips spread when the feet part. */
-const FEET_APART_MM = 10;
 
 /** The survey's own chest breadth is taken with calipers pressed to the ribs, which no photo shows. */
 function chestWidth({ chestcircumference, chestdepth }: Subject): number {
@@ -34,7 +32,7 @@ function dimensionsOf(subject: Subject): Record<Dimension, number> {
     deltoidWidth: subject.bideltoidbreadth,
     chestWidth: chestWidth(subject),
     waistWidth: subject.waistbreadth,
-    hipWidth: subject.hipbreadth + FEET_APART_MM,
+    hipWidth: subject.hipbreadth,
     thighWidth: subject.thighcircumference / THIGH_GIRTH_IN_WIDTHS,
     calfWidth: subject.calfcircumference / Math.PI,
   };

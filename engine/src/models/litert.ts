@@ -6,7 +6,7 @@ import { compileFunction } from 'node:vm';
 import { loadLiteRt } from '@litertjs/core';
 import { compilePoseNetworks } from '../pose/compile';
 import type { PoseNetworks } from '../pose/networks';
-import { loadOnce, startInTurn } from './once';
+import { loadOnce } from './once';
 import { modelPath } from './paths';
 import { timeInference } from './timing';
 
@@ -48,7 +48,7 @@ async function startRuntime(): Promise<void> {
   }
 }
 
-const loadRuntime = loadOnce(() => startInTurn(startRuntime));
+const loadRuntime = loadOnce(startRuntime);
 
 export const poseNetworks = loadOnce(async (): Promise<PoseNetworks> => {
   const [detector, landmarks] = await Promise.all([

@@ -7,12 +7,3 @@ export function loadOnce<T>(load: () => Promise<T>): () => Promise<T> {
       throw error;
     }));
 }
-
-let lastStart: Promise<unknown> = Promise.resolve();
-
-/** WebAssembly runtimes start one at a time: the globals that one needs would mislead another. */
-export function startInTurn<T>(start: () => Promise<T>): Promise<T> {
-  const started = lastStart.then(start, start);
-  lastStart = started;
-  return started;
-}

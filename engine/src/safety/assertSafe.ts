@@ -1,17 +1,25 @@
 import { Refusal } from '@hemline/domain';
-import { MOBILENET_SIDE, runMobilenet } from '../models/mobilenet';
+import { onnxNetwork } from '../models/onnx';
 import { toSharp, type Picture } from '../raster';
 
 const EXPLICIT_ABOVE = 0.85;
+const INPUT_SIDE = 224;
+
+/** Outputs the probabilities of the classes drawing, hentai, neutral, porn and sexy. */
+const classify = onnxNetwork('safety-classifier.onnx', ['mobilenet-weights.bin']);
 
 /** Refuses explicit pictures. */
 export async function assertSafe(picture: Picture): Promise<void> {
   const rgb = await toSharp(picture)
     .flatten({ background: '#fff' })
-    .resize(MOBILENET_SIDE, MOBILENET_SIDE, { fit: 'fill' })
+    .resize(INPUT_SIDE, INPUT_SIDE, { fit: 'fill' })
     .raw()
     .toBuffer();
-  judgeScores(await runMobilenet(rgb));
+  const scores = await classify({
+    data: new Float32Array(rgb),
+    dims: [1, INPUT_SIDE, INPUT_SIDE, 3],
+  });
+  judgeScores(scores.data);
 }
 
 export function judgeScores([, hentai, , porn]: Iterable<number>): void {

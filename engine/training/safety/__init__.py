@@ -1,0 +1,1 @@
+"""Converts the safety classifier."""

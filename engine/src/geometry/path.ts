@@ -50,18 +50,23 @@ export function smoothPath(path: Path, radius: number): Point[] {
   return smooth('x').map((x, i) => ({ x, y: ys[i] }));
 }
 
-export function distanceToPath(point: Point, path: Path): number {
+export function distanceToPath({ x, y }: Point, path: Path): number {
   let nearest = Infinity;
   for (let i = 1; i < path.length; i++) {
-    const from = path[i - 1];
-    const stepX = path[i].x - from.x;
-    const stepY = path[i].y - from.y;
-    const x = point.x - from.x;
-    const y = point.y - from.y;
-    const share = clamp((x * stepX + y * stepY) / (stepX * stepX + stepY * stepY || 1), 0, 1);
-    const offX = x - share * stepX;
-    const offY = y - share * stepY;
-    nearest = Math.min(nearest, offX * offX + offY * offY);
+    nearest = Math.min(nearest, getSquaredDistance(x, y, path[i - 1], path[i]));
   }
   return Math.sqrt(nearest);
+}
+
+export function distanceToSegment(x: number, y: number, from: Point, to: Point): number {
+  return Math.sqrt(getSquaredDistance(x, y, from, to));
+}
+
+function getSquaredDistance(pointX: number, pointY: number, from: Point, to: Point): number {
+  const stepX = to.x - from.x;
+  const stepY = to.y - from.y;
+  const x = pointX - from.x;
+  const y = pointY - from.y;
+  const share = clamp((x * stepX + y * stepY) / (stepX * stepX + stepY * stepY || 1), 0, 1);
+  return (x - share * stepX) ** 2 + (y - share * stepY) ** 2;
 }

@@ -13,3 +13,8 @@ export function smoothstep(start: number, end: number, value: number): number {
 }
 
 export const sigmoid = (logit: number): number => 1 / (1 + Math.exp(-logit));
+
+/** The nearest rank, or 0 if there are no values. A native sort is several times faster than d3's. */
+export function computeQuantile(values: ArrayLike<number>, share: number): number {
+  return new Float32Array(values).sort().at(Math.round(share * (values.length - 1))) ?? 0;
+}

@@ -19,8 +19,8 @@ function bending(dx: number, dy: number): number {
 /** The thin-plate spline: the least bent warp that takes each pin to its place. */
 export function splineThrough(pins: readonly Pin[]): Warp {
   const unit = Math.max(...pins.map(({ from }) => Math.max(Math.abs(from.x), Math.abs(from.y))));
-  const xs = pins.map(({ from }) => from.x / unit);
-  const ys = pins.map(({ from }) => from.y / unit);
+  const xs = Float64Array.from(pins, ({ from }) => from.x / unit);
+  const ys = Float64Array.from(pins, ({ from }) => from.y / unit);
   const count = pins.length;
   const system = Matrix.zeros(count + 3, count + 3);
   const places = Matrix.zeros(count + 3, 2);
@@ -32,17 +32,23 @@ export function splineThrough(pins: readonly Pin[]): Warp {
     places.setRow(i, [to.x, to.y]);
   });
   const weights = solve(system, places);
-  const [forX, forY] = [weights.getColumn(0), weights.getColumn(1)];
+  const forX = new Float64Array(weights.getColumn(0));
+  const forY = new Float64Array(weights.getColumn(1));
+  const spline = { xs, ys, forX, forY };
+  return ({ x, y }) => evaluateSpline(spline, x / unit, y / unit);
+}
 
-  return point => {
-    const [u, v] = [point.x / unit, point.y / unit];
-    let x = forX[count] + forX[count + 1] * u + forX[count + 2] * v;
-    let y = forY[count] + forY[count + 1] * u + forY[count + 2] * v;
-    for (let i = 0; i < count; i++) {
-      const pull = bending(u - xs[i], v - ys[i]);
-      x += forX[i] * pull;
-      y += forY[i] * pull;
-    }
-    return { x, y };
-  };
+/** The pins' positions, and a weight for each pin followed by three affine terms. */
+type Spline = Record<'xs' | 'ys' | 'forX' | 'forY', Float64Array>;
+
+function evaluateSpline({ xs, ys, forX, forY }: Spline, u: number, v: number): Point {
+  const count = xs.length;
+  let x = forX[count] + forX[count + 1] * u + forX[count + 2] * v;
+  let y = forY[count] + forY[count + 1] * u + forY[count + 2] * v;
+  for (let i = 0; i < count; i++) {
+    const pull = bending(u - xs[i], v - ys[i]);
+    x += forX[i] * pull;
+    y += forY[i] * pull;
+  }
+  return { x, y };
 }

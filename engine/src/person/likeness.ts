@@ -11,12 +11,12 @@ const NOISE = 60;
 const HUE_WEIGHT = 5;
 
 /**
- * How alike two RGBA pixels are, given their byte offsets. It falls as the inverse square of their
- * difference, so the nearer of two colours wins by the same margin on a faint edge as on a bold one.
+ * How alike two packed pixels are. It falls as the inverse square of their difference, so the
+ * nearer of two colours wins by the same margin on a faint edge as on a bold one.
  */
-export function likeness(a: Uint8ClampedArray, i: number, b: Uint8ClampedArray, j: number): number {
-  const green = a[i + 1] - b[j + 1];
-  const red = a[i] - b[j] - green;
-  const blue = a[i + 2] - b[j + 2] - green;
+export function likeness(a: number, b: number): number {
+  const green = ((a >> 8) & 255) - ((b >> 8) & 255);
+  const red = (a & 255) - (b & 255) - green;
+  const blue = ((a >> 16) & 255) - ((b >> 16) & 255) - green;
   return NOISE / (NOISE + green * green + HUE_WEIGHT * (red * red + blue * blue));
 }

@@ -1,8 +1,8 @@
 import { onnxNetwork } from '../models/onnx';
-import { frameAround, viewThrough, type Frame } from '../pose/frame';
+import { frameAround, outOfFrame, viewThrough, type Frame } from '../pose/frame';
 import type { Figure } from '../pose/locate';
 import { torsoLength } from '../pose/pose';
-import { resizePicture, type Picture } from '../raster';
+import { blendPixels, SUBPIXELS, viewAsPacked, type Picture } from '../raster';
 import { FEATURE_PLANES, featuresOf } from './features';
 import { Region } from './reading';
 import { extentOf, sceneOf, type Scene } from './scene';
@@ -37,14 +37,30 @@ export async function parsePerson(photo: Picture, figure: Figure): Promise<Parse
   const height = side(extent.height / step + MARGIN_CELLS.down);
   const centre = { x: extent.left + extent.width / 2, y: extent.top + extent.height / 2 };
   const frame = frameAround(centre, { width, height }, step);
-  // Sampling at twice the size keeps fine stripes from turning into false edges.
-  const doubled = frameAround(centre, { width: 2 * width, height: 2 * height }, step / 2);
-  const scene = sceneOf(await resizePicture(viewThrough(photo, doubled), frame), frame, figure);
+  const scene = sceneOf(sampleView(photo, frame), frame, figure);
 
   const data = new Float32Array(featuresOf(scene));
   for (let at = 0; at < data.length; at++) data[at] /= 255;
   const logits = await parser({ data, dims: [1, FEATURE_PLANES, height, width] });
-  return { ...scene, frame, chances: chancesOf(logits.data) };
+  return {
+    view: scene.view,
+    matte: scene.matte,
+    pose: scene.pose,
+    frame,
+    chances: chancesOf(logits.data),
+  };
+}
+
+/** The mean of two samples a cell, which keeps fine stripes from turning into false edges. */
+function sampleView(photo: Picture, frame: Frame): Picture {
+  const [view, second] = [-0.2, 0.2].map(shift =>
+    viewThrough(photo, { ...frame, origin: outOfFrame(frame, { x: shift, y: shift }) }),
+  );
+  const [target, source] = [viewAsPacked(view).data, viewAsPacked(second).data];
+  for (let cell = 0; cell < target.length; cell++) {
+    target[cell] = blendPixels(target[cell], source[cell], SUBPIXELS / 2);
+  }
+  return view;
 }
 
 function chancesOf(logits: Float32Array): Float32Array {

@@ -1,5 +1,5 @@
 // Moves the parser's doubtful cells to whichever nearby region has their colour.
-import { blankMask, type Mask } from '../raster';
+import { blankMask, copyMask, viewAsPacked, type Mask } from '../raster';
 import { CLAIMS, likeness } from './likeness';
 import { REGION_COUNT, type Parse } from './parse';
 
@@ -13,15 +13,15 @@ const UNSEEN = 0.06;
 const SAME = 0.4;
 
 /** A sunflower's spiral: dense near the middle, and reaching 14 cells. */
-const AROUND = Array.from({ length: 64 }, (_, i) => {
-  const [radius, angle] = [1.5 + 0.2 * i, i * Math.PI * (3 - Math.sqrt(5))];
+const AROUND = Array.from({ length: 32 }, (_, i) => {
+  const [radius, angle] = [1.5 + 0.4 * i, i * Math.PI * (3 - Math.sqrt(5))];
   return { x: Math.round(radius * Math.cos(angle)), y: Math.round(radius * Math.sin(angle)) };
 });
 
 export function likeliestRegions({ view, chances }: Parse): Mask {
   const regions = blankMask(view);
   for (let cell = 0, at = 0; at < chances.length; cell++, at += REGION_COUNT) {
-    if (view.data[cell * 4 + 3] === 0) continue;
+    if (chances[at] > 0.5 || view.data[cell * 4 + 3] === 0) continue;
     let best = 0;
     for (let region = 1; region < REGION_COUNT; region++) {
       if (chances[at + region] > chances[at + best]) best = region;
@@ -32,15 +32,16 @@ export function likeliestRegions({ view, chances }: Parse): Mask {
 }
 
 export function settleByColour(parse: Parse, regions: Mask): Mask {
-  const { width, height, data } = parse.view;
+  const { data } = viewAsPacked(parse.view);
+  const [width, height] = [regions.width | 0, regions.height | 0];
   const sure = sureCells(parse, regions);
-  const settled = { ...regions, data: regions.data.slice() };
+  const settled = copyMask(regions);
   const sums = new Float32Array(REGION_COUNT);
   const counts = new Uint8Array(REGION_COUNT);
 
   for (let y = 0, cell = 0; y < height; y++) {
     for (let x = 0; x < width; x++, cell++) {
-      if (sure[cell] !== DOUBTFUL || data[cell * 4 + 3] === 0) continue;
+      if (sure[cell] !== DOUBTFUL || data[cell] >>> 24 === 0) continue;
       for (let region = 0; region < REGION_COUNT; region++) sums[region] = counts[region] = 0;
       for (const offset of AROUND) {
         const column = x + offset.x;
@@ -48,7 +49,7 @@ export function settleByColour(parse: Parse, regions: Mask): Mask {
         if (column < 0 || row < 0 || column >= width || row >= height) continue;
         const other = row * width + column;
         if (sure[other] === DOUBTFUL) continue;
-        const alike = Math.min(SAME, likeness(data, cell * 4, data, other * 4));
+        const alike = Math.min(SAME, likeness(data[cell], data[other]));
         sums[sure[other]] += alike * alike;
         counts[sure[other]]++;
       }

@@ -1,4 +1,5 @@
-import { add, clamp, cross, rotate, scale, subtract, type Point } from '../geometry';
+import { add, cross, rotate, scale, subtract, type Point } from '../geometry';
+import { RGB_BITS, samplePixel, SUBPIXELS, viewAsPacked } from '../raster/packed';
 import { blankPicture, type Picture, type Size } from '../raster/raster';
 
 /** A network's window on a picture: where its first pixel lies, and one step along each axis. */
@@ -30,33 +31,29 @@ export function intoFrame({ origin, across, down }: Frame, point: Point): Point 
 export function frameWithin(outer: Frame, inner: Frame): Frame {
   const at = (x: number, y: number) => intoFrame(outer, outOfFrame(inner, { x, y }));
   const origin = at(0, 0);
-  return { ...inner, origin, across: subtract(at(1, 0), origin), down: subtract(at(0, 1), origin) };
+  return {
+    width: inner.width,
+    height: inner.height,
+    origin,
+    across: subtract(at(1, 0), origin),
+    down: subtract(at(0, 1), origin),
+  };
 }
 
 /** What the frame sees, sampled bilinearly. Beyond the picture, edges repeat and alpha is 0. */
-export function viewThrough({ width, height, data }: Picture, frame: Frame): Picture {
-  const { origin, across, down } = frame;
+export function viewThrough(picture: Picture, frame: Frame): Picture {
+  const { width, height, origin, across, down } = frame;
+  const source = viewAsPacked(picture);
   const view = blankPicture(frame);
-  const out = view.data;
-  for (let row = 0, at = 0; row < frame.height; row++) {
-    for (let column = 0; column < frame.width; column++, at += 4) {
-      const wantedX = origin.x + across.x * column + down.x * row;
-      const wantedY = origin.y + across.y * column + down.y * row;
-      const x = clamp(wantedX, 0, width - 1);
-      const y = clamp(wantedY, 0, height - 1);
-      const left = x | 0;
-      const top = y | 0;
-      const above = (top * width + left) * 4;
-      const below = top < height - 1 ? above + width * 4 : above;
-      const next = left < width - 1 ? 4 : 0;
-      for (let channel = 0; channel < 3; channel++) {
-        const a = data[above + channel];
-        const b = data[below + channel];
-        const upper = a + (data[above + next + channel] - a) * (x - left);
-        const lower = b + (data[below + next + channel] - b) * (x - left);
-        out[at + channel] = upper + (lower - upper) * (y - top);
-      }
-      out[at + 3] = Math.abs(wantedX - x) <= 0.5 && Math.abs(wantedY - y) <= 0.5 ? 255 : 0;
+  const target = viewAsPacked(view).data;
+  const [maxX, maxY] = [picture.width - 0.5, picture.height - 0.5];
+  for (let row = 0, pixel = 0; row < height; row++) {
+    let x = origin.x + down.x * row;
+    let y = origin.y + down.y * row;
+    for (let column = 0; column < width; column++, pixel++, x += across.x, y += across.y) {
+      const colour = samplePixel(source, (x * SUBPIXELS + 0.5) | 0, (y * SUBPIXELS + 0.5) | 0);
+      const isInside = x >= -0.5 && y >= -0.5 && x <= maxX && y <= maxY;
+      target[pixel] = isInside ? colour | ~RGB_BITS : colour & RGB_BITS;
     }
   }
   return view;

@@ -1,5 +1,5 @@
 import { between, distance, sigmoid, type Pair, type Point } from '../geometry';
-import { fieldOf, type Field, type Picture } from '../raster/raster';
+import { blankField, type Field, type Picture } from '../raster/raster';
 import { valueAt } from '../raster/sample';
 import { frameAround, intoFrame, outOfFrame, viewThrough, type Frame } from './frame';
 import { LANDMARK_SIDE, type PoseNetworks } from './networks';
@@ -28,6 +28,8 @@ export function covers({ matte, frame }: Figure, point: Point): boolean {
 }
 
 const VALUES_PER_LANDMARK = 5;
+/** Beyond this, the sigmoid is within 0.001 of 0 or 1. */
+const SATURATED_LOGIT = 7;
 const FRAME_SIDE_IN_RADII = 2.5;
 
 /** One pass of the landmark model over the body in the circle. */
@@ -42,9 +44,11 @@ export async function locateFigure(
   const { landmarks, confidence, matteLogits } = await networks.locate(viewThrough(picture, frame));
 
   const joint = (index: number): Joint => {
-    const [x, y, z, visibility, presence] = landmarks.subarray(index * VALUES_PER_LANDMARK);
+    const [u, v, z, visibility, presence] = landmarks.subarray(index * VALUES_PER_LANDMARK);
+    const { x, y } = outOfFrame(frame, { x: u - 0.5, y: v - 0.5 });
     return {
-      ...outOfFrame(frame, { x: x - 0.5, y: y - 0.5 }),
+      x,
+      y,
       z: z * step,
       visibility: sigmoid(visibility),
       presence: sigmoid(presence),
@@ -53,10 +57,19 @@ export async function locateFigure(
   return {
     pose: poseOf(joint),
     confidence,
-    matte: fieldOf(frame, pixel => sigmoid(matteLogits[pixel])),
+    matte: decodeMatte(matteLogits, frame),
     frame,
     circle: { hips: joint(33), crown: joint(34) },
   };
+}
+
+function decodeMatte(logits: Float32Array, frame: Frame): Field {
+  const matte = blankField(frame);
+  for (let pixel = 0; pixel < matte.data.length; pixel++) {
+    const logit = logits[pixel];
+    if (logit > -SATURATED_LOGIT) matte.data[pixel] = logit > SATURATED_LOGIT ? 1 : sigmoid(logit);
+  }
+  return matte;
 }
 
 /** The model names sides as the person does, so its right is the picture's left. */

@@ -29,7 +29,10 @@ export interface Pose {
 
 /** The same pose with every joint moved. Depths stay as they were. */
 export function movePose({ nose, ...pairs }: Pose, move: (point: Point) => Point): Pose {
-  const moved = (joint: Joint): Joint => ({ ...joint, ...move(joint) });
+  const moved = (joint: Joint): Joint => {
+    const { x, y } = move(joint);
+    return { x, y, z: joint.z, visibility: joint.visibility, presence: joint.presence };
+  };
   const pose = { nose: moved(nose), ...pairs };
   for (const name of Object.keys(pairs) as (keyof typeof pairs)[]) {
     pose[name] = pairOf(side => moved(pairs[name][side]));

@@ -1,6 +1,6 @@
-import { clamp } from '../geometry';
+import { clamp, type Point } from '../geometry';
 import { blankMask, blankPicture, INSIDE } from './raster';
-import type { Box, Field, Mask, Picture, Size } from './raster';
+import type { Box, Mask, Picture, Size } from './raster';
 
 /** The smallest box around the inside of a mask, or null for an empty one. */
 export function boundsOf({ width, height, data }: Mask): Box | null {
@@ -20,25 +20,6 @@ export function boundsOf({ width, height, data }: Mask): Box | null {
   return right < 0 ? null : { left, top, width: right - left + 1, height: bottom - top + 1 };
 }
 
-export interface RowRange {
-  top: number;
-  /** Exclusive. */
-  bottom: number;
-}
-
-/** The rows within `padding` of a nonzero value. The range is empty if there is none. */
-export function findOccupiedRows({ width, height, data }: Mask | Field, padding = 0): RowRange {
-  let first = 0;
-  let last = data.length - 1;
-  while (first <= last && data[first] === 0) first++;
-  while (last > first && data[last] === 0) last--;
-  if (first > last) return { top: 0, bottom: 0 };
-  return {
-    top: Math.max(0, Math.floor(first / width - padding)),
-    bottom: Math.min(height, Math.floor(last / width + padding) + 1),
-  };
-}
-
 /** Grows a box on every side, to whole pixels that stay within the frame. */
 export function padBox(box: Box, padding: number, frame: Size): Box {
   const left = clamp(Math.floor(box.left - padding), 0, frame.width - 1);
@@ -46,6 +27,14 @@ export function padBox(box: Box, padding: number, frame: Size): Box {
   const right = clamp(Math.ceil(box.left + box.width + padding), left + 1, frame.width);
   const bottom = clamp(Math.ceil(box.top + box.height + padding), top + 1, frame.height);
   return { left, top, width: right - left, height: bottom - top };
+}
+
+/** The pixels of the frame within `padding` of the points' bounds. */
+export function boxAround(points: readonly Point[], padding: number, frame: Size): Box {
+  const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
+  const [left, top] = [Math.min(...xs), Math.min(...ys)];
+  const [width, height] = [Math.max(...xs) - left + 1, Math.max(...ys) - top + 1];
+  return padBox({ left, top, width, height }, padding, frame);
 }
 
 function copyRows<T extends Mask | Picture>(source: T, box: Box, target: T, channels: number): T {

@@ -25,8 +25,12 @@ export async function toMask(image: Sharp): Promise<Mask> {
   return { width: info.width, height: info.height, data: pixels };
 }
 
-/** Decodes upright and no larger than `longSide`, or refuses with the reason. */
-export async function decodePicture(bytes: Uint8Array, longSide: number): Promise<Picture> {
+/** Decodes upright and no larger than `longSide` or taller than `maxHeight`, or refuses with the reason. */
+export async function decodePicture(
+  bytes: Uint8Array,
+  longSide: number,
+  maxHeight = longSide,
+): Promise<Picture> {
   if (bytes.length > MAX_PICTURE_BYTES) {
     throw new Refusal('picture_too_large', `The picture is over ${LIMITS.pictureMegabytes} MB.`);
   }
@@ -42,7 +46,7 @@ export async function decodePicture(bytes: Uint8Array, longSide: number): Promis
   const image = sharp(bytes, { autoOrient: true, failOn: 'truncated' });
   try {
     return await toPicture(
-      image.resize(longSide, longSide, { fit: 'inside', withoutEnlargement: true }),
+      image.resize(longSide, maxHeight, { fit: 'inside', withoutEnlargement: true }),
     );
   } catch (cause) {
     throw new Refusal('picture_cut_short', 'The picture is damaged or cut short.', { cause });

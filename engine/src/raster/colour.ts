@@ -1,4 +1,3 @@
-import { sum } from 'd3-array';
 import type { Picture } from './raster';
 
 export type Rgb = readonly [red: number, green: number, blue: number];
@@ -16,10 +15,14 @@ export function meanColour({ data }: Picture, pixels: ArrayLike<number>): Rgb {
 
 /** How far apart two colours are once brightness is set aside. One person's skin stays under 0.06. */
 export function hueGap(a: Rgb, b: Rgb): number {
-  const shares = (colour: Rgb) => colour.map(value => (value + 8) / (sum(colour) + 24));
-  const [first, second] = [shares(a), shares(b)];
-  return Math.hypot(...first.map((share, channel) => share - second[channel]));
+  const sumA = a[0] + a[1] + a[2] + 24;
+  const sumB = b[0] + b[1] + b[2] + 24;
+  let squared = 0;
+  for (let channel = 0; channel < 3; channel++) {
+    squared += ((a[channel] + 8) / sumA - (b[channel] + 8) / sumB) ** 2;
+  }
+  return Math.sqrt(squared);
 }
 
 export const colourGap = (a: Rgb, b: Rgb): number =>
-  Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);
+  Math.sqrt((a[0] - b[0]) ** 2 + (a[1] - b[1]) ** 2 + (a[2] - b[2]) ** 2);

@@ -1,3 +1,4 @@
+import { findOccupiedBox } from './occupied';
 import { blankField, INSIDE, maskWhere, type Field, type Mask } from './raster';
 
 const FAR = 1e6;
@@ -11,39 +12,34 @@ export function distanceTo(
   part: 'inside' | 'outside' = 'inside',
   reach = Infinity,
 ): Field {
-  const { width, height } = mask;
   const field = blankField(mask);
   const { data } = field;
-  data.fill(FAR);
-  const wanted = part === 'inside';
-  let [first, last] = [-1, -1];
-  for (let pixel = 0; pixel < data.length; pixel++) {
-    if (mask.data[pixel] >= INSIDE !== wanted) continue;
-    data[pixel] = 0;
-    if (first < 0) first = pixel;
-    last = pixel;
+  const source = mask.data;
+  const box = findOccupiedBox(mask, part === 'inside' ? reach : 1);
+  const [insideValue, outsideValue] = part === 'inside' ? [0, FAR] : [FAR, 0];
+  if (outsideValue > 0) data.fill(outsideValue);
+
+  const [width, count] = [mask.width | 0, box.width | 0];
+  const first = (box.top * width + box.left) | 0;
+  const last = (first + (box.height - 1) * width) | 0;
+  for (let start = first; start <= last; start += width) {
+    for (let pixel = start; pixel < start + count; pixel++) {
+      if (source[pixel] >= INSIDE) data[pixel] = insideValue;
+    }
+    sweepRow(data, start, 1, count, start > first ? -width : 0);
   }
-  if (first < 0) return field;
-  const top = Math.floor(first / width);
-  const bottom = Math.min(height, Math.floor(last / width + reach) + 1);
-  for (let y = top; y < bottom; y++) sweep(data, y * width, 1, width, y > 0);
-  for (let y = bottom; y > Math.max(0, top - reach); y--)
-    sweep(data, y * width - 1, -1, width, y < height);
+  for (let start = last; start >= first; start -= width) {
+    sweepRow(data, start + count - 1, -1, count, start < last ? width : 0);
+  }
   return field;
 }
 
-function sweep(
-  data: Float32Array,
-  start: number,
-  step: number,
-  width: number,
-  hasRowBehind: boolean,
-) {
-  const behind = hasRowBehind ? -step * width : 0;
+/** `behind` is the index offset of the row that was swept before this one, or 0. */
+function sweepRow(data: Float32Array, start: number, step: number, count: number, behind: number) {
   let last = FAR;
   let passed = FAR;
   let level = data[start + behind];
-  for (let left = width, pixel = start; left > 0; left--, pixel += step) {
+  for (let left = count, pixel = start; left > 0; left--, pixel += step) {
     const ahead = left > 1 ? data[pixel + behind + step] : FAR;
     const straight = (last < level ? last : level) + 1;
     const diagonal = (passed < ahead ? passed : ahead) + Math.SQRT2;
@@ -57,7 +53,7 @@ function sweep(
 }
 
 export function dilate(mask: Mask, radius: number): Mask {
-  const { data } = distanceTo(mask);
+  const { data } = distanceTo(mask, 'inside', radius + 1);
   return maskWhere(mask, pixel => data[pixel] <= radius);
 }
 

@@ -1,6 +1,8 @@
 import { clamp, mix, smoothstep } from '../geometry';
+import { findOccupiedBox } from './occupied';
+import { getChannel } from './packed';
 import { INSIDE, type Mask, type Picture } from './raster';
-import { washOf } from './wash';
+import { buildColourGrid, sampleColourGrid, type ColourGrid } from './wash';
 
 export interface Filling {
   /** The pixels of the source to carry on from. */
@@ -16,53 +18,104 @@ export interface Filling {
 /** Stronger than this, mirrored detail reads as a second copy of something. */
 const MAX_DETAIL = 48;
 
+/** A shorter run of known pixels has no usable texture. */
+const MIN_RUN = 3;
+
+interface FillContext {
+  source: Picture;
+  target: Picture;
+  filling: Filling;
+  colours: ColourGrid;
+  /** The index offset from one pixel of a line to the next. */
+  step: number;
+  /** Scratch space for one pixel's RGB. */
+  rgb: Float32Array;
+}
+
 /** Paints the target with the source's nearby colours, and with its texture mirrored into the gap. */
 export function fillFrom(source: Picture, target: Picture, filling: Filling): void {
-  const { known, wanted, along, grain } = filling;
   const { width, height } = source;
-  const wash = washOf(source, known, grain);
-  const [lines, length, lineStep, step] =
-    along === 'rows' ? [height, width, width, 1] : [width, height, 1, width];
+  const box = findOccupiedBox(filling.wanted);
+  const colours = buildColourGrid(source, filling.known, filling.grain);
+  const step = filling.along === 'rows' ? 1 : width | 0;
+  const context = { source, target, filling, colours, step, rgb: new Float32Array(3) };
+  if (filling.along === 'rows') {
+    for (let y = box.top; y < box.top + box.height; y++) fillLine(context, (y * width) | 0, width);
+  } else {
+    for (let x = box.left; x < box.left + box.width; x++) fillLine(context, x | 0, height);
+  }
+}
 
-  const detailAt = (pixel: number, channel: number) => {
-    if (pixel < 0) return 0;
-    const smooth = wash(pixel % width, Math.floor(pixel / width), channel);
-    return clamp(source.data[pixel * 4 + channel] - smooth, -MAX_DETAIL, MAX_DETAIL);
-  };
+function fillLine(context: FillContext, firstPixel: number, length: number): void {
+  const { filling, step } = context;
+  const known = filling.known.data;
+  // The positions where gaps start and end, in turn.
+  const edges = [0];
+  let wasKnown = true;
+  for (let position = 0; position < length; position++) {
+    const isKnown = known[firstPixel + position * step] >= INSIDE;
+    if (isKnown !== wasKnown) edges.push(position);
+    wasKnown = isKnown;
+  }
+  edges.push(length | 0, length | 0);
 
-  for (let line = 0; line < lines; line++) {
-    let unwanted = 0;
-    while (unwanted < length && wanted.data[line * lineStep + unwanted * step] === 0) unwanted++;
-    if (unwanted === length) continue;
-    const pixelAt = (i: number) => line * lineStep + i * step;
-    const isKnown = (i: number) => i >= 0 && i < length && known.data[pixelAt(i)] >= INSIDE;
-    /** Maps a depth into the gap to a known pixel, going to and fro over the run beside it. */
-    const mirror = (edge: number, away: number) => {
-      let run = 0;
-      while (run < 8 * grain && isKnown(edge + away * run)) run++;
-      return (depth: number) =>
-        run < 3
-          ? -1
-          : pixelAt(edge + away * (run - 0.5 - Math.abs((depth % (2 * run)) + 0.5 - run)));
-    };
+  const maxRun = Math.ceil(8 * filling.grain);
+  for (let index = 1; index + 2 < edges.length; index += 2) {
+    fillGap(context, {
+      firstPixel: firstPixel + edges[index] * step,
+      length: edges[index + 1] - edges[index],
+      runBefore: Math.min(maxRun, edges[index] - edges[index - 1]),
+      runAfter: Math.min(maxRun, edges[index + 2] - edges[index + 1]),
+    });
+  }
+}
 
-    for (let start = 0, end = 0; start < length; start = ++end) {
-      while (end < length && !isKnown(end)) end++;
-      if (end === start) continue;
-      const [before, after] = [mirror(start - 1, -1), mirror(end, 1)];
-      for (let i = start; i < end; i++) {
-        const pixel = pixelAt(i);
-        if (wanted.data[pixel] === 0) continue;
-        const [first, second] = [before(i - start), after(end - 1 - i)];
-        const share =
-          first < 0 ? 1 : second < 0 ? 0 : smoothstep(0.35, 0.65, (i - start) / (end - start));
-        for (let channel = 0, at = pixel * 4; channel < 3; channel++, at++) {
-          let value = wash(pixel % width, Math.floor(pixel / width), channel);
-          if (share < 1) value += detailAt(first, channel) * (1 - share);
-          if (share > 0) value += detailAt(second, channel) * share;
-          target.data[at] = mix(target.data[at], value, wanted.data[pixel] / 255);
-        }
-      }
+/** A run of unknown pixels, and how many known ones on each side are mirrored into it. */
+interface Gap {
+  firstPixel: number;
+  length: number;
+  runBefore: number;
+  runAfter: number;
+}
+
+function fillGap(context: FillContext, { firstPixel, length, runBefore, runAfter }: Gap): void {
+  const { target, filling, step, rgb } = context;
+  const alphas = filling.wanted.data;
+  for (let depth = 0, pixel = firstPixel; depth < length; depth++, pixel += step) {
+    if (alphas[pixel] === 0) continue;
+    const base = getSmoothColour(context, pixel);
+    for (let channel = 0; channel < 3; channel++) rgb[channel] = getChannel(base, channel);
+
+    const afterWeight =
+      runBefore < MIN_RUN ? 1 : runAfter < MIN_RUN ? 0 : smoothstep(0.35, 0.65, depth / length);
+    if (afterWeight < 1) {
+      addDetail(context, firstPixel - (1 + reflect(depth, runBefore)) * step, 1 - afterWeight);
     }
+    if (afterWeight > 0 && runAfter >= MIN_RUN) {
+      const offset = length + reflect(length - 1 - depth, runAfter);
+      addDetail(context, firstPixel + offset * step, afterWeight);
+    }
+    for (let channel = 0, index = pixel * 4; channel < 3; channel++, index++) {
+      target.data[index] = mix(target.data[index], rgb[channel], alphas[pixel] / 255);
+    }
+  }
+}
+
+/** A triangle wave from 0 to `run` − 1 and back. */
+function reflect(depth: number, run: number): number {
+  const phase = depth % (2 * run);
+  return phase < run ? phase : 2 * run - 1 - phase;
+}
+
+function getSmoothColour({ colours, source }: FillContext, pixel: number): number {
+  const y = (pixel / source.width) | 0;
+  return sampleColourGrid(colours, (pixel - y * source.width) | 0, y);
+}
+
+function addDetail(context: FillContext, pixel: number, weight: number): void {
+  const smooth = getSmoothColour(context, pixel);
+  for (let channel = 0; channel < 3; channel++) {
+    const detail = context.source.data[pixel * 4 + channel] - getChannel(smooth, channel);
+    context.rgb[channel] += weight * clamp(detail, -MAX_DETAIL, MAX_DETAIL);
   }
 }

@@ -38,19 +38,17 @@ export function blankField({ width, height }: Size): Field {
   return { width, height, data: new Float32Array(width * height) };
 }
 
+export function copyMask({ width, height, data }: Mask): Mask {
+  return { width, height, data: new Uint8Array(data) };
+}
+
+export function copyPicture({ width, height, data }: Picture): Picture {
+  return { width, height, data: new Uint8ClampedArray(data) };
+}
+
 export function maskWhere(size: Size, holds: (pixel: number) => boolean): Mask {
   const mask = blankMask(size);
   for (let pixel = 0; pixel < mask.data.length; pixel++) if (holds(pixel)) mask.data[pixel] = 255;
-  return mask;
-}
-
-/** The pixels whose label is from `first` to `last`. Several times faster than `maskWhere`. */
-export function selectLabels(labels: Mask, first: number, last = first): Mask {
-  const mask = blankMask(labels);
-  const { data } = labels;
-  for (let pixel = 0; pixel < mask.data.length; pixel++) {
-    if (data[pixel] >= first && data[pixel] <= last) mask.data[pixel] = 255;
-  }
   return mask;
 }
 

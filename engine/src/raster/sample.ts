@@ -12,10 +12,10 @@ export function valueAt({ width, height, data }: Mask | Field, x: number, y: num
 export function sampleAt({ width, height, data }: Mask | Field, x: number, y: number): number {
   const across = clamp(x, 0, width - 1);
   const down = clamp(y, 0, height - 1);
-  const column = Math.floor(across);
-  const row = Math.floor(down);
-  const above = row * width + column;
-  const below = row < height - 1 ? above + width : above;
+  const column = across | 0;
+  const row = down | 0;
+  const above = (row * width + column) | 0;
+  const below = row < height - 1 ? (above + width) | 0 : above;
   const next = column < width - 1 ? 1 : 0;
   const top = data[above] + (data[above + next] - data[above]) * (across - column);
   const bottom = data[below] + (data[below + next] - data[below]) * (across - column);

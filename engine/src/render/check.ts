@@ -2,7 +2,7 @@ import { Refusal } from '@hemline/domain';
 import { mean } from 'd3-array';
 import type { GarmentReading } from '../garment/reading';
 import { evenSteps, mix } from '../geometry';
-import { areaOf, valueAt, type Mask } from '../raster';
+import { areaOf, cropMask, findOccupiedBox, valueAt, type Mask } from '../raster';
 import type { Body } from './body/body';
 import type { Draped } from './drape/draped';
 import type { Canvas } from './paint/canvas';
@@ -47,7 +47,10 @@ export function checkDrape(
 }
 
 export function checkChanged({ cloth, zoom }: Canvas, { pixelsPerCm }: Body): void {
-  if (areaOf(cloth) < LEAST_VISIBLE_CM2 * (pixelsPerCm * zoom) ** 2) {
+  if (
+    areaOf(cropMask(cloth, findOccupiedBox(cloth))) <
+    LEAST_VISIBLE_CM2 * (pixelsPerCm * zoom) ** 2
+  ) {
     throw new Refusal(
       'render_unchanged',
       'The garment would not show on this photo. Retake it facing the camera, with your arms a little out.',

@@ -4,10 +4,11 @@ import type { Picture } from '../raster';
 import { checkChanged, checkDrape } from './check';
 import { describeFit } from './drape/fit';
 import type { Behind } from './mesh';
+import { addOldFolds } from './oldFolds';
 import { putOn } from './outfit';
 import { canvasOver, layPatch } from './paint/canvas';
 import { layDown, SHADOW_CM } from './paint/composite';
-import { fabricOf } from './paint/fabric';
+import { prepareFabric } from './paint/fabric';
 import { coverageOf, drawPanel } from './paint/layer';
 import { surroundingsOf } from './paint/surroundings';
 import type { Piece, Render } from './request';
@@ -28,21 +29,15 @@ export async function dressWearer(
   const outfit = putOn(pieces, wearer);
 
   const drawn = outfit.flatMap(({ piece, panels, scale }) => {
-    const without = (part: Part) =>
-      fabricOf(piece.garment, scale * zoom * (0.4 + light.sharpness), part);
-    const outside = without(Part.innerBack);
+    const { garment } = piece;
+    const getFabric = memoize((showsLining: boolean) =>
+      prepareFabric(garment, scale * zoom * (0.4 + light.sharpness), showsLining),
+    );
     return panels.map(async panel => {
-      const fabric = await (panel.part === Part.innerBack ? without(Part.none) : outside);
-      const isNextToSkin =
-        panel.part === Part.body && ['top', 'dress'].includes(piece.garment.category);
-      const shading = isNextToSkin ? wearer.oldFolds : null;
-      return drawPanel(
-        panel,
-        fabric,
-        { ...light, shading },
-        canvas,
-        1.5 * SHADOW_CM * body.pixelsPerCm,
-      );
+      const fabric = getFabric(panel.part === Part.innerBack);
+      const isNextToSkin = panel.part === Part.body && ['top', 'dress'].includes(garment.category);
+      if (isNextToSkin && wearer.oldFolds) addOldFolds(panel.mesh, wearer.oldFolds);
+      return drawPanel(panel, await fabric, light, canvas, SHADOW_CM * body.pixelsPerCm);
     });
   });
   const layers = await Promise.all(drawn);
@@ -53,7 +48,7 @@ export async function dressWearer(
   }
 
   const undressed = undress(wearer, planChange(outfit, wearer, covered), covered);
-  layPatch(canvas, undressed.patch);
+  layPatch(canvas, undressed.patch, undressed.changed);
 
   const surroundings = memoize((behind: Behind) => surroundingsOf(wearer, undressed, behind));
   for (const layer of layers) layDown(canvas, layer, surroundings(layer.panel.behind));

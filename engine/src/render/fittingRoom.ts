@@ -1,7 +1,7 @@
 import { RENDER_SIDE } from '@hemline/domain';
 import { loadOnce } from '../models/once';
-import { readPerson } from '../person';
-import { decodePicture, resizePicture } from '../raster';
+import { readPerson, type PersonReading } from '../person';
+import { decodePicture } from '../raster';
 import { assertSafe } from '../safety';
 import { dressWearer } from './dress';
 import type { FittingRoom, KnownBody } from './request';
@@ -15,19 +15,23 @@ export async function openFittingRoom(
   photoBytes: Uint8Array,
   known: KnownBody,
 ): Promise<FittingRoom> {
-  const photo = await decodePicture(photoBytes, RENDER_SIDE.standard);
-  const height = Math.min(photo.height, READING_HEIGHT);
-  const small = await resizePicture(photo, {
-    width: Math.ceil((photo.width * height) / photo.height),
-    height,
-  });
-  const [person] = await Promise.all([readPerson(small), assertSafe(small)]);
+  // The larger photo decodes on another thread while the person is read.
+  const [photo, person] = await Promise.all([
+    decodePicture(photoBytes, RENDER_SIDE.standard),
+    readSafePerson(photoBytes),
+  ]);
   const wearer = studyWearer(person, known);
   const hdPhoto = loadOnce(() => decodePicture(photoBytes, RENDER_SIDE.hd));
   return {
     async dress(pieces, quality) {
       const base = quality === 'hd' ? await hdPhoto() : photo;
-      return dressWearer(wearer, pieces, base, base.height / height);
+      return dressWearer(wearer, pieces, base, base.height / person.photo.height);
     },
   };
+}
+
+async function readSafePerson(photoBytes: Uint8Array): Promise<PersonReading> {
+  const photo = await decodePicture(photoBytes, RENDER_SIDE.standard, READING_HEIGHT);
+  const [person] = await Promise.all([readPerson(photo), assertSafe(photo)]);
+  return person;
 }

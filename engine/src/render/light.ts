@@ -1,5 +1,13 @@
-import { median, quantile } from 'd3-array';
-import { between, clamp, evenSteps, pointAt, SIDES, type Point } from '../geometry';
+import { median } from 'd3-array';
+import {
+  between,
+  clamp,
+  computeQuantile,
+  evenSteps,
+  pointAt,
+  SIDES,
+  type Point,
+} from '../geometry';
 import { Region } from '../person/reading';
 import { lumaAt, valueAt } from '../raster';
 import type { Body } from './body/body';
@@ -30,12 +38,13 @@ export function readLight(stage: Stage, body: Body): Light {
   const roughness = (pixel: number) =>
     Math.abs(luma(pixel) - (luma(pixel - 1) + luma(pixel + 1)) / 2);
   const edges = onPerson.filter(pixel => wideStep(pixel) > 30);
+  const lumas = pixels.map(luma);
   return {
     fromRight: sideLight(stage, body),
-    black: Math.min(9, quantile(pixels, 0.003, luma) ?? 0),
-    white: clamp((quantile(pixels, 0.98, luma) ?? 255) + 14, 222, 250),
-    grain: Math.min(4, 2 * (quantile(onPerson, 0.3, roughness) ?? 0)),
-    sharpness: clamp(quantile(edges, 0.8, steepness) ?? 1, 1 / 3, 1),
+    black: Math.min(9, computeQuantile(lumas, 0.003)),
+    white: clamp(computeQuantile(lumas, 0.98) + 14, 222, 250),
+    grain: Math.min(4, 2 * computeQuantile(onPerson.map(roughness), 0.3)),
+    sharpness: clamp(computeQuantile(edges.map(steepness), 0.8) || 1, 1 / 3, 1),
   };
 }
 

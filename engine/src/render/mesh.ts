@@ -1,5 +1,6 @@
 import type { Part } from '../garment/reading';
 import type { Point } from '../geometry';
+import type { RowSpans } from './rowSpans';
 
 /** A point of a surface, placed in the photo. */
 export interface Vertex extends Point {
@@ -30,8 +31,8 @@ export interface Panel {
   part: Part;
   mesh: Mesh;
   behind: Behind;
-  /** From 0 to 1 at a point of the stage, for a panel that passes behind the body. */
-  getVisibility?: (x: number, y: number) => number;
+  /** Trims the panel, or hides the part of it that passes behind the body. */
+  clip?: RowSpans;
 }
 
 export function meshOver(
@@ -39,5 +40,11 @@ export function meshOver(
   columns: readonly number[],
   vertexAt: (row: number, column: number) => Vertex,
 ): Mesh {
-  return rows.map(row => columns.map(column => vertexAt(row, column)));
+  const mesh: Mesh = [];
+  for (const row of rows) {
+    const vertices: Vertex[] = [];
+    for (const column of columns) vertices.push(vertexAt(row, column));
+    mesh.push(vertices);
+  }
+  return mesh;
 }

@@ -9,7 +9,8 @@ export function speckle(x: number, y: number): number {
 
 /** Smooth noise from −1 to 1, with about one bump to each unit. */
 export function ripple(x: number, y: number): number {
-  const [column, row] = [Math.floor(x), Math.floor(y)];
+  const column = Math.floor(x) | 0;
+  const row = Math.floor(y) | 0;
   const across = smoothstep(0, 1, x - column);
   return mix(
     mix(speckle(column, row), speckle(column + 1, row), across),

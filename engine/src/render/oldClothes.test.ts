@@ -13,7 +13,7 @@ import {
 } from '../geometry';
 import { readPerson } from '../person';
 import { Region } from '../person/reading';
-import { areaOf, colourGap, decodePicture, maskWhere, valueAt } from '../raster';
+import { areaOf, colourGap, decodePicture, maskWhere, sampleCoarse, valueAt } from '../raster';
 import { dressWearer } from './dress';
 import { getPixelColour } from './regionColour';
 import { studyWearer } from './wearer';
@@ -177,7 +177,9 @@ describe('folds of the old top', () => {
   test('a shadow on a plain top is extracted', () => {
     const shaded = dyeRows([25, 126, 46], y => Math.abs(y - chest.y) < PIXELS_PER_CM);
     const { oldFolds, stage } = studyWearer(shaded, {});
-    expect(oldFolds(chest.x - stage.origin.x, chest.y - stage.origin.y)).toBeLessThan(-0.05);
+    expect(sampleCoarse(oldFolds, chest.x - stage.origin.x, chest.y - stage.origin.y)).toBeLessThan(
+      -0.05,
+    );
   });
 
   test('stripes are not taken for folds', () => {

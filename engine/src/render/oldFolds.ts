@@ -1,14 +1,11 @@
-import { median, quantile } from 'd3-array';
-import { SIDES, smoothstep } from '../geometry';
+import { computeQuantile, SIDES, smoothstep } from '../geometry';
 import { Region } from '../person/reading';
-import { blankField, boxBlur, lumaAt, sampleAt, valueAt } from '../raster';
+import { blankField, boxBlur, lumaAt, sampleCoarse, valueAt, type CoarseField } from '../raster';
 import type { Body } from './body/body';
+import type { Mesh } from './mesh';
 import type { Stage } from './stage';
 
-/** The light gained (+) or lost (−) at a point of the stage. */
-export type Shading = (x: number, y: number) => number;
-
-const CELL_CM = 0.5;
+const CELL_CM = 0.7;
 /** Shading between these radii is the body's form and the folds over it. Seams are finer. */
 const BAND_CM = { fine: 0.5, coarse: 9 };
 /** Folds in darker cloth are lost in the camera's noise. */
@@ -20,7 +17,7 @@ const MAX_RELIEF = 0.085;
 const MAX_SLEEVE_END = 0.7;
 
 /** Extracts the shading of a plain old top, to apply to new cloth. Null for any other top. */
-export function extractOldFolds({ photo, regions }: Stage, body: Body): Shading | null {
+export function extractOldFolds({ photo, regions }: Stage, body: Body): CoarseField | null {
   if (SIDES.every(side => body.sleeveEnd[side] > MAX_SLEEVE_END)) return null;
   const cellSize = CELL_CM * body.pixelsPerCm;
   const grid = {
@@ -30,20 +27,29 @@ export function extractOldFolds({ photo, regions }: Stage, body: Body): Shading 
   const [logLuma, weights] = [blankField(grid), blankField(grid)];
   const cells: number[] = [];
   for (let cell = 0; cell < logLuma.data.length; cell++) {
-    const x = Math.round((cell % grid.width) * cellSize);
-    const y = Math.round(Math.floor(cell / grid.width) * cellSize);
+    const x = Math.floor(((cell % grid.width) + 0.5) * cellSize);
+    const y = Math.floor((Math.floor(cell / grid.width) + 0.5) * cellSize);
     if (valueAt(regions, x, y) !== Region.upper) continue;
     logLuma.data[cell] = Math.log(lumaAt(photo, y * photo.width + x) + 1);
     weights.data[cell] = 1;
     cells.push(cell);
   }
-  if ((median(cells, cell => logLuma.data[cell]) ?? 0) < Math.log(MIN_LUMA)) return null;
+  if (
+    computeQuantile(
+      cells.map(cell => logLuma.data[cell]),
+      0.5,
+    ) < Math.log(MIN_LUMA)
+  )
+    return null;
 
   const [fine, coarse] = [BAND_CM.fine, BAND_CM.coarse].map(radiusCm => {
     const totals = boxBlur(weights, radiusCm / CELL_CM).data;
     return boxBlur(logLuma, radiusCm / CELL_CM).data.map((sum, cell) => sum / totals[cell]);
   });
-  const contrast = quantile(cells, 0.85, cell => Math.abs(logLuma.data[cell] - coarse[cell])) ?? 1;
+  const contrast = computeQuantile(
+    cells.map(cell => Math.abs(logLuma.data[cell] - coarse[cell])),
+    0.85,
+  );
   if (contrast > MAX_PLAIN_CONTRAST) return null;
 
   // A small logo or a necklace passes the test above, so its surroundings are excluded too.
@@ -57,5 +63,11 @@ export function extractOldFolds({ photo, regions }: Stage, body: Body): Shading 
     const limited = MAX_RELIEF * Math.tanh((fine[cell] - coarse[cell]) / MAX_RELIEF);
     relief.data[cell] = limited * smoothstep(0.7, 1, interior[cell]);
   }
-  return (x, y) => sampleAt(relief, x / cellSize, y / cellSize);
+  return { cells: relief, cellSize };
+}
+
+export function addOldFolds(mesh: Mesh, folds: CoarseField): void {
+  for (const row of mesh) {
+    for (const vertex of row) vertex.relief += sampleCoarse(folds, vertex.x, vertex.y);
+  }
 }

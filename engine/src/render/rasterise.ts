@@ -2,22 +2,25 @@ import type { Point } from '../geometry';
 import type { Size } from '../raster';
 import type { Mesh, Vertex } from './mesh';
 
-/** `at` is reused from one pixel to the next. */
-type Visit = (pixel: number, at: Readonly<Vertex>) => void;
+/**
+ * `at` is reused from one pixel to the next. The shader takes a context so that it need not be a
+ * closure, whose optimised code V8 discards between renders.
+ */
+type Shader<Context> = (context: Context, pixel: number, at: Readonly<Vertex>) => void;
 
 /** How a mesh's points become a frame's pixels: scaled by `zoom`, then moved by `offset`. */
-interface Frame extends Size {
-  zoom?: number;
-  offset?: Point;
+export interface Viewport extends Size {
+  zoom: number;
+  offset: Point;
 }
 
 /** Numbers to each packed vertex. */
 const STRIDE = 8;
 
 /** A class of its own, so that the engine keeps its fields as bare numbers. */
-class Reading implements Vertex {
-  x = NaN;
-  y = NaN;
+class Fragment implements Vertex {
+  x = 0;
+  y = 0;
   u = NaN;
   v = NaN;
   across = NaN;
@@ -26,35 +29,54 @@ class Reading implements Vertex {
   lift = NaN;
 }
 
-/** Visits every pixel of a frame that a mesh covers, with the mesh's values there. */
-export function rasterise(mesh: Mesh, frame: Frame, visit: Visit): void {
-  const { width, height, zoom = 1, offset = { x: 0, y: 0 } } = frame;
+const fragment = new Fragment();
+
+/** Shades every pixel of a viewport that a mesh covers, with the mesh's values there. */
+export function rasterise<Context>(
+  mesh: Mesh,
+  viewport: Viewport,
+  shade: Shader<Context>,
+  context: Context,
+): void {
   const rowStep = mesh[0].length * STRIDE;
-  const packed = new Float32Array(mesh.length * rowStep);
-  mesh.flat().forEach(({ x, y, u, v, across, inset, relief, lift }, i) => {
-    packed.set(
-      [x * zoom + offset.x, y * zoom + offset.y, u, v, across, inset, relief, lift],
-      i * STRIDE,
-    );
-  });
-  const target = { width, height, at: new Reading(), visit };
+  const packed = packVertices(mesh, viewport);
   for (let corner = rowStep; corner < packed.length; corner += STRIDE) {
     if (corner % rowStep === 0) continue;
     const opposite = corner - rowStep - STRIDE;
-    fillTriangle(packed, opposite, corner - rowStep, corner, target);
-    fillTriangle(packed, opposite, corner, corner - STRIDE, target);
+    fillTriangle(packed, opposite, corner - rowStep, corner, viewport, shade, context);
+    fillTriangle(packed, opposite, corner, corner - STRIDE, viewport, shade, context);
   }
+}
+
+function packVertices(mesh: Mesh, { zoom, offset }: Viewport): Float64Array {
+  const packed = new Float64Array(mesh.length * mesh[0].length * STRIDE);
+  let index = 0;
+  for (const row of mesh) {
+    for (const vertex of row) {
+      packed[index++] = vertex.x * zoom + offset.x;
+      packed[index++] = vertex.y * zoom + offset.y;
+      packed[index++] = vertex.u;
+      packed[index++] = vertex.v;
+      packed[index++] = vertex.across;
+      packed[index++] = vertex.inset;
+      packed[index++] = vertex.relief;
+      packed[index++] = vertex.lift;
+    }
+  }
+  return packed;
 }
 
 /** Keeps rounding from dropping a pixel that lies on the edge between two triangles. */
 const SLACK = 1e-5;
 
-function fillTriangle(
-  packed: Float32Array,
+function fillTriangle<Context>(
+  packed: Float64Array,
   a: number,
   b: number,
   c: number,
-  { width, height, at, visit }: Size & { at: Vertex; visit: Visit },
+  { width, height }: Viewport,
+  shade: Shader<Context>,
+  context: Context,
 ): void {
   const ax = packed[a];
   const ay = packed[a + 1];
@@ -65,10 +87,11 @@ function fillTriangle(
   const perArea = 1 / (bx * cy - cx * by);
   if (!Number.isFinite(perArea)) return;
   const left = Math.max(0, Math.ceil(ax + Math.min(0, bx, cx))) | 0;
-  const right = Math.min(width - 1, ax + Math.max(0, bx, cx));
+  const right = Math.floor(Math.min(width - 1, ax + Math.max(0, bx, cx))) | 0;
   const top = Math.max(0, Math.ceil(ay + Math.min(0, by, cy))) | 0;
-  const bottom = Math.min(height - 1, ay + Math.max(0, by, cy));
+  const bottom = Math.floor(Math.min(height - 1, ay + Math.max(0, by, cy))) | 0;
 
+  const at = fragment;
   for (let y = top; y <= bottom; y++) {
     for (let x = left; x <= right; x++) {
       const ofB = ((x - ax) * cy - cx * (y - ay)) * perArea;
@@ -83,7 +106,7 @@ function fillTriangle(
       at.inset = packed[a + 5] * ofA + packed[b + 5] * ofB + packed[c + 5] * ofC;
       at.relief = packed[a + 6] * ofA + packed[b + 6] * ofB + packed[c + 6] * ofC;
       at.lift = packed[a + 7] * ofA + packed[b + 7] * ofB + packed[c + 7] * ofC;
-      visit(y * width + x, at);
+      shade(context, (y * width + x) | 0, at);
     }
   }
 }

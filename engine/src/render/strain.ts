@@ -2,6 +2,8 @@ import { cross, subtract } from '../geometry';
 import { valueAt, type Mask } from '../raster';
 import type { Panel, Vertex } from './mesh';
 
+const SAMPLE_STRIDE = 3;
+
 /** The share of the drawn cloth that is stretched over `maxStretchRatio` times further one way. */
 export function measureStrainedShare(
   panels: Panel[],
@@ -10,8 +12,8 @@ export function measureStrainedShare(
 ): number {
   let [strained, all] = [0, 0];
   for (const { mesh, part } of panels) {
-    for (let row = 1; row < mesh.length; row++) {
-      for (let column = 1; column < mesh[row].length; column++) {
+    for (let row = 1; row < mesh.length; row += SAMPLE_STRIDE) {
+      for (let column = 1; column < mesh[row].length; column += SAMPLE_STRIDE) {
         const corner = mesh[row][column];
         if (corner.inset <= 0 && valueAt(parts, corner.u, corner.v) !== part) continue;
         const [beside, above] = [mesh[row][column - 1], mesh[row - 1][column]];

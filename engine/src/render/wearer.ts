@@ -1,8 +1,8 @@
 import type { PersonReading } from '../person/reading';
-import type { Mask } from '../raster';
+import type { CoarseField, Mask } from '../raster';
 import { modelBody, type Body } from './body/body';
 import { readLight, type Light } from './light';
-import { extractOldFolds, type Shading } from './oldFolds';
+import { extractOldFolds } from './oldFolds';
 import { relabelRegions } from './relabel';
 import { relabelSkinColouredCloth } from './relabel/skinColouredCloth';
 import type { KnownBody } from './request';
@@ -19,7 +19,7 @@ export interface Wearer {
   stage: Stage;
   body: Body;
   light: Light;
-  oldFolds: Shading | null;
+  oldFolds: CoarseField | null;
   figure: Figure;
   head: Head;
   arms: SeenArms;

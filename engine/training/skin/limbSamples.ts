@@ -4,7 +4,7 @@ import { smoothPath, type Path, type Side } from '../../src/geometry';
 import { Region, type PersonReading } from '../../src/person/reading';
 import { computeOutwardNormals, STATIONS } from '../../src/render/body/limbs';
 import { probe } from '../../src/render/body/probe';
-import { sampleColour } from '../../src/render/paint/sampleColour';
+import { getPixelColour } from '../../src/render/regionColour';
 
 export const GRID = { rows: 65, columns: 13 };
 
@@ -43,7 +43,6 @@ export function sampleLimb(
     return rolling(radii, 2, window => (window.includes(NaN) ? NaN : median(window)));
   });
 
-  const colour = new Float32Array(3);
   const logLuma = shares.map((share, row) => {
     const [outer, inner] = [outerRadii[row], -innerRadii[row]].map(radius =>
       add(pointAt(bone, share), scale(pointAt(normals, share), radius)),
@@ -51,7 +50,7 @@ export function sampleLimb(
     return evenSteps(0.08, 0.92, GRID.columns).map(inward => {
       if (!(distance(outer, inner) > MIN_WIDTH_CM * pixelsPerCm)) return NaN;
       const { x, y } = between(outer, inner, inward);
-      sampleColour(photo, x, y, colour);
+      const colour = getPixelColour(photo, Math.round(y) * photo.width + Math.round(x));
       return Math.log(sum(colour) + 12);
     });
   });

@@ -24,6 +24,7 @@ export interface Body extends Stature, PosedArms {
   /** The x of each side of the neck at the chin. */
   neckEdges: Pair<number>;
   legs: Pair<Limb>;
+  isFootVisible: Pair<boolean>;
 }
 
 export function modelBody(person: PersonReading, known: KnownBody): Body {
@@ -41,16 +42,19 @@ export function modelBody(person: PersonReading, known: KnownBody): Body {
   const fittedArms = pairOf(side => fitArm(person, stature, seen, side));
   const flanks = fitFlanks(person, stature, seen, fittedArms);
   const posedArms = poseArms(person, stature, fittedArms, flanks);
+  const feet = pairOf(side => findFootBase(person, stature.pixelsPerCm, side));
   const legs = pairOf(side => {
     const leg = fitLeg(person, stature, flanks, side);
     const isCoveredToAnkle = leg.covering.at(-2) === Region.lower;
-    const foot = isCoveredToAnkle ? findFootBase(person, stature.pixelsPerCm, side) : null;
+    const foot = isCoveredToAnkle ? feet[side] : null;
     return foot ? attachLimb(leg, foot, stature, side) : leg;
   });
   const shoulders = traceShoulders(person, stature, posedArms.arms);
   const neckEdges = findNeckEdges(person, stature, shoulders);
   return {
-    ...stature,
+    heightCm,
+    pixelsPerCm: stature.pixelsPerCm,
+    levels: stature.levels,
     ...posedArms,
     pose: person.pose,
     measures,
@@ -58,5 +62,6 @@ export function modelBody(person: PersonReading, known: KnownBody): Body {
     shoulders,
     neckEdges,
     legs,
+    isFootVisible: pairOf(side => feet[side] !== null),
   };
 }

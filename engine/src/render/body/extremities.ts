@@ -1,8 +1,16 @@
-import { mean, quantile } from 'd3-array';
-import { add, direction, distanceToPath, dot, scale, subtract } from '../../geometry';
+import { mean } from 'd3-array';
+import {
+  add,
+  computeQuantile,
+  direction,
+  distanceToSegment,
+  dot,
+  scale,
+  subtract,
+} from '../../geometry';
 import type { Point, Side } from '../../geometry';
 import { Region, type PersonReading } from '../../person/reading';
-import { islandsOf, maskWhere, padBox, valueAt, type Mask } from '../../raster';
+import { boxAround, cropMask, islandsOf, type Mask } from '../../raster';
 import type { Flanks } from './trunk';
 
 /** The cross-section where a visible hand or shoe emerges from a sleeve or trouser leg. */
@@ -67,15 +75,15 @@ function findBase(
 ): ExtremityBase | null {
   const { joint, axis, minSize } = search;
   const points = findLargestIsland(regions, pixelsPerCm, search);
-  const getDepth = (point: Point) => dot(subtract(point, joint), axis);
+  const depths = points.map(point => dot(subtract(point, joint), axis));
   // A slanted cuff uncovers one corner first, which the quantile skips.
-  const [start, end] = [0.07, 0.98].map(share => quantile(points, share, getDepth) ?? 0);
+  const [start, end] = [0.07, 0.98].map(share => computeQuantile(depths, share));
   if (points.length < minSize.areaCm2 * pixelsPerCm ** 2) return null;
   if (end - start < minSize.lengthCm * pixelsPerCm) return null;
 
   const depth = BASE_DEPTH_CM * pixelsPerCm;
   const section = points.filter(
-    point => getDepth(point) >= start && getDepth(point) < start + depth,
+    (_, index) => depths[index] >= start && depths[index] < start + depth,
   );
   const centroid = { x: mean(section, ({ x }) => x) ?? 0, y: mean(section, ({ y }) => y) ?? 0 };
   return { centre: add(centroid, scale(axis, -depth / 2)), halfWidth: section.length / depth / 2 };
@@ -86,22 +94,22 @@ function findLargestIsland(
   pixelsPerCm: number,
   { labels, joint, axis }: ExtremitySearch,
 ): Point[] {
-  const bone = [joint, add(joint, scale(axis, HAND_LENGTH_CM * pixelsPerCm))];
-  const box = padBox(
-    { left: joint.x, top: joint.y, width: 1, height: 1 },
-    (HAND_LENGTH_CM + SEARCH_RADIUS_CM) * pixelsPerCm,
-    regions,
-  );
-  const toPoint = (index: number): Point => ({
-    x: box.left + (index % box.width),
-    y: box.top + Math.floor(index / box.width),
-  });
-  const candidates = maskWhere(box, index => {
-    const point = toPoint(index);
-    return (
-      labels.includes(valueAt(regions, point.x, point.y)) &&
-      distanceToPath(point, bone) < SEARCH_RADIUS_CM * pixelsPerCm
-    );
-  });
-  return Array.from(islandsOf(candidates).at(0) ?? [], toPoint);
+  const tip = add(joint, scale(axis, HAND_LENGTH_CM * pixelsPerCm));
+  const radius = SEARCH_RADIUS_CM * pixelsPerCm;
+  const box = boxAround([joint, tip], radius, regions);
+  const candidates = cropMask(regions, box);
+  const { data } = candidates;
+  const width = box.width | 0;
+  for (let y = box.top, index = 0; y < box.top + box.height; y++) {
+    for (let x = box.left; x < box.left + width; x++, index++) {
+      if (data[index] === Region.background) continue;
+      const isCandidate =
+        labels.includes(data[index]) && distanceToSegment(x, y, joint, tip) < radius;
+      data[index] = isCandidate ? 255 : 0;
+    }
+  }
+  return [...(islandsOf(candidates).at(0) ?? [])].map(index => ({
+    x: box.left + (index % width),
+    y: box.top + Math.floor(index / width),
+  }));
 }

@@ -14,7 +14,8 @@ import { cutToSize } from './cut';
 import type { Draped } from './draped';
 import { readPattern } from './pattern';
 import { spaceRows } from './rows';
-import { fallOutline, pinRows, sewTrunk, type Trunk } from './trunk';
+import { fallOutline, pinRows, type Trunk } from './trunk';
+import { sewTrunk } from './trunkPanel';
 import { sewTube } from './tube';
 
 export function drapeSkirt(
@@ -23,7 +24,7 @@ export function drapeSkirt(
   body: Body,
   beneath: Flanks,
 ): Draped {
-  const { cutout } = garment;
+  const { cutout, parts } = garment;
   const { levels, pixelsPerCm } = body;
   const pattern = readPattern(garment);
   const cut = cutToSize(garment, pattern, size, body, levels.waist);
@@ -31,12 +32,12 @@ export function drapeSkirt(
   const dropCm = spaceRows(cutout, pattern, cut);
   const trunk: Trunk = { pattern, cut, outline, rowY: row => cut.top + dropCm(row) * pixelsPerCm };
   const warp = hangFromWaist(
-    garment.parts,
+    parts,
     trunk,
     body,
     evenSteps(pattern.top, pattern.hem, 10).filter((_, index) => index !== 1),
   );
-  const sewing = { cutout, warp, edges: pattern.seams, end: cutout.height + 2, armsFrom };
+  const sewing = { parts, warp, edges: pattern.seams, end: parts.height + 2, armsFrom };
   return {
     panels: [sewTrunk(trunk, body, sewing)],
     cut,
@@ -52,7 +53,7 @@ export function drapeTrousers(
   body: Body,
   beneath: Flanks,
 ): Draped {
-  const { shape, cutout, parts } = garment;
+  const { shape, parts } = garment;
   const { levels, pixelsPerCm } = body;
   const pattern = readPattern(garment);
   const cut = cutToSize(garment, pattern, size, body, levels.waistband);
@@ -67,7 +68,7 @@ export function drapeTrousers(
   const trunk: Trunk = { pattern, cut, outline, rowY };
   const warp = hangFromWaist(parts, trunk, body, evenSteps(pattern.top, shape.crotch.y, 5));
   const seat = sewTrunk(trunk, body, {
-    cutout,
+    parts,
     warp,
     edges: pattern.seams,
     end: shape.crotch.y,

@@ -90,7 +90,7 @@ function lowestRow({ width, height, data }: Mask): number {
   return height - 1;
 }
 
-const OUTLINE_CELLS = 180;
+const OUTLINE_CELLS = 140;
 
 /** The two smooth edges of a sleeve or leg, each from its seam to its cuff. */
 export function traceEdges(

@@ -1,6 +1,7 @@
-import { max } from 'd3-array';
+import { max, sum } from 'd3-array';
 import type { GarmentReading, TorsoShape } from '../../garment/reading';
 import { distance, lengthOf, pairOf, SIDES, spanOf, type Pair, type Side } from '../../geometry';
+import { findLabelRuns } from '../../raster';
 import type { Body } from '../body/body';
 import type { Cut } from './cut';
 import { ARM_LENGTH } from './scale';
@@ -8,12 +9,9 @@ import { LIMB_PART } from './tube';
 
 /** The side that each sleeve is cut from. One that is folded, cropped or torn takes after the other. */
 export function sleeveSources({ parts }: GarmentReading<TorsoShape>): Pair<Side> {
-  const areas = pairOf(side => {
-    let area = 0;
-    for (let pixel = 0; pixel < parts.data.length; pixel += 13)
-      if (parts.data[pixel] === LIMB_PART[side]) area++;
-    return area;
-  });
+  const areas = pairOf(side =>
+    sum(findLabelRuns(parts, LIMB_PART[side]), ({ start, end }) => end - start),
+  );
   const fuller = areas.left > areas.right ? 'left' : 'right';
   return pairOf(side => (areas[side] < 0.7 * areas[fuller] ? fuller : side));
 }

@@ -6,12 +6,14 @@ import type { Body } from '../body/body';
 import { shareAtLevel } from '../body/limbs';
 import { ARMPIT_SHARE, type Flanks } from '../body/trunk';
 import { HANDS, type Panel } from '../mesh';
+import { buildRowSpans } from '../rowSpans';
 import { cutToSize, type Cut } from './cut';
 import type { Draped } from './draped';
 import { readPattern, type Pattern } from './pattern';
 import { spaceRows } from './rows';
 import { sleeveReach, sleeveSources } from './sleeves';
-import { fallOutline, pinRows, sewTrunk, stretchOf, type Trunk } from './trunk';
+import { fallOutline, pinRows, stretchOf, type Trunk } from './trunk';
+import { sewTrunk } from './trunkPanel';
 import { sewTube } from './tube';
 import { pinYoke } from './yoke';
 
@@ -22,7 +24,7 @@ export function drapeTop(
   body: Body,
   beneath: Flanks,
 ): Draped {
-  const { shape, cutout, parts } = garment;
+  const { shape, parts } = garment;
   const { pixelsPerCm } = body;
   const pattern = readPattern(garment);
   const cut = cutToSize(garment, pattern, size, body, findTopY(shape, body));
@@ -30,7 +32,7 @@ export function drapeTop(
   const trunk: Trunk = { pattern, cut, outline, rowY: placeRows(garment, pattern, cut, body) };
 
   const yoke = pinYoke(garment, trunk, body);
-  const rows = evenSteps(pattern.seamTop, pattern.hem, 12);
+  const rows = evenSteps(pattern.seamTop, pattern.hem, 10);
   const warp = splineThrough([...pinRows(trunk, body, rows), ...yoke.pins]);
   const sleeves = sleeveReach(shape, cut, body);
   const edges = pairOf(side => {
@@ -47,7 +49,7 @@ export function drapeTop(
   const armsFrom = shape.cuffs
     ? Math.max(armholes.left, armholes.right, Math.min(sleeves - 0.04, 0.5)) + 0.02
     : ARMPIT_SHARE;
-  const front = sewTrunk(trunk, body, { cutout, warp, edges, end: cutout.height + 2, armsFrom });
+  const front = sewTrunk(trunk, body, { parts, warp, edges, end: parts.height + 2, armsFrom });
   const panels = yoke.standsUp ? [liningOf(front, pattern.top), front] : [front];
 
   const armholeOf = (side: Side) => ({ outer: shape.shoulder[side], inner: shape.armpit[side] });
@@ -91,13 +93,13 @@ function findTopY({ hangsFrom }: TorsoShape, { levels, shoulders, pixelsPerCm }:
 function hideForearmBehindTrunk(sleeve: Panel, trunk: Trunk, body: Body, side: Side): Panel {
   const hem = trunk.rowY(trunk.pattern.hem);
   const { armpit, waist } = body.levels;
-  const getVisibility = (x: number, y: number) => {
-    const edge = (y < hem ? trunk.outline : body.flanks)[side](y);
+  const clip = buildRowSpans(body.levels.knee, (edgeSide, y) => {
+    if (edgeSide === side) return OUTWARD[side] * Infinity;
     // The sleeve overlaps the trunk at the armhole, and passes behind it by the waist.
-    const overlap = 12 * body.pixelsPerCm * smoothstep(waist, armpit, y);
-    return clamp(OUTWARD[side] * (x - edge) + overlap + 1, 0, 1);
-  };
-  return { ...sleeve, getVisibility };
+    const overlap = 12 * body.pixelsPerCm * smoothstep(waist, armpit, y) + 0.5;
+    return (y < hem ? trunk.outline : body.flanks)[side](y) - OUTWARD[side] * overlap;
+  });
+  return { ...sleeve, clip };
 }
 
 /** The inside of a hood or collar, which lies behind the neck. */

@@ -1,14 +1,10 @@
-import { mean, range } from 'd3-array';
-import { Part } from '../../garment/reading';
+import { mean } from 'd3-array';
 import { clamp, curveThrough, evenSteps, mix, OUTWARD, pairOf, rolling } from '../../geometry';
 import { smoothstep } from '../../geometry';
-import type { Curve, Pair, Pin, Warp } from '../../geometry';
-import type { Size } from '../../raster';
+import type { Curve, Pin } from '../../geometry';
 import type { Body } from '../body/body';
 import { computeLegsOutline, middleAt, type Flanks } from '../body/trunk';
-import { meshOver, type Panel } from '../mesh';
 import type { Cut } from './cut';
-import { computeChestDrape, hangingFolds } from './folds';
 import type { Clothing, Pattern } from './pattern';
 
 export const CLOTH_CM = 0.4;
@@ -26,7 +22,7 @@ export interface Trunk {
 }
 
 /** How much larger than the body the garment is at each y. */
-function spareOf(cut: Cut, { levels, measures }: Body): Curve {
+export function buildEaseCurve(cut: Cut, { levels, measures }: Body): Curve {
   const bodyGirth = curveThrough([
     [levels.chest, measures.chestCm],
     [levels.waist, measures.waistCm],
@@ -43,7 +39,7 @@ export function fallOutline(
   kind: Clothing['shape']['kind'],
 ): Flanks {
   const { levels, pixelsPerCm, flanks } = body;
-  const spare = spareOf(cut, body);
+  const spare = buildEaseCurve(cut, body);
   const rows = evenSteps(levels.armpit, levels.floor, 60);
   const legs = computeLegsOutline(body.legs);
   const sway = (y: number) => (middleAt(legs, y) - middleAt(legs, levels.hip)) * 0.7;
@@ -92,65 +88,6 @@ export function pinRows(trunk: Trunk, body: Body, rows: number[]): Pin[] {
       };
     });
   });
-}
-
-interface Sewing {
-  cutout: Size;
-  warp: Warp;
-  /** The x of the panel's edges on each row of the cut-out. */
-  edges: Pair<Curve>;
-  /** The last row that belongs to the panel. */
-  end: number;
-  armsFrom: number;
-}
-
-export function sewTrunk(trunk: Trunk, body: Body, sewing: Sewing): Panel {
-  const { pattern, cut, outline } = trunk;
-  const { cutout, warp, edges, end, armsFrom } = sewing;
-  const { pixelsPerCm, levels } = body;
-  const spare = spareOf(cut, body);
-  const rows = evenSteps(-2, end, Math.ceil(clamp((end * cut.cmPerPixel) / 1.1, 24, 72)));
-  const mesh = meshOver(rows, evenSteps(-2, cutout.width + 2, 50), (v, u) => {
-    const { x, y } = warp({ x: u, y: v });
-    const [left, right] = [outline.left(y), outline.right(y)];
-    const across = clamp((2 * x - left - right) / (right - left), -1, 1);
-    const belowYoke = smoothstep(levels.shoulder - 4 * pixelsPerCm, levels.chest, y);
-    const dropCm = (y - Math.max(cut.top, levels.armpit)) / pixelsPerCm;
-    const chestDrape =
-      cut.top < levels.chest ? computeChestDrape(across, (y - levels.chest) / pixelsPerCm) : 0;
-    const inside = Math.min(u - edges.left(v), edges.right(v) - u, pattern.hem - v);
-    return {
-      x,
-      y,
-      u,
-      v,
-      across: across * mix(0.55, 1, belowYoke),
-      inset: inside * cut.cmPerPixel * pixelsPerCm,
-      relief:
-        chestDrape + belowYoke * hangingFolds(across, dropCm, spare(Math.min(y, levels.crotch))),
-      lift: 1,
-    };
-  });
-  return { part: Part.body, mesh, behind: armsFrom, getVisibility: clipToOutline(trunk, body) };
-}
-
-/** Trims the wrinkles that a garment lying flat has along its sides, and a hanging one has not. */
-function clipToOutline(
-  { pattern, rowY, outline }: Trunk,
-  { pixelsPerCm }: Body,
-): Panel['getVisibility'] {
-  const [top, hem] = [Math.round(rowY(pattern.seamTop)), rowY(pattern.hem)];
-  const limits = range(top, hem).map(y => {
-    // Armholes and the corners of a flared hem lie outside the outline.
-    const margin =
-      6 * pixelsPerCm * smoothstep(12 * pixelsPerCm, 0, Math.min(3 * (y - top), hem - y));
-    return { left: outline.left(y) - margin, right: outline.right(y) + margin };
-  });
-  return (x, y) => {
-    const row = Math.round(y) - top;
-    if (row < 0 || row >= limits.length) return 1;
-    return clamp(Math.min(x - limits[row].left, limits[row].right - x) + 0.5, 0, 1);
-  };
 }
 
 /** How much wider than tall the cloth between two rows is drawn, against its photo. */

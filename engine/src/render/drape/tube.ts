@@ -12,7 +12,7 @@ import {
 } from '../../geometry';
 import type { Mask } from '../../raster';
 import type { Limb } from '../body/limbs';
-import { meshOver, type Behind, type Panel } from '../mesh';
+import type { Behind, Panel, Vertex } from '../mesh';
 import { jointCreases } from './folds';
 import { traceEdges } from './pattern';
 import { CLOTH_CM } from './trunk';
@@ -52,10 +52,12 @@ const MAX_SLEEVE_FLARE = 1.2;
 
 export const LIMB_PART = { left: Part.leftLimb, right: Part.rightLimb };
 
-const STEPS = evenSteps(0, 1, 61);
+const STEPS = evenSteps(0, 1, 49);
+/** The grid overshoots the smoothed edges, so that their wrinkles are drawn too. */
+const COLUMNS = [-0.2, ...evenSteps(0, 1, 11), 1.2];
 
 export function sewTube(tube: Tube): Panel {
-  const { side, seam, cuff, sewnTo, reach, warp, pixelsPerCm } = tube;
+  const { seam, cuff, sewnTo, warp, pixelsPerCm } = tube;
   const part = LIMB_PART[tube.cutFrom];
   const flat = traceEdges(tube.parts, part, seam, cuff);
   const getFlatWidth = (along: number) => distanceToPath(pointAt(flat.inner, along), flat.outer);
@@ -67,35 +69,61 @@ export function sewTube(tube: Tube): Panel {
   const inner = closeArmpitGap(hangEdge(tube, 'inner', widthAt), tube);
   const lengthCm = lengthOf(outer) / pixelsPerCm;
 
-  // The grid overshoots the smoothed edges, so that their wrinkles are drawn too.
-  const rows = [-1 / lengthCm, ...STEPS, 1 + 4 / lengthCm];
-  const mesh = meshOver(rows, [-0.2, ...evenSteps(0, 1, 13), 1.2], (along, inward) => {
-    const [from, to] = [pointAt(outer, along), pointAt(inner, along)];
-    const onSeam = warp(between(sewnTo.outer, sewnTo.inner, inward));
-    const bow = subtract(onSeam, between(outer[0], inner[0], inward));
-    const source = between(pointAt(flat.outer, along), pointAt(flat.inner, along), inward);
-    const across = OUTWARD[side] * clamp(1 - 2 * inward, -1, 1);
-    const free = smoothstep(0, 9, along * lengthCm);
-    const { x, y } = add(between(from, to, inward), scale(bow, 1 - free));
+  const seamOffsets = COLUMNS.map(inward =>
+    subtract(
+      warp(between(sewnTo.outer, sewnTo.inner, inward)),
+      between(outer[0], inner[0], inward),
+    ),
+  );
+  const shape = { flat, outer, inner, lengthCm, seamOffsets };
+  const mesh = [-1 / lengthCm, ...STEPS, 1 + 4 / lengthCm].map(along =>
+    buildRow(tube, shape, along),
+  );
+  return { part, mesh, behind: tube.behind };
+}
+
+interface TubeShape {
+  /** The edges in the cut-out. `outer` and `inner` are the same edges on the body. */
+  flat: Record<keyof Cuff, Path>;
+  outer: Path;
+  inner: Path;
+  lengthCm: number;
+  /** For each of `COLUMNS`, how far the curved seam lies from a straight one. */
+  seamOffsets: Point[];
+}
+
+function buildRow(
+  { side, lead, reach, pixelsPerCm }: Tube,
+  shape: TubeShape,
+  along: number,
+): Vertex[] {
+  const { flat, lengthCm, seamOffsets } = shape;
+  const [from, to] = [pointAt(shape.outer, along), pointAt(shape.inner, along)];
+  const [flatFrom, flatTo] = [pointAt(flat.outer, along), pointAt(flat.inner, along)];
+  const free = smoothstep(0, 9, along * lengthCm);
+  const share = mix(...reach.outer, along);
+  const outward = OUTWARD[side];
+  return COLUMNS.map((inward, index) => {
+    const source = between(flatFrom, flatTo, inward);
+    const across = outward * clamp(1 - 2 * inward, -1, 1);
+    const { x, y } = add(between(from, to, inward), scale(seamOffsets[index], 1 - free));
     return {
       x,
       y,
       u: source.x,
       v: source.y,
       // At the seam it turns from the light as the trunk beside it does.
-      across: mix(OUTWARD[side] * (tube.lead.length > 0 ? 0.7 : 1 - inward), across, free),
+      across: mix(outward * (lead.length > 0 ? 0.7 : 1 - inward), across, free),
       inset: Math.min(
         Math.min(inward, 1 - inward) * distance(from, to),
         ((1 - along) * lengthCm - 0.4) * pixelsPerCm,
       ),
       relief:
         free *
-        (jointCreases(across, mix(...reach.outer, along), 3 * OUTWARD[side]) -
-          INNER_SHADE * smoothstep(0.7, 1, inward)),
+        (jointCreases(across, share, 3 * outward) - INNER_SHADE * smoothstep(0.7, 1, inward)),
       lift: free,
     };
   });
-  return { part, mesh, behind: tube.behind };
 }
 
 /** A sleeve's spare cloth rests against the trunk just below the armpit, where a gap would look like a tear. */

@@ -1,14 +1,13 @@
-import { mix, type Point } from '../../geometry';
+import type { Point } from '../../geometry';
+import { blankMask, copyPicture, listPixels, padBox } from '../../raster';
 import {
-  alphaOf,
-  blankMask,
-  boundsOf,
-  padBox,
+  samplePixel,
+  SUBPIXELS,
+  viewAsPacked,
   type Box,
   type Mask,
   type Picture,
 } from '../../raster';
-import { sampleColour } from './sampleColour';
 
 /** The picture being made, which may be finer than the photo that was read. */
 export interface Canvas {
@@ -23,7 +22,7 @@ export interface Canvas {
 
 export function canvasOver(photo: Picture, stageOrigin: Point, zoom: number): Canvas {
   return {
-    picture: { ...photo, data: photo.data.slice() },
+    picture: copyPicture(photo),
     cloth: blankMask(photo),
     zoom,
     offset: { x: (stageOrigin.x + 0.5) * zoom - 0.5, y: (stageOrigin.y + 0.5) * zoom - 0.5 },
@@ -41,19 +40,26 @@ export function boxOnCanvas({ picture, zoom, offset }: Canvas, box: Box, padding
   return padBox(scaled, padding * zoom, picture);
 }
 
-/** Lays a picture of the stage over the canvas, wherever it is not transparent. */
-export function layPatch(canvas: Canvas, patch: Picture): void {
-  const { picture, zoom, offset } = canvas;
-  const bounds = boundsOf(alphaOf(patch));
-  if (!bounds) return;
-  const box = boxOnCanvas(canvas, bounds, 1);
-  const colour = new Float32Array(4);
-  for (let y = box.top; y < box.top + box.height; y++) {
-    for (let x = box.left; x < box.left + box.width; x++) {
-      const alpha = sampleColour(patch, (x - offset.x) / zoom, (y - offset.y) / zoom, colour);
-      if (alpha === 0) continue;
-      for (let channel = 0, at = (y * picture.width + x) * 4; channel < 3; channel++, at++) {
-        picture.data[at] = mix(picture.data[at], colour[channel], alpha);
+/** Copies the `changed` pixels of a picture of the stage to the canvas. */
+export function layPatch({ picture, zoom, offset }: Canvas, patch: Picture, changed: Mask): void {
+  const source = viewAsPacked(patch);
+  const { width, height, data } = viewAsPacked(picture);
+  const pixels = listPixels(changed);
+  const step = SUBPIXELS / zoom;
+  for (let index = 0; index < pixels.length; index++) {
+    const row = (pixels[index] / source.width) | 0;
+    const left = (pixels[index] - row * source.width - 0.5) * zoom + offset.x;
+    const top = (row - 0.5) * zoom + offset.y;
+    // Neighbouring footprints overlap slightly, so that rounding leaves no gap between them.
+    const right = Math.min(width, left + zoom + 0.01);
+    const bottom = Math.min(height, top + zoom + 0.01);
+    for (let y = Math.ceil(top) | 0; y < bottom; y++) {
+      for (let x = Math.ceil(left) | 0; x < right; x++) {
+        data[(y * width + x) | 0] = samplePixel(
+          source,
+          ((x - offset.x) * step) | 0,
+          ((y - offset.y) * step) | 0,
+        );
       }
     }
   }

@@ -1,5 +1,13 @@
 import { mix } from '../../geometry';
-import { blur, sampleAt, valueAt, type Field, type Mask } from '../../raster';
+import {
+  blendPixels,
+  blurCoarsely,
+  RGB_BITS,
+  sampleAt,
+  sampleCoarse,
+  SUBPIXELS,
+} from '../../raster';
+import { valueAt, viewAsPacked, type CoarseField, type Mask } from '../../raster';
 import type { Canvas } from './canvas';
 import type { Layer } from './layer';
 
@@ -14,37 +22,91 @@ export interface Surroundings {
   beneath: Mask;
   inFront: Mask;
   /** `inFront`, blurred by the reach of a shadow. */
-  overhang: Field;
+  overhang: CoarseField;
   pixelsPerCm: number;
+}
+
+interface CompositeContext {
+  canvas: Canvas;
+  target: Int32Array;
+  surroundings: Surroundings;
+  /** The layer's shadow, and where on the canvas its (0, 0) lies. */
+  shadows: CoarseField;
+  left: number;
+  top: number;
+  /** Light comes from above, so shadows fall this many stage pixels below what casts them. */
+  fall: number;
 }
 
 /** Lays cloth on the canvas, with the shadows that it casts and takes. */
 export function layDown(canvas: Canvas, layer: Layer, surroundings: Surroundings): void {
   const { picture, cloth, zoom, offset } = canvas;
-  const { beneath, inFront, overhang, pixelsPerCm } = surroundings;
-  const { box } = layer;
-  const colours = layer.picture.data;
-  const reach = SHADOW_CM * pixelsPerCm;
-  const shadows = blur(layer.casts, reach * zoom);
-  // Light comes from above, so shadows fall a little below what casts them.
-  const fall = reach * 0.3;
+  const { left, top, width, height } = layer.box;
+  const reach = SHADOW_CM * surroundings.pixelsPerCm;
+  const shadows = blurCoarsely(layer.casts, reach * zoom);
+  const target = viewAsPacked(picture).data;
+  const context = { canvas, target, surroundings, shadows, left, top, fall: reach * 0.3 };
+  const colours = viewAsPacked(layer.picture).data;
+  const { cells, cellSize } = surroundings.overhang;
+  const cellsPerPixel = 1 / (zoom * cellSize);
 
-  for (let row = 0, own = 0; row < box.height; row++) {
-    const y = (box.top + row - offset.y) / zoom;
-    let pixel = (box.top + row) * picture.width + box.left;
-    for (let column = 0; column < box.width; column++, own++, pixel++) {
-      const shadow = valueAt(shadows, column, row - fall * zoom) / 255;
-      if (colours[own * 4 + 3] === 0 && shadow < 0.01) continue;
-      const x = (box.left + column - offset.x) / zoom;
-      const clear = 1 - sampleAt(inFront, x, y) / 255;
-      const alpha = (clear * colours[own * 4 + 3]) / 255;
-      const takes = Math.max(cloth.data[pixel], valueAt(beneath, x, y)) / 255;
-      const under = 1 - SHADOW_DEPTH.underCloth * shadow * takes * clear;
-      const over = 1 - (SHADOW_DEPTH.onCloth * valueAt(overhang, x, y - fall)) / 255;
-      for (let channel = 0, at = pixel * 4; channel < 3; channel++, at++) {
-        picture.data[at] = mix(picture.data[at] * under, colours[own * 4 + channel] * over, alpha);
+  for (let y = top | 0, index = 0; y < top + height; y++) {
+    const cellRow = (y - offset.y) * cellsPerPixel - 0.5;
+    for (let x = left | 0; x < left + width; x++, index++) {
+      const colour = colours[index];
+      const pixel = (y * picture.width + x) | 0;
+      if (colour >>> 24 < 255) castShadow(context, x, y, pixel);
+      if (colour === 0) continue;
+      const isClear = valueAt(cells, (x - offset.x) * cellsPerPixel - 0.5, cellRow) < 1;
+      if (isClear && colour >>> 24 === 255) {
+        target[pixel] = colour;
+        cloth.data[pixel] = 255;
+      } else {
+        blendCloth(context, x, y, pixel, colour);
       }
-      cloth.data[pixel] = Math.round(mix(cloth.data[pixel], 255, alpha));
     }
   }
+}
+
+/** `amount` is from 0 to 1. The pixel keeps its alpha. */
+const darken = (pixel: number, amount: number) =>
+  blendPixels(pixel, pixel & ~RGB_BITS, (amount * SUBPIXELS) | 0);
+
+function castShadow(context: CompositeContext, x: number, y: number, pixel: number): void {
+  const { canvas, target, shadows, surroundings } = context;
+  const { zoom, offset } = canvas;
+  const stageX = (x - offset.x) / zoom;
+  const stageY = (y - offset.y) / zoom;
+  const receiver = Math.max(
+    canvas.cloth.data[pixel],
+    valueAt(surroundings.beneath, stageX, stageY),
+  );
+  if (receiver === 0) return;
+  const shadow = sampleCoarse(shadows, x - context.left, y - context.top - context.fall * zoom);
+  if (shadow < 2) return;
+  const exposure = 255 - valueAt(surroundings.inFront, stageX, stageY);
+  target[pixel] = darken(
+    target[pixel],
+    (SHADOW_DEPTH.underCloth * shadow * receiver * exposure) / 255 ** 3,
+  );
+}
+
+function blendCloth(
+  context: CompositeContext,
+  x: number,
+  y: number,
+  pixel: number,
+  colour: number,
+): void {
+  const { canvas, target, surroundings } = context;
+  const { cloth, zoom, offset } = canvas;
+  const stageX = (x - offset.x) / zoom;
+  const stageY = (y - offset.y) / zoom;
+  const alpha =
+    ((255 - sampleAt(surroundings.inFront, stageX, stageY)) * (colour >>> 24)) / 255 ** 2;
+  if (alpha === 0) return;
+  const shadow = sampleCoarse(surroundings.overhang, stageX, stageY - context.fall) / 255;
+  const shaded = darken(colour | ~RGB_BITS, SHADOW_DEPTH.onCloth * shadow);
+  target[pixel] = blendPixels(target[pixel], shaded, (alpha * SUBPIXELS) | 0);
+  cloth.data[pixel] = mix(cloth.data[pixel], 255, alpha) + 0.5;
 }

@@ -1,16 +1,14 @@
-import { extent } from 'd3-array';
 import { Part } from '../../garment/reading';
 import { clamp, mix } from '../../geometry';
-import { blankMask, blankPicture, valueAt } from '../../raster';
+import { blankMask, blankPicture, blendPixels, getChannel, RGB_BITS, valueAt } from '../../raster';
 import type { Box, Mask, Picture, Size } from '../../raster';
 import { roundness, type Light } from '../light';
-import type { Panel } from '../mesh';
+import type { Mesh, Panel, Vertex } from '../mesh';
 import { speckle } from '../noise';
-import type { Shading } from '../oldFolds';
-import { rasterise } from '../rasterise';
+import { rasterise, type Viewport } from '../rasterise';
+import { getSpanInset, type RowSpans } from '../rowSpans';
 import { boxOnCanvas, type Canvas } from './canvas';
-import type { Fabric } from './fabric';
-import { sampleColour } from './sampleColour';
+import { sampleFabric, sampleHoleColour, type Fabric } from './fabric';
 
 /** One panel in the canvas's pixels, lit but not yet laid down. */
 export interface Layer {
@@ -19,6 +17,15 @@ export interface Layer {
   picture: Picture;
   /** How much of a shadow each pixel casts. */
   casts: Mask;
+}
+
+interface ClothContext extends Pick<Layer, 'picture' | 'casts'> {
+  fabric: Fabric;
+  light: Light;
+  viewport: Viewport;
+  part: Part;
+  isLimb: boolean;
+  clip: RowSpans | undefined;
 }
 
 const ROUNDNESS = 0.24;
@@ -33,68 +40,100 @@ const SHEEN = 28;
 export function drawPanel(
   panel: Panel,
   fabric: Fabric,
-  light: Light & { shading: Shading | null },
+  light: Light,
   canvas: Canvas,
   margin: number,
 ): Layer {
-  const { zoom, offset } = canvas;
-  const vertices = panel.mesh.flat();
-  const [left = 0, right = 0] = extent(vertices, vertex => vertex.x);
-  const [top = 0, bottom = 0] = extent(vertices, vertex => vertex.y);
-  const box = boxOnCanvas(canvas, { left, top, width: right - left, height: bottom - top }, margin);
-  const frame = { ...box, zoom, offset: { x: offset.x - box.left, y: offset.y - box.top } };
+  const { mesh, part, clip } = panel;
+  const box = boxOnCanvas(canvas, findMeshBounds(mesh), margin);
+  const offset = { x: canvas.offset.x - box.left, y: canvas.offset.y - box.top };
+  const viewport = { width: box.width, height: box.height, zoom: canvas.zoom, offset };
   const picture = blankPicture(box);
   const casts = blankMask(box);
-  const colour = new Float32Array(3);
-  const isLimb = panel.part === Part.leftLimb || panel.part === Part.rightLimb;
-  const range = (light.white - light.black) / 255;
-
-  rasterise(panel.mesh, frame, (pixel, { x, y, u, v, across, inset, relief, lift }) => {
-    const part = valueAt(fabric.parts, u, v);
-    const owned = part === panel.part ? 1 : clamp(inset + (part === Part.none ? 4 : 1), 0, 1);
-    if (owned === 0) return;
-    const column = (u + 0.5) * fabric.scale.x - 0.5;
-    const row = (v + 0.5) * fabric.scale.y - 0.5;
-    const opacity = sampleColour(fabric.picture, column, row, colour);
-    // A gap inside a sleeve or leg is a fault of the cut-out.
-    const darned = isLimb ? clamp(inset - 0.5, 0, 1) : 0;
-    if (darned > opacity) {
-      for (let i = 0; i < 3; i++) colour[i] = mix(fabric.wash(column, row, i), colour[i], opacity);
-    }
-    const stageX = (x - frame.offset.x) / zoom;
-    const stageY = (y - frame.offset.y) / zoom;
-    const visibility = panel.getVisibility?.(stageX, stageY) ?? 1;
-    // Away from its seam, a sleeve or leg is trimmed to its smoothed edges.
-    const trimmed = isLimb
-      ? clamp(inset + mix(MAX_OVERHANG.atSeam, MAX_OVERHANG.free, lift), 0, 1)
-      : 1;
-    const alpha = 255 * owned * visibility * trimmed * Math.max(opacity, darned);
-    if (alpha <= picture.data[pixel * 4 + 3]) return;
-
-    const gain =
-      roundness(light, across, ROUNDNESS) + relief + (light.shading?.(stageX, stageY) ?? 0);
-    const floor = light.black + (gain - 1) * SHEEN + light.grain * speckle(x, y);
-    for (let channel = 0; channel < 3; channel++) {
-      picture.data[pixel * 4 + channel] = colour[channel] * range * gain + floor;
-    }
-    picture.data[pixel * 4 + 3] = alpha;
-    casts.data[pixel] = alpha * lift;
+  const isLimb = part === Part.leftLimb || part === Part.rightLimb;
+  rasterise(mesh, viewport, shadeCloth, {
+    picture,
+    casts,
+    fabric,
+    light,
+    viewport,
+    part,
+    isLimb,
+    clip,
   });
   return { panel, box, picture, casts };
+}
+
+function findMeshBounds(mesh: Mesh): Box {
+  let [left, right, top, bottom] = [Infinity, -Infinity, Infinity, -Infinity];
+  for (const row of mesh) {
+    for (const { x, y } of row) {
+      if (x < left) left = x;
+      if (x > right) right = x;
+      if (y < top) top = y;
+      if (y > bottom) bottom = y;
+    }
+  }
+  return { left, top, width: right - left, height: bottom - top };
+}
+
+function shadeCloth(context: ClothContext, pixel: number, at: Vertex): void {
+  const { fabric, light, picture } = context;
+  const texel = sampleFabric(fabric, at.u, at.v);
+  const texelAlpha = texel >>> 24;
+  // A gap inside a sleeve or leg is a fault of the cut-out.
+  const minAlpha = context.isLimb ? 255 * clamp(at.inset - 0.5, 0, 1) : 0;
+  if (texelAlpha === 0 && minAlpha === 0) return;
+  const alpha = (computeCoverage(context, at) * Math.max(texelAlpha, minAlpha)) / 255;
+  const { data } = picture;
+  if (alpha <= data[pixel * 4 + 3]) return;
+
+  const isHole = minAlpha > texelAlpha;
+  const filler = isHole ? sampleHoleColour(fabric, at.u, at.v) : 0;
+  const shade = roundness(light, at.across, ROUNDNESS) + at.relief;
+  const gain = (shade * (light.white - light.black)) / (isHole ? 255 : texelAlpha);
+  const floor = light.black + (shade - 1) * SHEEN + light.grain * speckle(at.x, at.y);
+  const colour = isHole ? (texel & RGB_BITS) + blendPixels(filler, 0, texelAlpha + 2) : texel;
+  data[pixel * 4] = getChannel(colour, 0) * gain + floor;
+  data[pixel * 4 + 1] = getChannel(colour, 1) * gain + floor;
+  data[pixel * 4 + 2] = getChannel(colour, 2) * gain + floor;
+  data[pixel * 4 + 3] = alpha;
+  context.casts.data[pixel] = alpha * at.lift;
+}
+
+/** How much of a pixel belongs to the panel, as an integer from 0 to 255. */
+function computeCoverage(
+  { fabric, viewport, part, isLimb, clip }: ClothContext,
+  at: Vertex,
+): number {
+  const label = valueAt(fabric.parts, at.u, at.v);
+  let coverage = label === part ? 1 : at.inset + (label === Part.none ? 4 : 1);
+  if (isLimb) {
+    // Away from its seam, a sleeve or leg is trimmed to its smoothed edges.
+    coverage = Math.min(coverage, at.inset + mix(MAX_OVERHANG.atSeam, MAX_OVERHANG.free, at.lift));
+  }
+  if (clip) {
+    const { zoom, offset } = viewport;
+    const row = ((at.y - offset.y) / zoom + 0.5) | 0;
+    coverage = Math.min(coverage, getSpanInset(clip, (at.x - offset.x) / zoom, row) + 0.5);
+  }
+  return (255 * clamp(coverage, 0, 1)) | 0;
 }
 
 /** How fully the layers cover each pixel of the stage. */
 export function coverageOf(layers: Layer[], { zoom, offset }: Canvas, stage: Size): Mask {
   const covered = blankMask(stage);
+  const { width, height, data } = covered;
   for (const { box, picture } of layers) {
-    for (let y = 0; y < stage.height; y++) {
-      const row = Math.round(y * zoom + offset.y) - box.top;
-      if (row < 0 || row >= box.height) continue;
-      for (let x = 0, pixel = y * stage.width; x < stage.width; x++, pixel++) {
-        const column = Math.round(x * zoom + offset.x) - box.left;
-        if (column < 0 || column >= box.width) continue;
-        const alpha = picture.data[(row * box.width + column) * 4 + 3];
-        if (alpha > covered.data[pixel]) covered.data[pixel] = alpha;
+    const [shiftX, shiftY] = [offset.x - box.left + 0.5, offset.y - box.top + 0.5];
+    const [left, top] = [shiftX, shiftY].map(shift => Math.max(0, Math.ceil(-shift / zoom)));
+    const right = Math.min(width, (box.width - shiftX) / zoom);
+    const bottom = Math.min(height, (box.height - shiftY) / zoom);
+    for (let y = top | 0; y < bottom; y++) {
+      const rowStart = ((y * zoom + shiftY) | 0) * box.width + shiftX;
+      for (let x = left | 0, pixel = (y * width + x) | 0; x < right; x++, pixel++) {
+        const alpha = picture.data[((rowStart + x * zoom) | 0) * 4 + 3];
+        if (alpha > data[pixel]) data[pixel] = alpha;
       }
     }
   }

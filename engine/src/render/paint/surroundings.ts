@@ -1,36 +1,51 @@
 import { smoothstep } from '../../geometry';
-import { blankMask, blur, type Mask } from '../../raster';
+import { addMasks, blankMask, blurCoarsely, listPixels, type Mask } from '../../raster';
 import { HANDS, type Behind } from '../mesh';
-import { softMask } from '../undress/softMask';
+import { getArmSide } from '../undress/arms';
 import type { Undressed } from '../undress/undress';
 import type { Wearer } from '../wearer';
 import { SHADOW_CM, type Surroundings } from './composite';
 
 export function surroundingsOf(wearer: Wearer, undressed: Undressed, behind: Behind): Surroundings {
   const { pixelsPerCm } = wearer.body;
-  const inFront =
-    behind === 'person' ? undressed.person : buildOcclusionMask(wearer, undressed, behind);
+  const inFront = buildOcclusionMask(wearer, undressed, behind);
   return {
     beneath: undressed.person,
     inFront,
-    overhang: blur(inFront, SHADOW_CM * pixelsPerCm),
+    overhang: blurCoarsely(inFront, SHADOW_CM * pixelsPerCm),
     pixelsPerCm,
   };
 }
 
-/** The head with its hair, a bag in the hand, an old top that hangs over, and the arms if `behind` says so. */
-function buildOcclusionMask(wearer: Wearer, { arms, overhang }: Undressed, behind: Behind): Mask {
-  const { body, head, held, figure } = wearer;
-  if (behind === 'nothing') return blankMask(arms);
-  const occlusion = softMask(arms, pixel => {
-    if (typeof behind !== 'number' || !body.isHandVisible[wearer.arms.sideOf(pixel)]) return 0;
-    // Hands lie beyond the modelled arm, where `along` is 0.
-    return smoothstep(behind - 0.03, behind, figure.arms.along.data[pixel] || HANDS);
-  });
-  for (const { data } of [head.face, head.hair.alpha, held, overhang]) {
-    for (let pixel = 0; pixel < data.length; pixel++) {
-      if (data[pixel] > occlusion.data[pixel]) occlusion.data[pixel] = data[pixel];
-    }
+function buildOcclusionMask(
+  wearer: Wearer,
+  { person, arms, foreground }: Undressed,
+  behind: Behind,
+): Mask {
+  switch (behind) {
+    case 'nothing':
+      return blankMask(person);
+    case 'person':
+      return person;
+    case 'head':
+      return foreground;
+    default:
+      return addMasks(foreground, selectArmsFrom(wearer, arms, behind));
   }
-  return occlusion;
+}
+
+function selectArmsFrom(wearer: Wearer, arms: Mask, fromShare: number): Mask {
+  const { isHandVisible } = wearer.body;
+  const along = wearer.figure.arms.along.data;
+  const hands = wearer.arms.hands.data;
+  const selected = blankMask(arms);
+  const pixels = listPixels(arms);
+  for (let index = 0; index < pixels.length; index++) {
+    const pixel = pixels[index];
+    // Beyond the modelled arm, `along` is 0.
+    const share = hands[pixel] > 0 ? HANDS : along[pixel] || HANDS;
+    if (share < fromShare - 0.03 || !isHandVisible[getArmSide(wearer.stage, pixel)]) continue;
+    selected.data[pixel] = arms.data[pixel] * smoothstep(fromShare - 0.03, fromShare, share);
+  }
+  return selected;
 }

@@ -1,6 +1,6 @@
 import { between, distanceToPath, SIDES } from '../../geometry';
 import { Region } from '../../person/reading';
-import { colourGap, islandsOf, padBox, selectLabels } from '../../raster';
+import { boxAround, colourGap, islandsOf, selectLabels } from '../../raster';
 import type { Body } from '../body/body';
 import { computeMedianColour, getPixelColour, sampleRegion } from '../regionColour';
 import type { Stage } from '../stage';
@@ -27,7 +27,7 @@ export function relabelShoeUppers(stage: Stage, { pixelsPerCm, levels }: Body): 
   for (const side of SIDES) {
     const [ankle, heel, toe] = [pose.ankle[side], pose.heel[side], pose.toe[side]];
     const foot = [heel, toe, between(ankle, toe, 0.4)];
-    const box = padBox({ left: toe.x, top: toe.y, width: 1, height: 1 }, 35 * pixelsPerCm, regions);
+    const box = boxAround(foot, FOOT_RADIUS_CM * pixelsPerCm, regions);
     for (let y = Math.round(ankle.y + 1.5 * pixelsPerCm); y < box.top + box.height; y++) {
       for (let x = box.left; x < box.left + box.width; x++) {
         const pixel = y * regions.width + x;

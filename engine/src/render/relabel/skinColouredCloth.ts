@@ -1,16 +1,15 @@
-import { max } from 'd3-array';
 import { between, distance, evenSteps, middleOf, SIDES } from '../../geometry';
 import { likeness } from '../../person/likeness';
 import { Region } from '../../person/reading';
 import { pixelsAround } from '../../pose/face';
 import { torsoLength } from '../../pose/pose';
-import { blankField, boxBlur } from '../../raster';
+import { blankField, boxBlur, viewAsPacked } from '../../raster';
 import { computeMedianColour, sampleRegion } from '../regionColour';
 import type { Stage } from '../stage';
 
 const REFERENCE_COUNT = 48;
 const MIN_LIKENESS_RATIO = 1.3;
-const PIXEL_STRIDE = 3;
+const PIXEL_STRIDE = 7;
 
 /** The parser labels folds of a beige or pink top as skin. Nearest-neighbour colour tells them apart. */
 export function relabelSkinColouredCloth(stage: Stage): void {
@@ -30,15 +29,15 @@ export function relabelSkinColouredCloth(stage: Stage): void {
     .filter(pixel => regions.data[pixel] === Region.skin);
   if (skin.length === 0) return;
   const cloth = evenSteps(0, top.length - 1, REFERENCE_COUNT).map(index => top[Math.round(index)]);
-  const getBestLikeness = (pixel: number, references: number[]) =>
-    max(references, reference => likeness(photo.data, pixel * 4, photo.data, reference * 4)) ?? 0;
 
+  const colours = viewAsPacked(photo).data;
   const votes = blankField(regions);
   const firstPixel = Math.round(middleOf(pose.shoulder).y) * regions.width;
   for (let pixel = firstPixel; pixel < top[top.length - 1]; pixel += PIXEL_STRIDE) {
     if (regions.data[pixel] !== Region.skin) continue;
     const isCloth =
-      getBestLikeness(pixel, cloth) > MIN_LIKENESS_RATIO * getBestLikeness(pixel, skin);
+      findBestLikeness(colours, pixel, cloth) >
+      MIN_LIKENESS_RATIO * findBestLikeness(colours, pixel, skin);
     votes.data[pixel] = isCloth ? 1 : -1;
   }
   const majority = boxBlur(votes, spacing).data;
@@ -46,4 +45,11 @@ export function relabelSkinColouredCloth(stage: Stage): void {
     if (majority[pixel] > 0 && regions.data[pixel] === Region.skin && !isOnHand(pixel))
       regions.data[pixel] = Region.upper;
   }
+}
+
+function findBestLikeness(colours: Int32Array, pixel: number, references: number[]): number {
+  let best = 0;
+  for (const reference of references)
+    best = Math.max(best, likeness(colours[pixel], colours[reference]));
+  return best;
 }

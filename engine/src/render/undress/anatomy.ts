@@ -25,15 +25,42 @@ function createLimbRelief(shadingPercent: number[][]): LimbRelief {
 export const armRelief = createLimbRelief(limbModels.arm.shadingPercent);
 export const legRelief = createLimbRelief(limbModels.leg.shadingPercent);
 
-/** In cm from the middle of the chest, and below the chin and the notch between the collarbones. */
-export function chestRelief(aside: number, belowChin: number, belowNotch: number): number {
-  const underJaw =
-    -0.24 * bump(Math.max(0, belowChin + 0.09 * aside ** 2), 0, 2.6) * bump(aside, 0, 8);
+/** The span between the shoulder joints that `getChestRelief` assumes. */
+export const SHOULDER_SPAN_CM = 33;
+
+const CHEST_GRID = { width: 48, height: 64, cellsPerCm: 2, topCm: -12 };
+
+function computeChestRelief(aside: number, belowNotch: number): number {
   const belowBone = belowNotch + 0.14 * aside;
-  const alongBone = bump(aside, 7, 5.5);
   const collarbone =
-    (0.09 * bump(belowBone, 0.3, 0.8) - 0.12 * bump(belowBone, -1.3, 1)) * alongBone;
-  const notch = -0.09 * bump(aside, 0, 1.3) * bump(belowNotch, -0.9, 1.3);
-  const tendon = 0.035 * bump(aside, 1.5 - 0.4 * belowNotch, 0.9) * bump(belowNotch, -3.5, 3);
-  return underJaw + collarbone + notch + tendon + 0.09 * bump(belowNotch, 5, 7) * bump(aside, 5, 9);
+    (0.1 * bump(belowBone, 0.3, 0.8) -
+      0.13 * bump(belowBone, -1.4, 1.2) -
+      0.05 * bump(belowBone, 2.2, 1.2)) *
+    bump(aside, 7, 5.5);
+  const notch = -0.13 * bump(aside, 0, 1.3) * bump(belowNotch, -0.9, 1.4);
+  const tendon = 0.06 * bump(aside, 1.5 - 0.4 * belowNotch, 0.9) * bump(belowNotch, -3.5, 3);
+  const pectoral = 0.09 * bump(belowNotch, 6, 5) * bump(aside, 6, 6);
+  const sternum = -0.07 * bump(aside, 0, 1.8) * bump(belowNotch, 14, 6);
+  const deltoidGroove = -0.09 * bump(aside, 10.5 + 0.38 * belowNotch, 1.3) * bump(belowNotch, 7, 6);
+  const deltoid = 0.07 * bump(aside, 16.5, 2.8) * bump(belowNotch, 1.5, 3);
+  return collarbone + notch + tendon + pectoral + sternum + deltoidGroove + deltoid;
+}
+
+const chestRelief = fieldOf(CHEST_GRID, cell => {
+  const { width, cellsPerCm, topCm } = CHEST_GRID;
+  return computeChestRelief(
+    (cell % width) / cellsPerCm,
+    topCm + Math.floor(cell / width) / cellsPerCm,
+  );
+});
+
+/** In cm from the middle of the chest, and below the notch between the collarbones. */
+export function getChestRelief(asideCm: number, belowNotchCm: number): number {
+  const { cellsPerCm, topCm } = CHEST_GRID;
+  return sampleAt(chestRelief, asideCm * cellsPerCm, (belowNotchCm - topCm) * cellsPerCm);
+}
+
+export function getJawShadow(asideCm: number, belowChinCm: number): number {
+  if (belowChinCm > 10) return 0;
+  return -0.3 * bump(Math.max(0, belowChinCm + 0.09 * asideCm ** 2), 0, 3.4) * bump(asideCm, 0, 8);
 }

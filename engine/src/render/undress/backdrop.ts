@@ -1,25 +1,48 @@
 import { Region } from '../../person/reading';
-import { distanceTo, fillFrom, maskWhere, type Mask, type Picture } from '../../raster';
+import {
+  copyMask,
+  fillFrom,
+  findOccupiedBox,
+  listPixels,
+  listRings,
+  selectLabels,
+} from '../../raster';
+import type { Mask, Picture } from '../../raster';
 import type { Wearer } from '../wearer';
-import { softMask } from './softMask';
+import type { Erasure } from './erasure';
 
 /** Behind the old clothes there is the wall, or long hair where that is nearer. */
-export function fillBackdrop(patch: Picture, wearer: Wearer, shown: Mask, halo: number): void {
-  const { stage, body, figure } = wearer;
-  const { photo, regions, matte } = stage;
-  const grain = 1.6 * body.pixelsPerCm;
-  const core = figure.core.inset.data;
-  const fromPerson = distanceTo(matte).data;
-  const known = maskWhere(regions, pixel => fromPerson[pixel] >= halo);
-  const wanted = softMask(shown, pixel => (core[pixel] > 2 ? 0 : 1));
-  fillFrom(photo, patch, { known, wanted, along: 'rows', grain });
+export function fillBackdrop(patch: Picture, wearer: Wearer, { shown, halo }: Erasure): void {
+  const { photo, regions, matte } = wearer.stage;
+  const known = selectLabels(regions, Region.background);
+  for (const ring of listRings(matte, Math.ceil(halo) - 1)) {
+    for (const pixel of ring) known.data[pixel] = 0;
+  }
+  const wanted = dropBodyPixels(wearer, shown);
+  fillFrom(photo, patch, { known, wanted, along: 'rows', grain: 1.6 * wearer.body.pixelsPerCm });
+  extendHair(patch, wearer, shown);
+}
 
-  // Hair that hangs behind a shoulder carries on down to the new shoulder line.
+function dropBodyPixels({ figure }: Wearer, mask: Mask): Mask {
+  const inset = figure.core.inset.data;
+  const result = copyMask(mask);
+  const pixels = listPixels(mask);
+  for (let index = 0; index < pixels.length; index++) {
+    if (inset[pixels[index]] > 2) result.data[pixels[index]] = 0;
+  }
+  return result;
+}
+
+/** Hair that hangs behind a shoulder carries on down to the new shoulder line. */
+function extendHair(patch: Picture, { stage, body, head }: Wearer, shown: Mask): void {
+  const { photo, regions } = stage;
   const { width } = photo;
   const reach = 4 * body.pixelsPerCm;
-  for (let x = 0; x < width; x++) {
+  const box = findOccupiedBox(head.hair.alpha);
+  const lastY = Math.min(body.levels.armpit, box.top + box.height + reach);
+  for (let x = box.left; x < box.left + box.width; x++) {
     let end = -Infinity;
-    for (let y = Math.max(0, Math.round(body.pose.nose.y)); y < body.levels.armpit; y++) {
+    for (let y = Math.max(0, Math.round(body.pose.nose.y)); y < lastY; y++) {
       const pixel = y * width + x;
       if (shown.data[pixel] === 0) end = regions.data[pixel] === Region.hair ? y : -Infinity;
       if (shown.data[pixel] === 0 || y - end > reach) continue;

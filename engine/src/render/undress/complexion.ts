@@ -15,8 +15,8 @@ export interface Complexion {
   neckTone: number[];
   /** Bare legs are often darker than the face and arms, which are nearer the light. */
   legTone: number[];
-  /** A channel's brightness round a limb (`across`, from −1 to 1) where its form adds `relief`. */
-  shadeAt: (across: number, relief: number, channel: number) => number;
+  /** For each channel, the brightness round a limb from its left edge to its right. */
+  shades: Float32Array[];
 }
 
 const CHANNELS = [0, 1, 2];
@@ -66,9 +66,18 @@ export function readComplexion(stage: Stage, body: Body, light: Light): Complexi
       legSections,
       getConfidence(legSections),
     ),
-    shadeAt: (across, relief, channel) =>
-      shades[channel][Math.round((across + 1) * STEPS)] + relief * SCATTER[channel],
+    shades,
   };
+}
+
+/** A channel's brightness round a limb (`across`, from −1 to 1) where its form adds `relief`. */
+export function getSkinShade(
+  { shades }: Complexion,
+  across: number,
+  relief: number,
+  channel: number,
+): number {
+  return shades[channel][((across + 1) * STEPS + 0.5) | 0] + relief * SCATTER[channel];
 }
 
 const getConfidence = ({ length }: unknown[]) => length / (length + 9);

@@ -1,25 +1,14 @@
-import { between, clamp, curveThrough, distance, distanceToPath, evenSteps } from '../../geometry';
-import { middleOf, mix, OUTWARD, pairOf, pointAt, respace, SIDES } from '../../geometry';
-import { add, scale, smoothPath, smoothstep, subtract } from '../../geometry';
-import type { Pair, Path, Side } from '../../geometry';
-import { blankField, type Field, type Size } from '../../raster';
+import { add, between, clamp, distance, evenSteps, OUTWARD, pointAt, scale } from '../../geometry';
+import { SIDES, smoothstep, subtract, type Pair, type Path, type Side } from '../../geometry';
+import type { Size } from '../../raster';
 import type { Body } from '../body/body';
 import type { Limb } from '../body/limbs';
-import { ARMPIT_SHARE, computeLegsOutline, middleAt } from '../body/trunk';
-import { meshOver } from '../mesh';
+import { ARMPIT_SHARE } from '../body/trunk';
+import type { Vertex } from '../mesh';
 import { rasterise } from '../rasterise';
-import { armRelief, chestRelief, legRelief, type LimbRelief } from './anatomy';
-
-/** Part of the bare body, pixel by pixel. */
-export interface Flesh {
-  /** Pixels inside its outline; negative just beyond, and `FAR_OUTSIDE` elsewhere. */
-  inset: Field;
-  /** These two are as on a `Vertex`. */
-  across: Field;
-  relief: Field;
-  /** The share of the limb's length. */
-  along: Field;
-}
+import { armRelief, legRelief, type LimbRelief } from './anatomy';
+import { createFlesh, SIDE_LABEL, type Flesh } from './flesh';
+import { drawTrunk } from './trunkFlesh';
 
 /** The arms are apart from the rest because they pass in front of it. */
 export interface Figure {
@@ -31,31 +20,51 @@ export interface Figure {
 
 type Edges = Pick<Limb, 'outer' | 'inner'>;
 
-const FAR_OUTSIDE = -1000;
+interface LimbDrawing {
+  flesh: Flesh;
+  edges: Edges;
+  side: Side;
+  getRelief: LimbRelief;
+  /** The share of the whole limb where `edges` start. */
+  firstShare: number;
+  /** How many pixels beyond the outline get an inset. */
+  margin: number;
+}
+
+const MARGIN_CM = 4.5;
+const INNER_COLUMNS = evenSteps(0, 1, 9);
+/** From this share of its length on, a limb passes in front of one that was drawn before it. */
+const MIN_OVERLAP_SHARE = 0.3;
 
 export function drawFigure(frame: Size, body: Body): Figure {
-  const core = blankFlesh(frame);
-  drawTrunk(core, body);
-  for (const side of SIDES) {
-    drawLimb(core, body.legs[side], side, legRelief);
-    drawLimb(core, footOf(body, side), side, legRelief, 1);
+  const flesh = createFlesh(frame);
+  const margin = MARGIN_CM * body.pixelsPerCm;
+  drawTrunk(flesh, body);
+  for (const side of SIDES.toSorted((a, b) => body.pose.toe[a].y - body.pose.toe[b].y)) {
+    drawLimb({ flesh, edges: body.legs[side], side, getRelief: legRelief, firstShare: 0, margin });
+    drawLimb({
+      flesh,
+      edges: footOf(body, side),
+      side,
+      getRelief: legRelief,
+      firstShare: 1,
+      margin,
+    });
   }
-  const arms = drawArms(frame, body.arms);
+  const arms = drawArms(frame, body.arms, margin);
   const isReposed = SIDES.some(side => body.isArmBehindBack[side]);
-  return { core, arms, observedArms: isReposed ? drawArms(frame, body.observedArms) : arms };
+  return {
+    core: flesh,
+    arms,
+    observedArms: isReposed ? drawArms(frame, body.observedArms, margin) : arms,
+  };
 }
 
-function drawArms(frame: Size, arms: Pair<Limb>): Flesh {
-  const flesh = blankFlesh(frame);
-  for (const side of SIDES) drawLimb(flesh, arms[side], side, armRelief);
-  return flesh;
-}
-
-function blankFlesh(frame: Size): Flesh {
-  const blank = () => blankField(frame);
-  const flesh = { inset: blank(), across: blank(), relief: blank(), along: blank() };
-  flesh.inset.data.fill(FAR_OUTSIDE);
-
+function drawArms(frame: Size, arms: Pair<Limb>, margin: number): Flesh {
+  const flesh = createFlesh(frame);
+  for (const side of SIDES) {
+    drawLimb({ flesh, edges: arms[side], side, getRelief: armRelief, firstShare: 0, margin });
+  }
   return flesh;
 }
 
@@ -70,20 +79,22 @@ function footOf({ legs, pose }: Body, side: Side): Edges {
   return { outer: edge(legs[side].outer), inner: edge(legs[side].inner) };
 }
 
-function drawLimb(
-  flesh: Flesh,
-  limb: Edges,
-  side: Side,
-  reliefAt: LimbRelief,
-  firstShare = 0,
-): void {
-  const columns = [-0.7, ...evenSteps(0, 1, 11), 1.7];
-  const mesh = meshOver(evenSteps(0, 1.06, limb.outer.length * 2), columns, (share, inward) => {
-    const [outer, inner] = [pointAt(limb.outer, share), pointAt(limb.inner, share)];
+function drawLimb(drawing: LimbDrawing): void {
+  const { width, height } = drawing.flesh.inset;
+  const shares = evenSteps(0, 1.06, Math.ceil(drawing.edges.outer.length * 1.5));
+  const mesh = shares.map(share => buildCrossSection(drawing, share));
+  rasterise(mesh, { width, height, zoom: 1, offset: { x: 0, y: 0 } }, writeFlesh, drawing);
+}
+
+function buildCrossSection(drawing: LimbDrawing, share: number): Vertex[] {
+  const { edges, side, getRelief, firstShare, margin } = drawing;
+  const [outer, inner] = [pointAt(edges.outer, share), pointAt(edges.inner, share)];
+  const width = Math.max(1, distance(outer, inner));
+  // Where it joins the trunk, its inner side does not turn away.
+  const innerTurn = smoothstep(0.06, ARMPIT_SHARE, firstShare + share);
+  return [-margin / width, ...INNER_COLUMNS, 1 + margin / width].map(inward => {
     const outward = clamp(1 - 2 * inward, -1, 1);
-    // Where it joins the trunk, its inner side does not turn away.
-    const turned =
-      outward < 0 ? outward * smoothstep(0.06, ARMPIT_SHARE, firstShare + share) : outward;
+    const turned = outward < 0 ? outward * innerTurn : outward;
     const { x, y } = between(outer, inner, inward);
     return {
       x,
@@ -91,64 +102,19 @@ function drawLimb(
       u: inward,
       v: share,
       across: OUTWARD[side] * turned,
-      inset: Math.min(inward, 1 - inward) * distance(outer, inner),
-      relief: reliefAt(turned, firstShare + share),
+      inset: Math.min(inward, 1 - inward) * width,
+      relief: getRelief(turned, firstShare + share),
       lift: 0,
     };
   });
-  rasterise(mesh, flesh.inset, (pixel, { v, across, inset, relief }) => {
-    if (inset <= flesh.inset.data[pixel]) return;
-    flesh.inset.data[pixel] = inset;
-    flesh.across.data[pixel] = across;
-    flesh.relief.data[pixel] = relief;
-    flesh.along.data[pixel] = v;
-  });
 }
 
-function drawTrunk(flesh: Flesh, body: Body): void {
-  const { inset } = flesh;
-  const { pose, levels, flanks, shoulders, arms, pixelsPerCm } = body;
-  const ears = middleOf(pose.ear);
-  const throat = between(shoulders.left[0], shoulders.right[0], 0.5);
-  const yokes = pairOf(side => {
-    const base = shoulders[side][0];
-    const underEar = { x: body.neckEdges[side], y: ears.y };
-    const narrowest = { x: mix(body.neckEdges[side], base.x, 0.15), y: base.y - 1.5 * pixelsPerCm };
-    const edge = [underEar, narrowest, ...shoulders[side], pointAt(arms[side].outer, 0.3)];
-    const path = smoothPath(respace(edge, 24), 1);
-    return {
-      path,
-      xAt: curveThrough(path.map(({ x, y }) => [y, x] as const).sort(([a], [b]) => a - b)),
-    };
-  });
-  const notch = mix(throat.y, levels.shoulder, 0.62);
-  const legsOutline = computeLegsOutline(body.legs);
-  const margin = 4 * pixelsPerCm;
-
-  for (let y = Math.max(0, Math.ceil(ears.y)); y < Math.min(inset.height, levels.crotch); y++) {
-    const onYoke = y < levels.armpit;
-    const edges = pairOf(side =>
-      onYoke
-        ? yokes[side].xAt(y)
-        : mix(flanks[side](y), legsOutline[side](y), smoothstep(levels.hip, levels.crotch, y)),
-    );
-    const middle = mix(throat.x, middleAt(flanks, y), smoothstep(throat.y, levels.armpit, y));
-    const radius = mix(4.8, 12, smoothstep(levels.armpit, levels.waist, y)) * pixelsPerCm;
-    const last = Math.min(inset.width - 1, edges.right + margin);
-    for (let x = Math.max(0, Math.ceil(edges.left - margin)); x <= last; x++) {
-      const side = x < middle ? 'left' : 'right';
-      const level = OUTWARD[side] * (edges[side] - x);
-      const depth = onYoke ? Math.sign(level) * distanceToPath({ x, y }, yokes[side].path) : level;
-      // The tops of the shoulders face the light, so only upright edges turn from it.
-      const across = OUTWARD[side] * clamp(1 - mix(depth, level, 0.6) / radius, 0, 1);
-      const [aside, belowChin, belowNotch] = [Math.abs(x - middle), y - levels.chin, y - notch];
-      const relief =
-        y < levels.chest
-          ? chestRelief(aside / pixelsPerCm, belowChin / pixelsPerCm, belowNotch / pixelsPerCm)
-          : 0;
-      inset.data[y * inset.width + x] = depth;
-      flesh.across.data[y * inset.width + x] = across;
-      flesh.relief.data[y * inset.width + x] = relief;
-    }
-  }
+function writeFlesh({ flesh, side }: LimbDrawing, pixel: number, at: Vertex): void {
+  const isDeeper = at.inset > flesh.inset.data[pixel];
+  if (!isDeeper && !(at.inset > 0 && at.v > MIN_OVERLAP_SHARE)) return;
+  if (isDeeper) flesh.inset.data[pixel] = at.inset;
+  flesh.across.data[pixel] = at.across;
+  flesh.relief.data[pixel] = at.relief;
+  flesh.along.data[pixel] = at.v;
+  flesh.sides.data[pixel] = side === 'left' ? SIDE_LABEL.left : SIDE_LABEL.right;
 }

@@ -1,7 +1,7 @@
 import { extent, group, range } from 'd3-array';
 import { distance, SIDES } from '../../geometry';
 import { Region } from '../../person/reading';
-import { blankMask, colourGap, islandsOf, maskWhere, meanColour, type Mask } from '../../raster';
+import { blankMask, colourGap, islandsOf, meanColour, selectLabels, type Mask } from '../../raster';
 import type { Body } from '../body/body';
 import type { Stage } from '../stage';
 import type { Figure } from './figure';
@@ -29,9 +29,7 @@ export function findHeld(
   const inHand = (pixel: number) =>
     SIDES.some(side => distance(pointOf(pixel), pose.knuckles[side]) < GRIP_CM * pixelsPerCm);
 
-  for (const island of islandsOf(
-    maskWhere(regions, pixel => regions.data[pixel] === Region.carried),
-  )) {
+  for (const island of islandsOf(selectLabels(regions, Region.carried))) {
     const slung = pointOf(island[0]).y < levels.chest;
     if (slung || island.length < LEAST_CM2 * pixelsPerCm ** 2 || !island.some(inHand)) continue;
     if (colourGap(meanColour(photo, island), lowerColour) < SAME_CLOTH) continue;

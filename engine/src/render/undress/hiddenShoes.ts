@@ -3,7 +3,6 @@ import { add, between, clamp, distanceToPath, evenSteps, mix, SIDES } from '../.
 import { smoothstep, type Point, type Side } from '../../geometry';
 import { Region } from '../../person/reading';
 import { padBox, valueAt, type Picture, type Rgb } from '../../raster';
-import { findFootBase } from '../body/extremities';
 import { computeMedianColour, sampleRegion } from '../regionColour';
 import type { Wearer } from '../wearer';
 
@@ -26,7 +25,7 @@ export function paintHiddenShoes(patch: Picture, wearer: Wearer): void {
 
 function isFootHidden({ stage, body }: Wearer, side: Side): boolean {
   const { pose, regions } = stage;
-  if (findFootBase(stage, body.pixelsPerCm, side)) return false;
+  if (body.isFootVisible[side]) return false;
   const hiddenShare = mean(evenSteps(0.3, 1, 8), share => {
     const { x, y } = between(pose.ankle[side], pose.toe[side], share);
     const region = valueAt(regions, x, y);

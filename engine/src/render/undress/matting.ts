@@ -1,11 +1,12 @@
 import { clamp, mix, smoothstep } from '../../geometry';
-import { blankMask, boxBlur, washOf, type Mask, type Picture, type Wash } from '../../raster';
+import { blankMask, buildColourGrid, getChannel, listPixels } from '../../raster';
+import { sampleColourGrid, type ColourGrid, type Mask, type Picture } from '../../raster';
 
 /** Hair or skin lifted off the old clothes. */
 export interface Matted {
   alpha: Mask;
   /** Its own colour, for the edge pixels that are part cloth. */
-  colour: Wash;
+  colours: ColourGrid;
 }
 
 /** Colours this far apart decide an edge as much as its labels do. */
@@ -13,57 +14,120 @@ const EVEN_CONTRAST = 45 ** 2;
 
 /** Within `reach` of the border between two masks, a pixel's colour says how much of it is `own`. */
 export function matteAgainst(photo: Picture, own: Mask, cloth: Mask, reach: number): Matted {
-  const { width } = photo;
-  const nearby = boxBlur(own, reach).data;
-  const smooth = boxBlur(own, reach / 3).data;
-  const [solid, clear, alpha] = [blankMask(own), blankMask(own), blankMask(own)];
-  for (let pixel = 0; pixel < nearby.length; pixel++) {
-    if (nearby[pixel] > 170) solid.data[pixel] = own.data[pixel];
-    else if (nearby[pixel] < 60) clear.data[pixel] = cloth.data[pixel];
-  }
-  const colour = washOf(photo, solid, reach);
-  const clothColour = washOf(photo, clear, reach);
-  const [across, down] = [Math.round(reach), Math.round(reach) * width];
-  const nearCloth = (pixel: number) =>
-    [0, across, -across, down, -down].some(step => cloth.data[pixel + step] > 0);
+  const width = photo.width | 0;
+  const radius = Math.round(reach) | 0;
+  const neighbourCounts = countNeighbours(own);
+  const pixels = listPixels(neighbourCounts);
+  const { colours, clothColours } = estimateColours(photo, own, cloth, pixels, radius);
 
-  for (let pixel = 0; pixel < nearby.length; pixel++) {
-    if (nearby[pixel] < 1) continue;
-    let share = smoothstep(95, 190, smooth[pixel]);
-    if (nearby[pixel] < 254 && (own.data[pixel] || cloth.data[pixel]) && nearCloth(pixel)) {
-      const [x, y] = [pixel % width, Math.floor(pixel / width)];
-      let [toward, contrast] = [0, 1];
+  const alpha = blankMask(own);
+  for (let index = 0; index < pixels.length; index++) {
+    const pixel = pixels[index];
+    const density = neighbourCounts.data[pixel] / 9;
+    let share = smoothstep(0.37, 0.75, density);
+    if ((own.data[pixel] > 0 || cloth.data[pixel] > 0) && isNearMask(cloth, pixel, radius)) {
+      const y = (pixel / width) | 0;
+      const front = sampleColourGrid(colours, pixel - y * width, y);
+      const back = sampleColourGrid(clothColours, pixel - y * width, y);
+      let toward = 0;
+      let contrast = 1;
       for (let channel = 0; channel < 3; channel++) {
-        const behind = clothColour(x, y, channel);
-        const gap = colour(x, y, channel) - behind;
-        toward += (photo.data[pixel * 4 + channel] - behind) * gap;
+        const gap = getChannel(front, channel) - getChannel(back, channel);
+        toward += (photo.data[pixel * 4 + channel] - getChannel(back, channel)) * gap;
         contrast += gap * gap;
       }
       // Shadows on the cloth can pass for skin or hair, so colour may take away more than it adds.
-      const most = Math.min(1, smooth[pixel] / 110);
-      const byColour = clamp((toward / contrast - 0.3) / 0.4, (nearby[pixel] - 215) / 40, most);
-      share = mix(share, Math.max(0, byColour), contrast / (contrast + EVEN_CONTRAST));
+      const minShare = isNearMask(cloth, pixel, (radius + 1) >> 1) ? 0 : 0.6;
+      const byColour = clamp(
+        (toward / contrast - 0.3) / 0.4,
+        minShare * share,
+        Math.min(1, density / 0.43),
+      );
+      share = mix(share, byColour, contrast / (contrast + EVEN_CONTRAST));
     }
-    alpha.data[pixel] = Math.round(255 * share);
+    alpha.data[pixel] = 255 * share + 0.5;
   }
-  return { alpha, colour };
+  return { alpha, colours };
+}
+
+/** Whether the mask holds the pixel, or one that is `distance` above, below or beside it. */
+export function isNearMask({ width, data }: Mask, pixel: number, distance: number): boolean {
+  const down = (distance * width) | 0;
+  if (pixel < down || pixel + down >= data.length) return data[pixel] > 0;
+  return (
+    (data[pixel] |
+      data[pixel - distance] |
+      data[pixel + distance] |
+      data[pixel - down] |
+      data[pixel + down]) >
+    0
+  );
+}
+
+/** How many of the three-by-three pixels around each one are in the mask. */
+function countNeighbours(mask: Mask): Mask {
+  const width = mask.width | 0;
+  const counts = blankMask(mask);
+  const { data } = counts;
+  const pixels = listPixels(mask);
+  for (let index = 0; index < pixels.length; index++) {
+    const last = Math.min(pixels[index] + width, data.length - 2);
+    for (let pixel = Math.max(1, pixels[index] - width); pixel <= last; pixel += width) {
+      data[pixel - 1]++;
+      data[pixel]++;
+      data[pixel + 1]++;
+    }
+  }
+  return counts;
+}
+
+/** The colours on each side of the border, from pixels far enough from it to be unmixed. */
+function estimateColours(
+  photo: Picture,
+  own: Mask,
+  cloth: Mask,
+  pixels: Int32Array,
+  radius: number,
+) {
+  const [pureOwn, pureCloth] = [blankMask(own), blankMask(own)];
+  const clearance = (radius + 1) >> 1;
+  const down = (radius * own.width) | 0;
+  const offsets = [-down, -radius, radius, down];
+  for (let index = 0; index < pixels.length; index++) {
+    const pixel = pixels[index];
+    if (!isNearMask(cloth, pixel, clearance)) {
+      pureOwn.data[pixel] = own.data[pixel];
+      continue;
+    }
+    for (const offset of offsets) {
+      const isPure = cloth.data[pixel + offset] > 0 && !isNearMask(own, pixel + offset, clearance);
+      if (isPure) pureCloth.data[pixel + offset] = 255;
+    }
+  }
+  return {
+    colours: buildColourGrid(photo, pureOwn, 1.3 * radius),
+    clothColours: buildColourGrid(photo, pureCloth, 1.3 * radius),
+  };
 }
 
 /** Gives part-covered pixels the colour they would have without the old cloth behind them. */
 export function restoreFringe(
   patch: Picture,
-  { alpha, colour }: Matted,
+  { alpha, colours }: Matted,
   erased: Mask,
   covered: Mask,
 ): void {
-  for (let pixel = 0; pixel < alpha.data.length; pixel++) {
-    const share = alpha.data[pixel] / 255;
-    if (share === 0 || erased.data[pixel] === 0) continue;
+  const width = patch.width | 0;
+  const pixels = listPixels(alpha);
+  for (let index = 0; index < pixels.length; index++) {
+    const pixel = pixels[index];
+    if (erased.data[pixel] === 0) continue;
     // Over new cloth the alpha is applied later, when the cloth is laid behind it.
-    const strength = (Math.max(share, covered.data[pixel] / 255) * erased.data[pixel]) / 255;
-    const [x, y] = [pixel % patch.width, Math.floor(pixel / patch.width)];
+    const strength =
+      (Math.max(alpha.data[pixel], covered.data[pixel]) * erased.data[pixel]) / 255 ** 2;
+    const colour = sampleColourGrid(colours, pixel % width, (pixel / width) | 0);
     for (let channel = 0, at = pixel * 4; channel < 3; channel++, at++) {
-      patch.data[at] = mix(patch.data[at], 0.92 * colour(x, y, channel), strength);
+      patch.data[at] = mix(patch.data[at], 0.92 * getChannel(colour, channel), strength);
     }
   }
 }

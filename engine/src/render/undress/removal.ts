@@ -1,75 +1,124 @@
-import { distanceToPath, middleOf, pairOf, SIDES, type Curve } from '../../geometry';
+import { distanceToSegment, middleOf } from '../../geometry';
 import { Region } from '../../person/reading';
-import { blankMask, colourGap, hueGap, meanColour, type Mask } from '../../raster';
-import type { Flanks } from '../body/trunk';
+import { blankMask, colourGap, hueGap, type Mask, type Rgb } from '../../raster';
+import { getPixelColour } from '../regionColour';
+import { getSpanInset, type RowSpans } from '../rowSpans';
 import type { Wearer } from '../wearer';
+import { outlineKeptBottom, outlineKeptTop } from './keptOutline';
 import type { Plan } from './plan';
 
-type Rule = (pixel: number, x: number, y: number) => boolean;
+interface Removal {
+  wearer: Wearer;
+  plan: Plan;
+  keptTop: RowSpans;
+  keptBottom: RowSpans;
+}
 
-const never: Rule = () => false;
-const always: Rule = () => true;
+const GREY: Rgb = [128, 128, 128];
 
 /** Everything in the photo that must not show once the new clothes are on. */
 export function markRemoved(wearer: Wearer, plan: Plan): Mask {
-  const { stage, body, figure, head, arms } = wearer;
-  const { regions } = stage;
-  const { levels, pixelsPerCm } = body;
-  const core = figure.core.inset.data;
-
-  const hem = plan.hemY - pixelsPerCm;
-  const top = topRule(wearer, plan);
-  const bottom = bottomRule(wearer, plan);
-  const brim = middleOf(body.pose.eye).y - 4 * pixelsPerCm;
-
-  const pokesOut: Rule = (pixel, x, y) => {
-    if (arms.bare.data[pixel]) {
-      const along = figure.arms.along.data[pixel];
-      return along > 0 && along < Math.min(0.96, plan.sleeves - 0.07);
-    }
-    if (core[pixel] > 0.3 * pixelsPerCm) return false;
-    // Just below the old hem, the real leg is tapered onto the redrawn one.
-    const belowOldHem = y - wearer.oldClothes.hem;
-    if (
-      plan.bottom === 'off' &&
-      y >= hem &&
-      y > levels.crotch &&
-      y < levels.ankle - 8 * pixelsPerCm
-    ) {
-      return belowOldHem < 10 * pixelsPerCm && core[pixel] < -1 - 0.25 * Math.max(0, belowOldHem);
-    }
-    if (y > levels.armpit) return y < hem;
-    return plan.sleeves > 0 && (x < body.shoulders.left[7].x || x > body.shoulders.right[7].x);
-  };
-  const rules: Record<number, Rule> = {
-    [Region.background]: never,
-    [Region.hair]: plan.hat === 'off' ? (_, __, y) => y < brim : never,
-    [Region.skin]: pokesOut,
-    [Region.upper]: top,
-    [Region.lower]: (pixel, x, y) =>
-      (y < levels.waist - 6 * pixelsPerCm ? top : bottom)(pixel, x, y),
-    [Region.shoes]: (pixel, x, y) =>
-      plan.shoes === 'off' ||
-      (plan.bottom === 'off' && !wearer.oldClothes.shoesMatchLower && isTurnUp(wearer, pixel)) ||
-      (plan.bottom === 'off' && isCuffBesideAnkle(wearer, pixel, x, y)) ||
-      y < Math.min(hem, levels.ankle),
-    [Region.hat]: (pixel, x, y) => (y > levels.chin ? top(pixel, x, y) : plan.hat === 'off'),
-    // Straps, scarves and belts go with the clothes they lie on; a bag in the hand stays.
-    [Region.carried]: (pixel, x, y) =>
-      !wearer.held.data[pixel] && (y < levels.waistband ? top : bottom)(pixel, x, y),
+  const { width, height, data: regions } = wearer.stage.regions;
+  const [face, bare, sleeves] = [
+    wearer.head.face.data,
+    wearer.arms.bare.data,
+    wearer.arms.sleeves.data,
+  ];
+  const removal = {
+    wearer,
+    plan,
+    keptTop: outlineKeptTop(wearer, plan),
+    keptBottom: outlineKeptBottom(wearer, plan),
   };
 
-  const removed = blankMask(regions);
-  for (let y = 0, pixel = 0; y < regions.height; y++) {
-    for (let x = 0; x < regions.width; x++, pixel++) {
-      let region = regions.data[pixel];
-      if (arms.bare.data[pixel]) region = Region.skin;
-      else if (arms.sleeves.data[pixel]) region = Region.upper;
-      if (region === Region.background || head.face.data[pixel] > 0) continue;
-      if (rules[region](pixel, x, y)) removed.data[pixel] = 255;
+  const removed = blankMask(wearer.stage.regions);
+  for (let y = 0, pixel = 0; y < height; y++) {
+    for (let x = 0; x < width; x++, pixel++) {
+      if (regions[pixel] === Region.background || face[pixel] > 0) continue;
+      const region = bare[pixel] ? Region.skin : sleeves[pixel] ? Region.upper : regions[pixel];
+      if (isRemoved(removal, region, pixel, x, y)) removed.data[pixel] = 255;
     }
   }
   return removed;
+}
+
+function isRemoved(removal: Removal, region: number, pixel: number, x: number, y: number): boolean {
+  const { wearer, plan } = removal;
+  const { levels, pixelsPerCm, pose } = wearer.body;
+  switch (region) {
+    case Region.upper:
+      return isTopRemoved(removal, pixel, x, y);
+    case Region.lower:
+      return y < levels.waist - 6 * pixelsPerCm
+        ? isTopRemoved(removal, pixel, x, y)
+        : isBottomRemoved(removal, x, y);
+    case Region.skin:
+      return isSkinRemoved(removal, pixel, x, y);
+    case Region.shoes:
+      return isShoeRemoved(removal, pixel, x, y);
+    case Region.hair:
+      return plan.hat === 'off' && y < middleOf(pose.eye).y - 4 * pixelsPerCm;
+    case Region.hat:
+      return y > levels.chin ? isTopRemoved(removal, pixel, x, y) : plan.hat === 'off';
+    default:
+      // Straps, scarves and belts go with the clothes they lie on; a bag in the hand stays.
+      if (wearer.held.data[pixel] > 0) return false;
+      return y < levels.waistband
+        ? isTopRemoved(removal, pixel, x, y)
+        : isBottomRemoved(removal, x, y);
+  }
+}
+
+function isTopRemoved(
+  { wearer, plan, keptTop }: Removal,
+  pixel: number,
+  x: number,
+  y: number,
+): boolean {
+  if (plan.top === 'off') return true;
+  if (wearer.arms.sleeves.data[pixel] > 0) return plan.sleeves > 0;
+  if (getSpanInset(keptTop, x, y) < 0) return true;
+  const { levels, shoulders, pixelsPerCm } = wearer.body;
+  if (plan.top !== 'under' || (y < levels.armpit && plan.sleeves === 0)) return false;
+  const isCollar = y < Math.min(shoulders.left[0].y, shoulders.right[0].y);
+  return wearer.figure.core.inset.data[pixel] < (isCollar ? -pixelsPerCm : 0);
+}
+
+function isBottomRemoved({ plan, keptBottom }: Removal, x: number, y: number): boolean {
+  return plan.bottom === 'off' || getSpanInset(keptBottom, x, y) < 0;
+}
+
+/** Skin that would show beside the new cloth, where that should cover it. */
+function isSkinRemoved({ wearer, plan }: Removal, pixel: number, x: number, y: number): boolean {
+  const { body, figure, arms, oldClothes } = wearer;
+  const { levels, pixelsPerCm } = body;
+  if (arms.bare.data[pixel] > 0) {
+    const along = figure.arms.along.data[pixel];
+    return along > 0 && along < Math.min(0.96, plan.sleeves - 0.07) && arms.hands.data[pixel] === 0;
+  }
+  const inset = figure.core.inset.data[pixel];
+  if (inset > 0.3 * pixelsPerCm) return false;
+  const hem = plan.hemY - pixelsPerCm;
+  // Just below the old hem, the real leg is tapered onto the redrawn one.
+  const belowOldHem = y - oldClothes.hem;
+  if (
+    plan.bottom === 'off' &&
+    y >= hem &&
+    y > levels.crotch &&
+    y < levels.ankle - 8 * pixelsPerCm
+  ) {
+    return belowOldHem < 10 * pixelsPerCm && inset < -1 - 0.25 * Math.max(0, belowOldHem);
+  }
+  if (y > levels.armpit) return y < hem;
+  return plan.sleeves > 0 && (x < body.shoulders.left[7].x || x > body.shoulders.right[7].x);
+}
+
+function isShoeRemoved({ wearer, plan }: Removal, pixel: number, x: number, y: number): boolean {
+  const { levels, pixelsPerCm } = wearer.body;
+  if (plan.shoes === 'off' || y < Math.min(plan.hemY - pixelsPerCm, levels.ankle)) return true;
+  return (
+    plan.bottom === 'off' && (isTurnUp(wearer, pixel) || isCuffBesideAnkle(wearer, pixel, x, y))
+  );
 }
 
 /** Above a low shoe's collar, whatever stands off the ankle is the hem of the trousers. */
@@ -79,83 +128,29 @@ function isCuffBesideAnkle(
   x: number,
   y: number,
 ): boolean {
-  const { pose, levels, pixelsPerCm } = body;
+  const {
+    pose: { ankle, toe },
+    levels,
+    pixelsPerCm,
+  } = body;
   if (oldClothes.hem < levels.ankle - 8 * pixelsPerCm) return false;
-  const distances = pairOf(side => distanceToPath({ x, y }, [pose.ankle[side], pose.toe[side]]));
-  const ankle = distances.left < distances.right ? pose.ankle.left : pose.ankle.right;
-  const belowAnkleCm = (y - ankle.y) / pixelsPerCm;
+  const isLeft =
+    distanceToSegment(x, y, ankle.left, toe.left) < distanceToSegment(x, y, ankle.right, toe.right);
+  const belowAnkleCm = (y - (isLeft ? ankle.left : ankle.right).y) / pixelsPerCm;
   const maxOffsetCm = 0.6 + Math.max(0, belowAnkleCm + 1) ** 2 / 6;
   return belowAnkleCm < 3 && figure.core.inset.data[pixel] < -maxOffsetCm * pixelsPerCm;
 }
 
 /** Long trousers that bunch on the shoes are often read as part of them. Only a hue can tell. */
-function isTurnUp({ stage, oldClothes: { lowerColour } }: Wearer, pixel: number): boolean {
-  const colourfulness = hueGap(lowerColour, [128, 128, 128]);
-  const colour = meanColour(stage.photo, [pixel]);
+function isTurnUp(
+  { stage, oldClothes: { lowerColour, shoesMatchLower } }: Wearer,
+  pixel: number,
+): boolean {
+  const colourfulness = hueGap(lowerColour, GREY);
+  if (shoesMatchLower || colourfulness < 0.06) return false;
+  const colour = getPixelColour(stage.photo, pixel);
   return (
-    colourfulness > 0.06 &&
     hueGap(colour, lowerColour) < 0.5 * colourfulness &&
     colourGap(colour, lowerColour) < 0.5 * Math.hypot(...lowerColour)
   );
-}
-
-function topRule({ stage, body, figure, arms, oldClothes }: Wearer, plan: Plan): Rule {
-  const { upper, lower } = plan;
-  const { pixelsPerCm } = body;
-  if (plan.top === 'off') return always;
-  if (upper) {
-    const end =
-      Math.max(body.levels.waistband, lower?.cut.top ?? upper.hem - 4 * pixelsPerCm) + pixelsPerCm;
-    const neck = Math.min(body.shoulders.left[0].y, body.shoulders.right[0].y);
-    return (pixel, _, y) => {
-      if (arms.sleeves.data[pixel]) return plan.sleeves > 0;
-      if (y < body.levels.armpit && plan.sleeves === 0) return false;
-      return y > end || figure.core.inset.data[pixel] < (y < neck ? -pixelsPerCm : 0);
-    };
-  }
-  if (!lower) return never;
-  if (plan.top === 'kept') {
-    // A coat is shortened to a jacket, so that the new garment shows.
-    const { levels, pose } = body;
-    const pocketYs = SIDES.filter(side => !body.isHandVisible[side]).map(
-      side => pose.knuckles[side].y,
-    );
-    const hemY = oldClothes.isTopLong
-      ? Math.min(Math.max(levels.hip, ...pocketYs), levels.crotch)
-      : levels.midThigh;
-    const centreX = middleOf(pose.hip).x;
-    const getHemRise = (x: number) => (x - centreX) ** 2 / (160 * pixelsPerCm);
-    return (pixel, x, y) => y > hemY - getHemRise(x) && !arms.sleeves.data[pixel];
-  }
-  const waist = lower.cut.top;
-  const blouses: Curve = y =>
-    Math.sqrt(Math.max(0, waist - y) * pixelsPerCm) * 0.7 +
-    Math.max(0, waist - y) ** 2 / (40 * pixelsPerCm);
-  const outside = beyond(stage.regions.height, lower.outline, () => waist, blouses);
-  return (pixel, x, y) =>
-    !arms.sleeves.data[pixel] &&
-    (y > waist + 2 * pixelsPerCm || (y > body.levels.chest && outside(pixel, x, y)));
-}
-
-function bottomRule({ stage }: Wearer, { bottom, upper }: Plan): Rule {
-  if (bottom === 'off') return always;
-  if (!upper) return never;
-  // A full skirt is held in by the top over it, and spreads again below its hem.
-  const { outline, hem } = upper;
-  return beyond(
-    stage.regions.height,
-    outline,
-    y => Math.min(y, hem),
-    y => Math.max(0, y - hem) * 0.55 - 1,
-  );
-}
-
-/** True more than `slack` outside an outline, which for each y is read at `level`. */
-function beyond(height: number, outline: Flanks, level: Curve, slack: Curve): Rule {
-  const lefts = Float32Array.from({ length: height }, (_, y) => outline.left(level(y)) - slack(y));
-  const rights = Float32Array.from(
-    { length: height },
-    (_, y) => outline.right(level(y)) + slack(y),
-  );
-  return (_, x, y) => x < lefts[y] || x > rights[y];
 }

@@ -1,12 +1,29 @@
 import { clamp, mix, smoothstep } from '../../geometry';
-import { blankMask, blankPicture, distanceTo, washOf, type Mask, type Picture } from '../../raster';
-import { ripple, speckle } from '../noise';
+import {
+  blankMask,
+  blankPicture,
+  buildColourGrid,
+  copyMask,
+  getChannel,
+  listPixels,
+} from '../../raster';
+import {
+  findOccupiedBox,
+  measureCoarseDistance,
+  sampleCoarse,
+  sampleColourGrid,
+} from '../../raster';
+import type { CoarseField, ColourGrid, Mask, Picture } from '../../raster';
+import { speckle } from '../noise';
 import type { Wearer } from '../wearer';
+import { getSkinShade } from './complexion';
+import type { Flesh } from './flesh';
+import { getTextureIndex, SKIN_TEXTURE } from './skinTexture';
 import { matchesSkinTone } from './skinTone';
-import type { Flesh } from './figure';
 
 /** Old hems leave shadows on the skin beside them, which new skin fades out over. */
-const BLEND_CM = { from: 0.5, to: 3 };
+const BLEND_CM = { from: 0.2, to: 2.7 };
+const MIN_SAMPLE_DISTANCE_CM = 1.2;
 
 /** From here on, real skin says no more about the colour than the wearer's usual tone does. */
 const REMOTE_CM = 9;
@@ -20,71 +37,92 @@ export interface SkinPatch {
   /** The real skin of the same limbs, which the new skin carries on from. */
   real: Mask;
   /** The y of a new hem, which shades the legs below it. */
-  hemY?: number;
+  hemY: number;
 }
 
-export function paintSkin(
-  target: Picture,
-  wearer: Wearer,
-  { flesh, bared, real, hemY = -Infinity }: SkinPatch,
-): void {
-  const { photo } = wearer.stage;
-  const { levels, pixelsPerCm } = wearer.body;
-  const { tone, neckTone, legTone, shadeAt } = wearer.complexion;
-  const [inset, across, relief] = [flesh.inset.data, flesh.across.data, flesh.relief.data];
-  const fromBared = distanceTo(bared, 'inside', REMOTE_CM * pixelsPerCm).data;
+/** The real skin near a patch, with the body's shading divided out. */
+interface NearbySkin {
+  tones: ColourGrid;
+  distances: CoarseField;
+}
 
-  // A skirt or shorts stand further off than a sleeve, and shade more of the leg.
-  const legsFrom = Math.round(levels.midThigh) * photo.width;
-  for (let pixel = legsFrom; pixel < fromBared.length; pixel++) fromBared[pixel] /= 2.5;
+export function paintSkin(target: Picture, wearer: Wearer, patch: SkinPatch): void {
+  if (findOccupiedBox(patch.bared).width === 0) return;
+  const alpha = copyMask(patch.bared);
+  const nearby = sampleRealSkin(wearer, patch, alpha);
+  const pixels = listPixels(alpha);
+  for (let index = 0; index < pixels.length; index++) {
+    paintPixel(target, wearer, patch, nearby, pixels[index], alpha.data[pixels[index]]);
+  }
+}
 
+/** Also extends `alpha` over the real skin next to the patch. */
+function sampleRealSkin(
+  { stage, body, complexion }: Wearer,
+  { flesh, bared, real }: SkinPatch,
+  alpha: Mask,
+): NearbySkin {
+  const { photo } = stage;
+  const { levels, pixelsPerCm } = body;
+  const width = photo.width | 0;
+  const cellSize = Math.ceil(pixelsPerCm);
+  const fromBared = measureCoarseDistance(bared, cellSize);
   const trusted = blankMask(photo);
   const unlit = blankPicture(photo);
-  for (let pixel = 0; pixel < inset.length; pixel++) {
-    if (fromBared[pixel] > REMOTE_CM * pixelsPerCm) continue;
-    if (real.data[pixel] === 0 || inset[pixel] < 0.4 * pixelsPerCm) continue;
-    if (fromBared[pixel] < 1.6 * pixelsPerCm || !matchesSkinTone(photo.data, pixel * 4, tone))
-      continue;
+  const pixels = listPixels(real);
+  for (let index = 0; index < pixels.length; index++) {
+    const pixel = pixels[index];
+    const y = (pixel / width) | 0;
+    // A skirt or shorts stand further off than a sleeve, and shade more of the leg.
+    const distanceCm =
+      sampleCoarse(fromBared, pixel - y * width, y) / pixelsPerCm / (y > levels.midThigh ? 2.5 : 1);
+    if (distanceCm > REMOTE_CM) continue;
+    const inset = flesh.inset.data[pixel];
+    const fade = 255 * smoothstep(BLEND_CM.to, BLEND_CM.from, distanceCm) * clamp(inset, 0, 1);
+    if (fade > alpha.data[pixel]) alpha.data[pixel] = fade;
+
+    const isUnshaded = distanceCm > MIN_SAMPLE_DISTANCE_CM && inset > 0.4 * pixelsPerCm;
+    if (!isUnshaded || !matchesSkinTone(photo.data, pixel * 4, complexion.tone)) continue;
     trusted.data[pixel] = 255;
     for (let channel = 0, at = pixel * 4; channel < 3; channel++, at++) {
-      unlit.data[at] = photo.data[at] / shadeAt(across[pixel], relief[pixel], channel);
+      unlit.data[at] =
+        photo.data[at] /
+        getSkinShade(complexion, flesh.across.data[pixel], flesh.relief.data[pixel], channel);
     }
   }
-  const nearbyTone = washOf(unlit, trusted, 1.2 * pixelsPerCm);
-  const fromTrusted = distanceTo(trusted, 'inside', REMOTE_CM * pixelsPerCm).data;
+  return {
+    tones: buildColourGrid(unlit, trusted, 1.4 * pixelsPerCm),
+    distances: measureCoarseDistance(trusted, 2 * cellSize),
+  };
+}
 
-  for (let pixel = 0; pixel < inset.length; pixel++) {
-    if (fromBared[pixel] > BLEND_CM.to * pixelsPerCm) continue;
-    let alpha = bared.data[pixel] / 255;
-    if (real.data[pixel] > 0) {
-      const fade = smoothstep(BLEND_CM.to, BLEND_CM.from, fromBared[pixel] / pixelsPerCm);
-      alpha = Math.max(alpha, fade * clamp(inset[pixel], 0, 1));
-    }
-    if (alpha === 0) continue;
-    const x = pixel % photo.width;
-    const y = (pixel - x) / photo.width;
-    const xCm = x / pixelsPerCm;
-    const yCm = y / pixelsPerCm;
-    const mottle = 0.028 * ripple(xCm / 2.6, yCm / 4.5) + 0.022 * ripple(xCm * 1.5, yCm);
-    const redness = 0.02 * ripple(xCm / 3.5 + 40, yCm / 6);
-    const grain = (wearer.light.grain + 1) * speckle(x, y);
-    const isLeg = flesh === wearer.figure.core && y > levels.hip;
-    const hemShadow = isLeg
-      ? HEM_SHADOW.depth * smoothstep(HEM_SHADOW.lengthCm, 0, (y - hemY) / pixelsPerCm)
-      : 0;
-    const neckWeight = smoothstep(levels.armpit, levels.chin, y);
-    const remote = smoothstep(1, REMOTE_CM, fromTrusted[pixel] / pixelsPerCm);
-    for (let channel = 0, at = pixel * 4; channel < 3; channel++, at++) {
-      const usual = isLeg ? legTone[channel] : mix(tone[channel], neckTone[channel], neckWeight);
-      const colour = remote < 1 ? mix(nearbyTone(x, y, channel), usual, remote) : usual;
-      const lit =
-        colour *
-        shadeAt(
-          across[pixel],
-          relief[pixel] + mottle - hemShadow * remote + (channel === 0 ? redness : 0),
-          channel,
-        );
-      target.data[at] = mix(target.data[at], lit + grain, alpha);
-    }
+function paintPixel(
+  target: Picture,
+  { body, figure, light, complexion }: Wearer,
+  { flesh, hemY }: SkinPatch,
+  nearby: NearbySkin,
+  pixel: number,
+  alpha: number,
+): void {
+  const { levels, pixelsPerCm } = body;
+  const { tone, neckTone, legTone } = complexion;
+  const y = (pixel / target.width) | 0;
+  const x = (pixel - y * target.width) | 0;
+  const texel = getTextureIndex(x / pixelsPerCm, y / pixelsPerCm);
+  const grain = (light.grain + 1) * speckle(x, y);
+  const isLeg = flesh === figure.core && y > levels.hip;
+  const remote = smoothstep(1, REMOTE_CM, sampleCoarse(nearby.distances, x, y) / pixelsPerCm);
+  const hemShadow = isLeg
+    ? HEM_SHADOW.depth * smoothstep(HEM_SHADOW.lengthCm, 0, (y - hemY) / pixelsPerCm)
+    : 0;
+  const relief = flesh.relief.data[pixel] + SKIN_TEXTURE.mottle[texel] - hemShadow * remote;
+  const neckWeight = smoothstep(levels.armpit, levels.chin, y);
+  const nearbyTone = remote < 1 ? sampleColourGrid(nearby.tones, x, y) : 0;
+  for (let channel = 0, at = pixel * 4; channel < 3; channel++, at++) {
+    const usual = isLeg ? legTone[channel] : mix(tone[channel], neckTone[channel], neckWeight);
+    const redness = channel === 0 ? SKIN_TEXTURE.redness[texel] : 0;
+    const shade = getSkinShade(complexion, flesh.across.data[pixel], relief + redness, channel);
+    const lit = mix(getChannel(nearbyTone, channel), usual, remote) * shade;
+    target.data[at] = mix(target.data[at], lit + grain, alpha / 255);
   }
 }

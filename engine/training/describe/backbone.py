@@ -73,7 +73,7 @@ class InvertedResidual(nn.Module):
         super().__init__()
         expansion = build_expansion(weights, index, is_trainable)
         projection = PretrainedConvolution(weights, f"expanded_conv_{index}/project/Conv2D")
-        input_count = weights[f"expanded_conv_{index}/expand/Conv2D_weights"].shape[2]
+        input_count = weights[f"expanded_conv_{index}/expand/Conv2D_weights"].shape[1]
         output_count = len(projection.kernel)
         normalisation = IdentityBatchNorm(output_count) if is_trainable else nn.Identity()
         self.layers = nn.Sequential(expansion, projection, normalisation)

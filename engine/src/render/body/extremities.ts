@@ -24,11 +24,15 @@ interface ExtremitySearch {
   joint: Point;
   /** The unit vector that points away from the limb. */
   axis: Point;
+  /** How far along the axis to search. */
+  reachCm: number;
   minSize: { areaCm2: number; lengthCm: number };
 }
 
 export const HAND_LENGTH_CM = 17;
 
+/** Under wide trousers, the pose puts the ankle well above the real one. */
+const FOOT_REACH_CM = 26;
 const SEARCH_RADIUS_CM = 6.5;
 const BASE_DEPTH_CM = 2.5;
 /** A whole hand covers 55 to 110 cm². Less is a wrist above a pocket, or a few fingers. */
@@ -50,6 +54,7 @@ export function findHandBase(
     labels: [Region.skin],
     joint: pose.wrist[side],
     axis: direction(pose.wrist[side], pose.knuckles[side]),
+    reachCm: HAND_LENGTH_CM,
     minSize: mayBeInPocket ? MIN_HAND_NEAR_POCKET : MIN_EXTREMITY,
   });
 }
@@ -64,6 +69,7 @@ export function findFootBase(
     labels: [Region.skin, Region.shoes],
     joint: pose.ankle[side],
     axis: direction(pose.knee[side], pose.toe[side]),
+    reachCm: FOOT_REACH_CM,
     minSize: MIN_EXTREMITY,
   });
 }
@@ -92,9 +98,9 @@ function findBase(
 function findLargestIsland(
   regions: Mask,
   pixelsPerCm: number,
-  { labels, joint, axis }: ExtremitySearch,
+  { labels, joint, axis, reachCm }: ExtremitySearch,
 ): Point[] {
-  const tip = add(joint, scale(axis, HAND_LENGTH_CM * pixelsPerCm));
+  const tip = add(joint, scale(axis, reachCm * pixelsPerCm));
   const radius = SEARCH_RADIUS_CM * pixelsPerCm;
   const box = boxAround([joint, tip], radius, regions);
   const candidates = cropMask(regions, box);

@@ -1,6 +1,6 @@
 import type { BodyMeasures } from '@hemline/domain';
 import { mean, median } from 'd3-array';
-import { add, between, clamp, direction, mix, OUTWARD, scale } from '../../geometry';
+import { add, between, clamp, direction, distance, mix, OUTWARD, scale } from '../../geometry';
 import type { Point, Side } from '../../geometry';
 import { curveThrough, evenSteps, rolling, type Curve, type Knot } from '../../geometry';
 import { pointAt, smoothPath, smoothstep, type Path } from '../../geometry';
@@ -112,7 +112,11 @@ function fitLimb(
     3,
     mean,
   );
-  const shifts = steady(sightings, 'shift', 0).map(
+  const shifts = fillHiddenStations(
+    sightings.map(sighting => sighting?.shift ?? NaN),
+    0,
+    2,
+  ).map(
     (shift, index) =>
       shift +
       (MODEL_CURVE_WEIGHT * smoothstep(0.5, 1, coverage[index]) * centreOffsetPercent[2 * index]) /
@@ -122,7 +126,11 @@ function fitLimb(
   const bareThickness = median(sightings, (sighting, index) =>
     coverage[index] === 0 ? sighting?.thickness : undefined,
   );
-  const thicknesses = steady(sightings, 'thickness', 1).map((thickness, index) =>
+  const thicknesses = fillHiddenStations(
+    sightings.map(sighting => sighting?.thickness ?? NaN),
+    1,
+    2,
+  ).map((thickness, index) =>
     mix(thickness, Math.min(thickness, bareThickness ?? 1), coverage[index]),
   );
   const edge = (sign: number) =>
@@ -130,8 +138,8 @@ function fitLimb(
       add(bone[i], scale(outward[i], (shifts[i] + sign * thicknesses[i]) * usualRadius(share))),
     );
   return {
-    outer: edge(1),
-    inner: edge(-1),
+    outer: snapToBareSkin(regions, edge(1), edge(0)),
+    inner: snapToBareSkin(regions, edge(-1), edge(0)),
     bone: smoothPath(smoothPath(edge(0), 8), 4),
     outward,
     covering,
@@ -175,18 +183,33 @@ function sight(regions: Mask, centre: Point, outward: Point, radius: number): Si
   return { shift: outer === null ? -shift : shift, thickness: NaN, bulk: seen };
 }
 
-/** Carries what was seen over the hidden stretches, and smooths it. */
-function steady(sightings: (Sighting | null)[], measure: keyof Sighting, usual: number): number[] {
-  const knots = sightings.flatMap((sighting, i): Knot[] =>
-    sighting && !Number.isNaN(sighting[measure]) ? [[i, sighting[measure]]] : [],
-  );
-  if (knots.length < 3) return sightings.map(() => usual);
-  const seen = curveThrough(knots);
-  const values = sightings.map((_, i) => {
-    const gap = Math.min(...knots.map(([at]) => Math.abs(at - i)));
-    return mix(seen(i), usual, Math.min(1, gap / 14));
+/** Moves an edge onto the outline of any bare skin, so that redrawn skin meets it without a step. */
+function snapToBareSkin(regions: Mask, edge: Path, centres: Path): Path {
+  const ratios = edge.map((point, index) => {
+    const centre = centres[index];
+    const [heading, radius] = [direction(centre, point), distance(centre, point)];
+    const run = probe(regions, centre, heading, 1.5 * radius, region => region !== Region.skin);
+    if (run === null || run < 0.5 * radius) return NaN;
+    const { x, y } = add(centre, scale(heading, run + 2));
+    return valueAt(regions, x, y) === Region.background ? run / radius : NaN;
   });
-  return rolling(rolling(values, 2, median), 2, mean);
+  return fillHiddenStations(ratios, 1, 1).map((ratio, index) =>
+    between(centres[index], edge[index], ratio),
+  );
+}
+
+/** Carries measured values over the stations that are NaN, fading to `usual`, and smooths them. */
+function fillHiddenStations(measured: number[], usual: number, smoothingRadius: number): number[] {
+  const knots = measured.flatMap((value, index): Knot[] =>
+    Number.isNaN(value) ? [] : [[index, value]],
+  );
+  if (knots.length < 3) return measured.map(() => usual);
+  const seen = curveThrough(knots);
+  const values = measured.map((_, index) => {
+    const gap = Math.min(...knots.map(knot => Math.abs(knot[0] - index)));
+    return mix(seen(index), usual, Math.min(1, gap / (7 * smoothingRadius)));
+  });
+  return rolling(rolling(values, smoothingRadius, median), smoothingRadius, mean);
 }
 
 /** The share of a limb's edge or bone where it first comes down to a y. */

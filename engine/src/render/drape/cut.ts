@@ -6,6 +6,8 @@ import { likelyCmPerPixel, WIDTH_PER_GIRTH } from './scale';
 import { styleOf } from './styles';
 
 const SIZE_STEP_CM = 5;
+/** As a share of height. Shorter trousers are cropped by design. */
+const MIN_FULL_LENGTH = 0.56;
 
 export const GIRTH_LEVEL = { chestCm: 'chest', waistCm: 'waist', hipsCm: 'hip' } as const;
 
@@ -60,8 +62,8 @@ export function cutToSize(
   const mainGirth = Math.max(inOwnSize / 3, inOwnSize + larger);
   // Between sizes, lengths grow more slowly than girths, and a trouser leg's hardly at all.
   const grade = (mainGirth / inOwnSize) ** (main === 'chestCm' ? 0.45 : 0.15);
-  const toShoeCm = (mix(body.levels.ankle, body.levels.floor, 0.3) - top) / body.pixelsPerCm;
-  const lengthCm = size.lengthCm ?? Math.min(pixels * likelyScale, toShoeCm) * grade;
+  const lengthCm =
+    size.lengthCm ?? fitLengthToLegs(garment, pixels * likelyScale, body, top) * grade;
 
   const proportion = proportions(lengthCm);
   const toChart = curveThrough(
@@ -88,4 +90,12 @@ export function cutToSize(
     decidedBy,
     approximate: size[decidedBy] === undefined || size.lengthCm === undefined,
   };
+}
+
+/** With no chart, nothing passes the shoes, and full-length trousers reach the ankles. */
+function fitLengthToLegs({ shape }: Clothing, likelyCm: number, body: Body, top: number): number {
+  const { levels, pixelsPerCm, heightCm } = body;
+  const isFullLength = shape.kind === 'trousers' && likelyCm > MIN_FULL_LENGTH * heightCm;
+  const minCm = isFullLength ? (levels.ankle - top) / pixelsPerCm - 1 : 0;
+  return clamp(likelyCm, minCm, (mix(levels.ankle, levels.floor, 0.3) - top) / pixelsPerCm);
 }

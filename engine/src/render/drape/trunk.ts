@@ -79,12 +79,14 @@ export function pinRows(trunk: Trunk, body: Body, rows: number[]): Pin[] {
     const atFront = clamp(flatHalf / half, 0.92, 1.25);
     // Seen from above its level, a ring of cloth curves up at the sides.
     const curl = 0.075 * half * smoothstep(body.levels.chest, body.levels.hip, y);
+    // A chart measures from the waistband's highest point, which is at the sides.
+    const centreY = row === pattern.top ? y + curl : y;
     return evenSteps(-1, 1, 7).map(across => {
       const wrapped = atFront * across + (1 - atFront) * across ** 3;
       const aside = (across * pattern.widthAt(row)) / 2;
       return {
         from: { x: middleAt(pattern.seams, row) + aside, y: row + pattern.getRowSkew(row, across) },
-        to: { x: middleAt(outline, y) + wrapped * half, y: y - curl * wrapped ** 2 },
+        to: { x: middleAt(outline, y) + wrapped * half, y: centreY - curl * wrapped ** 2 },
       };
     });
   });

@@ -1,15 +1,20 @@
 import type { Body } from '../body/body';
 import type { Stage } from '../stage';
+import { relabelCoatLining } from './coatLining';
 import { relabelCoatTails } from './coatTails';
-import { relabelDetachedShoes, relabelShoeUppers } from './shoes';
+import { relabelDetachedShoes, relabelRaggedShoeTops, relabelShoeUppers } from './shoes';
 import { relabelStrayHair } from './strayHair';
 import { relabelStraySkin } from './straySkin';
+import { relabelStrayTop } from './strayTop';
 
 /** Corrects, in `stage.regions`, the parser errors that the body model reveals. */
 export function relabelRegions(stage: Stage, body: Body): void {
   relabelStraySkin(stage, body);
   relabelStrayHair(stage, body);
+  relabelStrayTop(stage, body);
   relabelCoatTails(stage, body);
+  relabelCoatLining(stage, body);
   relabelShoeUppers(stage, body);
+  relabelRaggedShoeTops(stage, body);
   relabelDetachedShoes(stage);
 }

@@ -1,11 +1,13 @@
 import { between, distanceToPath, SIDES } from '../../geometry';
 import { Region } from '../../person/reading';
-import { boxAround, colourGap, islandsOf, selectLabels } from '../../raster';
+import { blurCoarsely, boxAround, colourGap, islandsOf, listPixels } from '../../raster';
+import { sampleCoarse, selectLabels } from '../../raster';
 import type { Body } from '../body/body';
 import { computeMedianColour, getPixelColour, sampleRegion } from '../regionColour';
 import type { Stage } from '../stage';
 
 const FOOT_RADIUS_CM = 6;
+const SMOOTHING_CM = 3;
 const MAX_SHOE_COLOUR_GAP = 60;
 
 /** A patch of dark trousers that is labelled as a shoe would stay on a redrawn shin. */
@@ -38,5 +40,21 @@ export function relabelShoeUppers(stage: Stage, { pixelsPerCm, levels }: Body): 
         if (isShoe) regions.data[pixel] = Region.shoes;
       }
     }
+  }
+}
+
+/** Between like colours the parser's border is ragged, which shows once the trousers are erased. */
+export function relabelRaggedShoeTops({ regions }: Stage, { pixelsPerCm }: Body): void {
+  const width = regions.width | 0;
+  const masks = [Region.shoes, Region.lower].map(region => selectLabels(regions, region));
+  const [shoeDensity, lowerDensity] = masks.map(mask =>
+    blurCoarsely(mask, SMOOTHING_CM * pixelsPerCm),
+  );
+  const pixels = listPixels(masks[0]);
+  for (let index = 0; index < pixels.length; index++) {
+    const x = pixels[index] % width;
+    const y = (pixels[index] / width) | 0;
+    const isOutnumbered = sampleCoarse(lowerDensity, x, y) > sampleCoarse(shoeDensity, x, y);
+    if (isOutnumbered) regions.data[pixels[index]] = Region.lower;
   }
 }

@@ -23,7 +23,17 @@ function createLimbRelief(shadingPercent: number[][]): LimbRelief {
 }
 
 export const armRelief = createLimbRelief(limbModels.arm.shadingPercent);
-export const legRelief = createLimbRelief(limbModels.leg.shadingPercent);
+const fittedLegRelief = createLimbRelief(limbModels.leg.shadingPercent);
+
+/** The fit blurs the kneecap, since the knee's landmark is imprecise. */
+export const legRelief: LimbRelief = (outward, share) => {
+  const belowCap = share - 0.5 + 0.035 * outward ** 2;
+  const kneecap = 0.1 * bump(belowCap, -0.02, 0.022) * bump(outward, 0.05, 0.4);
+  const hollows =
+    (0.11 * bump(belowCap, 0.025, 0.018) + 0.06 * bump(belowCap, -0.06, 0.018)) *
+    bump(outward, 0, 0.7);
+  return fittedLegRelief(outward, share) + kneecap - hollows;
+};
 
 /** The span between the shoulder joints that `getChestRelief` assumes. */
 export const SHOULDER_SPAN_CM = 33;

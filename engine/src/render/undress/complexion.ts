@@ -24,12 +24,17 @@ const ACROSS = evenSteps(-0.86, 0.86, 9);
 const STEPS = 64;
 
 /** Light scatters under skin, so its shadows keep more red than blue. */
-const SCATTER = [0.86, 1.06, 1.18];
+const SCATTER = [0.82, 1.08, 1.24];
+
+/** Limbs are more tanned than the lit side of the face, and less glossy. */
+const LIMB_TINT = [0.98, 0.95, 0.9];
 
 /** Learns from any bare arms and legs, and otherwise goes by the face. */
 export function readComplexion(stage: Stage, body: Body, light: Light): Complexion {
   const faceTone = measureFaceTone(stage, body);
-  const priorTone = blendWithHandTone(stage, faceTone);
+  const priorTone = blendWithHandTone(stage, faceTone).map(
+    (value, channel) => value * LIMB_TINT[channel],
+  );
   const [armSections, legSections] = [body.observedArms, body.legs].map(limbs =>
     sampleBareSections(stage, limbs)
       .map(colours => ({
@@ -62,7 +67,7 @@ export function readComplexion(stage: Stage, body: Body, light: Light): Complexi
     tone,
     neckTone: tone.map((value, channel) => mix(value, faceTone[channel], 0.6)),
     legTone: blendTone(
-      tone.map(value => value * 0.9),
+      tone.map(value => value * 0.94),
       legSections,
       getConfidence(legSections),
     ),

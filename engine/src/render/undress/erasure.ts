@@ -15,7 +15,6 @@ export interface Erasure {
 }
 
 const HALO_CM = 1.3;
-const FRINGE_PIXELS = 2;
 const COVERED_MARGIN_PIXELS = 3;
 
 export function planErasure(wearer: Wearer, plan: Plan, covered: Mask): Erasure {
@@ -27,12 +26,13 @@ export function planErasure(wearer: Wearer, plan: Plan, covered: Mask): Erasure 
 
 function addFringe({ stage: { matte }, head }: Wearer, removed: Mask, halo: number): Mask {
   const erased = copyMask(removed);
-  const rings = listRings(removed, Math.ceil(halo) - 1);
+  const rings = listRings(removed, Math.ceil(halo));
   for (const [ringIndex, ring] of rings.entries()) {
+    const alpha = 255 * clamp(2 - (2 * (ringIndex + 1)) / (halo + 1), 0, 1);
     for (const pixel of ring) {
       if (head.face.data[pixel] > 0) continue;
-      const reach = matte.data[pixel] < INSIDE ? halo : FRINGE_PIXELS;
-      erased.data[pixel] = 255 * clamp(reach - ringIndex - 1, 0, 1);
+      const isFringe = ringIndex === 0 || (ringIndex === 1 && matte.data[pixel] < INSIDE);
+      if (isFringe || matte.data[pixel] === 0) erased.data[pixel] = alpha;
     }
   }
   return erased;

@@ -21,7 +21,7 @@ export interface Head {
   hair: Matted;
 }
 
-const STRANDS_CM = 1.2;
+const STRANDS_CM = 3;
 
 export function findHead(stage: Stage, body: Body): Head {
   const { photo, regions } = stage;

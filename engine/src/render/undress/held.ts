@@ -16,7 +16,7 @@ const SAME_CLOTH = 14;
 /** Bags and the like that hang from a hand, and so stay whatever is worn. */
 export function findHeld(
   { photo, regions, pose }: Stage,
-  { levels, pixelsPerCm }: Body,
+  { levels, pixelsPerCm, isHandVisible }: Body,
   { core }: Figure,
   { lowerColour }: OldClothes,
 ): Mask {
@@ -27,7 +27,11 @@ export function findHeld(
     y: Math.floor(pixel / regions.width),
   });
   const inHand = (pixel: number) =>
-    SIDES.some(side => distance(pointOf(pixel), pose.knuckles[side]) < GRIP_CM * pixelsPerCm);
+    SIDES.some(
+      side =>
+        isHandVisible[side] &&
+        distance(pointOf(pixel), pose.knuckles[side]) < GRIP_CM * pixelsPerCm,
+    );
 
   for (const island of islandsOf(selectLabels(regions, Region.carried))) {
     const slung = pointOf(island[0]).y < levels.chest;

@@ -33,9 +33,10 @@ function outlineShortenedCoat({ stage, body, oldClothes }: Wearer): RowSpans {
   const pocketYs = SIDES.filter(side => !body.isHandVisible[side]).map(
     side => pose.knuckles[side].y,
   );
-  const hemY = oldClothes.isTopLong
-    ? Math.min(Math.max(levels.hip, ...pocketYs), levels.crotch)
-    : levels.midThigh;
+  const hemY =
+    oldClothes.isTopLong || !oldClothes.isTopHemVisible
+      ? Math.min(Math.max(levels.hip, ...pocketYs), levels.crotch)
+      : levels.midThigh;
   const centreX = middleOf(pose.hip).x;
   // The hem is a parabola that rises toward the sides.
   return buildRowSpans(
@@ -46,12 +47,15 @@ function outlineShortenedCoat({ stage, body, oldClothes }: Wearer): RowSpans {
 }
 
 /** A full skirt is held in by the top over it, and spreads again below its hem. */
-export function outlineKeptBottom({ stage }: Wearer, { bottom, upper }: Plan): RowSpans {
+export function outlineKeptBottom(
+  { stage, oldClothes }: Wearer,
+  { bottom, upper }: Plan,
+): RowSpans {
   if (bottom === 'off' || !upper) return UNBOUNDED;
   const { outline, hem } = upper;
-  return buildRowSpans(
-    stage.regions.height,
-    (side, y) =>
-      outline[side](Math.min(y, hem)) + OUTWARD[side] * (Math.max(0, y - hem) * 0.55 - 1),
-  );
+  return buildRowSpans(stage.regions.height, (side, y) => {
+    const outward = OUTWARD[side];
+    const underHem = outward * outline[side](Math.min(y, hem)) + Math.max(0, y - hem) * 0.55 - 1;
+    return outward * Math.min(underHem, outward * oldClothes.legwearLimits[side][y]);
+  });
 }

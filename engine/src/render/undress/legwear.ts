@@ -5,6 +5,7 @@ import { valueAt } from '../../raster';
 import type { Body } from '../body/body';
 import { probe } from '../body/probe';
 import { computeLegsOutline, middleAt } from '../body/trunk';
+import { getSpanInset } from '../rowSpans';
 import type { Stage } from '../stage';
 import type { Wearer } from '../wearer';
 
@@ -31,7 +32,8 @@ export function modelLegwearOutline({ stage, body, figure, oldClothes }: Wearer)
   return (x: number, y: number): number => {
     const { margin, gapNarrowing, left, right } = rows[y];
     const insideLeg = figure.core.inset.data[y * stage.photo.width + x] + margin;
-    return Math.max(insideLeg, Math.min(insideLeg + gapNarrowing, x - left, right - x));
+    const inset = Math.max(insideLeg, Math.min(insideLeg + gapNarrowing, x - left, right - x));
+    return Math.min(inset, getSpanInset(oldClothes.legwearLimits, x, y));
   };
 }
 

@@ -1,6 +1,7 @@
 import { clamp, mix, smoothstep } from '../../geometry';
 import { blankMask, buildColourGrid, getChannel, listPixels } from '../../raster';
-import { sampleColourGrid, type ColourGrid, type Mask, type Picture } from '../../raster';
+import { measureCoarseDistance, sampleCoarse, sampleColourGrid } from '../../raster';
+import type { CoarseField, ColourGrid, Mask, Picture } from '../../raster';
 
 /** Hair or skin lifted off the old clothes. */
 export interface Matted {
@@ -11,24 +12,29 @@ export interface Matted {
 
 /** Colours this far apart decide an edge as much as its labels do. */
 const EVEN_CONTRAST = 45 ** 2;
+const DISTANCE_CELL_SIZE = 4;
+/** A pixel this far from a border has an unmixed colour. */
+const CLEARANCE_PIXELS = 3;
 
 /** Within `reach` of the border between two masks, a pixel's colour says how much of it is `own`. */
 export function matteAgainst(photo: Picture, own: Mask, cloth: Mask, reach: number): Matted {
   const width = photo.width | 0;
-  const radius = Math.round(reach) | 0;
   const neighbourCounts = countNeighbours(own);
   const pixels = listPixels(neighbourCounts);
-  const { colours, clothColours } = estimateColours(photo, own, cloth, pixels, radius);
+  const fromCloth = measureCoarseDistance(cloth, DISTANCE_CELL_SIZE);
+  const { colours, clothColours } = estimateColours(photo, own, cloth, pixels, fromCloth, reach);
 
   const alpha = blankMask(own);
   for (let index = 0; index < pixels.length; index++) {
     const pixel = pixels[index];
     const density = neighbourCounts.data[pixel] / 9;
     let share = smoothstep(0.37, 0.75, density);
-    if ((own.data[pixel] > 0 || cloth.data[pixel] > 0) && isNearMask(cloth, pixel, radius)) {
-      const y = (pixel / width) | 0;
-      const front = sampleColourGrid(colours, pixel - y * width, y);
-      const back = sampleColourGrid(clothColours, pixel - y * width, y);
+    const y = (pixel / width) | 0;
+    const x = pixel - y * width;
+    const depth = sampleCoarse(fromCloth, x, y);
+    if ((own.data[pixel] > 0 || cloth.data[pixel] > 0) && depth < reach) {
+      const front = sampleColourGrid(colours, x, y);
+      const back = sampleColourGrid(clothColours, x, y);
       let toward = 0;
       let contrast = 1;
       for (let channel = 0; channel < 3; channel++) {
@@ -37,7 +43,7 @@ export function matteAgainst(photo: Picture, own: Mask, cloth: Mask, reach: numb
         contrast += gap * gap;
       }
       // Shadows on the cloth can pass for skin or hair, so colour may take away more than it adds.
-      const minShare = isNearMask(cloth, pixel, (radius + 1) >> 1) ? 0 : 0.6;
+      const minShare = smoothstep(0.4 * reach, reach, depth);
       const byColour = clamp(
         (toward / contrast - 0.3) / 0.4,
         minShare * share,
@@ -87,26 +93,27 @@ function estimateColours(
   own: Mask,
   cloth: Mask,
   pixels: Int32Array,
-  radius: number,
+  fromCloth: CoarseField,
+  reach: number,
 ) {
   const [pureOwn, pureCloth] = [blankMask(own), blankMask(own)];
-  const clearance = (radius + 1) >> 1;
-  const down = (radius * own.width) | 0;
-  const offsets = [-down, -radius, radius, down];
+  const width = own.width | 0;
+  const offsets = [-width, -1, 1, width].map(step => 2 * CLEARANCE_PIXELS * step);
   for (let index = 0; index < pixels.length; index++) {
     const pixel = pixels[index];
-    if (!isNearMask(cloth, pixel, clearance)) {
+    if (sampleCoarse(fromCloth, pixel % width, (pixel / width) | 0) > 0.4 * reach) {
       pureOwn.data[pixel] = own.data[pixel];
       continue;
     }
     for (const offset of offsets) {
-      const isPure = cloth.data[pixel + offset] > 0 && !isNearMask(own, pixel + offset, clearance);
+      const isPure =
+        cloth.data[pixel + offset] > 0 && !isNearMask(own, pixel + offset, CLEARANCE_PIXELS);
       if (isPure) pureCloth.data[pixel + offset] = 255;
     }
   }
   return {
-    colours: buildColourGrid(photo, pureOwn, 1.3 * radius),
-    clothColours: buildColourGrid(photo, pureCloth, 1.3 * radius),
+    colours: buildColourGrid(photo, pureOwn, 1.3 * reach),
+    clothColours: buildColourGrid(photo, pureCloth, 1.3 * reach),
   };
 }
 

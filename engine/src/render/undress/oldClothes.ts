@@ -5,17 +5,23 @@ import { colourGap, meanColour, valueAt, type Rgb } from '../../raster';
 import type { Body } from '../body/body';
 import { MIN_LONG_SLEEVE } from '../body/sleeveEnd';
 import { middleAt, type Flanks } from '../body/trunk';
-import { sampleRegion } from '../regionColour';
+import { computeMedianColour, sampleRegion } from '../regionColour';
+import type { RowSpans } from '../rowSpans';
 import type { Stage } from '../stage';
+import { findLegwearLimits } from './legwearLimits';
 
 /** What the person wears in the photo. */
 export interface OldClothes {
   /** The edges of their trousers or skirt at the hips, as far as a top would press them in. */
   hips: Flanks;
+  /** The furthest that their trousers or skirt can reach on each row. */
+  legwearLimits: RowSpans;
   /** The y where their trousers or skirt end. */
   hem: number;
   /** A jumper, jacket or coat that covers the waistband, which nobody would tuck in. */
   wornOut: boolean;
+  /** False where top and bottom share a colour, so that the parser's border is a ragged guess. */
+  isTopHemVisible: boolean;
   /** Whether the top reaches below the crotch. */
   isTopLong: boolean;
   /** The mean colour of their trousers or skirt. */
@@ -25,6 +31,7 @@ export interface OldClothes {
 }
 
 const MAX_BULK_CM = 2.5;
+const MIN_JACKET_BULK = 1.25;
 
 export function readOldClothes(stage: Stage, body: Body): OldClothes {
   const { regions } = stage;
@@ -52,15 +59,24 @@ export function readOldClothes(stage: Stage, body: Body): OldClothes {
   const longSleeves = SIDES.some(side => body.sleeveEnd[side] > MIN_LONG_SLEEVE);
   const getMeanColour = (region: Region, fromY: number) =>
     meanColour(stage.photo, sampleRegion(stage, region, fromY));
+  const getMedianColour = (region: Region, fromY: number, toY: number) =>
+    computeMedianColour(stage.photo, sampleRegion(stage, region, fromY, toY));
   const lowerColour = getMeanColour(Region.lower, 0);
   const toeColour = getMeanColour(Region.shoes, mix(levels.ankle, levels.floor, 0.5));
-  // Between like colours the hem is a guess, and a ragged one.
-  const hemShows = colourGap(lowerColour, getMeanColour(Region.upper, levels.waist)) > 30;
-  const wornOut = longSleeves && hemShows && topAt(mix(levels.waistband, levels.hip, 0.5));
+  const isTopHemVisible =
+    colourGap(
+      getMedianColour(Region.lower, levels.waist, levels.midThigh),
+      getMedianColour(Region.upper, levels.chest, levels.midThigh),
+    ) > 30;
+  const isBulky = SIDES.every(side => body.arms[side].bulk > MIN_JACKET_BULK);
+  const coversWaistband = topAt(mix(levels.waistband, levels.hip, 0.5));
+  const wornOut = longSleeves && (isTopHemVisible ? coversWaistband : isBulky);
   return {
     hips,
+    legwearLimits: findLegwearLimits(stage, body),
     hem: lowest ?? levels.midThigh,
     wornOut,
+    isTopHemVisible,
     isTopLong: topAt(mix(levels.crotch, levels.midThigh, 0.5)),
     lowerColour,
     shoesMatchLower: colourGap(toeColour, lowerColour) < 50,

@@ -33,9 +33,11 @@ export function planChange(outfit: Worn[], { body, oldClothes }: Wearer, covered
   const lower =
     garments.find(({ shape, draped }) => draped && shape.kind !== 'torso')?.draped ?? undefined;
 
-  // Nobody is shown barer than the new clothes are meant to leave them.
+  // Nobody is shown barer than the new clothes are meant to leave them. A dress is worn alone
+  // however deep its neckline, unless it is open below the waist too.
   const sleeves = max(torsos, ({ draped }) => draped?.sleeves) ?? 0;
-  const deepest = sleeves > 0.7 ? -0.1 : 0.2;
+  const hasDress = torsos.some(({ category }) => category === 'dress');
+  const deepest = hasDress ? 1 : sleeves > 0.7 ? -0.1 : 0.3;
   const midriff = evenSteps(deepest, deepest + 0.25, 4).map(down =>
     mix(levels.chest, levels.waist, down),
   );

@@ -1,9 +1,10 @@
 import { distanceToSegment, middleOf } from '../../geometry';
 import { Region } from '../../person/reading';
-import { blankMask, colourGap, hueGap, type Mask, type Rgb } from '../../raster';
+import { blankMask, colourGap, hueGap, INSIDE, type Mask, type Rgb } from '../../raster';
 import { getPixelColour } from '../regionColour';
 import { getSpanInset, type RowSpans } from '../rowSpans';
 import type { Wearer } from '../wearer';
+import { keepOrRemoveWholeBags } from './bags';
 import { outlineKeptBottom, outlineKeptTop } from './keptOutline';
 import type { Plan } from './plan';
 
@@ -12,6 +13,8 @@ interface Removal {
   plan: Plan;
   keptTop: RowSpans;
   keptBottom: RowSpans;
+  /** Whether `keptTop` divides the old top from the old bottom, whatever their labels. */
+  isHemRedrawn: boolean;
 }
 
 const GREY: Rgb = [128, 128, 128];
@@ -29,6 +32,8 @@ export function markRemoved(wearer: Wearer, plan: Plan): Mask {
     plan,
     keptTop: outlineKeptTop(wearer, plan),
     keptBottom: outlineKeptBottom(wearer, plan),
+    isHemRedrawn:
+      plan.top === 'kept' && plan.bottom === 'off' && !wearer.oldClothes.isTopHemVisible,
   };
 
   const removed = blankMask(wearer.stage.regions);
@@ -39,6 +44,7 @@ export function markRemoved(wearer: Wearer, plan: Plan): Mask {
       if (isRemoved(removal, region, pixel, x, y)) removed.data[pixel] = 255;
     }
   }
+  keepOrRemoveWholeBags(wearer, removed);
   return removed;
 }
 
@@ -49,7 +55,7 @@ function isRemoved(removal: Removal, region: number, pixel: number, x: number, y
     case Region.upper:
       return isTopRemoved(removal, pixel, x, y);
     case Region.lower:
-      return y < levels.waist - 6 * pixelsPerCm
+      return y < levels.waist - 6 * pixelsPerCm || removal.isHemRedrawn
         ? isTopRemoved(removal, pixel, x, y)
         : isBottomRemoved(removal, x, y);
     case Region.skin:
@@ -57,6 +63,8 @@ function isRemoved(removal: Removal, region: number, pixel: number, x: number, y
     case Region.shoes:
       return isShoeRemoved(removal, pixel, x, y);
     case Region.hair:
+      // Where strands lie over the old top, they are drawn again over what replaces it.
+      if (y > levels.chin) return plan.top === 'off' && wearer.head.hair.alpha.data[pixel] < INSIDE;
       return plan.hat === 'off' && y < middleOf(pose.eye).y - 4 * pixelsPerCm;
     case Region.hat:
       return y > levels.chin ? isTopRemoved(removal, pixel, x, y) : plan.hat === 'off';
@@ -90,7 +98,7 @@ function isBottomRemoved({ plan, keptBottom }: Removal, x: number, y: number): b
 
 /** Skin that would show beside the new cloth, where that should cover it. */
 function isSkinRemoved({ wearer, plan }: Removal, pixel: number, x: number, y: number): boolean {
-  const { body, figure, arms, oldClothes } = wearer;
+  const { body, figure, arms } = wearer;
   const { levels, pixelsPerCm } = body;
   if (arms.bare.data[pixel] > 0) {
     const along = figure.arms.along.data[pixel];
@@ -99,18 +107,10 @@ function isSkinRemoved({ wearer, plan }: Removal, pixel: number, x: number, y: n
   const inset = figure.core.inset.data[pixel];
   if (inset > 0.3 * pixelsPerCm) return false;
   const hem = plan.hemY - pixelsPerCm;
-  // Just below the old hem, the real leg is tapered onto the redrawn one.
-  const belowOldHem = y - oldClothes.hem;
-  if (
-    plan.bottom === 'off' &&
-    y >= hem &&
-    y > levels.crotch &&
-    y < levels.ankle - 8 * pixelsPerCm
-  ) {
-    return belowOldHem < 10 * pixelsPerCm && inset < -1 - 0.25 * Math.max(0, belowOldHem);
-  }
   if (y > levels.armpit) return y < hem;
-  return plan.sleeves > 0 && (x < body.shoulders.left[7].x || x > body.shoulders.right[7].x);
+  const isNearNeck = x > body.shoulders.left[7].x && x < body.shoulders.right[7].x;
+  // Skin that stands above the redrawn shoulder would leave a step in its outline.
+  return isNearNeck ? plan.top === 'off' && y > levels.chin && inset < -1.5 : plan.sleeves > 0;
 }
 
 function isShoeRemoved({ wearer, plan }: Removal, pixel: number, x: number, y: number): boolean {

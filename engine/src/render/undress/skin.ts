@@ -28,7 +28,7 @@ const MIN_SAMPLE_DISTANCE_CM = 1.2;
 /** From here on, real skin says no more about the colour than the wearer's usual tone does. */
 const REMOTE_CM = 9;
 
-const HEM_SHADOW = { depth: 0.22, lengthCm: 18 };
+const HEM_SHADOW = { depth: 0.18, lengthCm: 13 };
 
 export interface SkinPatch {
   flesh: Flesh;

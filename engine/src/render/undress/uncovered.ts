@@ -41,7 +41,7 @@ function markUncoveredArm(
   for (let index = 0; index < pixels.length; index++) {
     const pixel = pixels[index];
     const inset = figure.arms.inset.data[pixel];
-    if (inset < -1 || held.data[pixel] > 0 || head.face.data[pixel] > 0) continue;
+    if (inset < -1 || held.data[pixel] > erased.data[pixel] || head.face.data[pixel] > 0) continue;
     const along = figure.arms.along.data[pixel];
     const coreInset = figure.core.inset.data[pixel];
     // Below the cuff, a hole is a tattoo that was read as cloth, unless the trunk hides the arm there.

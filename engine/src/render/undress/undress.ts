@@ -51,9 +51,9 @@ export function undress(wearer: Wearer, plan: Plan, covered: Mask): Undressed {
   if (plan.hat === 'kept') restoreFringe(patch, head.hair, erased, covered);
 
   const allArms = addMasks(realArms, newArms);
-  const foreground = [head.face, head.hair.alpha, held];
+  const foreground = [head.face, head.hair.alpha, subtractMasks(held, removed)];
   if (plan.top === 'kept' && plan.lower) {
-    foreground.push(subtractMasks(selectLabels(regions, Region.upper), erased));
+    foreground.push(subtractMasks(selectLabels(regions, Region.upper, Region.lower), erased));
   }
   return {
     patch,

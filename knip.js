@@ -6,7 +6,7 @@ export default {
     '.': {
       entry: ['settings/index.{js,d.ts}'],
       // Run by name from dev/checks/stages.ts.
-      ignoreDependencies: ['dependency-cruiser', 'pyright'],
+      ignoreDependencies: ['@typescript/native-preview', 'dependency-cruiser', 'pyright'],
     },
     domain: { entry: ['**/*.test.ts'], includeEntryExports: true },
     engine: {
@@ -16,11 +16,9 @@ export default {
     },
     functions: { entry: ['src/index.ts', 'scripts/predeploy.ts', '**/*.test.ts'] },
     app: {
-      entry: ['metro.config.js', 'checker/page.ts', 'jest/*', '**/*.web.{ts,tsx}'],
+      entry: ['metro.config.js', 'checker/page.ts', 'jest/*', '**/*.{ios,web}.{ts,tsx}'],
       // Knip assumes that every Expo app updates over the air; the checker's build supplies `embedded`.
       ignoreDependencies: ['expo-updates', 'embedded'],
-      // It comes with Jest.
-      ignoreUnresolved: ['babel-jest'],
     },
     dev: {
       entry: [

@@ -12,9 +12,6 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock('react-native-device-info', () =>
-  require('react-native-device-info/jest/react-native-device-info-mock'),
-);
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
@@ -32,6 +29,7 @@ jest.mock('expo-clipboard', () => ({
   getUrlAsync: async () => null,
 }));
 jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-device', () => ({ modelName: 'iPhone 17', osName: 'iOS', osVersion: '26.0' }));
 jest.mock('expo-image-manipulator', () => require('./nativeModules').imageManipulator);
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
 jest.mock('react-native-image-picker', () => require('./nativeModules').imagePicker);

@@ -12,11 +12,16 @@ const TARGET_DIRECTORY = path.join(APP_DIRECTORY, 'ios/Hemline');
 
 const readPlist = file => plist.parse(readFileSync(file, 'utf8'));
 
+function listFiles(directory, pattern) {
+  return readdirSync(directory, { recursive: true })
+    .filter(entry => pattern.test(entry))
+    .map(entry => path.join(directory, entry));
+}
+
 /** The required-reason API categories in the privacy manifests below `directory`. */
 function listApiCategories(directory) {
-  return readdirSync(directory, { recursive: true })
-    .filter(entry => entry.endsWith('.xcprivacy'))
-    .flatMap(entry => readPlist(path.join(directory, entry)).NSPrivacyAccessedAPITypes)
+  return listFiles(directory, /\.xcprivacy$/)
+    .flatMap(file => readPlist(file).NSPrivacyAccessedAPITypes)
     .map(api => api.NSPrivacyAccessedAPIType);
 }
 
@@ -29,6 +34,16 @@ test('there is a purpose string for the camera, microphone and photos, and none 
     'NSPhotoLibraryAddUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
+});
+
+test('no linked library imports Core Location', async () => {
+  const packageDirectories = [...(await findLinkedPackages('ios')).values()];
+  const sourceFiles = packageDirectories.flatMap(directory =>
+    listFiles(directory, /\.(h|m|mm|swift|podspec)$/),
+  );
+
+  expect(sourceFiles).not.toEqual([]);
+  expect(sourceFiles.filter(file => readFileSync(file).includes('CoreLocation'))).toEqual([]);
 });
 
 test('the privacy manifest declares the API categories that the libraries use', async () => {

@@ -3,6 +3,7 @@ import { execFile } from 'node:child_process';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import memoize from 'memoize';
 
 export const PLATFORMS = ['ios', 'android'];
 export const APP_DIRECTORY = path.join(import.meta.dirname, '../../app');
@@ -66,11 +67,11 @@ async function runAutolinking(command: string, platform: string) {
 }
 
 /** Maps each autolinked React Native library and Expo module to its package directory. */
-export async function findLinkedPackages(platform: string): Promise<Map<string, string>> {
+export const findLinkedPackages = memoize(async (platform: string) => {
   const { dependencies } = await runAutolinking('react-native-config', platform);
   const expoModules = await runAutolinking('search', platform === 'ios' ? 'apple' : platform);
   return new Map([
     ...Object.entries(dependencies).map(([name, library]) => [name, library.root]),
     ...Object.entries(expoModules).map(([name, expoModule]) => [name, expoModule.path]),
   ]);
-}
+});

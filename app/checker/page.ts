@@ -37,6 +37,9 @@ async function decode(photo: PhotoMessage): Promise<ImageData> {
   const pen = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
   if (!pen) throw new Error('The web view gave no canvas.');
   pen.imageSmoothingQuality = 'high';
+  // The server, too, reads a transparent photo on white.
+  pen.fillStyle = 'white';
+  pen.fillRect(0, 0, width, height);
   pen.drawImage(image, 0, 0, width, height);
   return pen.getImageData(0, 0, width, height);
 }

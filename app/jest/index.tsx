@@ -11,6 +11,7 @@ import { JPEG, phone } from './phone';
 import { server } from './server';
 
 export * from './documents';
+export { TRANSPARENT_PNG } from './phone';
 export { JPEG, phone, screen, server };
 
 // The checker's page needs a browser, and is tested in one.

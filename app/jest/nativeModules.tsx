@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
-import { JPEG, phone } from './phone';
+import { JPEG, phone, TRANSPARENT_PNG } from './phone';
 
 function capture() {
   const { bytes, width, height } = phone.picture;
@@ -25,7 +25,11 @@ export const camera = {
 
 function manipulate() {
   let { width, height } = phone.picture;
-  const saveAsync = async () => ({ uri: phone.writeTemporary(JPEG), width, height });
+  const saveAsync = async ({ format }) => ({
+    uri: phone.writeTemporary(format === 'png' ? TRANSPARENT_PNG : JPEG),
+    width,
+    height,
+  });
   return {
     resize(to) {
       const scale = to.width ? to.width / width : to.height / height;

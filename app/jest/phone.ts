@@ -6,6 +6,13 @@ import { randomUUID } from 'node:crypto';
 /** The least that has the structure of a whole JPEG. */
 export const JPEG = Uint8Array.of(0xff, 0xd8, 0xff, 0xda, 0, 2, 7, 7, 0xff, 0xd9);
 
+export const TRANSPARENT_PNG = Uint8Array.from(
+  Buffer.from(
+    'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAAC0lEQVR42mNgAAIAAAUAAen63NgAAAAASUVORK5CYII=',
+    'base64',
+  ),
+);
+
 const AS_NEW = {
   cameraAllowed: true,
   clipboard: '',

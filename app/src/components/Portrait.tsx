@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
+import { overPhoto } from '@/theme';
 import { Picture } from './Picture';
 import { useLayoutSize } from './useLayoutSize';
 
@@ -11,11 +12,14 @@ export interface Framing {
   centreX: number;
 }
 
+interface Props extends ComponentProps<typeof Picture> {
+  framing: Framing;
+  /** Backs the picture with a solid colour, for a reference photo that may be transparent. */
+  opaque?: boolean;
+}
+
 /** Fills its parent's height, so the person shows from head to feet, and crops only beside them. */
-export function Portrait({
-  framing,
-  ...picture
-}: ComponentProps<typeof Picture> & { framing: Framing }) {
+export function Portrait({ framing, opaque, ...picture }: Props) {
   const [room, onLayout] = useLayoutSize();
   const width = (room.height * framing.width) / framing.height;
   const spare = room.width - width;
@@ -23,9 +27,11 @@ export function Portrait({
 
   return (
     <View style={StyleSheet.absoluteFill} onLayout={onLayout}>
-      <View style={{ left, width, height: room.height }}>
+      <View style={[{ left, width, height: room.height }, opaque && styles.backing]}>
         <Picture contentFit="cover" {...picture} />
       </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({ backing: { backgroundColor: overPhoto.backing } });

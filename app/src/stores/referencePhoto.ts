@@ -9,8 +9,11 @@ import type { PreparedPicture } from '@/services/pictures/prepare';
 import { deviceStore } from '../../adapters/deviceStore';
 import { changeDeviceRecord, eraseDeviceRecord, useDeviceRecord } from './deviceRecord';
 
+/** A PNG's id includes its extension, and a JPEG's does not. */
+export const getPhotoFileName = (id: string) => (id.endsWith('.png') ? id : `${id}.jpg`);
+
 const folderOf = (profileId: string) => `reference/${profileId}`;
-const pathOf = (profileId: string, id: string) => `${folderOf(profileId)}/${id}.jpg`;
+const pathOf = (profileId: string, id: string) => `${folderOf(profileId)}/${getPhotoFileName(id)}`;
 
 /** Undefined while it is looked for, and null where the photo is not on this phone. */
 export function usePhotoUri(id: string | undefined): string | null | undefined {
@@ -37,9 +40,9 @@ export async function readReferencePhoto(id: string): Promise<Uint8Array<ArrayBu
   return readFile(uri);
 }
 
-export async function saveReferencePhoto({ bytes }: PreparedPicture): Promise<void> {
+export async function saveReferencePhoto({ bytes, format }: PreparedPicture): Promise<void> {
   const profileId = currentProfileId();
-  const id = randomUUID();
+  const id = format === 'png' ? `${randomUUID()}.png` : randomUUID();
   await deviceStore.put(pathOf(profileId, id), bytes);
   changeDeviceRecord(profileId, ({ photo, earlierPhotoIds }) => ({
     photo: { id, capturedAt: Date.now() },

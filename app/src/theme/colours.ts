@@ -45,6 +45,8 @@ export type Scheme = keyof typeof palettes;
 export const overPhoto = {
   ink: '#FFFFFF',
   onInk: light.ink,
+  /** Behind a transparent photo. The renderer draws on the same colour. */
+  backing: '#FFFFFF',
   tint: 'rgba(24, 22, 20, 0.2)',
   veil: 'rgba(24, 22, 20, 0.72)',
   scrim: 'rgba(14, 13, 12, 0.6)',

@@ -1,6 +1,6 @@
 import { ASSUMED_HEIGHT_CM, RENDER_SIDE, type MeasurementsEstimate } from '@hemline/domain';
 import { readPerson } from '../person';
-import { decodePicture } from '../raster';
+import { decodeOpaquePicture, decodePicture } from '../raster';
 import { inferBody } from './infer';
 import { sightingsOf } from './sightings';
 import { stanceOfSilhouette } from './silhouette';
@@ -27,7 +27,7 @@ export async function estimateMeasurements(
   photo: Uint8Array,
   heightCm: number | null = null,
 ): Promise<MeasurementsEstimate> {
-  const person = await readPerson(await decodePicture(photo, RENDER_SIDE.standard));
+  const person = await readPerson(await decodeOpaquePicture(photo, RENDER_SIDE.standard));
   return estimate(cm => stanceOfPerson(person, cm), heightCm);
 }
 

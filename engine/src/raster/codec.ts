@@ -1,5 +1,5 @@
 import { LIMITS, MAX_PICTURE_BYTES, MAX_PICTURE_PIXELS, Refusal } from '@hemline/domain';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type FlattenOptions, type Sharp } from 'sharp';
 import type { Mask, Picture, Size } from './raster';
 
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif', 'tiff'];
@@ -26,10 +26,19 @@ export async function toMask(image: Sharp): Promise<Mask> {
 }
 
 /** Decodes upright and no larger than `longSide` or taller than `maxHeight`, or refuses with the reason. */
-export async function decodePicture(
+export function decodePicture(bytes: Uint8Array, longSide: number, maxHeight = longSide) {
+  return decodeWithin(bytes, { width: longSide, height: maxHeight }, false);
+}
+
+/** Like `decodePicture`, with any transparency flattened onto white. */
+export function decodeOpaquePicture(bytes: Uint8Array, longSide: number, maxHeight = longSide) {
+  return decodeWithin(bytes, { width: longSide, height: maxHeight }, { background: '#fff' });
+}
+
+async function decodeWithin(
   bytes: Uint8Array,
-  longSide: number,
-  maxHeight = longSide,
+  maxSize: Size,
+  flatten: FlattenOptions | false,
 ): Promise<Picture> {
   if (bytes.length > MAX_PICTURE_BYTES) {
     throw new Refusal('picture_too_large', `The picture is over ${LIMITS.pictureMegabytes} MB.`);
@@ -43,11 +52,9 @@ export async function decodePicture(
     throw new Refusal('picture_too_large', message);
   }
   // Phones write JPEGs with harmless oddities, which the default level rejects.
-  const image = sharp(bytes, { autoOrient: true, failOn: 'truncated' });
+  const image = sharp(bytes, { autoOrient: true, failOn: 'truncated' }).flatten(flatten);
   try {
-    return await toPicture(
-      image.resize(longSide, maxHeight, { fit: 'inside', withoutEnlargement: true }),
-    );
+    return await toPicture(image.resize({ ...maxSize, fit: 'inside', withoutEnlargement: true }));
   } catch (cause) {
     throw new Refusal('picture_cut_short', 'The picture is damaged or cut short.', { cause });
   }

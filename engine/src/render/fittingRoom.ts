@@ -1,7 +1,7 @@
 import { RENDER_SIDE } from '@hemline/domain';
 import { loadOnce } from '../models/once';
 import { readPerson, type PersonReading } from '../person';
-import { decodePicture } from '../raster';
+import { decodeOpaquePicture } from '../raster';
 import { assertSafe } from '../safety';
 import { dressWearer } from './dress';
 import type { FittingRoom, KnownBody } from './request';
@@ -17,11 +17,11 @@ export async function openFittingRoom(
 ): Promise<FittingRoom> {
   // The larger photo decodes on another thread while the person is read.
   const [photo, person] = await Promise.all([
-    decodePicture(photoBytes, RENDER_SIDE.standard),
+    decodeOpaquePicture(photoBytes, RENDER_SIDE.standard),
     readSafePerson(photoBytes),
   ]);
   const wearer = studyWearer(person, known);
-  const hdPhoto = loadOnce(() => decodePicture(photoBytes, RENDER_SIDE.hd));
+  const hdPhoto = loadOnce(() => decodeOpaquePicture(photoBytes, RENDER_SIDE.hd));
   return {
     async dress(pieces, quality) {
       const base = quality === 'hd' ? await hdPhoto() : photo;
@@ -31,7 +31,7 @@ export async function openFittingRoom(
 }
 
 async function readSafePerson(photoBytes: Uint8Array): Promise<PersonReading> {
-  const photo = await decodePicture(photoBytes, RENDER_SIDE.standard, READING_HEIGHT);
+  const photo = await decodeOpaquePicture(photoBytes, RENDER_SIDE.standard, READING_HEIGHT);
   const [person] = await Promise.all([readPerson(photo), assertSafe(photo)]);
   return person;
 }

@@ -14,7 +14,7 @@ import { Verdict } from './Verdict';
 interface Props {
   header: ReactNode;
   candidate: PreparedPicture;
-  check: (uri: string) => Promise<PhotoVerdict>;
+  check: (photo: PreparedPicture) => Promise<PhotoVerdict>;
   onRetake: () => void;
   onSaved: () => void;
 }
@@ -79,12 +79,13 @@ export function PhotoReview({ header, candidate, check, onRetake, onSaved }: Pro
 }
 
 /** The phone checks at once. The server is asked only if that fails and the owner chooses to. */
-function useChecks({ uri, bytes }: PreparedPicture, check: Props['check']) {
+function useChecks(photo: PreparedPicture, check: Props['check']) {
+  const { uri, bytes } = photo;
   const consented = usePhotoConsent();
   const serverCheck = useServerPhotoCheck();
   const onPhone = useQuery({
     queryKey: ['photoCheck', uri],
-    queryFn: () => check(uri),
+    queryFn: () => check(photo),
     networkMode: 'always',
     staleTime: Infinity,
     gcTime: 0,

@@ -1,4 +1,5 @@
 import { checkPhotoCall, garments, setPhotoConsentCall, tryOns } from '@hemline/domain';
+import { File } from 'expo-file-system';
 import {
   aGarment,
   aTryOn,
@@ -9,6 +10,7 @@ import {
   press,
   screen,
   server,
+  TRANSPARENT_PNG,
   wait,
 } from '../../../jest';
 
@@ -25,6 +27,17 @@ test('a photo that passes is kept on the phone, with no upload and no stray copy
   expect(phone.referencePhotoIds()).toHaveLength(1);
   expect(phone.temporaryFiles()).toEqual([]);
   expect(server.uploads).toEqual([]);
+});
+
+test('a transparent photo is stored as a PNG', async () => {
+  phone.picture = { bytes: TRANSPARENT_PNG, width: 900, height: 1200 };
+  await openGuide();
+  await press('photo-gallery');
+  await press('photo-save');
+
+  const uri = phone.documents().find(uri => uri.includes('/reference/'));
+  expect(uri).toMatch(/\.png$/);
+  expect(await new File(uri).bytes()).toEqual(TRANSPARENT_PNG);
 });
 
 test('each failed check has its own tip, and the photo cannot be saved', async () => {

@@ -20,7 +20,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { nullIfGone, useExportAccount } from '@/queries/account';
 import { useOnline } from '@/services/connection';
 import { useDeviceRecord } from '@/stores/deviceRecord';
-import { readReferencePhoto } from '@/stores/referencePhoto';
+import { getPhotoFileName, readReferencePhoto } from '@/stores/referencePhoto';
 import { ConnectionNotice, FailureNotice } from '../shared/FailureNotice';
 
 const CONTENTS = [
@@ -37,7 +37,7 @@ export function ExportScreen({ navigation }: ScreenProps<'Export'>) {
   const exporting = useExportAccount(setShare);
 
   const photos = earlierPhotoIds.concat(photo?.id ?? []).map(id => ({
-    name: `your-photos/${id}.jpg`,
+    name: `your-photos/${getPhotoFileName(id)}`,
     read: () => readReferencePhoto(id).catch(nullIfGone),
   }));
   const progress = t('gathering', { percent: Math.floor(share * 100) });

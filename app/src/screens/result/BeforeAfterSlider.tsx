@@ -82,7 +82,7 @@ export function BeforeAfterSlider({ before, after, label, framing }: PicturePair
         <PhotoStage uri={after} backdrop={before} framing={framing} onLoad={reveal}>
           <Animated.View style={[styles.curtain, curtain]}>
             <Animated.View style={[styles.fill, still]}>
-              <Portrait uri={before} framing={framing} />
+              <Portrait opaque uri={before} framing={framing} />
             </Animated.View>
           </Animated.View>
           <Animated.View style={[styles.divider, divider]}>

@@ -17,7 +17,7 @@ export function SideBySide({ before, after, label, framing }: PicturePair) {
   return (
     <Row fill gap="xs" align="stretch" testID="result-side-by-side" style={styles.pair}>
       <View style={styles.pane}>
-        <Portrait uri={before} label={t('photo:title')} framing={framing} />
+        <Portrait opaque uri={before} label={t('photo:title')} framing={framing} />
         <Badge on="photo" text={t('before')} />
       </View>
       <View style={styles.pane}>

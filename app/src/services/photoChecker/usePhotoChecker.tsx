@@ -2,12 +2,13 @@ import type { PhotoVerdict } from '@hemline/domain';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { encode } from '../pictures/encode';
+import type { PreparedPicture } from '../pictures/prepare';
 import { createBridge } from './bridge';
 import { CheckerPage } from './CheckerPage';
 import { toMessage } from './toMessage';
 
 /** Small enough to cross to the page quickly, and no smaller than the checks look at. */
-const FOR_THE_PAGE = { format: 'jpeg', longSide: 1280, quality: 0.9 } as const;
+const FOR_THE_PAGE = { longSide: 1280, quality: 0.9 };
 
 /**
  * Checks photos on the device. `host` is invisible, and starts the checker once it is rendered.
@@ -20,8 +21,10 @@ export function usePhotoChecker() {
   );
 
   const check = useCallback(
-    async (photoUri: string): Promise<PhotoVerdict> =>
-      ask(await toMessage((await encode(photoUri, FOR_THE_PAGE)).uri)),
+    async ({ uri, format }: PreparedPicture): Promise<PhotoVerdict> => {
+      const reduced = await encode(uri, { ...FOR_THE_PAGE, format });
+      return ask(await toMessage(reduced.uri, format));
+    },
     [ask],
   );
   const host = (

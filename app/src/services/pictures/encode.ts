@@ -1,7 +1,9 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
+export type PictureFormat = 'jpeg' | 'png';
+
 interface Encoding {
-  format: 'jpeg' | 'png';
+  format: PictureFormat;
   longSide: number;
   quality: number;
 }

@@ -1,6 +1,6 @@
 import { MAX_PICTURE_BYTES, MAX_PICTURE_PIXELS, RENDER_SIDE } from '@hemline/domain';
 import { Failure } from '../failure';
-import { encode } from './encode';
+import { encode, type PictureFormat } from './encode';
 import { discardCopy, readFile } from './files';
 import { inspectPicture } from './inspect';
 
@@ -17,6 +17,7 @@ export interface PreparedPicture {
   uri: string;
   width: number;
   height: number;
+  format: PictureFormat;
   bytes: Uint8Array<ArrayBuffer>;
 }
 
@@ -40,12 +41,12 @@ async function admit(raw: RawPicture) {
 
 export async function reencode(raw: RawPicture, subject: Subject): Promise<PreparedPicture> {
   const { transparent } = await admit(raw);
-  const format = transparent && subject === 'garment' ? 'png' : 'jpeg';
+  const format = transparent ? 'png' : 'jpeg';
   const encoding = encode(raw.uri, { format, longSide: LONG_SIDE[subject], quality: 0.92 });
   const { uri, width, height } = await encoding.catch((cause: unknown) => {
     throw new Failure('not_a_picture', { cause });
   });
-  return { uri, width, height, bytes: await readFile(uri) };
+  return { uri, width, height, format, bytes: await readFile(uri) };
 }
 
 /** The raw copy is deleted, whether or not it could be read. */

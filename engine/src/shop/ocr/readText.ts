@@ -1,5 +1,5 @@
 import { mean, median, pairs, sort } from 'd3-array';
-import { decodePicture, toPicture, toSharp, type Box, type Picture } from '../../raster';
+import { decodeOpaquePicture, type Box, type Picture } from '../../raster';
 import { tidy } from '../words';
 import { withFractions } from './fractions';
 import { centreOf, overlapOf, rightOf, runsIn, splitAtGaps, unionOf } from './ink';
@@ -18,10 +18,8 @@ const MIN_CONFIDENCE = 0.35;
 /** Enough for 40 sizes in a dozen columns. A page of prose is cut short. */
 const MOST_PHRASES = 500;
 
-export async function decodeForReading(bytes: Uint8Array): Promise<Picture> {
-  return toPicture(
-    toSharp(await decodePicture(bytes, READING_SIDE)).flatten({ background: '#fff' }),
-  );
+export function decodeForReading(bytes: Uint8Array): Promise<Picture> {
+  return decodeOpaquePicture(bytes, READING_SIDE);
 }
 
 /** The network often runs words together, so spaces are put back from the gaps in the ink. */

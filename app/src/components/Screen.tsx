@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { margin, space, themedStyles } from '@/theme';
 import { FontScaleLimit } from './FontScaleLimit';
 import { AboveKeyboard, KeyboardScroll } from './keyboard';
+import { SetKeyboardAccessory } from './KeyboardAccessory';
 import { useLayoutSize } from './useLayoutSize';
 
 interface Props {
@@ -22,6 +23,7 @@ export function Screen({ testID, header, footer, layout = 'scroll', inTab, child
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerSize, onFooterLayout] = useLayoutSize();
+  const [accessory, setAccessory] = useState<ReactElement | null>(null);
   const safeArea = { paddingTop: insets.top, paddingBottom: inTab ? 0 : insets.bottom };
 
   return (
@@ -36,16 +38,19 @@ export function Screen({ testID, header, footer, layout = 'scroll', inTab, child
           style={styles.fill}
           contentContainerStyle={styles.column}
         >
-          {children}
+          <SetKeyboardAccessory value={setAccessory}>{children}</SetKeyboardAccessory>
         </KeyboardScroll>
       )}
-      {footer ? (
+      {footer || accessory ? (
         <AboveKeyboard>
           <View
             style={[styles.footer, layout === 'fill' && styles.underPictures]}
             onLayout={onFooterLayout}
           >
-            <FontScaleLimit area="pinned">{footer}</FontScaleLimit>
+            <FontScaleLimit area="pinned">
+              {footer}
+              {accessory}
+            </FontScaleLimit>
           </View>
         </AboveKeyboard>
       ) : null}

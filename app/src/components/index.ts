@@ -21,6 +21,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './Intro';
 export { KeyboardRoom } from './keyboard';
+export { KeyboardAccessory } from './KeyboardAccessory';
 export * from './ListRow';
 export * from './Notice';
 export * from './NudgeBar';

@@ -43,7 +43,6 @@ export function MeasureField({ control, name, errorCm, hint, onFocus }: Props) {
       onFocus={onFocus}
       onBlur={onBlur}
       notation={isHeight ? heightNotation : plainNotation}
-      keyboardType={inFeet ? 'numbers-and-punctuation' : 'decimal-pad'}
       placeholder={isHeight ? t('optional') : undefined}
       hint={hint}
       error={fieldState.invalid ? problem : undefined}

@@ -1,4 +1,5 @@
 import { estimateMeasurementsCall, measurements } from '@hemline/domain';
+import { fireEvent } from '@testing-library/react-native';
 import {
   fill,
   openApp,
@@ -79,6 +80,19 @@ test('in inches, only what was typed changes', async () => {
   await fill('measurements-waist', '30');
   await press('measurements-save');
   expect(saved()).toMatchObject({ chestCm: 97.1, waistCm: 76.2, heightCm: 170 });
+});
+
+test('a key above the keypad enters inches, which are converted on blur', async () => {
+  await openSaved();
+  const waist = await screen.findByTestId('measurements-waist');
+  fireEvent(waist, 'focus');
+  await fill('measurements-waist', '36');
+  await press('unit-key-in');
+  expect(waist).toHaveDisplayValue('36 in');
+
+  fireEvent(waist, 'blur');
+  expect(waist).toHaveDisplayValue('91.4');
+  expect(screen.queryByTestId('unit-key-in')).toBeNull();
 });
 
 test.each([

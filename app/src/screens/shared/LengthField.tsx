@@ -1,7 +1,9 @@
 import type { LengthUnit } from '@hemline/domain';
 import { useState } from 'react';
-import { Field, type FieldProps } from '@/components';
-import { type Notation, plainNotation } from './lengthText';
+import { Platform } from 'react-native';
+import { Field, type FieldProps, KeyboardAccessory } from '@/components';
+import { appendUnit, type Notation, plainNotation } from './lengthText';
+import { UnitKeys } from './UnitKeys';
 import { useLengths } from './useLengths';
 
 interface Props extends Omit<FieldProps, 'value' | 'onChangeText'> {
@@ -11,12 +13,18 @@ interface Props extends Omit<FieldProps, 'value' | 'onChangeText'> {
   notation?: Notation;
 }
 
+/** A browser's keyboard has letters, and a click on a key would take the focus from the field. */
+const HAS_UNIT_KEYS = Platform.OS !== 'web';
+
 /** Holds centimetres and shows the owner's unit, so an untouched value is never rounded. */
-export function LengthField({ cm, onChangeCm, notation = plainNotation, ...field }: Props) {
+export function LengthField(props: Props) {
+  const { cm, onChangeCm, notation = plainNotation, onFocus, onBlur, ...field } = props;
   const { unit } = useLengths();
+  const [focused, setFocused] = useState(false);
   const [typed, setTyped] = useState<{ text: string; cm: number | null; unit: LengthUnit }>();
   const written = cm === null || Number.isNaN(cm) ? '' : notation.write(cm, unit);
   const stillTyped = typed && Object.is(typed.cm, cm) && (typed.unit === unit || written === '');
+  const value = stillTyped ? typed.text : written;
 
   const onChangeText = (text: string) => {
     const read = text.trim() === '' ? null : (notation.read(text, unit) ?? NaN);
@@ -25,14 +33,34 @@ export function LengthField({ cm, onChangeCm, notation = plainNotation, ...field
   };
 
   return (
-    <Field
-      keyboardType="decimal-pad"
-      selectTextOnFocus
-      autoCorrect={false}
-      maxLength={24}
-      value={stillTyped ? typed.text : written}
-      onChangeText={onChangeText}
-      {...field}
-    />
+    <>
+      <Field
+        keyboardType="decimal-pad"
+        selectTextOnFocus
+        autoCorrect={false}
+        maxLength={24}
+        value={value}
+        onChangeText={onChangeText}
+        onFocus={event => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setFocused(false);
+          // A valid length is rewritten in the owner's unit.
+          if (written !== '') setTyped(undefined);
+          onBlur?.(event);
+        }}
+        {...field}
+      />
+      {focused && HAS_UNIT_KEYS && (
+        <KeyboardAccessory>
+          <UnitKeys
+            units={notation.unitKeys}
+            onPress={key => onChangeText(appendUnit(value, key))}
+          />
+        </KeyboardAccessory>
+      )}
+    </>
   );
 }

@@ -14,6 +14,7 @@ export const common = {
   credits_other: '{{count}} credits',
   tooLong: 'Use {{count}} characters or fewer.',
   unit: { label: 'Units', cm: 'cm', in: 'in' },
+  unitKey: { cm: 'cm', ft: 'feet', in: 'inches' },
   length: { cm: '{{value}}\u00a0cm', in: '{{value}}\u00a0in' },
   nudge: { left: 'Move left', up: 'Move up', down: 'Move down', right: 'Move right' },
   premium: 'Premium',

@@ -5,6 +5,9 @@ const { documentsOf, store, watchers, answers } = internals;
 
 export const initializeApp = () => ({});
 export const initializeFirestore = () => ({});
+export const setLogLevel = () => undefined;
+export const enableNetwork = async () => undefined;
+export const disableNetwork = async () => undefined;
 export const getFunctions = () => ({});
 export const getReactNativePersistence = () => ({});
 

@@ -7,9 +7,8 @@ import { skipOnboarding } from './phone';
 
 export { expect };
 
-/** What Chromium and Firestore log for the failed and blocked requests that tests provoke. */
-const REQUEST_FAILURE =
-  /Failed to load resource|Content Security Policy|Could not reach Cloud Firestore/;
+/** What Chromium logs for the failed and blocked requests that tests provoke. */
+const REQUEST_FAILURE = /Failed to load resource|Content Security Policy/;
 
 interface Fixtures {
   stack: Stack;

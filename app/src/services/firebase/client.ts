@@ -1,6 +1,13 @@
+import { onlineManager } from '@tanstack/react-query';
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
-import { connectFirestoreEmulator, initializeFirestore } from 'firebase/firestore';
+import {
+  connectFirestoreEmulator,
+  disableNetwork,
+  enableNetwork,
+  initializeFirestore,
+  setLogLevel,
+} from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { settings } from '../settings';
 import { keptLogin } from './keptLogin';
@@ -18,3 +25,8 @@ if (settings.emulators) {
   connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(firestore, host, ports.firestore);
 }
+
+// On a phone Firestore cannot see the connection return, and would back off for up to a minute.
+onlineManager.subscribe(online => void (online ? enableNetwork : disableNetwork)(firestore));
+// It logs an unreachable server as an error. Watchers and writes report their own failures.
+setLogLevel('silent');

@@ -80,7 +80,7 @@ test.describe('in Los Angeles', () => {
     await signIn({ path: '/planner' });
 
     await page.getByTestId('planner-choose').click();
-    await page.getByTestId('outfit-sheet-outfit').click();
+    await page.getByTestId('outfit-picker-outfit').click();
     await expect(page.getByTestId('alert-repeat')).toContainText('2 days before');
     await expect(
       page.getByTestId(`planner-day-${dayAhead(0)}`).getByTestId('badge-repeat'),

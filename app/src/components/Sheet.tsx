@@ -90,6 +90,15 @@ export function Sheet({ title, testID, open, onClose, tall, footer, children }: 
   );
 }
 
+/** The scrolling body of a `tall` sheet, between its fixed title and footer. */
+export function SheetScroll({ children }: { children: ReactNode }) {
+  return (
+    <BottomSheetScrollView contentContainerStyle={useStyles().padded}>
+      {children}
+    </BottomSheetScrollView>
+  );
+}
+
 /** Drives the library's imperative sheet from `open`, and closes it on Android's back button. */
 function usePresentation(open: boolean, onClose: () => void) {
   const sheet = useRef<BottomSheetModal>(null);

@@ -23,7 +23,7 @@ import { DayCell } from './DayCell';
 import { DayPanel } from './DayPanel';
 import { useToday } from './days';
 import { ForecastNotice } from './ForecastNotice';
-import { OutfitSheet } from './OutfitSheet';
+import { OutfitPicker } from './OutfitPicker';
 import { useDormant } from './useDormant';
 import { usePlannedDays } from './usePlannedDays';
 import { WEEK, WeekBar } from './WeekBar';
@@ -98,7 +98,7 @@ export function PlannerScreen({ navigation, route }: TabProps<'Planner'>) {
             />
           </ScrollView>
           <DayAction day={day} today={today} onChoose={choose} />
-          <OutfitSheet day={day} open={choosing} onClose={() => setChoosing(false)} />
+          <OutfitPicker day={day} open={choosing} onClose={() => setChoosing(false)} />
         </>
       )}
     </Screen>

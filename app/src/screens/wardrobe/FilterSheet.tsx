@@ -1,7 +1,17 @@
 import { COLOUR_NAMES, type Garment, OCCASIONS, seasonSchema, swatchOf } from '@hemline/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, ChipGroup, Row, Section, Sheet, Stack, Swatch } from '@/components';
+import {
+  Button,
+  Chip,
+  ChipGroup,
+  Row,
+  Section,
+  Sheet,
+  SheetScroll,
+  Stack,
+  Swatch,
+} from '@/components';
 import { occasionLabel } from '../garment/labels';
 import { toggled } from '../shared/toggled';
 import { filterCount, type Filters, NO_FILTERS } from './browse';
@@ -67,30 +77,33 @@ export function FilterSheet({ open, garments, filters, matches, onChange, onClos
   );
   return (
     <Sheet
+      tall
       title={t('filters.title')}
       testID="filter-sheet"
       open={open}
       onClose={onClose}
       footer={actions}
     >
-      <Stack gap="md">
-        {section(
-          'colours',
-          COLOUR_NAMES.map(value => ({
-            value,
-            label: t(`garment:colour.${value}`),
-            swatch: swatchOf(value),
-          })),
-        )}
-        {section(
-          'seasons',
-          seasonSchema.options.map(value => ({ value, label: t(`garment:season.${value}`) })),
-        )}
-        {section(
-          'occasions',
-          occasions.map(value => ({ value, label: occasionLabel(value) })),
-        )}
-      </Stack>
+      <SheetScroll>
+        <Stack gap="md">
+          {section(
+            'colours',
+            COLOUR_NAMES.map(value => ({
+              value,
+              label: t(`garment:colour.${value}`),
+              swatch: swatchOf(value),
+            })),
+          )}
+          {section(
+            'seasons',
+            seasonSchema.options.map(value => ({ value, label: t(`garment:season.${value}`) })),
+          )}
+          {section(
+            'occasions',
+            occasions.map(value => ({ value, label: occasionLabel(value) })),
+          )}
+        </Stack>
+      </SheetScroll>
     </Sheet>
   );
 }

@@ -9,7 +9,7 @@ import { space } from '@/theme';
 import { OutfitTile } from '../outfits/OutfitTile';
 import type { PlannedDay } from './usePlannedDays';
 
-export function OutfitSheet({
+export function OutfitPicker({
   day,
   open,
   onClose,
@@ -36,7 +36,7 @@ export function OutfitSheet({
     <Sheet
       tall
       title={t('day.choose')}
-      testID="outfit-sheet"
+      testID="outfit-picker"
       open={open}
       onClose={onClose}
       footer={
@@ -44,13 +44,13 @@ export function OutfitSheet({
           kind="outline"
           icon={Plus}
           label={t('outfits:create')}
-          testID="outfit-sheet-create"
+          testID="outfit-picker-create"
           onPress={create}
         />
       }
     >
       <TileGrid
-        testID="outfit-sheet-grid"
+        testID="outfit-picker-grid"
         items={outfits}
         columns={2}
         renderScrollComponent={scrollable}
@@ -63,7 +63,7 @@ export function OutfitSheet({
           <OutfitTile
             outfit={outfit}
             selected={outfit.id === day.outfit?.id}
-            testID="outfit-sheet-outfit"
+            testID="outfit-picker-outfit"
             onPress={() => choose(outfit.id)}
           />
         )}

@@ -16,7 +16,7 @@ module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/src', '<rootDir>/adapters'],
   resolver: 'react-native-worklets/jest/resolver',
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: { '\\.(m?js|tsx?)$': '<rootDir>/jest/transformer.js' },
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED.join('|')})`,
     '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/',
@@ -27,7 +27,11 @@ module.exports = {
     '^@adapters/app$': '<rootDir>/adapters/index.ts',
     '^firebase/(app|auth|firestore|functions)$': '<rootDir>/jest/firebase.ts',
   },
-  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFiles: [
+    '<rootDir>/jest/globals.js',
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+  ],
   setupFilesAfterEnv: ['<rootDir>/jest/setup.tsx'],
   clearMocks: true,
   maxWorkers: 1,

@@ -6,7 +6,8 @@ import { type Stage, STAGES } from './stages';
 type Named = [name: string, stage: Stage];
 
 const [only, ...options] = process.argv.slice(2);
-const environment = { ...process.env };
+// Compilers and test renderers spend less time collecting garbage with a larger young generation.
+const environment = { NODE_OPTIONS: '--max-semi-space-size=64', ...process.env };
 const failed: string[] = [];
 
 /** Stages that run side by side print only when they fail. */

@@ -13,7 +13,7 @@ export const STAGES: Record<string, Stage> = {
   app: { command: 'npm test --silent --workspace app --' },
   unit: { command: 'vitest run --project unit' },
   bundles: { command: 'vitest run --project bundles' },
-  types: { command: 'tsc --build' },
+  types: { command: 'tsgo --build' },
   lint: { command: 'eslint --max-warnings 0' },
   format: { command: 'prettier --check --cache --log-level warn .' },
   unused: { command: 'knip --no-progress' },

@@ -14,6 +14,7 @@ import {
 import { mix, spanOf, pairOf, respace, rolling, smoothPath } from '../../geometry';
 import type { Curve, Pair, Path, Point } from '../../geometry';
 import { valueAt, type Mask } from '../../raster';
+import { measureFanRise } from './fan';
 import { measureRowSkew, type RowSkew } from './rowSkew';
 
 export type Clothing = GarmentReading<TorsoShape | TrousersShape | SkirtShape>;
@@ -34,7 +35,7 @@ export interface Pattern {
 
 export function readPattern({ shape, parts }: Clothing): Pattern {
   const starts = shape.kind === 'torso' ? shape.armpit : shape.waist;
-  const seams = pairOf(side => {
+  const flatSeams = pairOf(side => {
     const start = starts[side];
     const end = shape.kind === 'trousers' ? shape.crotch : shape.hem[side];
     const rows = evenSteps(start.y, Math.max(end.y, start.y + 8), 26).slice(1, -1);
@@ -67,16 +68,21 @@ export function readPattern({ shape, parts }: Clothing): Pattern {
     return curveThrough(rows.map((y, i) => [y, smooth[i]]));
   });
   const seamTop = middleOf(starts).y;
+  const hem =
+    shape.kind === 'trousers'
+      ? middleOf(pairOf(side => shape.cuffs[side].inner)).y
+      : lowestRow(parts);
+  const hemCorners = shape.kind === 'trousers' ? hem : middleOf(shape.hem).y;
+  const getFanRise = measureFanRise(flatSeams, { seamTop, hemCorners, hem });
+  const getTilt = shape.kind === 'trousers' ? () => 0 : measureRowSkew(parts, starts, shape.hem);
+  const seams = pairOf(side => (row: number) => flatSeams[side](row - getFanRise(row)));
   return {
     top: shape.kind === 'torso' ? middleOf(shape.neck).y : seamTop,
     seamTop,
-    hem:
-      shape.kind === 'trousers'
-        ? middleOf(pairOf(side => shape.cuffs[side].inner)).y
-        : lowestRow(parts),
+    hem,
     seams,
     widthAt: y => Math.max(1, seams.right(y) - seams.left(y)),
-    getRowSkew: shape.kind === 'trousers' ? () => 0 : measureRowSkew(parts, starts, shape.hem),
+    getRowSkew: (row, across) => getTilt(row, across) - getFanRise(row) * across ** 2,
   };
 }
 

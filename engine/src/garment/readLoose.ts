@@ -1,13 +1,15 @@
 import { alphaOf, cropMask, islandsOf, type Mask, type Picture } from '../raster';
 import { closeBox, cropped, intoBox, maskIn, turned, type Placed } from './cutout/placed';
 import type { Subject } from './cutout/subject';
-import type { GarmentDescription, Hints } from './describe';
+import { describeGarment, type GarmentDescription, type Hints } from './describe';
 import { identify, kindOf } from './identify';
 import { moveShape } from './moveShape';
 import { readParts } from './parts/readParts';
 import { confirmTilt } from './parts/tilt';
 import { Part, type GarmentReading, type Shape } from './reading';
 import { keepLargestPiece } from './repair/detached';
+import { flattenLighting } from './repair/lighting';
+import { correctSubtype } from './repair/subtype';
 
 export interface Found {
   reading: GarmentReading;
@@ -38,8 +40,8 @@ export async function readLoose(
   hints: Hints,
 ): Promise<Found> {
   const { tilt: suggestedTilt, likeness } = subject.glance;
-  const { upright, description } = await identify(placed, subject.glance, hints);
-  const kind = likeness < LEAST_LIKENESS ? 'solid' : kindOf(description);
+  const { upright, description: identified } = await identify(placed, subject.glance, hints);
+  const kind = likeness < LEAST_LIKENESS ? 'solid' : kindOf(identified);
   const hasStrayPieces =
     kind !== 'solid' && !subject.isCertain && islandsOf(subject.mask).length > 1;
   const whole = hasStrayPieces ? keepLargestPiece(upright) : upright;
@@ -48,8 +50,16 @@ export async function readLoose(
   const { parts, shape } =
     kind === 'solid'
       ? asOnePart(level.cutout)
-      : await readParts(level.cutout, kind, description.subtype, subject.colourModel);
+      : await readParts(level.cutout, kind, identified.subtype, subject.colourModel);
 
+  if (kind !== 'solid' && !subject.isCertain) await flattenLighting(level.cutout);
+
+  const subtype = hints.subtype
+    ? undefined
+    : correctSubtype({ subtype: identified.subtype, shape, parts }, subject.isCertain);
+  const description = subtype
+    ? await describeGarment(level.cutout, { category: identified.category, subtype })
+    : identified;
   const box = closeBox(level.cutout);
   return {
     description,

@@ -1,10 +1,12 @@
 import type { Subtype } from '@hemline/domain';
 import { scale } from '../../geometry';
-import { alphaOf, resizeMask, toPicture, toSharp, type Mask, type Picture } from '../../raster';
+import { alphaOf, resizeMask, resizePicture, toPicture, toSharp } from '../../raster';
+import type { Mask, Picture } from '../../raster';
 import type { ColourModel } from '../cutout/palette';
 import { moveShape } from '../moveShape';
 import { deepenArmholes } from '../repair/armholes';
 import { raiseCrotch } from '../repair/crotch';
+import { hideEdgeBands } from '../repair/edgeBands';
 import { repairEdges } from '../repair/repairEdges';
 import { chancesOver, upsampleLabels } from './chances';
 import { clearClutter } from './clear';
@@ -50,7 +52,12 @@ export async function readParts(
   });
   const chances = chancesOver(cover, small, surveys);
   const opening = tidyLabels(
-    { chances, cover, shape: moveShape(shape, point => scale(point, shrink)) },
+    {
+      chances,
+      cover,
+      colours: await resizePicture(small, cover),
+      shape: moveShape(shape, point => scale(point, shrink)),
+    },
     colourModel === undefined,
   );
 
@@ -61,5 +68,6 @@ export async function readParts(
   clearClutter(cutout, parts, fullSize);
   if (colourModel)
     await repairEdges({ cutout, parts, shape: snapShape(fullSize, parts) }, colourModel);
+  hideEdgeBands({ cutout, parts, shape: fullSize }, colourModel === undefined);
   return { parts, shape: snapShape(fullSize, parts) };
 }

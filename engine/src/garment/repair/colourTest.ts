@@ -1,16 +1,18 @@
-import { range } from 'd3-array';
+import { quantile, range, sort } from 'd3-array';
 import { clamp } from '../../geometry';
 import type { Picture } from '../../raster';
 
 const REFERENCE_COUNT = 120;
 /** More than one, since a few references can be foreign pixels themselves. */
 const MIN_MATCH_COUNT = 4;
+/** The rarest of the sampled colours are dropped, since they may be foreign. */
+const PALETTE_SIZE = { sampled: 32, kept: 26 };
 const MAX_RARE_FRACTION = 0.04;
 /** Cloth darkens where it curves away, so a reference colour matches over this range of gains. */
 const [MIN_GAIN, MAX_GAIN] = [0.62, 1.12];
 const MAX_COLOUR_DISTANCE = 26;
 
-function matchesColour({ data }: Picture, pixel: number, reference: number): boolean {
+function measureSquaredGap({ data }: Picture, pixel: number, reference: number): number {
   const [a, b] = [pixel * 4, reference * 4];
   const brightnessRatio =
     (data[a] + data[a + 1] + data[a + 2]) / (1 + data[b] + data[b + 1] + data[b + 2]);
@@ -18,7 +20,39 @@ function matchesColour({ data }: Picture, pixel: number, reference: number): boo
   const red = data[a] - gain * data[b];
   const green = data[a + 1] - gain * data[b + 1];
   const blue = data[a + 2] - gain * data[b + 2];
-  return red * red + green * green + blue * blue < MAX_COLOUR_DISTANCE ** 2;
+  return red * red + green * green + blue * blue;
+}
+
+/** The golden ratio spreads the samples without locking on to the period of a stripe. */
+function sampleReferences(pixels: number[], count: number): number[] {
+  return range(count).map(i => pixels[Math.floor(((i * 0.618034) % 1) * pixels.length)]);
+}
+
+/**
+ * Measures how much further a pixel's colour is from the common colours of `clothPixels` than most of those
+ * pixels are themselves, in RGB levels. It is always 0 if there are none.
+ */
+export function createColourDistance(
+  cutout: Picture,
+  clothPixels: number[],
+): (pixel: number) => number {
+  if (clothPixels.length === 0) return () => 0;
+  const samples = sampleReferences(clothPixels, REFERENCE_COUNT);
+  const measureRarity = (reference: number) =>
+    quantile(samples, 0.15, pixel => measureSquaredGap(cutout, pixel, reference));
+  const references = sort(samples.slice(0, PALETTE_SIZE.sampled), measureRarity).slice(
+    0,
+    PALETTE_SIZE.kept,
+  );
+  const measureDistance = (pixel: number) => {
+    let nearest = Infinity;
+    for (const reference of references) {
+      nearest = Math.min(nearest, measureSquaredGap(cutout, pixel, reference));
+    }
+    return Math.sqrt(nearest);
+  };
+  const ownDistance = quantile(samples, 0.8, measureDistance) ?? 0;
+  return pixel => measureDistance(pixel) - ownDistance;
 }
 
 /**
@@ -30,14 +64,11 @@ export function createColourTest(
   clothPixels: number[],
 ): (pixel: number) => boolean {
   if (clothPixels.length < REFERENCE_COUNT) return () => true;
-  // The golden ratio spreads the samples without locking on to the period of a stripe.
-  const references = range(REFERENCE_COUNT).map(
-    i => clothPixels[Math.floor(((i * 0.618034) % 1) * clothPixels.length)],
-  );
+  const references = sampleReferences(clothPixels, REFERENCE_COUNT);
   const isCommon = (pixel: number) => {
     let matchCount = 0;
     for (const reference of references) {
-      if (matchesColour(cutout, pixel, reference)) matchCount++;
+      if (measureSquaredGap(cutout, pixel, reference) < MAX_COLOUR_DISTANCE ** 2) matchCount++;
       if (matchCount === MIN_MATCH_COUNT) return true;
     }
     return false;

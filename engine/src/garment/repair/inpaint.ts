@@ -16,6 +16,7 @@ export interface Inpainting {
   patchRadius: number;
 }
 
+const MIN_RADIUS = 3;
 const CELLS_PER_RADIUS = 8;
 const CONTEXT_SAMPLE_COUNT = 200;
 const MAX_CANDIDATE_COUNT = 400;
@@ -134,7 +135,7 @@ function createDistanceLookup(mask: Mask, side: 'inside' | 'outside', cellSide: 
 
 function fillWithPatches(picture: Picture, inpainting: Inpainting, filled: Mask): void {
   const { region, known, source } = inpainting;
-  const radius = Math.max(3, Math.round(inpainting.patchRadius));
+  const radius = Math.max(MIN_RADIUS, Math.round(inpainting.patchRadius));
   const cellSide = Math.ceil(radius / CELLS_PER_RADIUS);
   const getGapDepth = createDistanceLookup(known, 'inside', cellSide);
   const gapPixels: number[] = [];
@@ -147,7 +148,11 @@ function fillWithPatches(picture: Picture, inpainting: Inpainting, filled: Mask)
   const getSourceDepth = createDistanceLookup(source, 'outside', cellSide);
   const isSourceCentre = (pixel: number) => getSourceDepth(pixel) > 1.1 * radius + cellSide;
   const sourceCentres = range(0, source.data.length, 7 * cellSide ** 2).filter(isSourceCentre);
-  if (sourceCentres.length === 0) return;
+  if (sourceCentres.length === 0) {
+    if (radius > MIN_RADIUS)
+      fillWithPatches(picture, { ...inpainting, patchRadius: radius / 2 }, filled);
+    return;
+  }
   const stride = Math.ceil(sourceCentres.length / MAX_CANDIDATE_COUNT);
   const candidates = sourceCentres.filter((_, i) => i % stride === 0);
 

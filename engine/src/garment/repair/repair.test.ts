@@ -9,8 +9,10 @@ import { trimByColour } from '../cutout/trimByColour';
 import { Part } from '../reading';
 import { deepenArmholes } from './armholes';
 import { raiseCrotch } from './crotch';
+import { hideEdgeBands } from './edgeBands';
 import { correctExposure } from './exposure';
 import { repairEdges } from './repairEdges';
+import { correctSubtype } from './subtype';
 
 const NAVY = '#23405e';
 const FLOOR = [200, 170, 120];
@@ -170,5 +172,40 @@ describe('correctExposure', () => {
     const cutout = createPlainPicture(40);
     correctExposure(cutout, createPlainPicture(230));
     expect(lumaAt(cutout, 0)).toBeCloseTo(40);
+  });
+});
+
+describe('hideEdgeBands', () => {
+  /** The part at the middle of a tee's hem, after a pale band is painted over some of its width. */
+  async function readHemBand(widthFraction) {
+    const tee = await createGarment('tee');
+    const { left, right } = tee.shape.hem;
+    const centre = middleOf(tee.shape.hem);
+    tee.parts.data.forEach((part, pixel) => {
+      const offset = Math.abs((pixel % tee.parts.width) - centre.x) / (right.x - left.x);
+      const isInBand = pixel / tee.parts.width > centre.y - 20 && offset < widthFraction / 2;
+      if (part === Part.body && isInBand) tee.cutout.data.set(FLOOR, pixel * 4);
+    });
+    hideEdgeBands(tee, false);
+    return valueAt(tee.parts, centre.x, centre.y - 8);
+  }
+
+  test('hides a band along part of the hem', async () => {
+    expect(await readHemBand(0.5)).toBe(Part.innerBack);
+  });
+
+  test('keeps a trim along the whole hem', async () => {
+    expect(await readHemBand(1.1)).toBe(Part.body);
+  });
+});
+
+describe('correctSubtype', () => {
+  test.each([
+    ['shorts', 'trousers', 'shorts'],
+    ['jeans', 'shorts', 'trousers'],
+    ['jeans', 'leggings', undefined],
+  ])('%s described as %s become %s', async (name, subtype, expected) => {
+    const { reading } = await sampleGarment(name, NAVY);
+    expect(correctSubtype({ ...reading, subtype }, true)).toBe(expected);
   });
 });

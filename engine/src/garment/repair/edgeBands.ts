@@ -1,0 +1,87 @@
+// A band of another colour along a hem or a waistband is a trim if it runs evenly from
+// side to side. Otherwise it is the inside of the back, a hanger or backdrop.
+import { greatestIndex, cumsum, mean, median, quantile, range } from 'd3-array';
+import { rolling, type Pair, type Point } from '../../geometry';
+import { blankMask, meanColour, type Mask, type Picture } from '../../raster';
+import { Part } from '../reading';
+import { createColourDistance } from './colourTest';
+import { createGrid, listCellPixels, type PartedCutout } from './grid';
+
+/** A band is looked for to this depth, as a fraction of the edge's width. Cloth is sampled beyond it. */
+const MAX_BAND_DEPTH = 0.14;
+/** Colour distances from the cloth. A trim need only be faint, and anything hidden must be distinct. */
+const BAND_CONTRAST = { faint: 16, distinct: 34 };
+/** In grid cells. Averaging along a row evens out a small print, and keeps a band. */
+const ROW_BLUR_RADIUS = 3;
+const COLUMN_SMOOTHING_RADIUS = 4;
+/** At its thinnest, a trim has this fraction of its median depth. */
+const MIN_TRIM_EVENNESS = 0.5;
+
+function blurRows({ cutout, parts }: PartedCutout, cells: number[]): Picture {
+  const data = cutout.data.slice();
+  for (const cell of cells) {
+    const window = range(cell - ROW_BLUR_RADIUS, cell + ROW_BLUR_RADIUS + 1);
+    const cloth = window.filter(other => parts.data[other] === Part.body);
+    data.set(meanColour(cutout, cloth), cell * 4);
+  }
+  return { ...cutout, data };
+}
+
+/** The body's cells in each column between `ends`, in order from the top or the bottom. */
+function listColumns({ width, data }: Mask, ends: Pair<Point>, edge: 'top' | 'bottom'): number[][] {
+  return range(Math.ceil(ends.left.x), ends.right.x)
+    .map(x => range(x, data.length, width).filter(cell => data[cell] === Part.body))
+    .map(cells => (edge === 'top' ? cells : cells.reverse()));
+}
+
+/** The cells of a band that is not a trim, at the start of `columns`. */
+function findUnevenBand(grid: PartedCutout, columns: number[][]): number[] {
+  const maxDepth = Math.round(MAX_BAND_DEPTH * columns.length);
+  const picture = blurRows(
+    grid,
+    columns.flatMap(cells => cells.slice(0, 2 * maxDepth)),
+  );
+  const clothCells = columns.flatMap(cells => cells.slice(maxDepth, 2 * maxDepth));
+  const measureDistance = createColourDistance(picture, clothCells);
+  const distances = columns.map(cells => cells.slice(0, maxDepth).map(measureDistance));
+  const measureDepths = (contrast: number) => {
+    const depths = distances.map(column => {
+      const votes = column.map(distance => (distance > contrast ? 1 : -0.7));
+      return greatestIndex(cumsum([0, ...votes])) ?? 0;
+    });
+    return rolling(depths, COLUMN_SMOOTHING_RADIUS, median);
+  };
+
+  const faint = measureDepths(BAND_CONTRAST.faint);
+  const isTrim = (quantile(faint, 0.15) ?? 0) > MIN_TRIM_EVENNESS * (median(faint) ?? 0);
+  const depths = measureDepths(BAND_CONTRAST.distinct);
+  const isPanel = (quantile(depths, 0.9) ?? 0) >= maxDepth - 1;
+  if (isTrim || isPanel) return [];
+  const smoothed = rolling(depths, COLUMN_SMOOTHING_RADIUS, mean);
+  return columns.flatMap((cells, i) => cells.slice(0, Math.round(1.2 * smoothed[i])));
+}
+
+/**
+ * Labels, in place, an uneven band along the hem or waistband as the inside, which a wearer hides. On a
+ * plain backdrop the hem is left alone, since a band there is more often a sheer frill.
+ */
+export function hideEdgeBands(garment: PartedCutout, hasPlainBackdrop: boolean): void {
+  if (hasPlainBackdrop && garment.shape.kind === 'torso') return;
+  const grid = createGrid(garment);
+  const { parts, shape } = grid;
+  const edges = [
+    shape.kind === 'torso' ? [] : listColumns(parts, shape.waist, 'top'),
+    shape.kind === 'trousers' || hasPlainBackdrop ? [] : listColumns(parts, shape.hem, 'bottom'),
+  ];
+  const bands = blankMask(parts);
+  for (const cell of edges.flatMap(columns => findUnevenBand(grid, columns))) {
+    bands.data[cell] = 255;
+    // The outline crosses the empty cells beside a band.
+    for (const other of [cell - parts.width, cell + parts.width, cell - 1, cell + 1]) {
+      if (parts.data[other] !== Part.body) bands.data[other] = 255;
+    }
+  }
+  for (const pixel of listCellPixels(bands, garment.parts)) {
+    if (garment.parts.data[pixel] === Part.body) garment.parts.data[pixel] = Part.innerBack;
+  }
+}

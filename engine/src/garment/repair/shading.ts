@@ -1,0 +1,100 @@
+// Retinex: light changes gradually across cloth, while prints and panels have sharp edges. Integrating
+// only the gradual changes of brightness therefore recovers the shading.
+import { quantile, range } from 'd3-array';
+import { clamp } from '../../geometry';
+import { blankField, blankMask, dilate, fieldOf, lumaAt, maskWhere } from '../../raster';
+import type { Field, Mask, Picture } from '../../raster';
+
+/** Added to each level before its logarithm, so that noise in black cloth is not an edge. */
+const BLACK_OFFSET = 14;
+/** Steps between neighbouring pixels above which they differ in dye, in log levels. */
+const MAX_SHADING_STEP = { luma: 0.26, chroma: 0.14 };
+/** The cloth has its true colour at this quantile of the shading. */
+const LIT_QUANTILE = 0.6;
+const OPAQUE_ALPHA = 250;
+const SWEEP_COUNT = 100;
+const OVER_RELAXATION = 1.955;
+
+/** The opaque pixels, without the border of the picture, so that each has four neighbours. */
+function findSupport(cutout: Picture): Mask {
+  const { width, height, data } = cutout;
+  return maskWhere(cutout, pixel => {
+    const isOnBorder = pixel < width || pixel >= (height - 1) * width || (pixel + 1) % width < 2;
+    return !isOnBorder && data[pixel * 4 + 3] >= OPAQUE_ALPHA;
+  });
+}
+
+/** Marks the pixels at or beside a sharp change of brightness or hue. */
+function findDyeEdges(picture: Picture, logLuma: Field, support: Mask): Mask {
+  const logLevels = Float32Array.from(picture.data, level => Math.log(level + 3 * BLACK_OFFSET));
+  const isSharp = (a: number, b: number) => {
+    const steps = [0, 1, 2].map(channel => logLevels[a * 4 + channel] - logLevels[b * 4 + channel]);
+    return (
+      Math.abs(logLuma.data[a] - logLuma.data[b]) > MAX_SHADING_STEP.luma ||
+      Math.max(...steps) - Math.min(...steps) > MAX_SHADING_STEP.chroma
+    );
+  };
+  const edges = blankMask(picture);
+  for (let pixel = 0; pixel < edges.data.length; pixel++) {
+    for (const other of [pixel + 1, pixel + picture.width]) {
+      if (support.data[pixel] && support.data[other] && isSharp(pixel, other))
+        edges.data[pixel] = edges.data[other] = 255;
+    }
+  }
+  return dilate(edges, 1);
+}
+
+/** Solves Poisson's equation for the field with the steps of `logLuma`, but none across `edges`. */
+function integrateSteps(logLuma: Field, edges: Mask, support: Mask, pixels: number[]): Field {
+  const { width } = support;
+  const [divergences, weights] = [new Float32Array(pixels.length), new Float32Array(pixels.length)];
+  pixels.forEach((pixel, i) => {
+    const neighbours = [pixel - 1, pixel + 1, pixel - width, pixel + width].filter(
+      other => support.data[other],
+    );
+    weights[i] = 1 / Math.max(1, neighbours.length);
+    for (const other of neighbours) {
+      if (!edges.data[pixel] || !edges.data[other])
+        divergences[i] += logLuma.data[pixel] - logLuma.data[other];
+    }
+  });
+  // The field stays 0 outside `support`, so those neighbours add nothing.
+  const field = blankField(logLuma);
+  const { data } = field;
+  for (let sweep = 0; sweep < SWEEP_COUNT; sweep++) {
+    for (let i = 0; i < pixels.length; i++) {
+      const pixel = pixels[i];
+      const total = data[pixel + 1] + data[pixel - width] + data[pixel + width] + data[pixel - 1];
+      data[pixel] += OVER_RELAXATION * ((total + divergences[i]) * weights[i] - data[pixel]);
+    }
+  }
+  return field;
+}
+
+/**
+ * The log of the light on a small cut-out, relative to its well-lit cloth. `support` marks the pixels
+ * that have an estimate, and `shading` is 0 elsewhere.
+ */
+export function estimateShading(cutout: Picture): { shading: Field; support: Mask } {
+  const support = findSupport(cutout);
+  const pixels = range(support.data.length).filter(pixel => support.data[pixel]);
+  const logLuma = fieldOf(cutout, pixel => Math.log(lumaAt(cutout, pixel) + BLACK_OFFSET));
+  const integrated = integrateSteps(
+    logLuma,
+    findDyeEdges(cutout, logLuma, support),
+    support,
+    pixels,
+  );
+  const [litIntegral, litLuma] = [integrated, logLuma].map(
+    ({ data }) => quantile(pixels, LIT_QUANTILE, pixel => data[pixel]) ?? 0,
+  );
+
+  const shading = blankField(cutout);
+  for (const pixel of pixels) {
+    // Pleats are sharp on one side only and integrate to a false ramp, so the picture bounds it.
+    const observed = logLuma.data[pixel] - litLuma;
+    const estimated = integrated.data[pixel] - litIntegral;
+    shading.data[pixel] = clamp(estimated, Math.min(0, observed), Math.max(0, observed));
+  }
+  return { shading, support };
+}

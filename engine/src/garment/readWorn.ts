@@ -1,4 +1,4 @@
-import { wornPieceSchema, type Subtype, type WornPiece } from '@hemline/domain';
+import { isSubtypeOf, wornPieceSchema, type Subtype, type WornPiece } from '@hemline/domain';
 import { describeGarment, type Hints } from './describe';
 import type { Found } from './readLoose';
 import { inferSubtype, liftPiece, type Wearer } from './worn';
@@ -11,18 +11,25 @@ export async function readWorn(
 ): Promise<Found> {
   const hinted = wornPieceSchema.safeParse(hints.category).data;
   const piece = chosen ?? hinted ?? wearer.pieces[0];
-  const { mask, ...lifted } = liftPiece(wearer, piece);
+  const hasTrousers =
+    hints.subtype && isSubtypeOf('bottom', hints.subtype)
+      ? hints.subtype !== 'skirt'
+      : wearer.hasTrousers;
+  const mayBeJacket = piece === 'jacket' || (piece === 'top' && !chosen && !hinted);
+  const liftedPiece = liftPiece({ ...wearer, hasTrousers }, piece, mayBeJacket);
+  const { mask, isOpenJacket, ...lifted } = liftedPiece;
 
   // Tops and jackets are lifted alike, so either may turn out to be the other.
   const isUpper = (name: string | undefined) => name === 'top' || name === 'jacket';
   const describeAs = (category: WornPiece | undefined, subtype: Subtype | undefined) =>
     describeGarment(lifted.cutout, { category, subtype });
   const category = isUpper(piece) && isUpper(hinted) ? hinted : piece;
+  const seenCategory = isOpenJacket ? 'jacket' : undefined;
   let description = await describeAs(
-    piece === 'top' && !hinted ? undefined : category,
+    piece === 'top' && !hinted ? seenCategory : category,
     lifted.shape.kind === 'skirt'
       ? 'skirt'
-      : (hints.subtype ?? inferSubtype(piece, { ...lifted, mask })),
+      : (hints.subtype ?? inferSubtype(seenCategory ?? piece, liftedPiece)),
   );
   if (isUpper(piece) && !isUpper(description.category))
     description = await describeAs(category, hints.subtype);

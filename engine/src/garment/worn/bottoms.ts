@@ -5,7 +5,7 @@ import { Region } from '../../person/reading';
 import { valueAt } from '../../raster';
 import { Part, type Cuff } from '../reading';
 import { fillConcavities, findFirst, fitEdge } from './edges';
-import { measureHem, pinCrossEdge } from './hem';
+import { findHemCornerY, measureHem, pinCrossEdge } from './hem';
 import { getLegBones } from './legs';
 import { closeOutline, getLast, pinSides, type Edge, type FlatGarment, type Panel } from './panel';
 import { findClothTop, type Upright } from './upright';
@@ -14,6 +14,8 @@ import { findClothTop, type Upright } from './upright';
 const MIN_WAIST_HEIGHT_CM = 9;
 const HEM_SHADOW_CM = 3;
 const MIN_INSEAM_CM = 4;
+const MAX_CUFF_GAP_CM = 1;
+const MIN_SKIRT_LENGTH_CM = 32;
 const MAX_WAIST_SAG = 0.08;
 const MAX_HEM_SAG = 0.15;
 const LEG_FRACTIONS = evenSteps(0, 1, 13);
@@ -76,7 +78,8 @@ export function flattenSkirt(upright: Upright): FlatGarment {
   const { regions, cm } = upright;
   const centre = regions.width / 2;
   const waist = measureWaist(upright);
-  const hem = measureHem(upright, waist(centre), () => false);
+  const visibleHem = measureHem(upright, waist(centre), () => false);
+  const hem = (x: number) => Math.max(visibleHem(x), waist(centre) + MIN_SKIRT_LENGTH_CM * cm);
   const seams = pinSides(
     pairOf(side => {
       const outward = OUTWARD[side];
@@ -84,7 +87,7 @@ export function flattenSkirt(upright: Upright): FlatGarment {
       const rows: [number, number] = [top, hem(centre + outward * 17 * cm) - 3 * cm];
       const outseam = measureOutseam(upright, side, rows);
       const extent = fillConcavities(y => outward * outseam(y), range(...rows, cm));
-      const bottom = Math.max(hem(outseam(Infinity)), top + 15 * cm);
+      const bottom = findHemCornerY(outseam, side, top, hem(outseam(Infinity)));
       return sampleSeam(y => outward * extent(y), top, bottom, 13);
     }),
   );
@@ -140,10 +143,14 @@ export function flattenTrousers(upright: Upright): FlatGarment {
   const bones = getLegBones(pose);
   const getMidline = (y: number) => (bones.left(y) + bones.right(y)) / 2;
   const usualCrotchY = Math.max(hips.y + 11 * cm, top + 25 * cm);
-  const ends = pairOf(side => {
+  const clothEnds = pairOf(side => {
     const isLeg = (y: number) => [0, 2].every(aboveCm => isCloth(bones[side](y), y - aboveCm * cm));
     return findFirst(regions.height, hips.y, isLeg) ?? usualCrotchY;
   });
+  // Cloth that passes one ankle well beyond the other is a foot or a shoe.
+  const shortestDrop = Math.min(...SIDES.map(side => clothEnds[side] - pose.ankle[side].y));
+  const maxDrop = Math.max(-MAX_CUFF_GAP_CM * cm, shortestDrop + MAX_CUFF_GAP_CM * cm);
+  const ends = pairOf(side => Math.min(clothEnds[side], pose.ankle[side].y + maxDrop));
   const longestEnd = Math.max(ends.left, ends.right);
   const crotchY = clamp(longestEnd - MIN_INSEAM_CM * cm, top + 18 * cm, usualCrotchY);
 

@@ -21,6 +21,7 @@ import {
 } from '../../raster';
 import { detectTrousers } from './legs';
 import { completeFromLegs } from './legsOnly';
+import { relabelLegwear } from './legwear';
 import { listPieces } from './pieces';
 import { pixelsOf } from './swatch';
 
@@ -50,8 +51,9 @@ export async function findWearer(picture: Picture): Promise<Wearer | null> {
   const figure = found && completeFromLegs(found, picture);
   if (!figure || !isPosing(figure, picture)) return null;
 
-  const person = await readFigure(picture, figure);
-  if (!hasHead(person) && !isFlesh(person) && !isWholeOutfit(person)) return null;
+  const parsed = await readFigure(picture, figure);
+  if (!hasHead(parsed) && !isFlesh(parsed) && !isWholeOutfit(parsed)) return null;
+  const person = { ...parsed, regions: relabelLegwear(parsed) };
   const hasTrousers = await detectTrousers(person);
   const pieces = listPieces(person, hasTrousers);
   return pieces.length > 0 ? { ...person, pieces, hasTrousers } : null;

@@ -10,10 +10,10 @@ import { overlapOf, paletteOf, pixelsOf } from './swatch';
 /** Whether the upper and lower garments have the same colours, as the halves of a dress do. */
 export function isSameFabric({ photo, regions }: PersonReading): boolean {
   const [upper, lower] = [pixelsOf(regions, [Region.upper]), pixelsOf(regions, [Region.lower])];
-  return (
-    overlapOf(paletteOf(photo, upper), paletteOf(photo, lower)) > 0.66 &&
-    hueGap(meanColour(photo, upper), meanColour(photo, lower)) < 0.05
-  );
+  const overlap = overlapOf(paletteOf(photo, upper), paletteOf(photo, lower));
+  // The hue of dark cloth is mostly noise, and a belt moves it.
+  const maxHueGap = overlap > 0.78 ? 0.12 : 0.05;
+  return overlap > 0.66 && hueGap(meanColour(photo, upper), meanColour(photo, lower)) < maxHueGap;
 }
 
 export function listPieces(person: PersonReading, hasTrousers: boolean): WornPiece[] {
@@ -26,14 +26,16 @@ export function listPieces(person: PersonReading, hasTrousers: boolean): WornPie
   const runsOff = lower.filter(pixel => rowOf(pixel) > photo.height - 7).length > 0.05 * torso;
   const hasBottom = isSizeable(lower) && (!runsOff || middleOf(pose.knee).y < 0.8 * photo.height);
   if (!hasTop) return isSizeable(lower) ? ['bottom'] : [];
-  if (!isSizeable(lower)) return ['top', 'jacket'];
+  const coversThighs = rowOf(upper[upper.length - 1]) > middleOf(pose.hip).y + 0.35 * torso;
+  if (!isSizeable(lower)) return coversThighs ? ['dress', 'top', 'jacket'] : ['top', 'jacket'];
 
   const [top, bottom] = [paletteOf(photo, upper), paletteOf(photo, lower)];
   const oneCloth = isSameFabric(person);
   const skirted = !hasTrousers;
   // Stylists pair the product with something plain.
   const interest = (palette: Float32Array) => 1 / sum(palette, share => share ** 2);
-  const bottomLeads = !runsOff && interest(bottom) * (skirted ? 1.3 : 0.8) > interest(top);
+  const isBottomShown = !runsOff && lower.length > 0.4 * upper.length;
+  const bottomLeads = isBottomShown && interest(bottom) * (skirted ? 1.3 : 0.8) > interest(top);
 
   const pieces: WornPiece[] = ['top', 'jacket'];
   if (hasBottom) pieces.splice(bottomLeads ? 0 : 1, 0, 'bottom');

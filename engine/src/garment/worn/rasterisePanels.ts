@@ -1,9 +1,17 @@
 import { extent, pairs } from 'd3-array';
-import { between, distance, mix, smoothstep, splineThrough, subtract } from '../../geometry';
-import type { Path, Pin, Point } from '../../geometry';
+import { between, distance, evenSteps, mix, SIDES, smoothstep } from '../../geometry';
+import {
+  splineThrough,
+  subtract,
+  type Path,
+  type Pin,
+  type Point,
+  type Side,
+} from '../../geometry';
+import { Region } from '../../person/reading';
 import { outOfFrame } from '../../pose/frame';
 import { blankField, blankMask, blankPicture, blur, maskWhere, sampleAt } from '../../raster';
-import type { Box, Mask, Picture } from '../../raster';
+import { valueAt, type Box, type Mask, type Picture } from '../../raster';
 import { Part } from '../reading';
 import { getLast, type Panel } from './panel';
 import type { Upright } from './upright';
@@ -13,6 +21,8 @@ export interface PanelRaster {
   parts: Mask;
   /** The pixels whose cloth the photo shows. The others need inpainting. */
   visible: Mask;
+  /** The pixels where the photo shows what lies beneath this cloth, as in an open front. */
+  uncovered: Mask;
   /** The pixels that fingers or a held object may cover. */
   nearHands: Mask;
   /** The flat coordinates of the top left pixel. */
@@ -105,13 +115,24 @@ function copySample(source: Picture, { x, y }: Point, target: Picture, pixel: nu
   }
 }
 
-function drawPanel(raster: PanelRaster, panel: Panel, { photo, frame, pose, cm }: Upright): void {
-  const { cutout, parts, visible, nearHands, origin } = raster;
+/** The knuckles of each hand that shows any skin. One behind the back covers no cloth. */
+function listVisibleHands({ pose, regions }: Upright): Point[] {
+  const showsSkin = (side: Side) =>
+    evenSteps(-0.5, 1.5, 9)
+      .map(fraction => between(pose.wrist[side], pose.knuckles[side], fraction))
+      .some(({ x, y }) => valueAt(regions, x, y) === Region.skin);
+  return SIDES.filter(showsSkin).map(side => pose.knuckles[side]);
+}
+
+function drawPanel(raster: PanelRaster, panel: Panel, upright: Upright): void {
+  const { photo, frame, cm, isCloth, isHidden } = upright;
+  const { cutout, parts, visible, uncovered, nearHands, origin } = raster;
   const polygon = buildPolygon(panel).map(point => subtract(point, origin));
   const pins = [...panel.outline.flat(), ...panel.interiorPins].map(({ from, to }) => ({
     from: subtract(from, origin),
     to,
   }));
+  const hands = listVisibleHands(upright);
   const bounds = getBounds(polygon);
   const toUpright = createGridWarp(dropClosePins(pins, cm), bounds);
 
@@ -124,11 +145,10 @@ function drawPanel(raster: PanelRaster, panel: Panel, { photo, frame, pose, cm }
         parts.data[pixel] = panel.part;
         const point = toUpright(x, y);
         if (panel.isVisible(point.x, point.y)) visible.data[pixel] = 255;
-        const toHand = Math.min(
-          distance(point, pose.knuckles.left),
-          distance(point, pose.knuckles.right),
-        );
-        if (toHand < HAND_REACH_CM * cm) nearHands.data[pixel] = 255;
+        if (hands.some(hand => distance(point, hand) < HAND_REACH_CM * cm))
+          nearHands.data[pixel] = 255;
+        else if (!isCloth(point.x, point.y) && !isHidden(point.x, point.y))
+          uncovered.data[pixel] = 255;
         copySample(photo, outOfFrame(frame, point), cutout, pixel);
       }
     }
@@ -142,6 +162,7 @@ export function rasterisePanels(panels: Panel[], upright: Upright): PanelRaster 
     cutout: blankPicture(bounds),
     parts: blankMask(bounds),
     visible: blankMask(bounds),
+    uncovered: blankMask(bounds),
     nearHands: blankMask(bounds),
     origin: { x: bounds.left, y: bounds.top },
   };

@@ -1,7 +1,9 @@
 import { median } from 'd3-array';
-import { blankMask, erode, maskWhere, type Mask, type Picture } from '../../raster';
+import { spanOf } from '../../geometry';
+import { alphaOf, blankMask, cropPicture, distanceTo, erode, maskWhere } from '../../raster';
+import { padBox, type Mask, type Picture } from '../../raster';
 import type { ClothShape } from '../parts/vocabulary';
-import { Part } from '../reading';
+import { Part, type TorsoShape } from '../reading';
 import { createColourTest } from '../repair/colourTest';
 import { inpaintCloth } from '../repair/inpaint';
 import { findSideFringes, listLimbStrips } from '../repair/sideFringes';
@@ -12,6 +14,7 @@ import { pixelsOf } from './swatch';
 const FRINGE_CM = 0.45;
 /** The parser labels backdrop as cloth in gaps up to this wide, as between an arm and the waist. */
 const ARM_GAP_CM = 3;
+const COLLAR_WIDTH_CM = 5;
 const PATCH_RADIUS_CM = 2.8;
 /** The sum of the channel differences, in levels, within which a pixel has the base colour. */
 const BASE_COLOUR_TOLERANCE = 90;
@@ -53,6 +56,31 @@ function findFingers({ cutout, parts, visible, nearHands }: PanelRaster, shape: 
   return fingers;
 }
 
+/** Copies, in place, a collar that hair covers on one side from the other, and adds it to `known`. */
+function mirrorCollar(
+  { cutout, parts }: PanelRaster,
+  { neck, neckline }: TorsoShape,
+  known: Mask,
+  cm: number,
+): void {
+  const reach = COLLAR_WIDTH_CM * cm;
+  const box = padBox(
+    { left: neck.left.x, top: 0, width: spanOf(neck), height: neckline.y },
+    reach,
+    parts,
+  );
+  const depths = distanceTo(alphaOf(cropPicture(cutout, box)), 'outside').data;
+  depths.forEach((depth, index) => {
+    const [x, y] = [box.left + (index % box.width), box.top + Math.floor(index / box.width)];
+    const [pixel, mirrored] = [x, Math.round(2 * neckline.x) - x].map(
+      column => y * parts.width + column,
+    );
+    if (depth > reach || !parts.data[pixel] || known.data[pixel] || !known.data[mirrored]) return;
+    cutout.data.copyWithin(pixel * 4, mirrored * 4, mirrored * 4 + 3);
+    known.data[pixel] = 255;
+  });
+}
+
 /** Inpaints, in place, the cloth that hair, arms or a bag occluded. `cm` is pixels a centimetre. */
 export function restoreCloth(raster: PanelRaster, shape: ClothShape, cm: number): void {
   const { cutout, parts, visible } = raster;
@@ -70,6 +98,7 @@ export function restoreCloth(raster: PanelRaster, shape: ClothShape, cm: number)
     pixel => visible.data[pixel] > 0 && !fringes.data[pixel] && !fingers.data[pixel],
   );
   const known = erode(cloth, Math.max(1.5, FRINGE_CM * cm));
+  if (shape.kind === 'torso') mirrorCollar(raster, shape, known, cm);
   // Sleeves may have a colour of their own, so only the body is limited to its base colour.
   const baseCloth = selectBaseCloth(cutout, known);
   inpaintCloth(cutout, {

@@ -27,6 +27,8 @@ export interface Sleeve {
 }
 
 const MIN_LENGTH_CM = 4;
+/** The usual width of a sleeve at the wrist, relative to the upper arm. */
+const CUFF_TAPER = 0.55;
 /** A sleeve whose quality is this far below the other's is replaced by it. */
 const MAX_QUALITY_GAP = 0.3;
 
@@ -45,6 +47,7 @@ function measureSleeve(upright: Upright, side: Side): Sleeve {
     return test(x, y);
   };
   const isSkin = (x: number, y: number) => valueAt(regions, x, y) === Region.skin;
+  const isBackground = (x: number, y: number) => valueAt(regions, x, y) === Region.background;
 
   const isBare = (along: number) =>
     [-2, -1, 0, 1, 2].filter(acrossCm => testAt(isSkin, along, acrossCm * cm)).length >= 2;
@@ -57,6 +60,8 @@ function measureSleeve(upright: Upright, side: Side): Sleeve {
       cuff,
   );
   const length = coveredCm < MIN_LENGTH_CM ? 0 : (innerCuff + outerCuff) / 2;
+  // An upper arm that shows neither cloth nor skin says nothing about its sleeve.
+  const isOccluded = length === 0 && cuff > armLength / 3;
 
   const measureEdge = (along: number, sign: number, limit: number) => {
     const edge = findFirst(0, limit, across => !testAt(isCloth, along, sign * across));
@@ -65,9 +70,14 @@ function measureSleeve(upright: Upright, side: Side): Sleeve {
   const end = Math.max(length - 2 * cm, MIN_LENGTH_CM * cm);
   // A forearm held across the body has cloth all around it, so the upper arm sets a limit.
   const upperArm = range(0, Math.min(end, 22 * cm), cm);
-  const maxOuter =
-    1.5 * (quantile(upperArm, 0.7, along => measureEdge(along, 1, 13 * cm)) ?? 5 * cm);
-  const outer = fitEdge([0, end], cm, along => measureEdge(along, 1, maxOuter), 5 * cm);
+  const upperRadius = quantile(upperArm, 0.7, along => measureEdge(along, 1, 13 * cm)) ?? 5 * cm;
+  const measureOuter = (along: number) => {
+    const edge = measureEdge(along, 1, 1.5 * upperRadius);
+    const isSilhouette = edge !== null && testAt(isBackground, along, edge + cm);
+    if (isSilhouette || along < armLength / 2) return edge;
+    return Math.min(edge ?? Infinity, upperRadius * mix(1, CUFF_TAPER, along / armLength));
+  };
+  const outer = fitEdge([0, end], cm, measureOuter, 5 * cm);
   // Against the body the inner edge is invisible, but a sleeve is about as wide on each side.
   const measureInner = (along: number) => {
     const usual = Math.max(outer(along), mix(11, 7, along / armLength) * cm - outer(along));
@@ -81,7 +91,7 @@ function measureSleeve(upright: Upright, side: Side): Sleeve {
     side,
     length,
     cuffSlope: clamp((outerCuff - innerCuff) / (4 * cm), -0.8, 0.4),
-    bareLength: range(cuff, armLength, cm).filter(isBare).length * cm,
+    bareLength: isOccluded ? 0 : range(cuff, armLength, cm).filter(isBare).length * cm,
     quality: visibleFraction * (length > 0.6 * armLength ? Math.max(0, straightness) : 1),
     outer,
     inner: fitEdge([0, end], cm, measureInner, 5 * cm),

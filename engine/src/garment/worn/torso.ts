@@ -1,20 +1,13 @@
 import { range } from 'd3-array';
-import { between, clamp, evenSteps, middleOf, OUTWARD, pairOf, SIDES } from '../../geometry';
-import {
-  pointAlong,
-  spanOf,
-  type Curve,
-  type Pair,
-  type Pin,
-  type Point,
-  type Side,
-} from '../../geometry';
+import { clamp, evenSteps, middleOf, OUTWARD, pairOf, pointAlong, SIDES } from '../../geometry';
+import { spanOf, type Curve, type Pair, type Point, type Side } from '../../geometry';
 import { Region } from '../../person/reading';
 import { armOf, strokes } from '../../person/skeleton';
 import { valueAt } from '../../raster';
 import { Part } from '../reading';
+import { extendFarSide, measureFrontOffset, pinCentreFront } from './centreFront';
 import { fillConcavities, findFirst, fitEdge } from './edges';
-import { measureHem, pinCrossEdge } from './hem';
+import { findHemCornerY, measureHem, pinCrossEdge } from './hem';
 import { averageSides, closeOutline, getLast, pinSides } from './panel';
 import type { Edge, FlatGarment, Panel } from './panel';
 import { flattenSleeves } from './sleevePanels';
@@ -34,6 +27,8 @@ const LONG_SLEEVE_CM = 26;
 const SLEEVE_RADIUS_CM = 5;
 /** Below this, the arm is behind the body of a turned model. */
 const MIN_ELBOW_VISIBILITY = 0.5;
+/** Below the hip joints. */
+const MIN_SKIRT_CM = 20;
 const MAX_HEM_SAG = 0.3;
 const SEAM_FRACTIONS = evenSteps(0, 1, 13);
 
@@ -87,7 +82,10 @@ function pinSideSeams(upright: Upright, isOnArm: PointTest, armpitY: number, hem
   const { pose, cm } = upright;
   const observed = pairOf(side => {
     const seam = measureSideSeam(upright, isOnArm, side, [armpitY, hem(pose.shoulder[side].x)]);
-    const length = Math.max(hem(seam(Infinity)) - armpitY, 6 * cm);
+    const hemY = hem(seam(Infinity));
+    const hasSkirt = hemY > pose.hip[side].y + MIN_SKIRT_CM * cm;
+    const cornerY = hasSkirt ? findHemCornerY(seam, side, armpitY, hemY) : hemY;
+    const length = Math.max(cornerY - armpitY, 6 * cm);
     return SEAM_FRACTIONS.map(fraction => armpitY + fraction * length).map(y => ({
       x: seam(y),
       y,
@@ -99,20 +97,6 @@ function pinSideSeams(upright: Upright, isOnArm: PointTest, armpitY: number, hem
     y: y + tuckedLength * SEAM_FRACTIONS[i] ** 2,
   }));
   return pinSides(observed, flat);
-}
-
-/** Centres the front of a turned model, which is as far off the seams' midline as the neckline is. */
-function pinCentreFront(seams: Pair<Edge>, necklineBottom: Point): Pin[] {
-  const armpits = pairOf(side => seams[side][0].to);
-  const fraction = clamp((necklineBottom.x - armpits.left.x) / spanOf(armpits), 0.35, 0.65);
-  return range(0, seams.left.length - 3, 3).map(i => ({
-    from: { x: 0, y: seams.left[i].from.y },
-    to: between(
-      seams.left[i].to,
-      seams.right[i].to,
-      fraction + (0.5 - fraction) * SEAM_FRACTIONS[i] ** 2,
-    ),
-  }));
 }
 
 /** Where a shoulder seam meets the neck. A collar rises above the line that the seam's outer half sets. */
@@ -135,17 +119,17 @@ export function flattenTorso(upright: Upright): FlatGarment {
   const neckline = pinSides(yoke.neckline);
   const shoulders = pinSides(yoke.shoulder);
   const armholes = pinSides(yoke.armhole);
+  const { offset, hasPrint } = measureFrontOffset(upright, armpits, neckline.left[0].to);
   const hasLongSleeves = sleeves !== null && sleeves.left.length > LONG_SLEEVE_CM * cm;
   const front: Panel = {
     part: Part.body,
     outline: closeOutline([
       neckline,
       shoulders,
-      armholes,
-      seams,
+      ...extendFarSide(armholes, seams, hasPrint ? offset : 0),
       pinCrossEdge(seams, hem, MAX_HEM_SAG),
     ]),
-    interiorPins: pinCentreFront(seams, neckline.left[0].to).filter(
+    interiorPins: pinCentreFront(seams, offset).filter(
       ({ from }) => from.y > neckline.left[0].from.y + 4 * cm,
     ),
     isVisible: (x, y) => isCloth(x, y) && !(hasLongSleeves && y > armpitY && isOnArm(x, y)),

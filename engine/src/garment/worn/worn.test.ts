@@ -7,7 +7,9 @@ import { Region } from '../../person';
 import { strokes } from '../../person/skeleton';
 import { alphaOf, cropPicture, decodePicture, toMask, toSharp, valueAt } from '../../raster';
 import { Part } from '../reading';
+import { readWorn } from '../readWorn';
 import { findWearer, inferSubtype, liftPiece } from '.';
+import { relabelLegwear } from './legwear';
 
 const outfit = { top: 'tee', topColour: '#2f55b0', bottomColour: '#2f5a35' };
 
@@ -106,6 +108,44 @@ describe('a model in a blue tee and green leggings', () => {
     expect(parts.data.filter((part, pixel) => part && cutout.data[pixel * 4] > 230)).toHaveLength(
       0,
     );
+  });
+
+  /** Paints a red strip down the front, between two fractions of the way from shoulders to hips. */
+  function paintFront(start, end) {
+    const { shoulder, hip } = wearer.pose;
+    const path = [start, end].map(fraction => between(middleOf(shoulder), middleOf(hip), fraction));
+    const strip = strokes(photo, [path], 30).data;
+    const isSelected = pixel => strip[pixel] > 0 && wearer.regions.data[pixel] === Region.upper;
+    return paintPixels(wearer, isSelected, [210, 40, 40], Region.upper);
+  }
+
+  test('gives an open jacket without the top beneath it', () => {
+    const { cutout, parts, shape } = liftPiece(paintFront(-0.2, 1.2), 'jacket');
+    const chest = middleOf(shape.armpit);
+    expect(valueAt(parts, chest.x, chest.y)).toBe(Part.none);
+    expect(shareLedBy(cutout, 2)).toBeGreaterThan(0.99);
+  });
+
+  test('keeps a print that touches neither the neck nor the hem', () => {
+    expect(liftPiece(paintFront(0.3, 0.6), 'jacket').isOpenJacket).toBe(false);
+  });
+
+  test('has dark legs below a pale skirt labelled as legwear', () => {
+    const { hip, knee } = wearer.pose;
+    const isLower = pixel => wearer.regions.data[pixel] === Region.lower;
+    const isSkirt = pixel => {
+      const [x, y] = [pixel % photo.width, pixel / photo.width];
+      return Math.abs(x - middleOf(hip).x) < 130 && y > hip.left.y && y < knee.left.y - 60;
+    };
+    const inTights = paintPixels(wearer, isLower, [20, 20, 20], Region.lower);
+    const regions = relabelLegwear(paintPixels(inTights, isSkirt, [220, 200, 90], Region.lower));
+    expect(valueAt(regions, knee.left.x, knee.left.y)).toBe(Region.skin);
+    expect(valueAt(relabelLegwear(inTights), knee.left.x, knee.left.y)).toBe(Region.lower);
+  });
+
+  test('gives a skirt when the subtype is known to be one', async () => {
+    const { reading } = await readWorn(wearer, 'bottom', { subtype: 'skirt' });
+    expect(reading.shape.kind).toBe('skirt');
   });
 
   test('cropped at the chin and thighs, offers only the top', async () => {

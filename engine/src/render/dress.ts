@@ -1,11 +1,11 @@
 import memoize from 'memoize';
-import { Part } from '../garment/reading';
+import { Part, type GarmentReading } from '../garment/reading';
 import type { Picture } from '../raster';
 import { checkChanged, checkDrape } from './check';
 import { describeFit } from './drape/fit';
 import type { Behind } from './mesh';
 import { addOldFolds } from './oldFolds';
-import { putOn } from './outfit';
+import { estimateScale, putOn } from './outfit';
 import { canvasOver, layPatch } from './paint/canvas';
 import { layDown, SHADOW_CM } from './paint/composite';
 import { prepareFabric } from './paint/fabric';
@@ -25,21 +25,25 @@ export async function dressWearer(
 ): Promise<Render> {
   const { stage, body, light } = wearer;
 
+  const getFabric = (garment: GarmentReading, showsLining: boolean) => {
+    const scale = estimateScale(garment, wearer) * zoom * (0.4 + light.sharpness);
+    return prepareFabric(garment, scale, showsLining);
+  };
+  // The fabrics are resized on another thread while the pieces are draped.
+  const fabrics = pieces.map(({ garment }) => getFabric(garment, false));
   const canvas = canvasOver(photo, stage.origin, zoom);
   const outfit = putOn(pieces, wearer);
 
-  const drawn = outfit.flatMap(({ piece, panels, scale }) => {
-    const { garment } = piece;
-    const getFabric = memoize((showsLining: boolean) =>
-      prepareFabric(garment, scale * zoom * (0.4 + light.sharpness), showsLining),
-    );
-    return panels.map(async panel => {
-      const fabric = getFabric(panel.part === Part.innerBack);
+  const drawn = outfit.flatMap(({ piece, panels }) =>
+    panels.map(async panel => {
+      const { garment } = piece;
       const isNextToSkin = panel.part === Part.body && ['top', 'dress'].includes(garment.category);
       if (isNextToSkin && wearer.oldFolds) addOldFolds(panel.mesh, wearer.oldFolds);
+      const fabric =
+        panel.part === Part.innerBack ? getFabric(garment, true) : fabrics[pieces.indexOf(piece)];
       return drawPanel(panel, await fabric, light, canvas, SHADOW_CM * body.pixelsPerCm);
-    });
-  });
+    }),
+  );
   const layers = await Promise.all(drawn);
   const outer = layers.filter(({ panel }) => panel.behind !== 'person');
   const covered = coverageOf(outer, canvas, stage.photo);

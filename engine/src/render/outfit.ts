@@ -6,6 +6,8 @@ import type { Flanks } from './body/trunk';
 import { middleAt } from './body/trunk';
 import { drapeSkirt, drapeTrousers } from './drape/bottoms';
 import type { Draped } from './drape/draped';
+import { readPattern } from './drape/pattern';
+import { likelyCmPerPixel } from './drape/scale';
 import { drapeTop } from './drape/tops';
 import type { Panel } from './mesh';
 import type { Piece } from './request';
@@ -16,8 +18,6 @@ import type { Wearer } from './wearer';
 export interface Worn {
   piece: Piece;
   panels: Panel[];
-  /** Stage pixels to each pixel of its cut-out. */
-  scale: number;
   /** Null for shoes and accessories. */
   draped: Draped | null;
 }
@@ -48,13 +48,19 @@ export function putOn(pieces: Piece[], wearer: Wearer): Worn[] {
       return OUTWARD[side] * (max([least, ...edges], x => OUTWARD[side] * x) ?? 0);
     });
     const draped = drape(piece, wearer, beneath);
-    outfit.push(
-      draped
-        ? { piece, draped, panels: draped.panels, scale: draped.cut.cmPerPixel * body.pixelsPerCm }
-        : { piece, draped, ...placeSolid(piece.garment, wearer, beneath) },
-    );
+    const { panels } = draped ?? placeSolid(piece.garment, wearer, beneath);
+    outfit.push({ piece, draped, panels });
   }
   return outfit.map((worn, i) => withoutHiddenSleeves(worn, outfit.slice(i + 1)));
+}
+
+/** Roughly how many stage pixels each pixel of the cut-out will span, in any size. */
+export function estimateScale(garment: GarmentReading, wearer: Wearer): number {
+  const { shape } = garment;
+  const { body } = wearer;
+  if (shape.kind === 'solid') return placeSolid(garment, wearer, body.flanks).scale;
+  const clothing = { ...garment, shape };
+  return likelyCmPerPixel(clothing, readPattern(clothing), body) * body.pixelsPerCm;
 }
 
 function drape({ garment, size }: Piece, { body }: Wearer, beneath: Flanks): Draped | null {

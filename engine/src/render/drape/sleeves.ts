@@ -7,6 +7,12 @@ import type { Cut } from './cut';
 import { ARM_LENGTH } from './scale';
 import { LIMB_PART } from './tube';
 
+/** Where long sleeves are expected, a shorter one is folded or cropped by the photo's frame. */
+const MIN_LONG_SHARE = { expected: 0.55, other: 0.78 };
+
+const isLongSleevedStyle = ({ category, subtype }: GarmentReading) =>
+  category === 'jacket' || ['longSleeve', 'jumper', 'cardigan', 'hoodie'].includes(subtype);
+
 /** The side that each sleeve is cut from. One that is folded, cropped or torn takes after the other. */
 export function sleeveSources({ parts }: GarmentReading<TorsoShape>): Pair<Side> {
   const areas = pairOf(side =>
@@ -17,7 +23,8 @@ export function sleeveSources({ parts }: GarmentReading<TorsoShape>): Pair<Side>
 }
 
 /** The share of the arm that the sleeves cover. */
-export function sleeveReach({ neck, shoulder, cuffs }: TorsoShape, cut: Cut, body: Body): number {
+export function sleeveReach(garment: GarmentReading<TorsoShape>, cut: Cut, body: Body): number {
+  const { neck, shoulder, cuffs } = garment.shape;
   if (!cuffs) return 0;
   const fromNape = (side: Side) =>
     distance(neck.left, neck.right) / 2 +
@@ -30,7 +37,7 @@ export function sleeveReach({ neck, shoulder, cuffs }: TorsoShape, cut: Cut, bod
   const share = (sleeveCm - toArmCm) / (ARM_LENGTH * body.heightCm);
   // A sleeve this long is meant to reach the wrist, and any more bunches there.
   const isLong =
-    share > 0.78 ||
+    share > (isLongSleevedStyle(garment) ? MIN_LONG_SHARE.expected : MIN_LONG_SHARE.other) ||
     SIDES.some(side => distance(shoulder[side], cuffs[side].outer) > 1.3 * spanOf(shoulder));
   const intended = isLong ? 1.03 : Math.max(share, 0.06);
   return Math.min(1.08, intended * cut.grade);

@@ -34,7 +34,7 @@ export function drapeTop(
   const yoke = pinYoke(garment, trunk, body);
   const rows = evenSteps(pattern.seamTop, pattern.hem, 10);
   const warp = splineThrough([...pinRows(trunk, body, rows), ...yoke.pins]);
-  const sleeves = sleeveReach(shape, cut, body);
+  const sleeves = sleeveReach(garment, cut, body);
   const edges = pairOf(side => {
     const [shoulder, armpit] = [shape.shoulder[side], shape.armpit[side]];
     const armhole = curveThrough([

@@ -109,7 +109,7 @@ function addHand({ stage, body, figure, bare, hands, sleeves }: ArmSearch, side:
   const legBareFrom = (thigh?.y ?? Infinity) - 4 * pixelsPerCm;
   // A hand that points at the camera hides its own wrist.
   const forearmCm = distance(pose.elbow[side], wrist) / pixelsPerCm;
-  const handStart = mix(-2, 3.5, smoothstep(14, 20, forearmCm)) * pixelsPerCm;
+  const handStart = mix(0, 3.5, smoothstep(14, 20, forearmCm)) * pixelsPerCm;
   const box = boxAround([wrist, tip], HAND_CM.reach * pixelsPerCm, regions);
   for (let y = box.top; y < box.top + box.height; y++) {
     for (

@@ -72,6 +72,7 @@ export function drapeTrousers(
     warp,
     edges: pattern.seams,
     end: shape.crotch.y,
+    maxY: fork + 0.5 * pixelsPerCm,
     armsFrom,
   });
 
@@ -87,9 +88,12 @@ export function drapeTrousers(
     // Shorts are cut higher at the sides.
     const { outer, inner } = shape.cuffs[side];
     const slant =
-      hem < levels.knee ? clamp((inner.y - outer.y) * trueScale * 0.7, 0, 5 * pixelsPerCm) : 0;
+      hem < levels.knee ? clamp((inner.y - outer.y) * trueScale * 0.5, 0, 2 * pixelsPerCm) : 0;
     const seam = {
-      outer: { x: pattern.seams[side](shape.crotch.y), y: shape.crotch.y },
+      outer: {
+        x: pattern.seams[side](shape.crotch.y),
+        y: shape.crotch.y + pattern.getRowSkew(shape.crotch.y, 1),
+      },
       inner: shape.crotch,
     };
     return sewTube({

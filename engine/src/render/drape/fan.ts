@@ -1,5 +1,6 @@
-import { least } from 'd3-array';
-import { clamp, evenSteps, type Curve, type Pair } from '../../geometry';
+import { least, mean } from 'd3-array';
+import type { TrousersShape } from '../../garment/reading';
+import { clamp, evenSteps, middleOf, SIDES, type Curve, type Pair } from '../../geometry';
 
 /**
  * A flared skirt laid flat is a fan, whose level rings are arcs. Gives, for each row at the centre front,
@@ -16,4 +17,14 @@ export function measureFanRise(
   const arcRise = getHalfWidth(hemCorners) * Math.tan(seamAngle / 2);
   const rise = Math.max(0, Math.min(arcRise, hem - hemCorners));
   return row => rise * clamp((row - waist) / Math.max(1, hem - waist), 0, 1);
+}
+
+/** The same for shorts, whose legs splay so far when flat that the cuffs can end above the crotch. */
+export function measureSplayRise({ waist, crotch, cuffs }: TrousersShape): Curve {
+  const top = middleOf(waist).y;
+  const depth = Math.max(1, crotch.y - top);
+  const cuffRise = mean(SIDES, side => cuffs[side].inner.y - cuffs[side].outer.y) ?? 0;
+  const outerLength = (mean(SIDES, side => cuffs[side].outer.y) ?? 0) - crotch.y;
+  const rise = clamp(Math.min(cuffRise, 0.5 * depth - outerLength), 0, 0.4 * depth);
+  return row => rise * clamp((row - top) / depth, 0, 1);
 }

@@ -14,7 +14,7 @@ import {
 import { mix, spanOf, pairOf, respace, rolling, smoothPath } from '../../geometry';
 import type { Curve, Pair, Path, Point } from '../../geometry';
 import { valueAt, type Mask } from '../../raster';
-import { measureFanRise } from './fan';
+import { measureFanRise, measureSplayRise } from './fan';
 import { measureRowSkew, type RowSkew } from './rowSkew';
 
 export type Clothing = GarmentReading<TorsoShape | TrousersShape | SkirtShape>;
@@ -72,8 +72,12 @@ export function readPattern({ shape, parts }: Clothing): Pattern {
     shape.kind === 'trousers'
       ? middleOf(pairOf(side => shape.cuffs[side].inner)).y
       : lowestRow(parts);
-  const hemCorners = shape.kind === 'trousers' ? hem : middleOf(shape.hem).y;
-  const getFanRise = measureFanRise(flatSeams, { seamTop, hemCorners, hem });
+  const getFanRise =
+    shape.kind === 'trousers'
+      ? measureSplayRise(shape)
+      : measureFanRise(flatSeams, { seamTop, hemCorners: middleOf(shape.hem).y, hem });
+  // A skirt's level rings are arcs, and those of shorts are straight along each leg.
+  const fanExponent = shape.kind === 'trousers' ? 1 : 2;
   const getTilt = shape.kind === 'trousers' ? () => 0 : measureRowSkew(parts, starts, shape.hem);
   const seams = pairOf(side => (row: number) => flatSeams[side](row - getFanRise(row)));
   return {
@@ -82,7 +86,8 @@ export function readPattern({ shape, parts }: Clothing): Pattern {
     hem,
     seams,
     widthAt: y => Math.max(1, seams.right(y) - seams.left(y)),
-    getRowSkew: (row, across) => getTilt(row, across) - getFanRise(row) * across ** 2,
+    getRowSkew: (row, across) =>
+      getTilt(row, across) - getFanRise(row) * Math.abs(across) ** fanExponent,
   };
 }
 

@@ -29,7 +29,7 @@ const STYLES: Partial<Record<Subtype, Style>> = {
   trousers: style(2, 0.595, 0.02),
   jeans: style(2, 0.6, 0.02),
   leggings: style(-3, 0.55, 0.05),
-  shorts: style(2, 0.255, 0.15),
+  shorts: style(2, 0.255, 0.25),
   skirt: style(2, 0.33, 0.24),
   miniDress: style(3, 0.51, 0.09),
   midiDress: style(4, 0.63, 0.13),

@@ -19,6 +19,8 @@ interface Sewing {
   edges: Pair<Curve>;
   /** The last row that belongs to the panel. */
   end: number;
+  /** The y in the photo below which another panel takes over. */
+  maxY?: number;
   armsFrom: number;
 }
 
@@ -29,7 +31,12 @@ export function sewTrunk(trunk: Trunk, body: Body, sewing: Sewing): Panel {
   const mesh = meshOver(rows, chooseColumns(sewing, rows), (v, u) =>
     buildVertex(trunk, body, sewing, getEase, u, v),
   );
-  return { part: Part.body, mesh, behind: sewing.armsFrom, clip: clipToOutline(trunk, body) };
+  return {
+    part: Part.body,
+    mesh,
+    behind: sewing.armsFrom,
+    clip: clipToOutline(trunk, body, sewing.maxY),
+  };
 }
 
 /** Spans the garment's body and its seams, and none of the width that only the sleeves take. */
@@ -77,11 +84,24 @@ function buildVertex(
 }
 
 /** Trims the wrinkles that a garment lying flat has along its sides, and a hanging one has not. */
-function clipToOutline({ pattern, rowY, outline }: Trunk, { pixelsPerCm }: Body): RowSpans {
+function clipToOutline(
+  { pattern, rowY, outline }: Trunk,
+  { pixelsPerCm }: Body,
+  maxY = Infinity,
+): RowSpans {
   const [top, hem] = [rowY(pattern.seamTop), rowY(pattern.hem)];
-  return buildRowSpans(hem, (side, y) => {
+  const flare = smoothstep(
+    1.1,
+    1.4,
+    pattern.widthAt(pattern.hem) / pattern.widthAt(pattern.seamTop),
+  );
+  return buildRowSpans(hem + 10 * pixelsPerCm, (side, y) => {
+    if (y > maxY) return -OUTWARD[side] * Infinity;
     // Armholes and the corners of a flared hem lie outside the outline.
-    const nearEnd = smoothstep(12 * pixelsPerCm, 0, Math.min(3 * (y - top), hem - y));
+    const nearEnd = Math.max(
+      smoothstep(4 * pixelsPerCm, 0, y - top),
+      smoothstep(12 * pixelsPerCm, 0, hem - y) * flare,
+    );
     return outline[side](y) + OUTWARD[side] * (y < top ? Infinity : 6 * pixelsPerCm * nearEnd);
   });
 }

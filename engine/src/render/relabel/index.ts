@@ -1,6 +1,6 @@
 import type { Body } from '../body/body';
 import type { Stage } from '../stage';
-import { relabelCoatLining } from './coatLining';
+import { relabelCoatAroundLegs } from './coatAroundLegs';
 import { relabelCoatTails } from './coatTails';
 import { relabelDetachedShoes, relabelRaggedShoeTops, relabelShoeUppers } from './shoes';
 import { relabelStrayHair } from './strayHair';
@@ -13,7 +13,7 @@ export function relabelRegions(stage: Stage, body: Body): void {
   relabelStrayHair(stage, body);
   relabelStrayTop(stage, body);
   relabelCoatTails(stage, body);
-  relabelCoatLining(stage, body);
+  relabelCoatAroundLegs(stage, body);
   relabelShoeUppers(stage, body);
   relabelRaggedShoeTops(stage, body);
   relabelDetachedShoes(stage);

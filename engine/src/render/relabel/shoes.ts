@@ -20,12 +20,13 @@ export function relabelDetachedShoes({ regions, pose }: Stage): void {
   }
 }
 
-/** Where trousers and shoes share a colour, the parser labels parts of the shoes as trousers. */
+/** The parser labels parts of a bare foot, or of shoes in the trousers' colour, as trousers. */
 export function relabelShoeUppers(stage: Stage, { pixelsPerCm, levels }: Body): void {
   const { photo, regions, pose } = stage;
-  const shoes = sampleRegion(stage, Region.shoes, levels.knee);
-  if (shoes.length === 0) return;
-  const shoeColour = computeMedianColour(photo, shoes);
+  const footColours = [Region.shoes, Region.skin]
+    .map(region => sampleRegion(stage, region, levels.ankle))
+    .filter(pixels => pixels.length > 0)
+    .map(pixels => computeMedianColour(photo, pixels));
   for (const side of SIDES) {
     const [ankle, heel, toe] = [pose.ankle[side], pose.heel[side], pose.toe[side]];
     const foot = [heel, toe, between(ankle, toe, 0.4)];
@@ -36,7 +37,9 @@ export function relabelShoeUppers(stage: Stage, { pixelsPerCm, levels }: Body): 
         const isShoe =
           regions.data[pixel] === Region.lower &&
           distanceToPath({ x, y }, foot) < FOOT_RADIUS_CM * pixelsPerCm &&
-          colourGap(getPixelColour(photo, pixel), shoeColour) < MAX_SHOE_COLOUR_GAP;
+          footColours.some(
+            colour => colourGap(getPixelColour(photo, pixel), colour) < MAX_SHOE_COLOUR_GAP,
+          );
         if (isShoe) regions.data[pixel] = Region.shoes;
       }
     }

@@ -29,7 +29,7 @@ interface ArmSearch extends Omit<SeenArms, 'edges'> {
   skinTone: number[];
 }
 
-const HAND_CM = { reach: 7, radius: 3.4 };
+const HAND_CM = { reach: 7, radius: 3.4, fistRadius: 4.6 };
 /** How far a slanted cuff extends above and below its mean position, as a share of the arm. */
 const CUFF_SLANT = 0.08;
 
@@ -109,7 +109,7 @@ function addHand({ stage, body, figure, bare, hands, sleeves }: ArmSearch, side:
   const legBareFrom = (thigh?.y ?? Infinity) - 4 * pixelsPerCm;
   // A hand that points at the camera hides its own wrist.
   const forearmCm = distance(pose.elbow[side], wrist) / pixelsPerCm;
-  const handStart = mix(0, 3.5, smoothstep(14, 20, forearmCm)) * pixelsPerCm;
+  const handStart = mix(-2, 3.5, smoothstep(14, 20, forearmCm)) * pixelsPerCm;
   const box = boxAround([wrist, tip], HAND_CM.reach * pixelsPerCm, regions);
   for (let y = box.top; y < box.top + box.height; y++) {
     for (
@@ -123,7 +123,7 @@ function addHand({ stage, body, figure, bare, hands, sleeves }: ArmSearch, side:
       if (isOverBareLeg ? awayCm > HAND_CM.radius || y > tip.y : awayCm > HAND_CM.reach) continue;
       target.data[pixel] = 255;
       const isPastWrist = (x - wrist.x) * axis.x + (y - wrist.y) * axis.y > handStart;
-      if (isPastWrist && target === bare) hands.data[pixel] = 255;
+      if (isPastWrist && awayCm < HAND_CM.fistRadius && target === bare) hands.data[pixel] = 255;
     }
   }
 }

@@ -69,7 +69,7 @@ export function readOldClothes(stage: Stage, body: Body): OldClothes {
       getMedianColour(Region.upper, levels.chest, levels.midThigh),
     ) > 30;
   const isBulky = SIDES.every(side => body.arms[side].bulk > MIN_JACKET_BULK);
-  const coversWaistband = topAt(mix(levels.waistband, levels.hip, 0.5));
+  const coversWaistband = [mix(levels.waistband, levels.hip, 0.5), levels.crotch].some(topAt);
   const wornOut = longSleeves && (isTopHemVisible ? coversWaistband : isBulky);
   return {
     hips,

@@ -18,7 +18,9 @@ export function paintHiddenShoes(patch: Picture, wearer: Wearer): void {
   const { stage, body } = wearer;
   const visible = sampleRegion(stage, Region.shoes, body.levels.ankle);
   const colour =
-    visible.length > 20 ? computeMedianColour(stage.photo, visible) : DEFAULT_SHOE_COLOUR;
+    visible.length > 20 && SIDES.some(side => body.isFootVisible[side])
+      ? computeMedianColour(stage.photo, visible)
+      : DEFAULT_SHOE_COLOUR;
   for (const side of SIDES) {
     if (isFootHidden(wearer, side)) paintShoe(patch, wearer, side, colour);
   }

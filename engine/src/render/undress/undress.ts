@@ -55,6 +55,7 @@ export function undress(wearer: Wearer, plan: Plan, covered: Mask): Undressed {
   if (plan.top === 'kept' && plan.lower) {
     foreground.push(subtractMasks(selectLabels(regions, Region.upper, Region.lower), erased));
   }
+  if (!plan.upper) foreground.push(subtractMasks(selectLabels(regions, Region.carried), removed));
   return {
     patch,
     changed: markChanged(photo, patch, shown),

@@ -66,7 +66,12 @@ export function drapeTrousers(
   const fork = clamp(cut.top + rise * trueScale, levels.crotch, levels.crotch + 5 * pixelsPerCm);
   const rowY = (row: number) => mix(cut.top, fork, (row - pattern.top) / rise);
   const trunk: Trunk = { pattern, cut, outline, rowY };
-  const warp = hangFromWaist(parts, trunk, body, evenSteps(pattern.top, shape.crotch.y, 5));
+  const warp = hangFromWaist(
+    parts,
+    trunk,
+    body,
+    evenSteps(pattern.top, shape.crotch.y, 5).toSpliced(1, 1),
+  );
   const seat = sewTrunk(trunk, body, {
     parts,
     warp,

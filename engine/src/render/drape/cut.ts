@@ -6,6 +6,8 @@ import { likelyCmPerPixel, WIDTH_PER_GIRTH } from './scale';
 import { styleOf } from './styles';
 
 const SIZE_STEP_CM = 5;
+/** Relative to the chest. Sleeves hide its sides and perspective shrinks it, which fakes a greater flare. */
+const MAX_TOP_FLARE = 1.18;
 /** As a share of height. Shorter trousers are cropped by design. */
 const MIN_FULL_LENGTH = 0.56;
 
@@ -38,12 +40,13 @@ export function cutToSize(
   const [main] = girths;
   const likelyScale = likelyCmPerPixel(garment, pattern, body);
   const pixels = pattern.hem - pattern.top;
+  const maxFlare = ['top', 'jacket'].includes(garment.category) ? MAX_TOP_FLARE : Infinity;
 
   /** Widths relative to the chest's, or for bottoms to the waistband's. */
   const proportions = (lengthCm: number) => (y: number) => {
     const row = pattern.top + ((y - top) / body.pixelsPerCm / lengthCm) * pixels;
     const reached = y <= body.levels[GIRTH_LEVEL[main]] ? pattern.seamTop : row;
-    return pattern.widthAt(reached) / pattern.widthAt(pattern.seamTop);
+    return Math.min(maxFlare, pattern.widthAt(reached) / pattern.widthAt(pattern.seamTop));
   };
   const levelOf = (girth: Girth) => body.levels[GIRTH_LEVEL[girth]];
 

@@ -33,7 +33,7 @@ export interface Pattern {
   getRowSkew: RowSkew;
 }
 
-export function readPattern({ shape, parts }: Clothing): Pattern {
+export function readPattern({ category, shape, parts }: Clothing): Pattern {
   const starts = shape.kind === 'torso' ? shape.armpit : shape.waist;
   const flatSeams = pairOf(side => {
     const start = starts[side];
@@ -78,7 +78,9 @@ export function readPattern({ shape, parts }: Clothing): Pattern {
       : measureFanRise(flatSeams, { seamTop, hemCorners: middleOf(shape.hem).y, hem });
   // A skirt's level rings are arcs, and those of shorts are straight along each leg.
   const fanExponent = shape.kind === 'trousers' ? 1 : 2;
-  const getTilt = shape.kind === 'trousers' ? () => 0 : measureRowSkew(parts, starts, shape.hem);
+  const hasSkirt = category === 'dress' || shape.kind === 'skirt';
+  const getTilt =
+    shape.kind === 'trousers' ? () => 0 : measureRowSkew(parts, starts, shape.hem, hasSkirt);
   const seams = pairOf(side => (row: number) => flatSeams[side](row - getFanRise(row)));
   return {
     top: shape.kind === 'torso' ? middleOf(shape.neck).y : seamTop,

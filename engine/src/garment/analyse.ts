@@ -1,4 +1,5 @@
 import type { Corrections, Handles, Placement, WornPiece } from '@hemline/domain';
+import { range } from 'd3-array';
 import { alphaOf, decodePicture, resizeMask, toPicture, toSharp } from '../raster';
 import type { Mask, Picture } from '../raster';
 import { cropped, cutOut } from './cutout/placed';
@@ -27,6 +28,7 @@ export interface GarmentAnalysis extends Found {
 const PHOTO_SIDE = 1920;
 const WEARER_SIDE = 1280;
 const OUTLINE_SIDE = 704;
+const ALPHA_SAMPLE_STRIDE = 211;
 
 function onWhite(picture: Picture, side: number): Promise<Picture> {
   return toPicture(
@@ -34,6 +36,11 @@ function onWhite(picture: Picture, side: number): Promise<Picture> {
       .flatten({ background: '#fff' })
       .resize(side, side, { fit: 'inside', withoutEnlargement: true }),
   );
+}
+
+/** Samples the alpha channel sparsely, since a transparent background is large. */
+function hasTransparency({ data }: Picture): boolean {
+  return range(3, data.length, 4 * ALPHA_SAMPLE_STRIDE).some(byte => data[byte] < 255);
 }
 
 function conclude(
@@ -64,13 +71,15 @@ export async function analyseGarment(
   const medium = await onWhite(photo, WEARER_SIDE);
 
   const isClothing = options.category !== 'shoes' && options.category !== 'accessory';
-  const wearer = isClothing ? await findWearer(medium) : null;
+  const [small, wearer] = await Promise.all([
+    onWhite(medium, OUTLINE_SIDE),
+    isClothing ? findWearer(medium) : null,
+  ]);
   if (wearer) return conclude(await readWorn(wearer, wornPiece, options), wearer.pieces, options);
 
-  const small = await onWhite(medium, OUTLINE_SIDE);
   const mayTurn = quarterTurns === 0;
-  const alpha = await resizeMask(alphaOf(photo), small);
-  const hasOwnOutline = !isOblong(alpha);
+  const alpha = hasTransparency(photo) ? await resizeMask(alphaOf(photo), small) : null;
+  const hasOwnOutline = alpha !== null && !isOblong(alpha);
   const subject = hasOwnOutline
     ? await subjectWithin(small, { mask: alpha, isCertain: true }, mayTurn)
     : await findSubject(small, mayTurn);

@@ -8,6 +8,8 @@ import { lookHarder, lookPast, lookWithin } from './secondLook';
 import { trimByColour } from './trimByColour';
 
 export interface Subject extends Outline {
+  /** Of the mask, in pixels. */
+  area: number;
   glance: Glance;
 }
 
@@ -37,10 +39,15 @@ export async function subjectWithin(
 ): Promise<Subject | null> {
   const { mask } = outline;
   const bounds = boundsOf(mask);
-  if (!bounds || areaOf(mask) < Math.max(200, LEAST_AREA * mask.data.length)) return null;
+  const area = areaOf(mask);
+  if (!bounds || area < Math.max(200, LEAST_AREA * mask.data.length)) return null;
   const data = picture.data.slice();
   for (let pixel = 0; pixel < mask.data.length; pixel++) data[pixel * 4 + 3] = mask.data[pixel];
-  return { ...outline, glance: await glanceAt(cropPicture({ ...picture, data }, bounds), mayTurn) };
+  return {
+    ...outline,
+    area,
+    glance: await glanceAt(cropPicture({ ...picture, data }, bounds), mayTurn),
+  };
 }
 
 /** The share of a soft mask that is neither clearly in nor clearly out. */
@@ -53,7 +60,7 @@ function vaguenessOf({ data }: Mask): number {
   return 1 - sure / touched;
 }
 
-const sizeOf = (subject: Subject | null) => (subject ? areaOf(subject.mask) : 0);
+const sizeOf = (subject: Subject | null) => subject?.area ?? 0;
 const likenessOf = (subject: Subject | null) => subject?.glance.likeness ?? 0;
 
 /** A little more may be only a shadow, and must look better. Much more need only look right. */

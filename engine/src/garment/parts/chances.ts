@@ -1,5 +1,5 @@
 import { range } from 'd3-array';
-import { mix, smoothstep } from '../../geometry';
+import { clamp, mix, smoothstep } from '../../geometry';
 import { blankField, blankMask, sampleAt, type Field, type Mask, type Size } from '../../raster';
 import type { Survey } from './survey';
 import type { Label } from './vocabulary';
@@ -10,30 +10,41 @@ export type Chances = Field[];
 /** How much a close-up outweighs the view of the whole, away from its own borders. */
 const CLOSE_UP_WEIGHT = 0.75;
 
-export function chancesOver(grid: Size, cutout: Size, surveys: Survey[]): Chances {
-  const chances = surveys[0].labels.map(() => blankField(grid));
-  surveys.forEach(({ view, labels }, order) => {
-    const side = labels[0].width;
-    for (let cell = 0; cell < grid.width * grid.height; cell++) {
-      const u =
-        ((((cell % grid.width) + 0.5) * cutout.width) / grid.width - view.left) / view.width;
-      const v =
-        (((Math.floor(cell / grid.width) + 0.5) * cutout.height) / grid.height - view.top) /
-        view.height;
-      const weight =
-        order === 0
-          ? 1
-          : CLOSE_UP_WEIGHT * smoothstep(0.05, 0.2, Math.min(u, 1 - u, v + 0.05, 1 - v));
-      for (let label = 0; weight > 0 && label < labels.length; label++) {
-        const { data } = chances[label];
-        data[cell] = mix(
-          data[cell],
-          sampleAt(labels[label], u * side - 0.5, v * side - 0.5),
+/** Mixes one survey into `chances`, in place. A close-up fades out toward its borders. */
+function blendSurvey(chances: Chances, cutout: Size, { view, labels }: Survey, isCloseUp: boolean) {
+  const { width, height } = chances[0];
+  const side = labels[0].width;
+  for (let row = 0, cell = 0; row < height; row++) {
+    const v = (((row + 0.5) * cutout.height) / height - view.top) / view.height;
+    const y = clamp(v * side - 0.5, 0, side - 1.001);
+    for (let column = 0; column < width; column++, cell++) {
+      const u = (((column + 0.5) * cutout.width) / width - view.left) / view.width;
+      const weight = isCloseUp
+        ? CLOSE_UP_WEIGHT * smoothstep(0.05, 0.2, Math.min(u, 1 - u, v + 0.05, 1 - v))
+        : 1;
+      if (weight === 0) continue;
+      const x = clamp(u * side - 0.5, 0, side - 1.001);
+      const source = Math.floor(y) * side + Math.floor(x);
+      const xFraction = x - Math.floor(x);
+      const yFraction = y - Math.floor(y);
+      for (let label = 0; label < labels.length; label++) {
+        const { data } = labels[label];
+        const above = mix(data[source], data[source + 1], xFraction);
+        const below = mix(data[source + side], data[source + side + 1], xFraction);
+        chances[label].data[cell] = mix(
+          chances[label].data[cell],
+          mix(above, below, yFraction),
           weight,
         );
       }
     }
-  });
+  }
+}
+
+/** The first of `surveys` is of the whole cut-out, and any others are close-ups. */
+export function chancesOver(grid: Size, cutout: Size, surveys: Survey[]): Chances {
+  const chances = surveys[0].labels.map(() => blankField(grid));
+  surveys.forEach((survey, order) => blendSurvey(chances, cutout, survey, order > 0));
   return chances;
 }
 

@@ -33,11 +33,52 @@ const MIRRORED_LANDMARKS = LANDMARKS.map((name, i) => (name.includes('.') ? i ^ 
 
 const network = onnxNetwork('garment-parts.onnx');
 
-function softmax(logits: number[]): number[] {
-  const top = Math.max(...logits);
-  const odds = logits.map(logit => Math.exp(logit - top));
-  const total = odds.reduce((sum, value) => sum + value);
-  return odds.map(value => value / total);
+/** Turns `logits` into probabilities, in place. */
+function applySoftmax(logits: Float32Array): Float32Array {
+  let [top, total] = [-Infinity, 0];
+  for (let i = 0; i < logits.length; i++) top = Math.max(top, logits[i]);
+  for (let i = 0; i < logits.length; i++) {
+    logits[i] = Math.exp(logits[i] - top);
+    total += logits[i];
+  }
+  for (let i = 0; i < logits.length; i++) logits[i] /= total;
+  return logits;
+}
+
+/** The mean of `channel` for the view, and of `twin` at the same place in its mirror image. */
+function readLogit(output: Float32Array, channel: number, twin: number, x: number, y: number) {
+  const mirrored = output[output.length / 2 + (twin * CELLS + y) * CELLS + CELLS - 1 - x];
+  return (output[(channel * CELLS + y) * CELLS + x] + mirrored) / 2;
+}
+
+function decodeLabels(output: Float32Array): Field[] {
+  const labels = range(LABEL_COUNT).map(() =>
+    blankField({ width: LABEL_SIDE, height: LABEL_SIDE }),
+  );
+  const logits = new Float32Array(LABEL_COUNT);
+  for (let y = 0, pixel = 0; y < LABEL_SIDE; y++) {
+    for (let x = 0; x < LABEL_SIDE; x++, pixel++) {
+      const corner = 2 * (y % 2) + (x % 2);
+      for (let label = 0; label < LABEL_COUNT; label++) {
+        const twin = 4 * MIRRORED_LABELS[label] + (corner ^ 1);
+        logits[label] = readLogit(output, 4 * label + corner, twin, x >> 1, y >> 1);
+      }
+      applySoftmax(logits);
+      for (let label = 0; label < LABEL_COUNT; label++) labels[label].data[pixel] = logits[label];
+    }
+  }
+  return labels;
+}
+
+function decodeLandmark(output: Float32Array, index: number): Field {
+  const field = blankField({ width: CELLS, height: CELLS });
+  const twin = FIRST_LANDMARK + MIRRORED_LANDMARKS[index];
+  for (let y = 0, cell = 0; y < CELLS; y++) {
+    for (let x = 0; x < CELLS; x++, cell++)
+      field.data[cell] = readLogit(output, FIRST_LANDMARK + index, twin, x, y);
+  }
+  applySoftmax(field.data);
+  return field;
 }
 
 /** The view and its mirror image as one batch. The view shifts a little, to fall on whole pixels. */
@@ -75,30 +116,11 @@ async function inputFor(cutout: Picture, wanted: Box, hint: Hint) {
 export async function survey(cutout: Picture, wanted: Box, hint: Hint): Promise<Survey> {
   const { input, view } = await inputFor(cutout, wanted, hint);
   const { data } = await network(input);
-  const logit = (channel: number, twin: number, x: number, y: number) =>
-    (data[(channel * CELLS + y) * CELLS + x] +
-      data[data.length / 2 + (twin * CELLS + y) * CELLS + CELLS - 1 - x]) /
-    2;
-
-  const labels = range(LABEL_COUNT).map(() =>
-    blankField({ width: LABEL_SIDE, height: LABEL_SIDE }),
+  const labels = decodeLabels(data);
+  const landmarks = LANDMARKS.map((_, index) => decodeLandmark(data, index));
+  const chances = applySoftmax(
+    Float32Array.from(FORMS, (_, i) => readLogit(data, FIRST_FORM + i, FIRST_FORM + i, 0, 0)),
   );
-  for (let pixel = 0; pixel < LABEL_SIDE ** 2; pixel++) {
-    const [x, y] = [pixel % LABEL_SIDE, Math.floor(pixel / LABEL_SIDE)];
-    const corner = 2 * (y % 2) + (x % 2);
-    softmax(
-      MIRRORED_LABELS.map((twin, label) =>
-        logit(4 * label + corner, 4 * twin + (corner ^ 1), x >> 1, y >> 1),
-      ),
-    ).forEach((chance, label) => (labels[label].data[pixel] = chance));
-  }
-  const landmarks = MIRRORED_LANDMARKS.map((twin, i) => {
-    const logits = range(CELLS ** 2).map(cell =>
-      logit(FIRST_LANDMARK + i, FIRST_LANDMARK + twin, cell % CELLS, Math.floor(cell / CELLS)),
-    );
-    return { width: CELLS, height: CELLS, data: new Float32Array(softmax(logits)) };
-  });
-  const chances = softmax(FORMS.map((_, i) => logit(FIRST_FORM + i, FIRST_FORM + i, 0, 0)));
   const forms = Object.fromEntries(FORMS.map((form, i) => [form, chances[i]])) as Survey['forms'];
   return { view, labels, landmarks, forms };
 }

@@ -8,7 +8,6 @@ import { readParts } from './parts/readParts';
 import { confirmTilt } from './parts/tilt';
 import { Part, type GarmentReading, type Shape } from './reading';
 import { keepLargestPiece } from './repair/detached';
-import { flattenLighting } from './repair/lighting';
 import { correctSubtype } from './repair/subtype';
 
 export interface Found {
@@ -51,8 +50,6 @@ export async function readLoose(
     kind === 'solid'
       ? asOnePart(level.cutout)
       : await readParts(level.cutout, kind, identified.subtype, subject.colourModel);
-
-  if (kind !== 'solid' && !subject.isCertain) await flattenLighting(level.cutout);
 
   const subtype = hints.subtype
     ? undefined

@@ -97,7 +97,7 @@ export async function refineMask(picture: Picture, given: Mask): Promise<Outline
   );
 
   const box = boundsOf(mask);
-  if (box) paint(mask, findFalseHoles(mask, rough, alike, box), 255);
+  if (box) paint(mask, findFalseHoles(mask, given, isCertain ? alike : null, box), 255);
   const slits = box && alike ? findSlits(backdrop, nearby, alike, mask, box) : [];
   if (slits.length > 0) openSlits(picture, mask, slits, backdrop.difference);
   return { mask, isCertain, colourModel };

@@ -2,7 +2,7 @@ import { quantile, range } from 'd3-array';
 import { middleOf, mix, spanOf } from '../../geometry';
 import { dilate, INSIDE, islandsOf, maskWhere } from '../../raster';
 import { createColourDistance } from '../repair/colourTest';
-import type { LabelGrid } from './inside';
+import type { LabelGrid } from './labelGrid';
 import { Label } from './vocabulary';
 
 const MIN_HANGER_CONTRAST = 40;

@@ -1,19 +1,12 @@
+import { isSubtypeOf } from '@hemline/domain';
 import { mean } from 'd3-array';
 import { middleOf, mix } from '../../geometry';
-import { areaOf, blankMask, blur, colourGap, dilate, islandsOf, maskWhere } from '../../raster';
-import { meanColour, type Mask, type Picture } from '../../raster';
+import { addMasks, areaOf, blur, dilate, islandsOf, maskWhere, type Mask } from '../../raster';
 import { growToEdges, UNDECIDED } from '../cutout/grow';
-import type { Chances } from './chances';
+import { compareWithSurround, createCellMask, type LabelGrid } from './labelGrid';
+import { findLining } from './lining';
 import { carveOpening, type Opening } from './opening';
-import { Label, type ClothShape } from './vocabulary';
-
-/** Everything is on the grid of the chances. */
-export interface LabelGrid {
-  chances: Chances;
-  colours: Picture;
-  cover: Mask;
-  shape: ClothShape;
-}
+import { Label } from './vocabulary';
 
 /** Probabilities of the inside: for a cell to join a patch, and for the patch as a whole. */
 const INSIDE_PROBABILITY = { cell: 0.4, plausible: 0.62, certain: 0.75 };
@@ -22,23 +15,7 @@ const MIN_PATCH_AREA = 0.002;
 /** The colour gap to the surrounding cloth, relative to the brightness of the two. */
 const MIN_LINING_CONTRAST = 0.1;
 /** In grid cells. */
-const [EDGE_SEARCH_RADIUS, SURROUND_RADIUS] = [5, 14];
-
-function toPatchMask({ cover }: LabelGrid, cells: Iterable<number>): Mask {
-  const mask = blankMask(cover);
-  for (const cell of cells) mask.data[cell] = 255;
-  return mask;
-}
-
-function measureContrast(grid: LabelGrid, patch: Int32Array): number {
-  const body = grid.chances[Label.body].data;
-  const near = dilate(toPatchMask(grid, patch), SURROUND_RADIUS).data;
-  const surround = [...near.keys()].filter(
-    cell => near[cell] && grid.cover.data[cell] === 255 && body[cell] > 0.8,
-  );
-  const [inner, outer] = [patch, surround].map(cells => meanColour(grid.colours, cells));
-  return colourGap(inner, outer) / (30 + Math.max(Math.hypot(...inner), Math.hypot(...outer)));
-}
+const EDGE_SEARCH_RADIUS = 5;
 
 /** The patches of lining in an open front, and of a back that hangs below the front's hem. */
 function findInsidePatches(grid: LabelGrid, opening: Opening): Int32Array[] {
@@ -60,7 +37,7 @@ function findInsidePatches(grid: LabelGrid, opening: Opening): Int32Array[] {
     const cells = patch.filter(cell => !isInOpening(cell));
     const probability = mean(cells, cell => inside[cell]) ?? 0;
     const isBelowHem = (mean(cells, getRow) ?? 0) > hemY;
-    const isDistinct = measureContrast(grid, cells) > MIN_LINING_CONTRAST;
+    const isDistinct = compareWithSurround(grid, cells).contrast > MIN_LINING_CONTRAST;
     if (probability > INSIDE_PROBABILITY.certain) return isBelowHem || isDistinct;
     return probability > INSIDE_PROBABILITY.plausible && isBelowHem && isDistinct;
   };
@@ -88,10 +65,18 @@ function snapToColours({ chances, colours }: LabelGrid, patches: Mask): Mask {
  * showing, and a placket like an open front, so a patch stays only where its colour and position agree.
  */
 export function tidyInside(grid: LabelGrid, opening: Opening): void {
-  const { chances } = grid;
+  const { chances, shape, subtype } = grid;
   const [inside, body] = [chances[Label.innerBack].data, chances[Label.body].data];
   const cells = findInsidePatches(grid, opening).flatMap(patch => [...patch]);
-  blur(snapToColours(grid, toPatchMask(grid, cells)), 3).data.forEach((share, cell) => {
+  const lining =
+    isSubtypeOf('jacket', subtype) && shape.kind === 'torso'
+      ? findLining(grid, shape, opening)
+      : [];
+  const kept = addMasks(
+    snapToColours(grid, createCellMask(grid, cells)),
+    createCellMask(grid, lining),
+  );
+  blur(kept, 3).data.forEach((share, cell) => {
     const both = inside[cell] + body[cell];
     inside[cell] = (both * share) / 255;
     body[cell] = both - inside[cell];

@@ -57,13 +57,13 @@ export function fitOpening(
   cover: Mask,
   corners: Pair<Point>,
   lowest: Point,
-  { caution, deepest }: { caution: number; deepest: number },
+  { caution, deepest, maxPower }: { caution: number; deepest: number; maxPower: number },
 ): Opening {
   const evidence = evidenceOf(chances, cover, caution);
   const [span, middle] = [spanOf(corners), middleOf(corners)];
   const scoreOf = (opening: Opening) => {
     const { left, right, top, x, y, power } = opening;
-    if (power < 0.95 || power > 7 || y <= top || y > deepest || x <= left || x >= right)
+    if (power < 0.95 || power > maxPower || y <= top || y > deepest || x <= left || x >= right)
       return -Infinity;
     if (left < corners.left.x - 0.12 * span || right > corners.right.x + 0.12 * span)
       return -Infinity;

@@ -1,12 +1,13 @@
 import type { Subtype } from '@hemline/domain';
 import { scale } from '../../geometry';
-import { alphaOf, resizeMask, resizePicture, toPicture, toSharp } from '../../raster';
+import { alphaOf, resizePicture, toPicture, toSharp } from '../../raster';
 import type { Mask, Picture } from '../../raster';
 import type { ColourModel } from '../cutout/palette';
 import { moveShape } from '../moveShape';
 import { deepenArmholes } from '../repair/armholes';
 import { raiseCrotch } from '../repair/crotch';
 import { hideEdgeBands } from '../repair/edgeBands';
+import { flattenLighting } from '../repair/lighting';
 import { repairEdges } from '../repair/repairEdges';
 import { chancesOver, upsampleLabels } from './chances';
 import { clearClutter } from './clear';
@@ -14,6 +15,7 @@ import { findShape, withNeckFrom } from './findShape';
 import { snapShape } from './snap';
 import { survey } from './survey';
 import { surveyWhole } from './surveyWhole';
+import { symmetriseLandmarks } from './symmetrise';
 import { tidyLabels } from './tidy';
 import { neckView } from './views';
 import { VIEW_SIDE, type ClothShape } from './vocabulary';
@@ -24,7 +26,7 @@ const GRID_SIDE = 256;
 
 /**
  * Finds the parts and key points of an upright cut-out, and erases from it what isn't garment. With a
- * `colourModel`, which only an uneven backdrop has, it also repairs the outline.
+ * `colourModel`, which only an uneven backdrop has, it also repairs the outline and evens out the light.
  */
 export async function readParts(
   cutout: Picture,
@@ -36,7 +38,7 @@ export async function readParts(
     toSharp(cutout).resize(SURVEY_SIDE, SURVEY_SIDE, { fit: 'inside' }),
   );
   const alpha = alphaOf(small);
-  const surveys = [await surveyWhole(small, alpha, kind, subtype)];
+  const surveys = [symmetriseLandmarks(await surveyWhole(small, alpha, kind, subtype))];
   let shape = findShape(surveys[0], kind);
   if (shape.kind === 'trousers') shape = raiseCrotch(shape);
   if (shape.kind === 'torso') shape = deepenArmholes(shape, alpha, subtype);
@@ -46,16 +48,18 @@ export async function readParts(
   }
 
   const shrink = GRID_SIDE / SURVEY_SIDE;
-  const cover = await resizeMask(alpha, {
+  const colours = await resizePicture(small, {
     width: Math.ceil(small.width * shrink),
     height: Math.ceil(small.height * shrink),
   });
+  const cover = alphaOf(colours);
   const chances = chancesOver(cover, small, surveys);
   const opening = tidyLabels(
     {
       chances,
       cover,
-      colours: await resizePicture(small, cover),
+      subtype,
+      colours,
       shape: moveShape(shape, point => scale(point, shrink)),
     },
     colourModel === undefined,
@@ -69,5 +73,6 @@ export async function readParts(
   if (colourModel)
     await repairEdges({ cutout, parts, shape: snapShape(fullSize, parts) }, colourModel);
   hideEdgeBands({ cutout, parts, shape: fullSize }, colourModel === undefined);
+  if (colourModel) await flattenLighting(cutout, colours);
   return { parts, shape: snapShape(fullSize, parts) };
 }

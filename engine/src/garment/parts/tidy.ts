@@ -3,7 +3,8 @@ import { middleOf, SIDES, spanOf } from '../../geometry';
 import { dilate, INSIDE, islandsOf, maskWhere } from '../../raster';
 import { likeliestLabels, ruleOut } from './chances';
 import { extendHanger } from './hanger';
-import { tidyInside, type LabelGrid } from './inside';
+import { tidyInside } from './inside';
+import type { LabelGrid } from './labelGrid';
 import { fitOpening, type Opening } from './opening';
 import { clearBetweenLegs, divideAtArmholes, divideAtCrotch } from './seams';
 import { Label } from './vocabulary';
@@ -51,9 +52,12 @@ function tidyHanger(grid: LabelGrid): void {
   else data.fill(0);
 }
 
-function findOpening({ chances, cover, shape }: LabelGrid): Opening {
+function findOpening({ chances, cover, shape }: LabelGrid, isCertain: boolean): Opening {
+  // In a dim home photo, a square neck is more often a round one whose edge is invisible.
+  const maxPower = isCertain || shape.kind !== 'torso' ? 7 : 2.4;
   if (shape.kind === 'torso') {
     return fitOpening(chances, cover, shape.neck, shape.neckline, {
+      maxPower,
       caution: 0.8,
       deepest: shape.neckline.y + 0.6 * spanOf(shape.neck),
     });
@@ -65,7 +69,7 @@ function findOpening({ chances, cover, shape }: LabelGrid): Opening {
     cover,
     shape.waist,
     { x, y },
-    { caution: 2.5, deepest: y + 0.1 * spanOf(shape.waist) },
+    { maxPower, caution: 2.5, deepest: y + 0.1 * spanOf(shape.waist) },
   );
 }
 
@@ -82,7 +86,7 @@ export function tidyLabels(grid: LabelGrid, isCertain: boolean): Opening {
     if (shape.kind === 'skirt' || !shape.cuffs) chances[limb].data.fill(0);
     else keepOnly(grid, limb, (_, sureness, rank) => rank === 0 || sureness > 0.8);
   }
-  const opening = findOpening(grid);
+  const opening = findOpening(grid, isCertain);
   tidyInside(grid, opening);
   if (shape.kind === 'trousers' && !isCertain) clearBetweenLegs(chances, shape);
 

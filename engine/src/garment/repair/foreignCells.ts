@@ -3,9 +3,9 @@ import { middleOf, spanOf } from '../../geometry';
 import { blankMask, dilate, distanceTo, islandsOf, maskWhere, type Mask } from '../../raster';
 import { scoreColour, type ColourModel } from '../cutout/palette';
 import { Part } from '../reading';
-import { createColourTest } from './colourTest';
+import { createColourDistance, createColourTest } from './colourTest';
 import type { PartedCutout } from './grid';
-import { findSideFringes } from './sideFringes';
+import { findSideFringes, listLimbStrips } from './sideFringes';
 
 /** Above zero, since the colour model counted the trapped backdrop as cloth. */
 const MAX_BACKDROP_SCORE = 0.7;
@@ -15,7 +15,13 @@ const MAX_GAP_WIDTH = 0.13;
 /** A shorter patch is a zip, a button or a letter. */
 const MIN_GAP_HEIGHT = 0.08;
 const CUFF_HEIGHT = 0.06;
-const MAX_CLIP_DEPTH = 0.07;
+const MAX_FRINGE_WIDTH = 0.05;
+
+// Fractions of the waist's width.
+const MAX_CLIP_SIZE = 0.22;
+const MIN_CLIP_OFFSET = 0.18;
+
+const MIN_CLIP_CONTRAST = 30;
 
 /** The cloth on both sides of the gaps under the arms, or of the gap between the legs. */
 function findGapBorders({ parts, shape }: PartedCutout, garmentSize: number): Mask {
@@ -37,12 +43,27 @@ function findGapBorders({ parts, shape }: PartedCutout, garmentSize: number): Ma
   });
 }
 
-/** Colours near the ends of a waistband that its middle lacks. */
-function findClips({ cutout, parts, shape }: PartedCutout, garmentSize: number): Mask {
-  if (shape.kind === 'torso') return blankMask(parts);
-  const bottom = middleOf(shape.waist).y + MAX_CLIP_DEPTH * garmentSize;
-  const waistband = { part: Part.body, top: 0, bottom, maxWidth: spanOf(shape.waist) / 3 };
-  return findSideFringes(cutout, { parts, visible: parts, strips: [waistband] });
+/** Narrow patches of a foreign colour at the top of a waistband, away from its fastening. */
+function findClips({ cutout, parts, shape }: PartedCutout): Int32Array[] {
+  if (shape.kind === 'torso') return [];
+  const { width, data } = parts;
+  const [centre, waistWidth] = [middleOf(shape.waist), spanOf(shape.waist)];
+  const getDepth = (cell: number) => (cell / width - centre.y) / waistWidth;
+  const seat = range(data.length).filter(
+    cell => data[cell] === Part.body && getDepth(cell) < 2 * MAX_CLIP_SIZE,
+  );
+  const measureDistance = createColourDistance(cutout, seat);
+  const foreign = blankMask(parts);
+  for (const cell of seat) if (measureDistance(cell) > MIN_CLIP_CONTRAST) foreign.data[cell] = 255;
+  return islandsOf(foreign).filter(patch => {
+    const [left = 0, right = 0] = extent(patch, cell => ((cell % width) - centre.x) / waistWidth);
+    return (
+      right - left < MAX_CLIP_SIZE &&
+      Math.abs(left + right) / 2 > MIN_CLIP_OFFSET &&
+      patch.every(cell => getDepth(cell) < MAX_CLIP_SIZE) &&
+      patch.some(cell => data[cell - 3 * width] !== Part.body)
+    );
+  });
 }
 
 /** Marks a hanger's clips, and backdrop that the mask kept under an arm or between the legs. */
@@ -61,11 +82,15 @@ export function findForeignCells(
     gapBorders[cell] > 0 &&
     scoreColour(colourModel, cutout, cell) < MAX_BACKDROP_SCORE &&
     !hasClothColour(cell);
-  const foreign = findClips(grid, garmentSize);
-  for (const patch of islandsOf(maskWhere(parts, isBackdrop))) {
+  const gaps = islandsOf(maskWhere(parts, isBackdrop)).filter(patch => {
     const [top = 0, bottom = 0] = extent(patch, cell => cell / parts.width);
-    if (bottom - top < MIN_GAP_HEIGHT * garmentSize) continue;
+    return bottom - top >= MIN_GAP_HEIGHT * garmentSize;
+  });
+  const inseams =
+    grid.shape.kind === 'trousers' ? listLimbStrips(parts, MAX_FRINGE_WIDTH * garmentSize) : [];
+  const foreign = findSideFringes(cutout, { parts, visible: parts, strips: inseams });
+  for (const patch of [...findClips(grid), ...gaps]) {
     for (const cell of patch) foreign.data[cell] = 255;
   }
-  return dilate(foreign, 1.5);
+  return dilate(foreign, 2);
 }

@@ -1,6 +1,6 @@
 // Retinex: light changes gradually across cloth, while prints and panels have sharp edges. Integrating
 // only the gradual changes of brightness therefore recovers the shading.
-import { quantile, range } from 'd3-array';
+import { mean, quantile, range, sum } from 'd3-array';
 import { clamp } from '../../geometry';
 import { blankField, blankMask, dilate, fieldOf, lumaAt, maskWhere } from '../../raster';
 import type { Field, Mask, Picture } from '../../raster';
@@ -11,6 +11,7 @@ const BLACK_OFFSET = 14;
 const MAX_SHADING_STEP = { luma: 0.26, chroma: 0.14 };
 /** The cloth has its true colour at this quantile of the shading. */
 const LIT_QUANTILE = 0.6;
+const MAX_SLOPE_GAP = 0.4;
 const OPAQUE_ALPHA = 250;
 const SWEEP_COUNT = 100;
 const OVER_RELAXATION = 1.955;
@@ -71,11 +72,30 @@ function integrateSteps(logLuma: Field, edges: Mask, support: Mask, pixels: numb
   return field;
 }
 
-/**
- * The log of the light on a small cut-out, relative to its well-lit cloth. `support` marks the pixels
- * that have an estimate, and `shading` is 0 elsewhere.
- */
-export function estimateShading(cutout: Picture): { shading: Field; support: Mask } {
+/** The slope of each channel's log against `shading`, over `pixels` of one dye. */
+function fitChannelSlopes({ data }: Picture, shading: Field, pixels: number[]): number[] {
+  const meanShading = mean(pixels, pixel => shading.data[pixel]) ?? 0;
+  const deviations = pixels.map(pixel => shading.data[pixel] - meanShading);
+  const variance = sum(deviations, deviation => deviation ** 2);
+  return [0, 1, 2].map(channel => {
+    const covariance = sum(
+      pixels,
+      (pixel, i) => deviations[i] * Math.log(data[pixel * 4 + channel] + BLACK_OFFSET),
+    );
+    return variance > 0 ? clamp(covariance / variance, 1 - MAX_SLOPE_GAP, 1 + MAX_SLOPE_GAP) : 1;
+  });
+}
+
+interface Shading {
+  /** The log of the light, relative to that on well-lit cloth. It is 0 outside `support`. */
+  shading: Field;
+  support: Mask;
+  /** How strongly red, green and blue follow it, since a shadow is lit by light of another colour. */
+  channelSlopes: number[];
+}
+
+/** `cutout` should be about 100 pixels across. */
+export function estimateShading(cutout: Picture): Shading {
   const support = findSupport(cutout);
   const pixels = range(support.data.length).filter(pixel => support.data[pixel]);
   const logLuma = fieldOf(cutout, pixel => Math.log(lumaAt(cutout, pixel) + BLACK_OFFSET));
@@ -96,5 +116,9 @@ export function estimateShading(cutout: Picture): { shading: Field; support: Mas
     const estimated = integrated.data[pixel] - litIntegral;
     shading.data[pixel] = clamp(estimated, Math.min(0, observed), Math.max(0, observed));
   }
-  return { shading, support };
+  const mainDye = pixels.filter(
+    pixel =>
+      Math.abs(logLuma.data[pixel] - litLuma - shading.data[pixel]) < MAX_SHADING_STEP.luma / 2,
+  );
+  return { shading, support, channelSlopes: fitChannelSlopes(cutout, shading, mainDye) };
 }

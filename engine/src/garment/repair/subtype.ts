@@ -6,16 +6,23 @@ import { Part, type GarmentReading, type TorsoShape, type TrousersShape } from '
 
 /** The length of the outer seam, in widths of the seat. Between these, either is possible. */
 const LEG_LENGTH = { maxShorts: 1.48, minTrousers: 2 };
+/** A photo taken at home looks down at an angle, which shortens the legs by up to this factor. */
+const FORESHORTENING = 0.85;
 /** The length of a dress, in widths of its chest as worn. */
 const DRESS_LENGTH = { maxMini: 3.1, minMidi: 4 };
 
-function correctLegLength(subtype: Subtype, { waist, cuffs, crotch }: TrousersShape, parts: Mask) {
+function correctLegLength(
+  subtype: Subtype,
+  { waist, cuffs, crotch }: TrousersShape,
+  parts: Mask,
+  foreshortening: number,
+) {
   const rowStart = Math.round(mix(middleOf(waist).y, crotch.y, 2 / 3)) * parts.width;
   const seatRow = parts.data.subarray(rowStart, rowStart + parts.width);
   const seatWidth = seatRow.filter(part => part !== Part.none).length;
   const length = (mean(SIDES, side => distance(waist[side], cuffs[side].outer)) ?? 0) / seatWidth;
   if (subtype === 'shorts') return length > LEG_LENGTH.minTrousers ? 'trousers' : undefined;
-  return length < LEG_LENGTH.maxShorts ? 'shorts' : undefined;
+  return length < foreshortening * LEG_LENGTH.maxShorts ? 'shorts' : undefined;
 }
 
 function correctDressLength(subtype: Subtype, { neck, armpit }: TorsoShape, { height }: Mask) {
@@ -32,7 +39,8 @@ export function correctSubtype(
   { subtype, shape, parts }: Pick<GarmentReading, 'subtype' | 'shape' | 'parts'>,
   hasPlainBackdrop: boolean,
 ): Subtype | undefined {
-  if (shape.kind === 'trousers') return correctLegLength(subtype, shape, parts);
+  if (shape.kind === 'trousers')
+    return correctLegLength(subtype, shape, parts, hasPlainBackdrop ? 1 : FORESHORTENING);
   if (shape.kind !== 'torso' || shape.hangsFrom === 'bust' || !hasPlainBackdrop) return undefined;
   return correctDressLength(subtype, shape, parts);
 }

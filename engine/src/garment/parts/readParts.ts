@@ -72,7 +72,8 @@ export async function readParts(
   clearClutter(cutout, parts, fullSize);
   if (colourModel)
     await repairEdges({ cutout, parts, shape: snapShape(fullSize, parts) }, colourModel);
-  hideEdgeBands({ cutout, parts, shape: fullSize }, colourModel === undefined);
+  // On a plain backdrop, a band along the hem is more often a sheer frill.
+  hideEdgeBands({ cutout, parts, shape: fullSize }, colourModel !== undefined);
   if (colourModel) await flattenLighting(cutout, colours);
   return { parts, shape: snapShape(fullSize, parts) };
 }

@@ -12,11 +12,16 @@ const MAX_RARE_FRACTION = 0.04;
 const [MIN_GAIN, MAX_GAIN] = [0.62, 1.12];
 const MAX_COLOUR_DISTANCE = 26;
 
-function measureSquaredGap({ data }: Picture, pixel: number, reference: number): number {
+function measureSquaredGap(
+  { data }: Picture,
+  pixel: number,
+  reference: number,
+  minGain = MIN_GAIN,
+): number {
   const [a, b] = [pixel * 4, reference * 4];
   const brightnessRatio =
     (data[a] + data[a + 1] + data[a + 2]) / (1 + data[b] + data[b + 1] + data[b + 2]);
-  const gain = clamp(brightnessRatio, MIN_GAIN, MAX_GAIN);
+  const gain = clamp(brightnessRatio, minGain, MAX_GAIN);
   const red = data[a] - gain * data[b];
   const green = data[a + 1] - gain * data[b + 1];
   const blue = data[a + 2] - gain * data[b + 2];
@@ -30,11 +35,13 @@ function sampleReferences(pixels: number[], count: number): number[] {
 
 /**
  * Measures how much further a pixel's colour is from the common colours of `clothPixels` than most of those
- * pixels are themselves, in RGB levels. It is always 0 if there are none.
+ * pixels are themselves, in RGB levels. It is always 0 if there are none. `minGain` is the
+ * darkest shade of a colour that still matches it.
  */
 export function createColourDistance(
   cutout: Picture,
   clothPixels: number[],
+  minGain = MIN_GAIN,
 ): (pixel: number) => number {
   if (clothPixels.length === 0) return () => 0;
   const samples = sampleReferences(clothPixels, REFERENCE_COUNT);
@@ -47,7 +54,7 @@ export function createColourDistance(
   const measureDistance = (pixel: number) => {
     let nearest = Infinity;
     for (const reference of references) {
-      nearest = Math.min(nearest, measureSquaredGap(cutout, pixel, reference));
+      nearest = Math.min(nearest, measureSquaredGap(cutout, pixel, reference, minGain));
     }
     return Math.sqrt(nearest);
   };

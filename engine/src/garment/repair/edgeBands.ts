@@ -84,16 +84,13 @@ function findWaistBand(grid: PartedCutout, waist: Pair<Point>): number[] {
   return columns.flatMap((cells, i) => cells.filter(cell => getSag(cell, i) < sag));
 }
 
-/**
- * Labels, in place, an uneven band along the hem or waistband as the inside, which a wearer hides. On a
- * plain backdrop the hem is left alone, since a band there is more often a sheer frill.
- */
-export function hideEdgeBands(garment: PartedCutout, hasPlainBackdrop: boolean): void {
-  if (hasPlainBackdrop && garment.shape.kind === 'torso') return;
+/** Labels, in place, an uneven band along the waistband or hem as the inside, which a wearer hides. */
+export function hideEdgeBands(garment: PartedCutout, includesHem: boolean): void {
+  if (!includesHem && garment.shape.kind === 'torso') return;
   const grid = createGrid(garment);
   const { parts, shape } = grid;
   const waistBand = shape.kind === 'torso' ? [] : findWaistBand(grid, shape.waist);
-  const hemBand = shape.kind === 'trousers' || hasPlainBackdrop ? [] : findHemBand(grid, shape.hem);
+  const hemBand = shape.kind === 'trousers' || !includesHem ? [] : findHemBand(grid, shape.hem);
   const bands = blankMask(parts);
   for (const cell of [...waistBand, ...hemBand]) {
     bands.data[cell] = 255;

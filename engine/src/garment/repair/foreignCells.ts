@@ -1,11 +1,10 @@
 import { extent, range } from 'd3-array';
-import { middleOf, spanOf } from '../../geometry';
+import { middleOf, SIDES, spanOf } from '../../geometry';
 import { blankMask, dilate, distanceTo, islandsOf, maskWhere, type Mask } from '../../raster';
 import { scoreColour, type ColourModel } from '../cutout/palette';
 import { Part } from '../reading';
 import { createColourDistance, createColourTest } from './colourTest';
 import type { PartedCutout } from './grid';
-import { findSideFringes, listLimbStrips } from './sideFringes';
 
 /** Above zero, since the colour model counted the trapped backdrop as cloth. */
 const MAX_BACKDROP_SCORE = 0.7;
@@ -15,13 +14,14 @@ const MAX_GAP_WIDTH = 0.13;
 /** A shorter patch is a zip, a button or a letter. */
 const MIN_GAP_HEIGHT = 0.08;
 const CUFF_HEIGHT = 0.06;
-const MAX_FRINGE_WIDTH = 0.05;
 
 // Fractions of the waist's width.
 const MAX_CLIP_SIZE = 0.22;
 const MIN_CLIP_OFFSET = 0.18;
 
-const MIN_CLIP_CONTRAST = 30;
+/** Stricter than usual, since a wall in the shadow of the legs can pass for shaded cloth. */
+const MIN_INSEAM_GAIN = 0.9;
+const MIN_FOREIGN_CONTRAST = 28;
 
 /** The cloth on both sides of the gaps under the arms, or of the gap between the legs. */
 function findGapBorders({ parts, shape }: PartedCutout, garmentSize: number): Mask {
@@ -54,7 +54,8 @@ function findClips({ cutout, parts, shape }: PartedCutout): Int32Array[] {
   );
   const measureDistance = createColourDistance(cutout, seat);
   const foreign = blankMask(parts);
-  for (const cell of seat) if (measureDistance(cell) > MIN_CLIP_CONTRAST) foreign.data[cell] = 255;
+  for (const cell of seat)
+    if (measureDistance(cell) > MIN_FOREIGN_CONTRAST) foreign.data[cell] = 255;
   return islandsOf(foreign).filter(patch => {
     const [left = 0, right = 0] = extent(patch, cell => ((cell % width) - centre.x) / waistWidth);
     return (
@@ -64,6 +65,31 @@ function findClips({ cutout, parts, shape }: PartedCutout): Int32Array[] {
       patch.some(cell => data[cell - 3 * width] !== Part.body)
     );
   });
+}
+
+/** Patches along the inside of a leg, in colours that the outer half of each leg lacks. */
+function findInseamPatches({ cutout, parts, shape }: PartedCutout): Int32Array[] {
+  if (shape.kind !== 'trousers') return [];
+  const rows = SIDES.flatMap(side =>
+    range(0, parts.data.length, parts.width).map(start => {
+      const cells = range(start, start + parts.width).filter(
+        cell => parts.data[cell] === Part[`${side}Limb`],
+      );
+      return side === 'left' ? cells.reverse() : cells;
+    }),
+  );
+  const outerHalves = new Set(rows.flatMap(cells => cells.slice(cells.length / 2)));
+  const inseam = new Set(rows.map(cells => cells[0]));
+  const measureDistance = createColourDistance(cutout, [...outerHalves], MIN_INSEAM_GAIN);
+  const foreign = blankMask(parts);
+  for (const cell of rows.flat())
+    if (measureDistance(cell) > MIN_FOREIGN_CONTRAST) foreign.data[cell] = 255;
+  // A cuff or a print runs on into the outer half.
+  return islandsOf(foreign).filter(
+    patch =>
+      patch.some(cell => inseam.has(cell)) &&
+      patch.filter(cell => outerHalves.has(cell)).length < 0.1 * patch.length,
+  );
 }
 
 /** Marks a hanger's clips, and backdrop that the mask kept under an arm or between the legs. */
@@ -82,14 +108,14 @@ export function findForeignCells(
     gapBorders[cell] > 0 &&
     scoreColour(colourModel, cutout, cell) < MAX_BACKDROP_SCORE &&
     !hasClothColour(cell);
-  const gaps = islandsOf(maskWhere(parts, isBackdrop)).filter(patch => {
-    const [top = 0, bottom = 0] = extent(patch, cell => cell / parts.width);
-    return bottom - top >= MIN_GAP_HEIGHT * garmentSize;
-  });
-  const inseams =
-    grid.shape.kind === 'trousers' ? listLimbStrips(parts, MAX_FRINGE_WIDTH * garmentSize) : [];
-  const foreign = findSideFringes(cutout, { parts, visible: parts, strips: inseams });
-  for (const patch of [...findClips(grid), ...gaps]) {
+  const strips = [...islandsOf(maskWhere(parts, isBackdrop)), ...findInseamPatches(grid)].filter(
+    patch => {
+      const [top = 0, bottom = 0] = extent(patch, cell => cell / parts.width);
+      return bottom - top >= MIN_GAP_HEIGHT * garmentSize;
+    },
+  );
+  const foreign = blankMask(parts);
+  for (const patch of [...findClips(grid), ...strips]) {
     for (const cell of patch) foreign.data[cell] = 255;
   }
   return dilate(foreign, 2);

@@ -186,7 +186,7 @@ describe('hideEdgeBands', () => {
       const isInBand = pixel / tee.parts.width > centre.y - 20 && offset < widthFraction / 2;
       if (part === Part.body && isInBand) tee.cutout.data.set(FLOOR, pixel * 4);
     });
-    hideEdgeBands(tee, false);
+    hideEdgeBands(tee, true);
     return valueAt(tee.parts, centre.x, centre.y - 8);
   }
 

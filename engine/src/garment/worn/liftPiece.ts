@@ -4,6 +4,7 @@ import { Region } from '../../person/reading';
 import { maskWhere, type Mask } from '../../raster';
 import { moveShape } from '../moveShape';
 import type { GarmentReading } from '../reading';
+import { hideEdgeBands } from '../repair/edgeBands';
 import { flattenSkirt, flattenTrousers } from './bottoms';
 import type { Wearer } from './findWearer';
 import { eraseOpenFront } from './openFront';
@@ -45,6 +46,7 @@ export function liftPiece(
     shape.hangsFrom === 'shoulders' &&
     eraseOpenFront(raster, shape, upright.cm, piece === 'jacket');
   restoreCloth(raster, shape, upright.cm);
+  hideEdgeBands({ ...raster, shape }, false);
   const { regions } = wearer;
   return {
     cutout: raster.cutout,

@@ -14,6 +14,7 @@ const MIN_INNER_CONTRAST = 20;
 const MAX_OPENING_WIDTH = 0.8;
 /** A narrower strip is a zip or a placket. */
 const MIN_OPENING_WIDTH = 0.17;
+const MAX_TIE_WIDTH = 0.25;
 const MIN_ROW_WIDTH = 0.05;
 const MIN_OPENING_DEPTH = 0.3;
 /** Hands in pockets push the fronts apart. They hang this near each other with the arms down. */
@@ -168,7 +169,10 @@ export function eraseOpenFront(
   const fromNeck = takeOpenRows(front, chestWidth, cm);
   const fromHem = takeOpenRows(front.toReversed(), chestWidth, cm);
   const openRows = [...new Set([...fromNeck, ...fromHem])];
-  if (openRows.length <= (isJacket ? 0 : OPEN_ROW_FRACTION * front.length)) return false;
+  const isWideOpen =
+    openRows.length > OPEN_ROW_FRACTION * front.length &&
+    (median(fromNeck, ({ left, right }) => right - left) ?? 0) > MAX_TIE_WIDTH * chestWidth;
+  if (openRows.length === 0 || !(isJacket || isWideOpen)) return false;
   if ((mean(openRows, row => row.error) ?? 0) > MAX_EDGE_ERROR_CM * cm) return false;
   hideInnerColours(raster, openRows, getScore);
 

@@ -49,7 +49,7 @@ export function likelyCmPerPixel(garment: Clothing, pattern: Pattern, body: Body
     },
   ];
   if (worn) clues.push({ cm: body.heightCm / 175, pixels: worn.pixelsPerCm, spread: 0.04 });
-  if (shape.kind === 'torso') clues.push(...sleeveClues(shape, body));
+  else if (shape.kind === 'torso') clues.push(...sleeveClues(shape, body));
   if (shape.kind === 'trousers') {
     clues.push({ cm: 0.16 * body.heightCm, pixels: shape.crotch.y - pattern.top, spread: 0.14 });
   }

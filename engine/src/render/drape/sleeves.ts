@@ -38,7 +38,9 @@ export function sleeveReach(garment: GarmentReading<TorsoShape>, cut: Cut, body:
   // A sleeve this long is meant to reach the wrist, and any more bunches there.
   const isLong =
     share > (isLongSleevedStyle(garment) ? MIN_LONG_SHARE.expected : MIN_LONG_SHARE.other) ||
-    SIDES.some(side => distance(shoulder[side], cuffs[side].outer) > 1.3 * spanOf(shoulder));
+    // A turned model's shoulders look narrow, and their height gives the scale instead.
+    (!garment.worn &&
+      SIDES.some(side => distance(shoulder[side], cuffs[side].outer) > 1.3 * spanOf(shoulder)));
   const intended = isLong ? 1.03 : Math.max(share, 0.06);
   return Math.min(1.08, intended * cut.grade);
 }

@@ -1,5 +1,5 @@
 import { onnxNetwork } from '../../models/onnx';
-import { resizeMask, resizePicture, type Mask, type Picture } from '../../raster';
+import { blankMask, resizeMask, resizePicture, type Mask, type Picture } from '../../raster';
 
 const SIZE = { width: 320, height: 320 };
 const MEANS = [0.485, 0.456, 0.406];
@@ -19,8 +19,7 @@ export async function salientMask(picture: Picture): Promise<Mask> {
     }
   }
   const chances = await network({ data: planes, dims: [1, 3, SIZE.height, SIZE.width] });
-  return resizeMask(
-    { ...SIZE, data: new Uint8Array(chances.data.map(chance => chance * 255)) },
-    picture,
-  );
+  const mask = blankMask(SIZE);
+  for (let pixel = 0; pixel < area; pixel++) mask.data[pixel] = chances.data[pixel] * 255;
+  return resizeMask(mask, picture);
 }

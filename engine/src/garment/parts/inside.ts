@@ -51,6 +51,7 @@ function findInsidePatches(grid: LabelGrid, opening: Opening): Int32Array[] {
 /** Moves the border of `patches` to the nearest change of colour. */
 function snapToColours({ chances, colours }: LabelGrid, patches: Mask): Mask {
   const inside = chances[Label.innerBack].data;
+  if (!patches.data.includes(255)) return patches;
   const seeds = dilate(patches, EDGE_SEARCH_RADIUS);
   for (let cell = 0; cell < seeds.data.length; cell++) {
     const isCore = patches.data[cell] && inside[cell] > INSIDE_PROBABILITY.plausible;

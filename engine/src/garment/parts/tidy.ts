@@ -44,10 +44,12 @@ function tidyBackdrop({ chances, cover }: LabelGrid, isCertain: boolean): void {
 function tidyHanger(grid: LabelGrid): void {
   const { chances, cover } = grid;
   const { data } = chances[Label.hanger];
-  const isHung = patchesOf(grid, Label.hanger).some(
-    patch =>
-      patch[0] < 0.03 * cover.data.length && patch.filter(cell => data[cell] > 0.8).length > 8,
-  );
+  const isHung =
+    data.some(chance => chance > 0.8) &&
+    patchesOf(grid, Label.hanger).some(
+      patch =>
+        patch[0] < 0.03 * cover.data.length && patch.filter(cell => data[cell] > 0.8).length > 8,
+    );
   if (isHung) keepOnly(grid, Label.hanger, patch => patch[0] < 0.3 * cover.data.length);
   else data.fill(0);
 }

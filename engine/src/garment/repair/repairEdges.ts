@@ -57,11 +57,14 @@ export async function repairEdges(garment: PartedCutout, colourModel: ColourMode
   eraseSpecks(grid);
   const gridAlpha = alphaOf(grid.cutout);
   const garmentSize = Math.sqrt(areaOf(gridAlpha));
+  const filledParts = { ...grid.parts, data: grid.parts.data.slice() };
+  fillNotches(gridAlpha, filledParts, grid.shape, MAX_NOTCH_LENGTH * garmentSize);
+  const outline = smoothOutline(gridAlpha, filledParts, grid.shape, garmentSize);
+  // The resize runs on another thread while the foreign cells are found.
+  const pendingOutline = upsampleGridMask(outline, cutout);
   const foreignCells = findForeignCells(grid, colourModel, garmentSize);
-  fillNotches(gridAlpha, grid.parts, grid.shape, MAX_NOTCH_LENGTH * garmentSize);
-  const outline = smoothOutline(gridAlpha, grid.parts, grid.shape, garmentSize);
 
-  const { region, known } = applyOutline(garment, await upsampleGridMask(outline, cutout));
+  const { region, known } = applyOutline(garment, await pendingOutline);
   for (const pixel of listCellPixels(foreignCells, cutout)) known.data[pixel] = 0;
   const patchRadius = PATCH_RADIUS * garmentSize * grid.cellSide;
   inpaintCloth(cutout, { region, known, source: known, patchRadius });

@@ -7,6 +7,9 @@ import type { Field, Mask, Picture } from '../../raster';
 
 /** Added to each level before its logarithm, so that noise in black cloth is not an edge. */
 const BLACK_OFFSET = 14;
+const LOG_LEVELS = Float32Array.from({ length: 256 }, (_, level) =>
+  Math.log(level + 3 * BLACK_OFFSET),
+);
 /** Steps between neighbouring pixels above which they differ in dye, in log levels. */
 const MAX_SHADING_STEP = { luma: 0.26, chroma: 0.14 };
 /** The cloth has its true colour at this quantile of the shading. */
@@ -27,12 +30,16 @@ function findSupport(cutout: Picture): Mask {
 
 /** Marks the pixels at or beside a sharp change of brightness or hue. */
 function findDyeEdges(picture: Picture, logLuma: Field, support: Mask): Mask {
-  const logLevels = Float32Array.from(picture.data, level => Math.log(level + 3 * BLACK_OFFSET));
+  const { data } = picture;
+  const getStep = (a: number, b: number, channel: number) =>
+    LOG_LEVELS[data[a * 4 + channel]] - LOG_LEVELS[data[b * 4 + channel]];
   const isSharp = (a: number, b: number) => {
-    const steps = [0, 1, 2].map(channel => logLevels[a * 4 + channel] - logLevels[b * 4 + channel]);
+    const red = getStep(a, b, 0);
+    const green = getStep(a, b, 1);
+    const blue = getStep(a, b, 2);
     return (
       Math.abs(logLuma.data[a] - logLuma.data[b]) > MAX_SHADING_STEP.luma ||
-      Math.max(...steps) - Math.min(...steps) > MAX_SHADING_STEP.chroma
+      Math.max(red, green, blue) - Math.min(red, green, blue) > MAX_SHADING_STEP.chroma
     );
   };
   const edges = blankMask(picture);

@@ -136,8 +136,8 @@ function measurePairDuplicateRates(outcomes: Awaited<ReturnType<typeof sweepRow>
 }
 
 /** Rows of shop garments that the network has never seen, each row with two of them twice. */
-async function evaluateRows(garments: Known[], folder: string): Promise<void> {
-  const shuffle = shuffler(randomLcg(1));
+async function evaluateRows(garments: Known[], folder: string, seed: number): Promise<void> {
+  const shuffle = shuffler(randomLcg(seed));
   const apart: Awaited<ReturnType<typeof sweepRow>> = [];
   const overlapping: typeof apart = [];
   const marked: Record<'repeat' | 'different', boolean[]> = { repeat: [], different: [] };
@@ -210,7 +210,11 @@ async function evaluateRails(dataFolder: string, folder: string): Promise<void> 
 }
 
 /** Prints how well rails are scanned, and writes each scan's cut-outs on a sheet. */
-export async function evaluateScans(dataFolder: string, outFolder: string): Promise<void> {
+export async function evaluateScans(
+  dataFolder: string,
+  outFolder: string,
+  { seed }: { seed: number },
+): Promise<void> {
   const folder = join(outFolder, 'scans');
   await mkdir(folder, { recursive: true });
   const garments: Known[] = [];
@@ -224,6 +228,6 @@ export async function evaluateScans(dataFolder: string, outFolder: string): Prom
     });
     garments.push({ cutout: reading.cutout, category });
   }
-  await evaluateRows(garments, folder);
+  await evaluateRows(garments, folder, seed);
   await evaluateRails(dataFolder, folder);
 }

@@ -12,7 +12,7 @@ import {
 } from '../raster';
 import type { Box, Mask, Picture } from '../raster';
 import type { Track } from './follow';
-import type { Sighting } from './sightings';
+import { getSteadiness, type Sighting } from './sightings';
 
 /** The best look at one piece, at the video's full size. */
 export interface CloseUp {
@@ -42,14 +42,20 @@ function cutAt({ frame: { labels }, label, bounds }: Sighting, side: Side | 'top
 
 const isInFrame = (sighting: Sighting) => SIDES.every(side => cutAt(sighting, side) === 0);
 
-/** Of its usual size, so neither a fragment nor two pieces in one; then sharp and near the middle. */
+/** Of its usual size, so neither a fragment nor two pieces in one; then steady, sharp and near the middle. */
 function bestOf(track: Track): Sighting {
   const usualArea = quantile(track, 0.8, ({ area }) => area) ?? 1;
   const merit = (sighting: Sighting) => {
     const { area, bounds, frame, sharpness } = sighting;
     const offCentre = Math.abs((bounds.left + bounds.width / 2) / frame.view.width - 0.5);
     const sizeFit = area < usualArea ? area / usualArea : Math.sqrt(usualArea / area);
-    return sizeFit * (isInFrame(sighting) ? 1 : 0.7) * (1 - offCentre / 2) * (sharpness + 1) ** 0.3;
+    return (
+      getSteadiness(frame) *
+      sizeFit *
+      (isInFrame(sighting) ? 1 : 0.7) *
+      (1 - offCentre / 2) *
+      (sharpness + 1) ** 0.3
+    );
   };
   return greatest(track, merit) ?? track[0];
 }

@@ -7,10 +7,14 @@ export interface Look {
   view: Picture;
   /** Where the view's top left corner lies along the rail, in the view's pixels. */
   origin: Point;
+  /** With the frame before, once shifted. Where it is low, `origin` is unreliable. */
+  correlation: number;
   seen: Survey;
 }
 
 const NEIGHBOURS = 2;
+/** Frames that align worse than this would blur each other's outlines. */
+const MIN_CORRELATION = 0.85;
 const TONES = 32;
 
 /** In levels of 255. Past this, the other frame shows something else in that place. */
@@ -61,15 +65,24 @@ function averaged(look: Look, others: Look[]): Record<'cloth' | 'edge', Field> {
   return { cloth, edge };
 }
 
+export const isAligned = ({ correlation }: Pick<Look, 'correlation'>): boolean =>
+  correlation > MIN_CORRELATION;
+
+/** The frame at `index` and the neighbours that align with it. */
+function listAlignedFrames(looks: Look[], index: number): Look[] {
+  let [first, last] = [index, index];
+  while (first > Math.max(0, index - NEIGHBOURS) && isAligned(looks[first])) first--;
+  while (last < Math.min(looks.length - 1, index + NEIGHBOURS) && isAligned(looks[last + 1]))
+    last++;
+  return looks.slice(first, last + 1);
+}
+
 /** Gives a frame's survey as corrected by its neighbours and by the colours of the whole video. */
 export function consensusOf(looks: Look[]): (index: number) => Survey {
   const odds = colourOdds(looks);
   return index => {
     const look = looks[index];
-    const { cloth, edge } = averaged(
-      look,
-      looks.slice(Math.max(0, index - NEIGHBOURS), index + NEIGHBOURS + 1),
-    );
+    const { cloth, edge } = averaged(look, listAlignedFrames(looks, index));
     cloth.data.forEach((chance, pixel) => {
       const favoured = chance * odds[colourAt(look.view, pixel)];
       cloth.data[pixel] = favoured / (favoured + 1 - chance);

@@ -1,6 +1,6 @@
 import { cross, least, max, mean, median, sort, sum } from 'd3-array';
 import { subtract } from '../geometry';
-import type { Frame, Sighting } from './sightings';
+import { getSteadiness, type Frame, type Sighting } from './sightings';
 
 /** One piece's sightings, in order, at most one a frame. */
 export type Track = Sighting[];
@@ -93,7 +93,8 @@ const heightOf = (track: Track) => max(track, ({ bounds }) => bounds.height) ?? 
 /** Follows each piece across the frames. The pieces come in the order that the camera met them. */
 export function followPieces(frames: Frame[]): Track[] {
   const steady = link(frames).filter(track => isSteady(track, frames));
-  const weightOf = (track: Track) => sum(track, ({ bounds }) => bounds.height);
+  const weightOf = (track: Track) =>
+    sum(track, ({ bounds, frame }) => bounds.height * getSteadiness(frame));
   const pieces: Track[] = [];
   for (const track of sort(steady, track => -weightOf(track))) {
     if (!pieces.some(piece => areOnePiece(piece, track))) pieces.push(track);

@@ -1,114 +1,76 @@
-import { greatest, sort } from 'd3-array';
-import type { Box, Picture } from '../raster';
-import type { Survey } from './survey';
+import TinyQueue from 'tinyqueue';
+import { measureBorders } from './borders';
+import type { Look } from './consensus';
+import { isFragment, isPart } from './hanging';
+import { scoreMerge, type RegionPair } from './mergeModel';
+import { createRegion, getSharedWidth, type Region } from './region';
 
-/** A stretch of cloth within one outline. */
-export interface Region {
-  pixels: number[];
-  bounds: Box;
-  /** An even sample of the pixels. */
-  sample: number[];
-  /** How many of the sample have each of a few colours. */
-  palette: Float32Array;
-  shown: number;
-}
+type SurveyedView = Pick<Look, 'view' | 'seen'>;
 
-const SAMPLE_SIZE = 200;
-const GOLDEN = (Math.sqrt(5) - 1) / 2;
-const TONES = 5;
+/** As shares of the frame. The first also keeps a frame's pieces countable in a byte. */
+const MIN_PIECE_AREA = 1 / 250;
+const MIN_REGION_AREA = 1 / 2000;
 
-/** As a share of the frame. It also keeps a frame's pieces countable in a byte. */
-const LEAST_AREA = 1 / 250;
+/** The widest gap between two parts of one piece, as a share of the larger's width. */
+const MAX_GAP = 0.6;
 
-function paletteOf({ data }: Picture, sample: number[]): Float32Array {
-  const palette = new Float32Array(TONES ** 3);
-  sample.forEach((pixel, i) => {
-    // Dithered, so that a colour on the line between two tones counts for both.
-    const toneOf = (channel: number) =>
-      Math.floor((data[pixel * 4 + channel] / 256) * (TONES - 1) + ((i * Math.SQRT2) % 1));
-    palette[(toneOf(0) * TONES + toneOf(1)) * TONES + toneOf(2)]++;
+/** Added to the logit of a region that must belong to one of its neighbours. */
+const PART_BONUS = 2.5;
+
+/** Merges the pair with the highest score, for as long as one is positive. */
+function mergeRegions(
+  regions: Region[],
+  { view, seen }: SurveyedView,
+  scorePair: typeof scoreMerge,
+): Region[] {
+  const labels = new Int32Array(view.width * view.height);
+  regions.forEach(({ pixels }, index) => {
+    for (const pixel of pixels) labels[pixel] = index + 1;
   });
-  return palette;
-}
+  const borders = measureBorders(labels, seen.edge);
+  const labelByRegion = new Map<Region, number>();
+  const queue = new TinyQueue<RegionPair & { score: number }>([], (a, b) => b.score - a.score);
 
-function regionOf(pixels: number[], view: Picture, seen: Survey): Region {
-  let [left, right, first, last] = [view.width, 0, Infinity, 0];
-  for (const pixel of pixels) {
-    left = Math.min(left, pixel % view.width);
-    right = Math.max(right, pixel % view.width);
-    first = Math.min(first, pixel);
-    last = Math.max(last, pixel);
-  }
-  const [top, bottom] = [Math.floor(first / view.width), Math.floor(last / view.width)];
-  const sample = Array.from(
-    { length: SAMPLE_SIZE },
-    (_, i) => pixels[Math.floor(((i * GOLDEN) % 1) * pixels.length)],
-  );
-  return {
-    pixels,
-    sample,
-    bounds: { left, top, width: right - left + 1, height: bottom - top + 1 },
-    palette: paletteOf(view, sample),
-    shown: sample.reduce((total, pixel) => total + seen.shown(pixel), 0) / SAMPLE_SIZE,
+  const addRegion = (region: Region, label: number) => {
+    for (const [other, otherLabel] of labelByRegion) {
+      const [smaller, larger] =
+        region.pixels.length < other.pixels.length ? [region, other] : [other, region];
+      if (-getSharedWidth(larger.bounds, smaller.bounds) > MAX_GAP * larger.bounds.width) continue;
+      const pair = { larger, smaller, border: borders.of(label).get(otherLabel) };
+      const score = scorePair(pair, seen);
+      if (score > 0) queue.push({ ...pair, score });
+    }
+    labelByRegion.set(region, label);
   };
-}
 
-/** From 0 for no colour in common to 1 for the same cloth. */
-function likeness(one: Region, other: Region): number {
-  return (
-    one.palette.reduce((total, count, i) => total + Math.sqrt(count * other.palette[i]), 0) /
-    SAMPLE_SIZE
-  );
-}
-
-/** How many columns two boxes share; negative for a gap. */
-const sharedWidth = (one: Box, other: Box) =>
-  Math.min(one.left + one.width, other.left + other.width) - Math.max(one.left, other.left);
-
-/** Every piece hangs from the rail, so what begins well down another's side is no piece itself. */
-function beginsBelow({ bounds: part }: Region, { bounds: piece }: Region): boolean {
-  const drop = (part.top - piece.top) / Math.max(piece.height, part.top + part.height - piece.top);
-  return sharedWidth(part, piece) > -2 && drop > 0.22 && part.top <= piece.top + piece.height + 2;
-}
-
-/** Such as a sleeve, a trouser leg or one front of a jacket: together they are no wider than one. */
-function isOtherHalf(part: Region, piece: Region): boolean {
-  const shared = sharedWidth(part.bounds, piece.bounds);
-  const width = part.bounds.width + piece.bounds.width - shared;
-  const height = Math.max(part.bounds.height, piece.bounds.height);
-  const faces = Math.min(part.shown, piece.shown) > 0.4;
-  return faces && shared >= 0 && width < 1.05 * height && likeness(part, piece) > 0.9;
-}
-
-/** Such as a print, a collar or a band of another colour. */
-function liesOn(part: Region, piece: Region): boolean {
-  const narrower = Math.min(part.bounds.width, piece.bounds.width);
-  const touches = part.bounds.top <= piece.bounds.top + piece.bounds.height + 2;
-  const faces = Math.min(part.shown, piece.shown) > 0.7;
-  return faces && touches && sharedWidth(part.bounds, piece.bounds) > 0.85 * narrower;
-}
-
-/** Puts together the regions that belong to one piece, and drops stray glimpses of hidden ones. */
-export function gatherPieces(patches: number[][], view: Picture, seen: Survey): Region[] {
-  const leastArea = LEAST_AREA * view.width * view.height;
-  const regions = patches
-    .filter(({ length }) => length > leastArea / 8)
-    .map(pixels => regionOf(pixels, view, seen));
-  const pieces: Region[] = [];
-  for (const part of sort(regions, ({ bounds, pixels }) =>
-    pixels.length > leastArea ? bounds.top : Infinity,
-  )) {
-    const above = pieces.filter(piece => beginsBelow(part, piece));
-    const owners = pieces.filter(
-      piece =>
-        isOtherHalf(part, piece) ||
-        liesOn(part, piece) ||
-        (above.includes(piece) && likeness(part, piece) > 0.75),
-    );
-    const owner = greatest(owners, piece => likeness(part, piece));
-    if (owner)
-      pieces[pieces.indexOf(owner)] = regionOf(owner.pixels.concat(part.pixels), view, seen);
-    else if (above.length === 0 && part.pixels.length > leastArea) pieces.push(part);
+  regions.forEach((region, index) => addRegion(region, index + 1));
+  for (let pair = queue.pop(); pair; pair = queue.pop()) {
+    const { larger, smaller } = pair;
+    const [target, source] = [labelByRegion.get(larger), labelByRegion.get(smaller)];
+    if (!target || !source) continue;
+    labelByRegion.delete(larger);
+    labelByRegion.delete(smaller);
+    borders.merge(source, target);
+    addRegion(createRegion(larger.pixels.concat(smaller.pixels), view, seen), target);
   }
-  return pieces;
+  return [...labelByRegion.keys()];
+}
+
+/** Puts together the patches that belong to one piece, and drops fragments of hidden pieces. */
+export function gatherPieces(
+  patches: number[][],
+  frame: SurveyedView,
+  scorePair = scoreMerge,
+): Region[] {
+  const frameArea = frame.view.width * frame.view.height;
+  const regions = patches
+    .filter(({ length }) => length > MIN_REGION_AREA * frameArea)
+    .map(pixels => createRegion(pixels, frame.view, frame.seen));
+  const merged = mergeRegions(regions, frame, scorePair);
+
+  const parts = new Set(merged.filter(region => isPart(region, merged, frame.view.width)));
+  const pieces = mergeRegions(merged, frame, (pair, seen) =>
+    pair.border && parts.has(pair.smaller) ? scoreMerge(pair, seen) + PART_BONUS : 0,
+  ).filter(({ pixels }) => pixels.length > MIN_PIECE_AREA * frameArea);
+  return pieces.filter(piece => !isFragment(piece, pieces));
 }

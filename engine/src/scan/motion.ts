@@ -15,6 +15,11 @@ export interface Brightness {
   coarse: Field;
 }
 
+interface Shift extends Point {
+  /** How well the shift explains the change, up to 1. A zoom or a jerk lowers it. */
+  correlation: number;
+}
+
 export function brightnessOf(view: Picture): Brightness {
   const fine = fieldOf(view, pixel => lumaAt(view, pixel));
   return { fine, coarse: boxBlur(fine, COARSE_STEP) };
@@ -51,7 +56,7 @@ function bestAround(centre: Point, reach: Point, step: number, score: (shift: Po
 }
 
 /** How far the picture moved from one frame to the next. Among look-alikes, `expected` decides. */
-export function shiftBetween(before: Brightness, after: Brightness, expected: Point): Point {
+export function shiftBetween(before: Brightness, after: Brightness, expected: Point): Shift {
   const { width, height } = before.fine;
   const rough = bestAround(
     { x: 0, y: 0 },
@@ -70,5 +75,5 @@ export function shiftBetween(before: Brightness, after: Brightness, expected: Po
     );
     return clamp((less - more) / (2 * (less - 2 * here + more)) || 0, -0.5, 0.5);
   };
-  return { x: x + peakAlong(1, 0), y: y + peakAlong(0, 1) };
+  return { x: x + peakAlong(1, 0), y: y + peakAlong(0, 1), correlation: match({ x, y }) };
 }

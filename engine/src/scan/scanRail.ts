@@ -5,6 +5,7 @@ import { Readable } from 'node:stream';
 import { Refusal } from '@hemline/domain';
 import { followPieces, type Track } from './follow';
 import { readPiece, type ScannedPiece } from './readPiece';
+import { removeRevisits } from './revisits';
 import { watchFrames } from './sightings';
 import { extractFrames, type VideoBytes } from './video';
 
@@ -31,7 +32,8 @@ export async function* scanRail(
 ): AsyncGenerator<{ piece: ScannedPiece; expected: number }> {
   const framesDirectory = await mkdtemp(join(tmpdir(), 'hemline-scan-'));
   try {
-    const tracks = followPieces(await watchFrames(await extractFrames(video, framesDirectory)));
+    const frames = await watchFrames(await extractFrames(video, framesDirectory));
+    const tracks = removeRevisits(followPieces(frames), frames);
     let expected = tracks.length;
     for await (const { piece } of readPieces(tracks)) {
       if (piece) yield { piece, expected };

@@ -1,19 +1,15 @@
 import { greatest } from 'd3-array';
 import TinyQueue from 'tinyqueue';
 import type { Field } from '../raster';
+import { measureBorders, type Border, type Borders } from './borders';
 
 const TILE = 6;
 const LEVELS = 32;
 const LEAST_CLOTH = 0.5;
+const MAX_SEED_EDGE = 0.5;
 
 /** Two patches are one piece unless the line between them is, on average, this likely an outline. */
-const LEAST_OUTLINE = 0.3;
-
-interface Border {
-  patches: [number, number];
-  length: number;
-  total: number;
-}
+const LEAST_OUTLINE = 0.2;
 
 /** Floods from the calmest pixel of each tile, so that no patch reaches across an outline. */
 function floodPatches(cloth: Field, edge: Field): Int32Array {
@@ -28,7 +24,7 @@ function floodPatches(cloth: Field, edge: Field): Int32Array {
 
   for (let top = 0; top < height; top += TILE) {
     for (let left = 0; left < width; left += TILE) {
-      let [seed, calmest] = [-1, LEAST_OUTLINE];
+      let [seed, calmest] = [-1, MAX_SEED_EDGE];
       for (let y = top; y < Math.min(height, top + TILE); y++) {
         for (let x = left, pixel = y * width + x; x < Math.min(width, left + TILE); x++, pixel++) {
           if (cloth.data[pixel] >= LEAST_CLOTH && data[pixel] < calmest)
@@ -49,47 +45,6 @@ function floodPatches(cloth: Field, edge: Field): Int32Array {
   return patches;
 }
 
-/** Which patches touch, and how strong the outline is along each shared border. */
-class Borders {
-  private readonly byPatch = new Map<number, Map<number, Border>>();
-
-  of(patch: number): Map<number, Border> {
-    const borders = this.byPatch.get(patch) ?? new Map<number, Border>();
-    this.byPatch.set(patch, borders);
-    return borders;
-  }
-
-  extend(one: number, other: number, length: number, total: number): Border {
-    const known = this.of(one).get(other);
-    const border: Border = {
-      patches: [one, other],
-      length: length + (known?.length ?? 0),
-      total: total + (known?.total ?? 0),
-    };
-    this.of(one).set(other, border);
-    this.of(other).set(one, border);
-    return border;
-  }
-
-  all(): Border[] {
-    return [...new Set([...this.byPatch.values()].flatMap(borders => [...borders.values()]))];
-  }
-}
-
-function bordersBetween(patches: Int32Array, { width, data }: Field): Borders {
-  const borders = new Borders();
-  const meet = (pixel: number, next: number) => {
-    if (!patches[next] || patches[next] === patches[pixel]) return;
-    borders.extend(patches[pixel], patches[next], 1, Math.max(data[pixel], data[next]));
-  };
-  for (let pixel = 0; pixel < data.length; pixel++) {
-    if (!patches[pixel]) continue;
-    if (pixel % width < width - 1) meet(pixel, pixel + 1);
-    if (pixel + width < data.length) meet(pixel, pixel + width);
-  }
-  return borders;
-}
-
 /** Faintest border first: by the time a gap in an outline has its turn, the rest outweighs it. */
 function joinPatches(borders: Borders): Map<number, number> {
   const strength = ({ total, length }: Border) => total / length;
@@ -99,11 +54,7 @@ function joinPatches(borders: Borders): Map<number, number> {
     const [gone, kept] = next.patches.sort((a, b) => borders.of(a).size - borders.of(b).size);
     if (borders.of(gone).get(kept) !== next) continue;
     joinedTo.set(gone, kept);
-    for (const [neighbour, { length, total }] of borders.of(gone)) {
-      borders.of(neighbour).delete(gone);
-      if (neighbour !== kept) queue.push(borders.extend(kept, neighbour, length, total));
-    }
-    borders.of(gone).clear();
+    for (const border of borders.merge(gone, kept)) queue.push(border);
   }
   // Later joins are settled first, so each patch ends up naming the last that it became part of.
   for (const [gone, kept] of [...joinedTo].reverse())
@@ -114,7 +65,7 @@ function joinPatches(borders: Borders): Map<number, number> {
 /** Splits the cloth along its outlines, which may have gaps, and gives each piece's pixels. */
 export function separatePieces(cloth: Field, edge: Field): number[][] {
   const patches = floodPatches(cloth, edge);
-  const borders = bordersBetween(patches, edge);
+  const borders = measureBorders(patches, edge);
   const joinedTo = joinPatches(borders);
   const pieces = new Map<number, number[]>();
   patches.forEach((patch, pixel) => {

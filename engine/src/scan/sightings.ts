@@ -2,8 +2,9 @@ import { mean } from 'd3-array';
 import { subtract } from '../geometry';
 import { blankMask, lumaAt, type Mask } from '../raster';
 import { consensusOf, type Look } from './consensus';
-import { gatherPieces, type Region } from './gather';
+import { gatherPieces } from './gather';
 import { brightnessOf, shiftBetween, type Brightness } from './motion';
+import type { Region } from './region';
 import { separatePieces } from './separate';
 import { survey, viewOf, type Survey } from './survey';
 
@@ -21,10 +22,15 @@ export interface Sighting extends Pick<Region, 'bounds' | 'sample' | 'shown'> {
   frame: Frame;
   label: number;
   area: number;
+  /** The mean red, green and blue. */
+  colour: number[];
   categoryScores: number[];
   certainty: number;
   sharpness: number;
 }
+
+/** A weight from 0 to 1 that falls steeply for frames filmed during a zoom or a jerk. */
+export const getSteadiness = ({ correlation }: Frame): number => Math.max(0, correlation) ** 3;
 
 function sightingOf(frame: Frame, region: Region, label: number, seen: Survey): Sighting {
   const { pixels, bounds, sample, shown } = region;
@@ -39,6 +45,7 @@ function sightingOf(frame: Frame, region: Region, label: number, seen: Survey): 
     label,
     bounds,
     sample,
+    colour: [0, 1, 2].map(channel => average(pixel => frame.view.data[pixel * 4 + channel])),
     shown,
     area: pixels.length,
     categoryScores: seen.categories.map(average),
@@ -52,12 +59,12 @@ async function lookThrough(paths: string[]): Promise<Look[]> {
   const looks: Look[] = [];
   let before: Brightness | undefined;
   let origin = { x: 0, y: 0 };
-  let shift = origin;
+  let shift = { ...origin, correlation: 1 };
   for (const view of await Promise.all(paths.map(viewOf))) {
     const brightness = brightnessOf(view);
     if (before) shift = shiftBetween(before, brightness, shift);
     [before, origin] = [brightness, subtract(origin, shift)];
-    looks.push({ view, origin, seen: await survey(view) });
+    looks.push({ view, origin, correlation: shift.correlation, seen: await survey(view) });
   }
   return looks;
 }
@@ -66,17 +73,18 @@ async function lookThrough(paths: string[]): Promise<Look[]> {
 export async function watchFrames(paths: string[]): Promise<Frame[]> {
   const looks = await lookThrough(paths);
   const surveyOf = consensusOf(looks);
-  return looks.map(({ view, origin }, index) => {
+  return looks.map(({ view, origin, correlation }, index) => {
     const seen = surveyOf(index);
     const frame: Frame = {
       index,
       path: paths[index],
       view,
       origin,
+      correlation,
       labels: blankMask(view),
       sightings: [],
     };
-    const pieces = gatherPieces(separatePieces(seen.cloth, seen.edge), view, seen);
+    const pieces = gatherPieces(separatePieces(seen.cloth, seen.edge), { view, seen });
     frame.sightings = pieces.map((piece, place) => sightingOf(frame, piece, place + 1, seen));
     return frame;
   });

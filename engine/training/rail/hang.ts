@@ -2,6 +2,7 @@ import { clamp, mix, smoothstep, type Point } from '../../src/geometry';
 import { sampleAt, type Picture, type Size, type Rgb } from '../../src/raster';
 import type { Dice } from '../common/dice';
 import { clouds } from '../garment/photograph';
+import { findBand, sampleTexture, type Band, type Texture } from './fabric';
 import { dab, darken, type Scene } from './scene';
 import type { Cloth } from './stock';
 
@@ -12,7 +13,14 @@ export interface Hanging extends Size {
   /** The middle of its top edge. */
   top: Point;
   lean: number;
+  /** How far the right side hangs below the left, in pixels, as when seen from above at an angle. */
+  shear: number;
+  /** How far both sides fall from the hanger's peak, in pixels. The source photos lie flat. */
+  droop: number;
   dye: Rgb | null;
+  bands: Band[];
+  texture: Texture | null;
+  exposure: number;
   /** How dark its folds and the shadow that it casts are, from 0 to 1. */
   folds: number;
   shadow: number;
@@ -34,6 +42,11 @@ function readTexel({ width, height, data }: Picture, x: number, y: number, texel
   }
 }
 
+/** Aliasing would mark painted cloth in a way that no camera does. */
+function selectResolution({ cloth, height }: Hanging) {
+  return height < 0.55 * cloth.bounds.height ? cloth.halfSize : cloth;
+}
+
 function castShadow(scene: Scene, y: number, edge: number, reach: number, depth: number): void {
   const { width } = scene.view;
   for (let step = 1; step < Math.abs(reach); step++) {
@@ -45,11 +58,15 @@ function castShadow(scene: Scene, y: number, edge: number, reach: number, depth:
 
 /** Gives the number of pixels painted. */
 function paint(scene: Scene, hanging: Hanging, surface: Surface, dice: Dice): number {
-  const { top, width, height, lean, dye, cloth, folds, shadow } = hanging;
+  const { top, width, height, lean, shear, cloth, bands, texture, exposure, folds, shadow } =
+    hanging;
   const { view } = scene;
   const creases = clouds(FOLD_GRID, dice.whole(3, 14), dice.whole(1, 3), dice);
   const [sway, phase] = [height * dice.within(0, 0.012), dice.within(0, 7)];
-  const [exposure, sideLight] = [dice.within(0.8, 1.3), dice.around(folds * 1.3)];
+  const [sideLight, roundness] = [dice.around(folds * 1.3), dice.sometimes(0.6, 0, 2.4 * folds)];
+  const [placket, placketDepth] = [dice.around(0.1), dice.sometimes(0.2, 0.15, 0.7)];
+  const placketReach = (dice.pick([-1, 1]) * dice.within(1.5, 5)) / width;
+  const textureOffset = dice.whole(0, 63);
   const reaches = [-1, 1].map(way => way * (2 + height * 0.07 * dice.roll() ** 2));
   // Shops iron their garments, so some are painted with hardly a crease.
   const flatness = 20 * 40 ** dice.roll();
@@ -57,17 +74,32 @@ function paint(scene: Scene, hanging: Hanging, surface: Surface, dice: Dice): nu
   const colour: [number, number, number] = [0, 0, 0];
   let area = 0;
 
-  for (let y = Math.max(0, Math.ceil(top.y)); y < Math.min(view.height, top.y + height); y++) {
-    const down = (y - top.y) / height;
-    const middle = top.x + lean * (y - top.y) + sway * Math.sin(down * 6 + phase);
+  const bottom = Math.min(view.height, top.y + height + Math.abs(shear) / 2);
+  for (let y = Math.max(0, Math.ceil(top.y - Math.abs(shear) / 2)); y < bottom; y++) {
+    const middle = top.x + lean * (y - top.y) + sway * Math.sin((6 * y) / height + phase);
     const end = Math.min(view.width, middle + width / 2);
     let [first, last] = [-1, -1];
     for (let x = Math.max(0, Math.ceil(middle - width / 2)); x < end; x++) {
       const across = (x - middle) / width;
+      const fall = 2 * hanging.droop * Math.abs(across);
+      const down = (y - top.y - shear * across - fall) / (height - fall);
+      if (down < 0 || down > 1) continue;
       surface(across, down, texel);
       if (texel[3] < 4) continue;
       const crease = sampleAt(creases, (across + 0.5) * FOLD_GRID.width, down * FOLD_GRID.height);
-      const light = 1 + sideLight * across + folds * (0.3 - 1.2 * Math.abs(crease));
+      const relief = texture
+        ? sampleTexture(texture, x - middle + textureOffset, down * height)
+        : 0;
+      const placketDistance = (across - placket) / placketReach;
+      const placketShadow =
+        placketDistance > 0 ? placketDepth * Math.max(0, 1 - placketDistance) : 0;
+      const light =
+        1 -
+        placketShadow +
+        (sideLight - roundness * across) * across +
+        folds * (0.35 - 1.2 * Math.abs(crease)) +
+        relief;
+      const dye = findBand(bands, across, down)?.colour ?? hanging.dye;
       const weave =
         ((texel[0] + 2 * texel[1] + texel[2]) / 4 + flatness) / (cloth.brightness + flatness);
       for (let channel = 0; channel < 3; channel++) {
@@ -88,7 +120,7 @@ function paint(scene: Scene, hanging: Hanging, surface: Surface, dice: Dice): nu
 
 /** Seen from the front, or from an angle where `width` is less than its own. */
 export function hangFacing(scene: Scene, hanging: Hanging, dice: Dice): number {
-  const { photo, bounds } = hanging.cloth;
+  const { photo, bounds } = selectResolution(hanging);
   const way = dice.pick([-1, 1]);
   const surface: Surface = (across, down, texel) =>
     readTexel(
@@ -102,7 +134,7 @@ export function hangFacing(scene: Scene, hanging: Hanging, dice: Dice): number {
 
 /** Seen from the side, a garment spreads from the tip of its hanger, and its print is not squeezed. */
 export function hangEdgeOn(scene: Scene, hanging: Hanging, dice: Dice): number {
-  const { photo, bounds } = hanging.cloth;
+  const { photo, bounds } = selectResolution(hanging);
   const [neck, spread, hem] = [dice.within(0.1, 0.6), dice.within(0.1, 0.7), dice.within(0.6, 1.3)];
   const [slant, strip] = [dice.around(0.08), dice.pick([0.33, 0.5, 0.67])];
   const stripWidth = Math.min(
@@ -134,16 +166,20 @@ export function hangEdgeOn(scene: Scene, hanging: Hanging, dice: Dice): number {
 }
 
 /** The garment with its own surroundings, whose edges and shadows no painting can imitate. */
-export function pinUp(scene: Scene, { cloth, top, height, piece }: Hanging): void {
-  const { photo, bounds } = cloth;
+export function pinUp(scene: Scene, hanging: Hanging): number {
+  const { top, height, piece } = hanging;
+  const { photo, bounds } = selectResolution(hanging);
   const { view } = scene;
   const zoom = bounds.height / height;
   const texel = new Float32Array(4);
+  let area = 0;
   for (let pixel = 0; pixel < view.width * view.height; pixel++) {
     const x = bounds.left + bounds.width / 2 + ((pixel % view.width) - top.x) * zoom;
     const y = bounds.top + (Math.floor(pixel / view.width) - top.y) * zoom;
     if (x < 0 || y < 0 || x >= photo.width || y >= photo.height) continue;
     readTexel(photo, x, y, texel);
     dab(scene, pixel, [texel[0], texel[1], texel[2]], 1, texel[3] > 30 ? piece : 0);
+    if (texel[3] > 30) area++;
   }
+  return area;
 }

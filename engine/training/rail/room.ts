@@ -1,3 +1,4 @@
+import type { Point } from '../../src/geometry';
 import type { Picture, Rgb } from '../../src/raster';
 import type { Dice } from '../common/dice';
 import { clouds } from '../garment/photograph';
@@ -8,7 +9,7 @@ export const furnitureTone = (dice: Dice): Rgb =>
   dice.pick([paleTone, paleTone, paleTone, woodTone, woodTone, darkTone, anyTone])(dice);
 
 function paper({ view }: Scene, strip: Picture, dice: Dice): void {
-  const [across, down] = [dice.within(0.35, 0.9), dice.within(0.4, 2)];
+  const [across, down] = [dice.within(0.4, 1.1), dice.within(0.5, 1.6)];
   const top = dice.within(0, Math.max(0, strip.height - view.height * down));
   for (let pixel = 0; pixel < view.width * view.height; pixel++) {
     const toAndFro = ((pixel % view.width) * across) % (2 * strip.width - 2);
@@ -23,8 +24,11 @@ function paper({ view }: Scene, strip: Picture, dice: Dice): void {
 /** What is behind a rail: a wall with doors, posts, shelves and drawers. */
 export function paintRoom(scene: Scene, wall: Rgb, surroundings: Picture[], dice: Dice): void {
   const { width, height } = scene.view;
-  if (dice.chance(0.16)) paper(scene, dice.pick(surroundings), dice);
-  else for (let pixel = 0; pixel < width * height; pixel++) dab(scene, pixel, wall, 1);
+  const hasPhoto = dice.chance(0.36);
+  if (hasPhoto) paper(scene, dice.pick(surroundings), dice);
+  // A street under a wash of the wall's colour stands in for a room with fittings of one colour.
+  const wallOpacity = hasPhoto ? dice.sometimes(0.55, 0.3, 0.85) : 1;
+  for (let pixel = 0; pixel < width * height; pixel++) dab(scene, pixel, wall, wallOpacity);
 
   const furniture = dice.chance(0.7) ? wall : furnitureTone(dice);
   const tone = (): Rgb => {
@@ -46,4 +50,32 @@ export function paintRoom(scene: Scene, wall: Rgb, surroundings: Picture[], dice
   const grain = clouds(scene.view, dice.whole(15, 90), dice.pick([2, 5, 60]), dice);
   const coarseness = dice.sometimes(0.4, 0.01, 0.12);
   grain.data.forEach((value, pixel) => darken(scene, pixel, 1 + coarseness * value));
+}
+
+function paintLeaf(scene: Scene, stem: Point, length: number, colour: Rgb, dice: Dice): void {
+  const angle = dice.around(2);
+  const getPoint = (share: number) => ({
+    x: stem.x + share * length * Math.sin(angle),
+    y: stem.y - share * length * Math.cos(angle),
+  });
+  for (let share = 0; share < 0.95; share += 0.1) {
+    const thickness = 0.5 * length * Math.sin(Math.PI * (share + 0.05));
+    bar(scene, [getPoint(share), getPoint(share + 0.1)], thickness, colour, 0.25);
+  }
+}
+
+/** What can stand in front of a rail: a post or a door's edge, and a plant. */
+export function paintForeground(scene: Scene, dice: Dice): void {
+  const { width, height } = scene.view;
+  const base = { x: dice.within(0, width), y: height };
+  if (dice.chance(0.08)) {
+    const top = { x: base.x + dice.around(10), y: 0 };
+    bar(scene, [base, top], dice.within(2, 9), furnitureTone(dice), dice.around(0.3));
+  }
+  for (let count = dice.chance(0.04) ? dice.whole(3, 8) : 0; count > 0; count--) {
+    const stem = { x: base.x + dice.around(40), y: height - dice.within(5, 70) };
+    const colour = near([70, 95, 60], 0.3, dice);
+    bar(scene, [base, stem], 1.2, colour);
+    paintLeaf(scene, stem, dice.within(14, 36), colour, dice);
+  }
 }

@@ -4,35 +4,36 @@ import sys
 from argparse import ArgumentParser
 from collections import deque
 from collections.abc import Iterator
+from functools import partial
 
 import torch
 from torch import Tensor, nn
-from torch.nn.functional import binary_cross_entropy_with_logits, cross_entropy, pad
+from torch.nn.functional import binary_cross_entropy_with_logits, cross_entropy, pad, pixel_shuffle
 
 from common.loop import Recipe, train
-from common.unet import UNet
+from rail.network import CELL_CHANNELS, CELL_SIDE, PIXEL_CHANNELS, RailNetwork
 
 SIDE = 160
-BATCH = 6
-WATCHED_BATCHES = 12
-CLOTH, EDGE, SHOWN, CATEGORIES = 0, 1, 2, slice(3, 7)
-
-
-def build() -> nn.Module:
-    """Works at half size, and gives each cell's four pixels their own logits."""
-    body = UNet(3, 4 * CATEGORIES.stop, widths=(16, 32, 48, 80, 112), stride=2)
-    return nn.Sequential(body, nn.PixelShuffle(2))
+BATCH = 8
+REPLAY_DELAY = 40
+WATCHED_BATCHES = 9
+SAMPLED_CELLS = 128
+CENTRE_UNIT = 8
+"""The cells in one unit of the offset to a piece's centre."""
+AFFINITY_BIAS = 4.0
+"""The logit that two cells at distance 0 are one piece. `src/scan/affinity.ts` shares it."""
 
 
 def read_batches() -> Iterator[tuple[Tensor, Tensor]]:
-    """Painting costs half as much as learning, so each batch comes round again, mirrored."""
-    earlier: deque[Tensor] = deque()
+    """Painting is slow, so each batch is replayed: mirrored, with red and blue swapped, or both."""
+    history: deque[Tensor] = deque(maxlen=3 * REPLAY_DELAY + 1)
     while True:
         data = bytearray(sys.stdin.buffer.read(BATCH * 6 * SIDE * SIDE))
-        fresh = torch.frombuffer(data, dtype=torch.uint8).view(BATCH, -1, SIDE, SIDE)
-        earlier.append(fresh)
-        for planes in [fresh, earlier.popleft().flip(3)] if len(earlier) > 50 else [fresh]:
-            yield planes[:, :3].float().div_(255), planes[:, 3:]
+        history.appendleft(torch.frombuffer(data, dtype=torch.uint8).view(BATCH, -1, SIDE, SIDE))
+        for replay, stored in enumerate(list(history)[::REPLAY_DELAY]):
+            planes = stored.flip(3) if replay % 2 else stored
+            colours = planes[:, :3].flip(1) if replay > 1 else planes[:, :3]
+            yield colours.float().div_(255), planes[:, 3:]
 
 
 def edges_of(pieces: Tensor) -> Tensor:
@@ -48,26 +49,70 @@ def dice(logits: Tensor, truth: Tensor) -> Tensor:
     return (2 * (chances * truth).sum() + 1) / (chances.sum() + truth.sum() + 1)
 
 
-def loss_of(logits: Tensor, truth: Tensor) -> Tensor:
-    cloth, edges = (truth[:, 0] > 0).float(), edges_of(truth[:, 0])
-    is_cloth, is_edge = logits[:, : EDGE + 1].contiguous().unbind(1)
-    outlines = (
-        binary_cross_entropy_with_logits(is_cloth, cloth)
-        + 2 * binary_cross_entropy_with_logits(is_edge, edges, pos_weight=torch.tensor(3))
-        + (1 - dice(is_edge, edges)) / 2
+def split_output(output: Tensor) -> tuple[Tensor, Tensor, Tensor]:
+    """Returns the cloth and edge logits of each pixel, and the channels of each cell."""
+    pixels, cells = output.split([PIXEL_CHANNELS * CELL_SIDE**2, sum(CELL_CHANNELS)], 1)
+    cloth, edge = pixel_shuffle(pixels, CELL_SIDE).contiguous().unbind(1)
+    return cloth, edge, cells
+
+
+def compute_affinity_logits(centres: Tensor, log_precisions: Tensor, embeddings: Tensor) -> Tensor:
+    """For every two cells of an image, the logit that they belong to one piece."""
+    precisions = ((log_precisions + log_precisions.mT) / 2).clamp(-4, 4).exp()
+    centre_distances = (centres - centres.mT).abs() * precisions
+    return AFFINITY_BIAS - centre_distances - torch.cdist(embeddings, embeddings)
+
+
+def compute_cell_losses(cells: Tensor, truth: Tensor) -> tuple[Tensor, Tensor, Tensor]:
+    """The visible share, category and affinity losses, on a random sample of the cloth cells."""
+    labels = truth[..., 1::CELL_SIDE, 1::CELL_SIDE].flatten(2)
+    is_pure = labels[:, 0] == truth[:, 0, 2::CELL_SIDE, 2::CELL_SIDE].flatten(1)
+    is_cloth = (is_pure & (labels[:, 0] > 0)).float()
+    indices = (is_cloth + torch.rand_like(is_cloth)).topk(SAMPLED_CELLS).indices
+    weights = is_cloth.gather(1, indices)
+    pieces, shares, categories = labels.take_along_dim(indices[:, None], 2).long().unbind(1)
+    sampled = cells.flatten(2).take_along_dim(indices[:, None], 2).mT
+    share, category, offsets, log_precisions, embeddings = sampled.split(CELL_CHANNELS, 2)
+
+    centres = (indices % cells.shape[3])[..., None] / CENTRE_UNIT + offsets
+    affinities = compute_affinity_logits(centres, log_precisions, embeddings)
+    separations = (pieces[:, None] - pieces[..., None]).abs()
+    # Pieces are numbered along the rail, and only neighbours are hard to tell apart.
+    pair_weights = weights[:, None] * weights[..., None] * torch.where(separations > 2, 0.3, 1)
+    return (
+        binary_cross_entropy_with_logits(share[..., 0], shares / 255, weights),
+        (cross_entropy(category.mT, categories, reduction="none") * weights).mean(),
+        binary_cross_entropy_with_logits(affinities, (separations == 0).float(), pair_weights),
     )
-    # What a piece is changes slowly, so a ninth of the pixels is enough to learn it from.
-    sparse, facts, weight = logits[..., ::3, ::3], truth[..., ::3, ::3], cloth[..., ::3, ::3]
-    shown = binary_cross_entropy_with_logits(sparse[:, SHOWN], facts[:, 1] / 255, weight)
-    category = cross_entropy(sparse[:, CATEGORIES], facts[:, 2].long(), reduction="none")
-    return outlines + 0.6 * shown + 0.15 * (category * weight).mean()
 
 
-def overlaps(network: nn.Module, batches: list[tuple[Tensor, Tensor]]) -> str:
-    logits = torch.cat([network(view) for view, _ in batches])
-    pieces = torch.cat([truth[:, 0] for _, truth in batches])
-    cloth = dice(logits[:, CLOTH], (pieces > 0).float())
-    return f"cloth {cloth:.3f}, edges {dice(logits[:, EDGE], edges_of(pieces)):.3f}"
+def compute_loss(output: Tensor, truth: Tensor) -> Tensor:
+    cloth_logits, edge_logits, cells = split_output(output)
+    cloth, edges = (truth[:, 0] > 0).float(), edges_of(truth[:, 0])
+    # An edge against the wall is easy, and the cloth logits already give it.
+    edge_weights = 0.5 + cloth * (1 - edges_of(cloth))
+    edge = binary_cross_entropy_with_logits(
+        edge_logits, edges, edge_weights, pos_weight=torch.tensor(3)
+    )
+    share, category, affinity = compute_cell_losses(cells, truth)
+    return (
+        binary_cross_entropy_with_logits(cloth_logits, cloth)
+        + 2 * edge
+        + (1 - dice(edge_logits, edges)) / 2
+        + 0.5 * share
+        + 0.15 * category
+        + 1.2 * affinity
+    )
+
+
+def validate_network(network: nn.Module, batches: list[tuple[Tensor, Tensor]]) -> str:
+    cloth, edge, cells = split_output(torch.cat([network(view) for view, _ in batches]))
+    truth = torch.cat([truth for _, truth in batches])
+    *_, affinity = compute_cell_losses(cells, truth)
+    return (
+        f"cloth {dice(cloth, (truth[:, 0] > 0).float()):.3f}, "
+        f"edges {dice(edge, edges_of(truth[:, 0])):.3f}, affinity loss {affinity:.3f}"
+    )
 
 
 def main() -> None:
@@ -77,7 +122,7 @@ def main() -> None:
     batches = read_batches()
     watched = [next(batches) for _ in range(WATCHED_BATCHES)]
     recipe = Recipe.from_arguments(parser.parse_args())
-    train(recipe, build, batches, loss_of, lambda network: overlaps(network, watched))
+    train(recipe, RailNetwork, batches, compute_loss, partial(validate_network, batches=watched))
 
 
 if __name__ == "__main__":

@@ -14,7 +14,9 @@ export default defineConfig({
     maxWorkers: 1,
     isolate: false,
     projects: [
-      project('unit', '{domain,engine,functions,dev,settings,test/contracts}/**/*.test.ts'),
+      project('unit', '{domain,engine,functions,dev,settings,test/contracts}/**/*.test.ts', {
+        setupFiles: ['test/seedProperties.ts'],
+      }),
       project('rules', 'test/rules/*.test.ts'),
       project('functions', 'test/functions/*.test.ts'),
       project('release', 'test/release/*.test.ts'),

@@ -1,3 +1,5 @@
+import { constants, setPriority } from 'node:os';
+import { clearFirestore } from '@hemline/test/emulators';
 import { execa, parseCommandString } from 'execa';
 import { ROOT } from '../stack/description';
 import { onStop, stopAll, stopOnInterrupt } from '../stack/interrupt';
@@ -11,8 +13,8 @@ const environment = { NODE_OPTIONS: '--max-semi-space-size=64', ...process.env }
 const failed: string[] = [];
 
 /** Stages that run side by side print only when they fail. */
-async function run([name, { command }]: Named, stackFolder?: string): Promise<void> {
-  const result = await execa({
+async function run([name, { command, needs }]: Named, stackFolder?: string): Promise<void> {
+  const subprocess = execa({
     cwd: ROOT,
     env: { ...environment, HEMLINE_STACK: stackFolder },
     extendEnv: false,
@@ -21,6 +23,10 @@ async function run([name, { command }]: Named, stackFolder?: string): Promise<vo
     all: true,
     stdio: only ? 'inherit' : 'pipe',
   })`${parseCommandString(command)} ${options}`;
+  // The stages on the stack are the longer lane, so the others yield the CPU to them.
+  if (!only && !needs && subprocess.pid)
+    setPriority(subprocess.pid, constants.priority.PRIORITY_LOW);
+  const result = await subprocess;
   if (result.failed) {
     failed.push(name);
     console.log(result.all ?? '');
@@ -47,8 +53,12 @@ async function openStack(needs: Stage['needs'][]) {
 async function runOnStack(stages: Named[]): Promise<void> {
   if (stages.length === 0) return;
   try {
-    const { folder } = await openStack(stages.map(([, { needs }]) => needs));
-    for (const stage of stages) await run(stage, folder);
+    const { folder, ports } = await openStack(stages.map(([, { needs }]) => needs));
+    for (const [index, stage] of stages.entries()) {
+      // The emulator's queries slow down with every stored document.
+      if (index > 0) await clearFirestore(ports);
+      await run(stage, folder);
+    }
   } catch (error) {
     console.error(error);
     failed.push('stack');

@@ -107,6 +107,20 @@ export function plantDay(
   return admin.set(planEntries, planEntryFor(outfit.profileId, plan));
 }
 
+/** Gives an account its own copy of an analysed scan and its files. */
+export async function copyScan(admin: Admin, original: ScanJob, profileId: string) {
+  const key = { id: randomUUID(), profileId };
+  const [sourceDirectory, targetDirectory] = [scanFolder(original), scanFolder(key)];
+  const detected = original.detected.map(piece => ({
+    ...piece,
+    imageUrl: piece.imageUrl.replace(sourceDirectory, targetDirectory),
+  }));
+  const copy = { ...original, ...key, detected };
+  await admin.copyFiles(sourceDirectory, targetDirectory);
+  await admin.set(scanJobs, copy);
+  return copy;
+}
+
 /** Replaces a scan's pieces with `count` copies of its first, which is faster than filming them. */
 export async function repeatDetectedPiece(admin: Admin, job: ScanJob, count: number) {
   const [first] = job.detected;

@@ -55,21 +55,6 @@ test('acceptance 12: after a restart in airplane mode the wardrobe shows, and Tr
   await expect(page.getByTestId('try-on-screen')).toContainText('Needs connection');
 });
 
-test('a wardrobe of several pages syncs completely and stays live', async ({
-  page,
-  signIn,
-  shopper,
-  admin,
-}) => {
-  const oldest = await shopper.addGarment(await photoOf('tee'));
-  await insertGarmentCopies(admin, oldest, 449);
-  await signIn();
-  await expect(page.getByTestId('wardrobe-count')).toHaveText('450 pieces');
-
-  await admin.update(garments, oldest.id, { status: 'wishlist', owned: false });
-  await expect(page.getByTestId('wardrobe-count')).toHaveText('449 pieces');
-});
-
 test('photos added together outlast a bad file, a failed upload and a restart', async ({
   page,
   signIn,
@@ -109,4 +94,20 @@ test('photos added together outlast a bad file, a failed upload and a restart', 
   await expect(page.getByTestId('wardrobe-garment')).toHaveCount(3);
   expect(await admin.list(garments, shopper.profileId)).toHaveLength(3);
   await expect.poll(async () => (await storedPictures(page)).join()).not.toContain('/adding/');
+});
+
+// Last, because the emulator scans these documents for every open listener on each later write.
+test('a wardrobe of several pages syncs completely and stays live', async ({
+  page,
+  signIn,
+  addGarment,
+  admin,
+}) => {
+  const oldest = await addGarment('tee');
+  await insertGarmentCopies(admin, oldest, 449);
+  await signIn();
+  await expect(page.getByTestId('wardrobe-count')).toHaveText('450 pieces');
+
+  await admin.update(garments, oldest.id, { status: 'wishlist', owned: false });
+  await expect(page.getByTestId('wardrobe-count')).toHaveText('449 pieces');
 });

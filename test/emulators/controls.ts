@@ -30,6 +30,12 @@ export function redeliver(ports: Ports, worker: string, job: object): Promise<vo
   return post(`${functionsUrl(ports)}/${worker}`, { data: job });
 }
 
+export async function clearFirestore(ports: Ports): Promise<void> {
+  const url = `${urlOf(ports.firestore)}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
+  const response = await fetch(url, { method: 'DELETE', headers: NO_KEEP_ALIVE });
+  if (!response.ok) throw new Error(`${url} answered ${response.status}.`);
+}
+
 export function saveData(ports: Ports, dataFolder: string): Promise<void> {
   return post(`${urlOf(ports.hub)}/_admin/export`, { path: dataFolder });
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { localReceipt, runNight } from '@hemline/dev/clients';
+import { drawFigure } from '@hemline/dev/samples/figure';
 import * as domain from '@hemline/domain';
 import { expect, test } from 'vitest';
 import { redeliver } from '../emulators';
@@ -95,7 +96,9 @@ test('a render that outlives its account leaves nothing behind', async () => {
   const sizeChart = ['S', 'M', 'L'].map((size, step) => ({ size, chestCm: 90 + 6 * step }));
   await admin.update(domain.garments, tee.id, { sizeChart });
   await admin.makePremium(shopper.profileId);
-  await runNight(admin, [await shopper.queueBatch(PERSON, [tee])], 'submitAt');
+  // Six pictures, three of them in HD, outlast the deletion.
+  const photo = await drawFigure({ height: domain.RENDER_SIDE.hd });
+  await runNight(admin, [await shopper.queueBatch(photo, [tee])], 'submitAt');
   const [{ id }] = await admin.list(tryOns, shopper.profileId);
 
   const begun = admin.until(tryOns, id, ({ stage }) => stage !== 'waiting' && stage !== 'reading');

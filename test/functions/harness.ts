@@ -9,7 +9,8 @@ export const stack = currentStack();
 export const admin = adminOf(stack);
 export const newShopper = () => signUp(stack);
 
-export const PERSON = await drawFigure();
+/** Half the standard size, since a render's cost follows its pixel count. */
+export const PERSON = await drawFigure({ height: 640 });
 export const TEE = (await sampleGarment('tee')).photo;
 
 /** An account that has consented and owns a tee. */

@@ -1,4 +1,4 @@
-import { repeatDetectedPiece } from '@hemline/dev/clients';
+import { copyScan, repeatDetectedPiece } from '@hemline/dev/clients';
 import { sampleGarment } from '@hemline/dev/samples/garments';
 import { sampleSweep } from '@hemline/dev/samples/sweeps';
 import {
@@ -24,6 +24,7 @@ import {
 } from './harness';
 
 const SWEEP = await sampleSweep(['tee'], { seconds: 1 });
+const analysedScan = await (await newShopper()).scan(SWEEP);
 const idsOf = pieces => pieces.map(({ id }) => id);
 const confirm = (shopper, job, pieces) =>
   shopper.call(confirmScanCall, { scanId: job.id, pieceIds: idsOf(pieces) });
@@ -68,7 +69,7 @@ test('a video sent in parts becomes garments, and what is owned already is marke
 
 test('a free account adds ten pieces of its choosing, however it asks', async () => {
   const shopper = await newShopper();
-  const job = await shopper.scan(SWEEP);
+  const job = await copyScan(admin, analysedScan, shopper.profileId);
   const pieces = await repeatDetectedPiece(admin, job, 12);
   await expectRefusal(confirm(shopper, job, pieces.slice(0, 11)), 'scan_cap');
   await Promise.allSettled([
@@ -81,7 +82,7 @@ test('a free account adds ten pieces of its choosing, however it asks', async ()
 
 test('Premium adds them all, even if it was bought during the review', async () => {
   const shopper = await newShopper();
-  const job = await shopper.scan(SWEEP);
+  const job = await copyScan(admin, analysedScan, shopper.profileId);
   await admin.makePremium(shopper.profileId);
   await confirm(shopper, job, await repeatDetectedPiece(admin, job, 11));
   expect(await wardrobeOf(shopper)).toHaveLength(11);
@@ -124,7 +125,8 @@ test.each([
 test('a video is deleted when its scan is refused, or abandoned before or after the analysis', async () => {
   const shopper = await newShopper();
   await shopper.call(discardScanCall, { scanId: await shopper.upload('scanVideo', SWEEP) });
-  await shopper.call(discardScanCall, { scanId: (await shopper.scan(SWEEP)).id });
+  const { id: scanId } = await copyScan(admin, analysedScan, shopper.profileId);
+  await shopper.call(discardScanCall, { scanId });
   await spendRate(shopper.profileId, 'scan');
   await expectRefusal(shopper.scan(SWEEP), 'too_many_requests');
 

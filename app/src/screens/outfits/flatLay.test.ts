@@ -27,5 +27,6 @@ test('every piece of any outfit lies on the paper, undistorted', () => {
         expect(width / height).toBeCloseTo(piece.cutout.width / piece.cutout.height);
       }
     }),
+    { seed: 1 },
   );
 });

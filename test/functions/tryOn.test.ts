@@ -49,7 +49,11 @@ test('one credit draws the recommended size first, then its neighbours, and leav
     fit: 'regular',
     recommendedSize: 'M',
     sizes: ['S', 'M', 'L'],
-    results: ['M', 'S', 'L'].map(size => ({ size, hdPath: null })),
+    results: ['M', 'S', 'L'].map(size => ({
+      size,
+      hdPath: null,
+      fits: [{ estimatedGirths: expect.arrayContaining(['waistCm']) }],
+    })),
   });
   expect(await heightOf(shopper, tryOn.resultUrl)).toBe(640);
   await expectCredits(shopper, 2);

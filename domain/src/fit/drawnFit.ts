@@ -25,5 +25,7 @@ export const drawnFitSchema = z.object({
   hem: z.object({ landmark: bodyLandmarkSchema, aboveCm: z.number() }),
   /** True where a measure came from the photo's proportions and not from the chart. */
   approximate: z.boolean(),
+  /** The girths in `ease` that the chart does not give. Absent in results stored by 1.0.0. */
+  estimatedGirths: z.array(girthSchema).optional(),
 });
 export type DrawnFit = z.infer<typeof drawnFitSchema>;

@@ -1,4 +1,11 @@
-import { garmentCompanions, Refusal, type TryOn } from '@hemline/domain';
+import {
+  type DrawnFit,
+  garmentCompanions,
+  girthsOf,
+  Refusal,
+  type SizeToDraw,
+  type TryOn,
+} from '@hemline/domain';
 import { readUpload } from '../media/uploads';
 import { adapters, requireOwn } from '../platform';
 import type { PlannedPicture, TryOnPlan } from './plan';
@@ -17,6 +24,11 @@ async function openRoom(tryOn: TryOn, { body }: TryOnPlan) {
   return openFittingRoom(photo, body ? { ...body, heightCm: body.heightCm ?? undefined } : {});
 }
 
+function markEstimatedGirths(fit: DrawnFit, size: SizeToDraw = {}): DrawnFit {
+  const girths = girthsOf(fit.ease).map(({ girth }) => girth);
+  return { ...fit, estimatedGirths: girths.filter(girth => size[girth] === undefined) };
+}
+
 /**
  * The worker's one way to the renderer, so that another method can replace it. It checks and reads
  * the photo once, and returns a function that draws any of the plan's pictures as a JPEG.
@@ -33,6 +45,12 @@ export async function openStudio(tryOn: TryOn, plan: TryOnPlan) {
     const { width, height } = picture;
     const clothes = boundsOf(mask) ?? { left: 0, width: mask.width };
     const centreX = (clothes.left + clothes.width / 2) / mask.width;
-    return { jpeg: await encodeJpeg(picture), width, height, centreX, fits };
+    return {
+      jpeg: await encodeJpeg(picture),
+      width,
+      height,
+      centreX,
+      fits: fits.map((fit, index) => fit && markEstimatedGirths(fit, draws[index])),
+    };
   };
 }

@@ -12,9 +12,12 @@ export function FitReport({ tryOn, result }: { tryOn: TryOn; result: TryOnResult
   return tryOn.pieces.map(({ name }, index) => {
     const drawn = result.fits[index];
     if (!drawn) return null;
+    const girths = (drawn.estimatedGirths ?? [])
+      .map(girth => t(`size:measure.${girth}`).toLowerCase())
+      .join(', ');
     const caveats = [
       index === 0 && tryOn.sizes.length === 0 && t('size:advice.noChart'),
-      drawn.approximate && t('approximate'),
+      drawn.approximate ? t('approximate') : girths && t('approximateAt', { girths }),
     ];
     return (
       <Panel key={index} testID="result-fit">

@@ -87,3 +87,8 @@ test('a failure tells of the refund, and leads to what to change and then back t
   await press('cutout-save');
   expect(await screen.findByTestId('try-on-screen')).toBeOnTheScreen();
 });
+
+test('girths that the chart does not give are named as approximate', async () => {
+  await openResult({ results: [aResult('M', { estimatedGirths: ['waistCm', 'hipsCm'] })] });
+  expect(await screen.findByTestId('result-basis')).toHaveTextContent(/Approximate: waist, hips/);
+});

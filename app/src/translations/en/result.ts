@@ -32,6 +32,7 @@ export const result = {
     },
   },
   approximate: 'Approximate',
+  approximateAt: 'Approximate: {{girths}}',
   method:
     'AI reads you and the garment, then its real fabric is draped on your photo. How it hangs is a simulation.',
   keep: 'Save to Looks',

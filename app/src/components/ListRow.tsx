@@ -31,7 +31,11 @@ export function ListRow({ label, testID, icon, description, value, destructive, 
       value
     );
   const row = (
-    <Row gap="md" style={styles.row} testID={onPress ? undefined : testID}>
+    <Row
+      gap="md"
+      style={[styles.row, description !== undefined && styles.described]}
+      testID={onPress ? undefined : testID}
+    >
       {icon && !isLargeText && <Icon glyph={icon} colour={colour} />}
       <Stack fill>
         <Text colour={colour}>{label}</Text>
@@ -66,5 +70,6 @@ const useStyles = themedStyles(colours => ({
     borderBottomWidth: 1,
     borderBottomColor: colours.track,
   },
+  described: { paddingVertical: space.md },
   value: { maxWidth: '62%', textAlign: 'right' },
 }));

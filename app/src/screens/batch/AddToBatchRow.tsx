@@ -1,6 +1,6 @@
 import type { Garment } from '@hemline/domain';
 import { useNavigation } from '@react-navigation/native';
-import Moon from 'lucide-react-native/icons/moon';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components';
 import { Failure } from '@/services/failure';
@@ -24,7 +24,7 @@ export function AddToBatchRow({ garment }: { garment: Garment }) {
   };
   return (
     <ListRow
-      icon={Moon}
+      icon={AlarmClock}
       label={t(queued ? 'piece.queued' : 'piece.add')}
       description={t(queued && !queue?.confirmed ? 'piece.unconfirmed' : 'piece.body')}
       testID="garment-add-to-batch"

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import Moon from 'lucide-react-native/icons/moon';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components';
 
@@ -8,7 +8,7 @@ export function BatchButton() {
   const navigation = useNavigation();
   return (
     <IconButton
-      icon={Moon}
+      icon={AlarmClock}
       label={t('title')}
       testID="wardrobe-batch"
       onPress={() => navigation.navigate('Batch')}

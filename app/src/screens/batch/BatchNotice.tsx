@@ -1,7 +1,7 @@
 import { takesChanges } from '@hemline/domain';
 import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
-import Moon from 'lucide-react-native/icons/moon';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components';
@@ -42,7 +42,7 @@ export function BatchNotice() {
   const skipped = underWay.skipped.map(({ name }) => name).join(', ');
   return (
     <Notice
-      icon={Moon}
+      icon={AlarmClock}
       message={skipped ? `${progress} ${t('underWay.skipped', { skipped })}` : progress}
       testID="batch-under-way"
     />

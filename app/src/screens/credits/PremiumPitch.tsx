@@ -2,7 +2,7 @@ import { FREE_SCAN_PIECES, LIMITS } from '@hemline/domain';
 import Gauge from 'lucide-react-native/icons/gauge';
 import InfinityIcon from 'lucide-react-native/icons/infinity';
 import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
-import Moon from 'lucide-react-native/icons/moon';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ const BENEFITS = [
   { key: 'included', icon: InfinityIcon },
   { key: 'hd', icon: ZoomIn },
   { key: 'priority', icon: Gauge },
-  { key: 'batch', icon: Moon },
+  { key: 'batch', icon: AlarmClock },
   { key: 'scan', icon: ScanLine },
   { key: 'noAds', icon: MegaphoneOff },
 ] as const;

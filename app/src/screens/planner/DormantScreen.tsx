@@ -2,7 +2,7 @@ import { dateOf, DORMANT_AFTER_DAYS, type Garment } from '@hemline/domain';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { format } from 'date-fns/format';
-import Moon from 'lucide-react-native/icons/moon';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -34,7 +34,7 @@ export function DormantScreen({ navigation }: ScreenProps<'Dormant'>) {
     >
       {rows.length === 0 ? (
         <StateView
-          icon={Moon}
+          icon={Hourglass}
           title={t('dormant.empty.title')}
           body={t('dormant.empty.body', RULE)}
           testID="dormant-empty"

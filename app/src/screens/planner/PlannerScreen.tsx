@@ -6,16 +6,16 @@ import {
   DORMANT_AFTER_DAYS,
   shiftDay,
 } from '@hemline/domain';
-import Moon from 'lucide-react-native/icons/moon';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, FontScaleLimit, ListRow, Row, Screen, Stack } from '@/components';
 import type { TabProps } from '@/navigation/routes';
 import { useGarments } from '@/queries/garments';
 import { useOutfits } from '@/queries/outfits';
 import { usePlanEntries } from '@/queries/planEntries';
-import { margin, space } from '@/theme';
+import { margin, size, space } from '@/theme';
 import { QueryState } from '../shared/QueryState';
 import { TabHeader } from '../shared/TabHeader';
 import { DayAction } from './DayAction';
@@ -31,6 +31,7 @@ import { WEEK, WeekBar } from './WeekBar';
 export function PlannerScreen({ navigation, route }: TabProps<'Planner'>) {
   const { t } = useTranslation('planner');
   const today = useToday();
+  const isNarrow = useWindowDimensions().width < WEEK * size.touch + 2 * margin.pictures;
   const [choosing, setChoosing] = useState(false);
   const { forgotten, neverWorn } = useDormant();
   const missing = [useGarments(), useOutfits(), usePlanEntries()].find(({ data }) => !data);
@@ -72,7 +73,7 @@ export function PlannerScreen({ navigation, route }: TabProps<'Planner'>) {
                   role="radiogroup"
                   aria-label={t('week.label')}
                   align="stretch"
-                  style={styles.week}
+                  style={isNarrow && styles.wideWeek}
                 >
                   {days.map(each => (
                     <DayCell
@@ -89,7 +90,7 @@ export function PlannerScreen({ navigation, route }: TabProps<'Planner'>) {
             <ForecastNotice />
             <DayPanel day={day} today={today} onChoose={choose} />
             <ListRow
-              icon={Moon}
+              icon={Hourglass}
               label={t('dormant.row')}
               description={t('dormant.rule', { days: DORMANT_AFTER_DAYS })}
               value={String(forgotten.length + neverWorn.length)}
@@ -108,5 +109,5 @@ export function PlannerScreen({ navigation, route }: TabProps<'Planner'>) {
 const styles = StyleSheet.create({
   page: { gap: space.md, paddingHorizontal: margin.pictures, paddingBottom: space.md },
   // Wider than the page, so that each day is a thumb wide on the smallest phones.
-  week: { marginHorizontal: -margin.pictures / 2 },
+  wideWeek: { marginHorizontal: -margin.pictures / 2 },
 });

@@ -24,7 +24,14 @@ export function AccountSummary({ profile }: { profile: Profile }) {
             {name.charAt(0).toUpperCase()}
           </Text>
         </Stack>
-        <Text preset="strong" centred testID="profile-name" style={styles.name}>
+        <Text
+          preset="strong"
+          centred
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          testID="profile-name"
+          style={styles.name}
+        >
           {name}
         </Text>
       </Stack>

@@ -4,7 +4,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Database from 'lucide-react-native/icons/database';
 import Lock from 'lucide-react-native/icons/lock';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import Moon from 'lucide-react-native/icons/moon';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -18,7 +18,7 @@ import { FailureNotice } from '../shared/FailureNotice';
 const PROMISES = [
   { key: 'stored', icon: Smartphone },
   { key: 'sent', icon: CloudUpload },
-  { key: 'batch', icon: Moon },
+  { key: 'batch', icon: AlarmClock },
   { key: 'results', icon: Lock },
   { key: 'video', icon: Video },
   { key: 'account', icon: Database },

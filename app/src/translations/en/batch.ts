@@ -41,7 +41,7 @@ export const batch = {
   piece: {
     add: 'Add to batch',
     queued: 'In your batch',
-    body: 'Try it on overnight, and see it in the morning.',
+    body: 'Drawn overnight, ready by morning',
     unconfirmed: 'Confirm the batch to have it drawn.',
   },
   underWay: {

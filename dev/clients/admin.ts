@@ -49,10 +49,20 @@ export function adminOf(stack: Stack) {
 
   const stampIf = (stamped: boolean) => stamped && { updatedAt: FieldValue.serverTimestamp() };
 
-  async function set<Doc extends { id: string }>(collection: Collection<Doc>, whole: NoInfer<Doc>) {
-    const { name, write, stamped } = collection;
-    await documentAt(name, whole.id).set({ ...write(whole), ...stampIf(stamped) });
+  /** One commit, because the emulator runs every open listener's query again after each. */
+  async function setAll<Doc extends { id: string }>(
+    { name, stamped, write }: Collection<Doc>,
+    documents: NoInfer<Doc>[],
+  ) {
+    const batch = firestore.batch();
+    for (const document of documents) {
+      batch.set(documentAt(name, document.id), { ...write(document), ...stampIf(stamped) });
+    }
+    await batch.commit();
   }
+
+  const set = <Doc extends { id: string }>(collection: Collection<Doc>, document: NoInfer<Doc>) =>
+    setAll(collection, [document]);
 
   async function update<Doc>(
     { name, stamped }: Collection<Doc>,
@@ -81,6 +91,7 @@ export function adminOf(stack: Stack) {
     find,
     get,
     set,
+    setAll,
     update,
     until,
     files: (folder: string) => mediaStore.list(folder),

@@ -56,7 +56,7 @@ export async function plantGarments(
       updatedAt: Date.now(),
     };
   });
-  await Promise.all(planted.map(garment => admin.set(garments, garment)));
+  await admin.setAll(garments, planted);
   return planted;
 }
 

@@ -15,7 +15,7 @@ export default defineConfig({
     isolate: false,
     projects: [
       project('unit', '{domain,engine,functions,dev,settings,test/contracts}/**/*.test.ts', {
-        setupFiles: ['test/seedProperties.ts'],
+        setupFiles: ['test/seedProperties.js'],
       }),
       project('rules', 'test/rules/*.test.ts'),
       project('functions', 'test/functions/*.test.ts'),

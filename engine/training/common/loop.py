@@ -51,7 +51,7 @@ class Recipe:
     def optimisers(self, network: nn.Module) -> list[torch.optim.Optimizer]:
         kernels: list[Tensor] = []
         others: list[Tensor] = []
-        for weights in network.parameters():
+        for weights in filter(lambda weights: weights.requires_grad, network.parameters()):
             (kernels if self.muon and weights.shape[2:] == (3, 3) else others).append(weights)
         adam = torch.optim.AdamW(others, self.learning_rate, fused=True)
         return [adam, Muon(kernels, self.learning_rate)] if kernels else [adam]

@@ -14,7 +14,7 @@ const SAMPLES: Record<Accessory, { colour: string; seed: number }> = {
   glasses: { colour: '#3b2a20', seed: 0.6 },
   necklace: { colour: '#1f6b5a', seed: 0.5 },
   tie: { colour: '#6e1f33', seed: 0.81 },
-  belt: { colour: '#5a3622', seed: 0.2 },
+  belt: { colour: '#5a3622', seed: 0.211 },
   scarf: { colour: '#b5552f', seed: 0.81 },
 };
 

@@ -1,36 +1,33 @@
+import { isSubtypeOf } from '@hemline/domain';
+import { mix } from '../geometry';
 import { turned, type Placed } from './cutout/placed';
 import { describeGarment, type GarmentDescription, type Hints } from './describe';
 import type { Glance } from './parts/glance';
 import type { Shape } from './reading';
 
-/** Height over width, from which tops are more often dresses, and shorts trousers. */
-const LONG = 1.5;
+/** Limits how far the parts network can overrule the describer. */
+const MIN_KIND_PROBABILITY = 0.05;
+/** Trousers whose legs touch have the outline of a skirt. */
+const CLOSED_LEGS_PROBABILITY = 0.3;
 
-export function kindOf({ category, subtype }: GarmentDescription): Shape['kind'] {
-  if (category === 'shoes' || category === 'accessory') return 'solid';
-  if (category !== 'bottom') return 'torso';
+export function kindOf({ subtype }: Pick<GarmentDescription, 'subtype'>): Shape['kind'] {
+  if (isSubtypeOf('shoes', subtype) || isSubtypeOf('accessory', subtype)) return 'solid';
+  if (!isSubtypeOf('bottom', subtype)) return 'torso';
   return subtype === 'skirt' ? 'skirt' : 'trousers';
 }
 
-/** The parts network knows nothing of shoes, but is the better judge of skirts, shorts and tops. */
-async function describe({ cutout }: Placed, glance: Glance, hints: Hints) {
-  const description = await describeGarment(cutout, hints);
-  const kind = kindOf(description);
-  if (hints.subtype || kind === 'solid' || glance.likeness < 0.6) return description;
-  const isAboutLegs = kind !== 'torso' && glance.kind !== 'torso';
-  if (glance.kinds[kind] > (isAboutLegs ? 0.25 : 0.08)) return description;
+/** A low `likeness` means shoes, an accessory or a crumpled garment of any kind. */
+function getKindProbability({ likeness, kinds }: Glance, kind: Shape['kind']): number {
+  if (kind === 'solid') return 1 - likeness;
+  const closedLegs = kind === 'trousers' ? CLOSED_LEGS_PROBABILITY * kinds.skirt : 0;
+  return mix((1 - likeness) / 3, kinds[kind] + closedLegs, likeness);
+}
 
-  const isLong = cutout.height > LONG * cutout.width;
-  const seen = (
-    {
-      torso: { category: isLong ? 'dress' : 'top' },
-      trousers: { category: 'bottom', subtype: isLong ? 'trousers' : 'shorts' },
-      skirt: { category: 'bottom', subtype: 'skirt' },
-    } as const
-  )[glance.kind];
-  return hints.category && hints.category !== seen.category
-    ? description
-    : describeGarment(cutout, seen);
+/** The square root halves the parts network's evidence, since both networks see one outline. */
+function describe({ cutout }: Placed, glance: Glance, hints: Hints) {
+  return describeGarment(cutout, hints, subtype =>
+    Math.sqrt(MIN_KIND_PROBABILITY + getKindProbability(glance, kindOf({ subtype }))),
+  );
 }
 
 /** Says what a cut-out is. Only clothes are turned upright: shoes on their side can pass for shorts. */

@@ -47,6 +47,9 @@ const paddleOcr = {
 
 const nsfwjsModule = { module: 'nsfwjs/models/mobilenet_v2_mid', export: 'MobileNetV2MidModel' };
 
+const smallNsfwjs = { ...nsfwjs, origin: 'NSFWJS MobileNetV2, by Gant Laborde and Infinite Red' };
+const smallNsfwjsModule = { module: 'nsfwjs/models/mobilenet_v2', export: 'MobileNetV2Model' };
+
 export const THIRD_PARTY_MODELS: readonly ThirdPartyModel[] = [
   {
     ...blazePose,
@@ -83,6 +86,18 @@ export const THIRD_PARTY_MODELS: readonly ThirdPartyModel[] = [
     file: 'mobilenet-weights.bin',
     within: { ...nsfwjsModule, part: 'weights' },
     sha256: 'fee38f0bcbad1a223b8301c014bbf78984365aef5ab08fc3289ed4229ab67f0e',
+  },
+  {
+    ...smallNsfwjs,
+    file: 'mobilenet-small-graph.json',
+    within: { ...smallNsfwjsModule, part: 'graph' },
+    sha256: 'feffc6868d61e412a4e7a22657a3d07a8a48df6e11688a9e25b77c23cb7b45c9',
+  },
+  {
+    ...smallNsfwjs,
+    file: 'mobilenet-small-weights.bin',
+    within: { ...smallNsfwjsModule, part: 'weights' },
+    sha256: '8e7dddbb16acacc1bf1601b1b8a761e730ff934b7f2d7771312b2f000e5f5f13',
   },
   {
     ...paddleOcr,

@@ -1,1 +1,1 @@
-"""The network that classifies a garment's cut-out and gives its embedding."""
+"""The network that classifies a garment's cut-out."""

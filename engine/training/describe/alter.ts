@@ -1,3 +1,4 @@
+import { mix } from '../../src/geometry';
 import { alphaOf, blankPicture, boundsOf, cropPicture, toPicture, toSharp } from '../../src/raster';
 import type { Mask, Picture } from '../../src/raster';
 import type { Dice } from '../garment/drawing';
@@ -13,6 +14,25 @@ export function cutWith(photo: Picture, mask: Mask): Picture {
   const data = photo.data.slice();
   mask.data.forEach((cover, pixel) => (data[pixel * 4 + 3] = cover));
   return trimmed({ ...photo, data });
+}
+
+/** Fills each row's gaps with `greyLevel`, like a cut-out that kept the backdrop inside a loop. */
+export function fillRowGaps(cutout: Picture, greyLevel: number): Picture {
+  const { width, height } = cutout;
+  const data = cutout.data.slice();
+  const alpha = alphaOf(cutout).data;
+  for (let y = 0; y < height; y++) {
+    const row = alpha.subarray(y * width, (y + 1) * width);
+    const lastColumn = row.findLastIndex(Boolean);
+    for (let x = row.findIndex(Boolean) + 1; x < lastColumn; x++) {
+      const offset = (y * width + x) * 4;
+      for (let byte = offset; byte < offset + 3; byte++) {
+        data[byte] = mix(greyLevel, data[byte], row[x] / 255);
+      }
+      data[offset + 3] = 255;
+    }
+  }
+  return { ...cutout, data };
 }
 
 export async function tilted(cutout: Picture, degrees: number, dice: Dice): Promise<Picture> {

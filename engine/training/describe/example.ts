@@ -13,7 +13,8 @@ export interface Labels {
 export interface Example extends Labels {
   /** Unique, and the seed of the dice that `cutOut` is given. */
   name: string;
-  /** How often training samples it, relative to the others. 0 marks a validation example. */
+  /** How often training samples it, relative to the others. */
   samplingWeight: number;
+  isValidation?: boolean;
   cutOut: (dice: Dice) => Picture | Promise<Picture>;
 }

@@ -19,7 +19,7 @@ class Examples:
     categories: Tensor
     """Which category each subtype is in."""
     sampling_weights: Tensor
-    """0 for validation examples."""
+    is_validation: Tensor
 
     def get_images(self, indices: Tensor) -> Tensor:
         images = [np.fromfile(self.image_paths[index], np.uint8) for index in indices.tolist()]
@@ -43,4 +43,5 @@ def read_examples(work_directory: Path) -> Examples:
             [[float(name in group) for group in groups] for name in scored["subtype"]]
         ),
         sampling_weights=torch.tensor([float(row["samplingWeight"]) for row in rows]),
+        is_validation=torch.tensor([row.get("isValidation", False) for row in rows]),
     )

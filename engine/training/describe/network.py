@@ -4,17 +4,12 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from describe.backbone import (
-    InvertedResidual,
-    build_expansion,
-    build_frozen_stem,
-    read_pretrained_weights,
-)
+from describe.backbone import InvertedResidual, build_expansion, build_frozen_stem
+from describe.small_mobilenet import read_folded_weights
 
-EMBEDDING_SIZE = 48
 FROZEN_BLOCK_COUNT = 7
-MIDDLE_CHANNELS = 136
-TOP_CHANNELS = 1344
+MIDDLE_CHANNELS = 96
+TOP_CHANNELS = 960
 OUTLINE_SIDE = 16
 OUTLINE_FEATURES = 64
 STEM_CHUNK_SIZE = 2
@@ -29,12 +24,13 @@ def composite_on_backdrop(images: Tensor) -> Tensor:
     return 2 * (backdrop + alpha * (colour - backdrop)) - 1
 
 
-class Describer(nn.Module):
-    """Outputs a logit for each label, then a unit embedding that views of one piece share."""
+class Classifier(nn.Module):
+    """Outputs a logit for each label."""
 
     def __init__(self, label_count: int) -> None:
         super().__init__()
-        weights = read_pretrained_weights()
+        arrays = read_folded_weights().items()
+        weights = {name: torch.tensor(values).contiguous() for name, values in arrays}
         self.stem = build_frozen_stem(weights, FROZEN_BLOCK_COUNT)
         self.middle = nn.Sequential(
             *(InvertedResidual(weights, index) for index in range(FROZEN_BLOCK_COUNT, 13))
@@ -54,9 +50,6 @@ class Describer(nn.Module):
         # Small features keep the untrained heads from disturbing the pretrained blocks.
         nn.init.constant_(self.normalisation.weight, 0.3)
         self.classifier = nn.Sequential(nn.Dropout(0.25), nn.Conv2d(feature_count, label_count, 1))
-        self.embedding = nn.Sequential(
-            nn.Conv2d(feature_count, EMBEDDING_SIZE, 1), nn.BatchNorm2d(EMBEDDING_SIZE)
-        )
 
     def run_stem(self, images: Tensor) -> Tensor:
         colour = composite_on_backdrop(images)
@@ -69,6 +62,4 @@ class Describer(nn.Module):
         middle = self.middle(self.run_stem(images))
         maps = [middle, self.top(middle), self.outline(images[:, 3:] - 0.5)]
         pooled = torch.cat([functional.adaptive_avg_pool2d(values, 1) for values in maps], 1)
-        features = self.normalisation(pooled)
-        embedding = functional.normalize(self.embedding(features))
-        return torch.cat([self.classifier(features), embedding], 1)
+        return self.classifier(self.normalisation(pooled))

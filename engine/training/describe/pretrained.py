@@ -16,6 +16,7 @@ type Floats = NDArray[np.float32]
 
 @dataclass(frozen=True)
 class PretrainedTensor:
+    file: str
     offset: int
     stored_shape: list[int]
     scale: float
@@ -25,10 +26,12 @@ class PretrainedTensor:
     values: Floats
 
 
-def read_pretrained_tensors() -> dict[str, PretrainedTensor]:
+def read_pretrained_tensors(
+    graph_file: str = "mobilenet-graph.json", weights_file: str = PRETRAINED_FILE
+) -> dict[str, PretrainedTensor]:
     """Returns the tensors by name, such as `expanded_conv_3/expand/Conv2D_weights`."""
-    graph = json.loads((MODELS_DIRECTORY / "mobilenet-graph.json").read_text())
-    data = np.fromfile(MODELS_DIRECTORY / PRETRAINED_FILE, np.uint8)
+    graph = json.loads((MODELS_DIRECTORY / graph_file).read_text())
+    data = np.fromfile(MODELS_DIRECTORY / weights_file, np.uint8)
     tensors: dict[str, PretrainedTensor] = {}
     offset = 0
     for entry in graph["weightsManifest"][0]["weights"]:
@@ -39,6 +42,6 @@ def read_pretrained_tensors() -> dict[str, PretrainedTensor]:
         stored = data[offset : offset + size].reshape(shape).astype(np.float32)
         values = (stored * scale + minimum).transpose(axes)
         name = entry["name"].split("MobilenetV2/")[-1]
-        tensors[name] = PretrainedTensor(offset, shape, scale, minimum, axes, values)
+        tensors[name] = PretrainedTensor(weights_file, offset, shape, scale, minimum, axes, values)
         offset += size
     return tensors

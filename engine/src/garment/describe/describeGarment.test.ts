@@ -3,6 +3,7 @@ import { sampleGarment } from '@hemline/dev/samples/garments';
 import { describe, expect, test } from 'vitest';
 import { blankPicture, toPicture, toSharp } from '../../raster';
 import { describeGarment, similarity } from '.';
+import storedEmbedding from './storedEmbedding.json';
 
 const cutoutOf = async (name, colour) => (await sampleGarment(name, colour)).reading.cutout;
 const describeSample = async (name, colour, hints) =>
@@ -48,11 +49,21 @@ test.each([
   expect(await describeSample('tee', undefined, hints)).toMatchObject(expected);
 });
 
+test('a prior of zero rules a subtype out', async () => {
+  const getPrior = subtype => (subtype === 'tee' ? 0 : 1);
+  const { subtype } = await describeGarment(await cutoutOf('tee'), {}, getPrior);
+  expect(subtype).not.toBe('tee');
+});
+
 describe('duplicates', async () => {
   const tee = await cutoutOf('tee', '#b3262e');
   const { embedding } = await describeGarment(tee);
   const likenessOf = async cutout =>
     similarity(embedding, (await describeGarment(cutout)).embedding);
+
+  test('the embedding that version 1.0.0 stored for the same tee still matches', () => {
+    expect(similarity(embedding, storedEmbedding)).toBeGreaterThan(0.98);
+  });
 
   test('a smaller, tilted, dimmer view is one', async () => {
     const view = toSharp(tee).resize(300).rotate(6, { background: '#0000' }).linear(0.88);

@@ -8,7 +8,7 @@ import {
 import type { Picture } from '../../raster';
 import { coloursOf } from './colours';
 import { embeddingOf } from './embedding';
-import { recogniseGarment, type Hints } from './recognise';
+import { recogniseGarment, type Hints, type SubtypePrior } from './recognise';
 import { shadesOf } from './shades';
 import { traitsOf } from './traits';
 import type { Pattern } from './vocabulary';
@@ -41,12 +41,12 @@ function nameOf(colours: ReturnType<typeof coloursOf>, pattern: Pattern, noun: s
 export async function describeGarment(
   cutout: Picture,
   hints: Hints = {},
+  getPrior?: SubtypePrior,
 ): Promise<GarmentDescription> {
-  const { category, subtype, pattern, surface, featureVector } = await recogniseGarment(
-    cutout,
-    hints,
-  );
+  // The shades are sampled on this thread while sharp resizes the networks' input on its own.
+  const recognition = recogniseGarment(cutout, hints, getPrior);
   const shades = shadesOf(cutout);
+  const { category, subtype, pattern, surface, featureVector } = await recognition;
   const colours = coloursOf(shades);
   const { noun, ...traits } = traitsOf(subtype, pattern, surface);
   return {

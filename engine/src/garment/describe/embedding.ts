@@ -26,7 +26,8 @@ function votes(distances: number[], spread: number): number[] {
 function colourVector(shades: Shade[]): number[] {
   const histogram = new Array<number>(LIGHTNESSES.length * TINTS.length).fill(0);
   for (const shade of shades) {
-    const offTints = TINTS.map(tint => distance(tint, tintOf(shade)));
+    const shadeTint = tintOf(shade);
+    const offTints = TINTS.map(tint => distance(tint, shadeTint));
     const offLightnesses = LIGHTNESSES.map(lightness => lightness - shade.l);
     const columns = votes(offTints, 0.036);
     votes(offLightnesses, 0.14).forEach((row, i) =>

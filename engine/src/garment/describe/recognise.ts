@@ -1,7 +1,8 @@
 import { categorySchema, isSubtypeOf, SUBTYPES } from '@hemline/domain';
 import type { Category, Subtype } from '@hemline/domain';
 import { maxIndex, sum } from 'd3-array';
-import { onnxNetwork } from '../../models/onnx';
+import { mix } from '../../geometry';
+import { onnxNetwork, type Tensor } from '../../models/onnx';
 import type { Picture } from '../../raster';
 import { createNetworkInput } from './networkInput';
 import { SCORED } from './vocabulary';
@@ -12,7 +13,19 @@ export interface Hints {
   subtype?: Subtype;
 }
 
-const network = onnxNetwork('garment-describer.onnx', ['mobilenet-weights.bin']);
+/** A factor on a subtype's odds, from evidence outside the describer. */
+export type SubtypePrior = (subtype: Subtype) => number;
+
+/** Outputs logits, then the feature vector. Stored embeddings depend on these exact weights. */
+const describer = onnxNetwork('garment-describer.onnx', ['mobilenet-weights.bin']);
+/** Outputs logits only. */
+const classifier = onnxNetwork('garment-classifier.onnx', ['mobilenet-small-weights.bin']);
+
+const CLASSIFIER_WEIGHT = 0.6;
+/** Corrects for the classifier's drawings, which hold 110 trainers but only 30 formal shoes. */
+const SAMPLING_CORRECTIONS: Partial<Record<Subtype, number>> = {
+  trainers: (30 / 110) ** CLASSIFIER_WEIGHT,
+};
 
 function selectMostLikely<T>(choices: readonly T[], getOdds: (choice: T) => number): T {
   return choices[maxIndex(choices, getOdds)];
@@ -26,32 +39,47 @@ function selectSubtype(getOdds: (subtype: Subtype) => number, hints: Hints) {
     hints.category ??
     selectMostLikely(categorySchema.options, name => sum(SUBTYPES[name], getHintedOdds));
   const subtypes = SCORED.subtype.filter(subtype => isSubtypeOf(category, subtype));
-  return { category, subtype: selectMostLikely(subtypes, getHintedOdds) };
+  const getCorrectedOdds = (subtype: Subtype) =>
+    getHintedOdds(subtype) * (SAMPLING_CORRECTIONS[subtype] ?? 1);
+  return { category, subtype: selectMostLikely(subtypes, getCorrectedOdds) };
 }
 
-/** The network's output, averaged over `cutout` and its mirror image. */
-async function runNetwork(cutout: Picture): Promise<number[]> {
-  const { data, dims } = await network(await createNetworkInput(cutout));
-  const [, length] = dims;
+/** Averages the output for an image and for its mirror image. */
+function averageViews({ data, dims: [, length] }: Tensor): number[] {
   return Array.from({ length }, (_, index) => (data[index] + data[length + index]) / 2);
 }
 
-export async function recogniseGarment(cutout: Picture, hints: Hints) {
-  const remainingOutput = await runNetwork(cutout);
+/** The two networks have different pretraining and data, so their errors partly cancel. */
+async function runNetworks(cutout: Picture) {
+  const input = await createNetworkInput(cutout);
+  const describerOutput = averageViews(await describer(input));
+  const logits = averageViews(await classifier(input)).map((logit, index) =>
+    mix(describerOutput[index], logit, CLASSIFIER_WEIGHT),
+  );
+  return { logits, features: describerOutput.slice(logits.length) };
+}
+
+export async function recogniseGarment(
+  cutout: Picture,
+  hints: Hints,
+  getPrior: SubtypePrior = () => 1,
+) {
+  const { logits: remainingLogits, features } = await runNetworks(cutout);
   const readOdds = <T>(choices: readonly T[]) => {
-    const logits = remainingOutput.splice(0, choices.length);
+    const logits = remainingLogits.splice(0, choices.length);
     return (choice: T) => Math.exp(logits[choices.indexOf(choice)]);
   };
-  const { category, subtype } = selectSubtype(readOdds(SCORED.subtype), hints);
+  const getOdds = readOdds(SCORED.subtype);
+  const { category, subtype } = selectSubtype(name => getOdds(name) * getPrior(name), hints);
   const pattern = selectMostLikely(SCORED.pattern, readOdds(SCORED.pattern));
   const surface = selectMostLikely(SCORED.surface, readOdds(SCORED.surface));
-  const norm = Math.hypot(...remainingOutput);
+  const norm = Math.hypot(...features);
   return {
     category,
     subtype,
     // Patterns were trained on cloth only, and a shoe's straps and laces are misread as one.
     pattern: category === 'shoes' ? 'plain' : pattern,
     surface,
-    featureVector: remainingOutput.map(value => value / norm),
+    featureVector: features.map(value => value / norm),
   };
 }

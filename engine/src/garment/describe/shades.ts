@@ -1,6 +1,6 @@
 import { converter } from 'culori';
 import { clamp } from '../../geometry';
-import { alphaOf, areaOf, INSIDE, lumaAt, type Picture } from '../../raster';
+import { INSIDE, lumaAt, type Picture } from '../../raster';
 
 /** A colour in Oklab, and the share of the piece that has it. */
 export interface Shade {
@@ -19,25 +19,33 @@ const toOklab = converter('oklab');
 /** A pixel on an edge is a blend that the cloth doesn't have, so it counts as the nearer side. */
 function unblended(cutout: Picture, pixel: number, reach: number): number {
   const { width, data } = cutout;
+  const ownLuma = lumaAt(cutout, pixel);
   let [darkest, lightest] = [pixel, pixel];
+  let [low, high] = [ownLuma, ownLuma];
   for (let down = -2; down <= 2; down++) {
     for (let across = -2; across <= 2; across++) {
       const other = clamp(pixel + (down * width + across) * reach, 0, data.length / 4 - 1);
       // By the outline, the other side of an edge may be backdrop.
       if (data[other * 4 + 3] < INSIDE) return pixel;
-      if (lumaAt(cutout, other) < lumaAt(cutout, darkest)) darkest = other;
-      if (lumaAt(cutout, other) > lumaAt(cutout, lightest)) lightest = other;
+      const luma = lumaAt(cutout, other);
+      if (luma < low) [darkest, low] = [other, luma];
+      if (luma > high) [lightest, high] = [other, luma];
     }
   }
-  const [low, high] = [lumaAt(cutout, darkest), lumaAt(cutout, lightest)];
   if (high - low < EDGE_CONTRAST) return pixel;
-  return lumaAt(cutout, pixel) < (low + high) / 2 ? darkest : lightest;
+  return ownLuma < (low + high) / 2 ? darkest : lightest;
+}
+
+function countOpaquePixels({ data }: Picture): number {
+  let count = 0;
+  for (let offset = 3; offset < data.length; offset += 4) if (data[offset] >= INSIDE) count++;
+  return count;
 }
 
 /** An even sample of the piece's pixels. */
 export function shadesOf(cutout: Picture): Shade[] {
   const { width, height, data } = cutout;
-  const area = areaOf(alphaOf(cutout));
+  const area = countOpaquePixels(cutout);
   const reach = Math.ceil(Math.max(width, height) / 1200);
   const shades: Omit<Shade, 'share'>[] = [];
   for (let pixel = 0, seen = 0, next = 0; pixel < width * height; pixel++) {

@@ -8,5 +8,5 @@ export type Pattern = (typeof PATTERNS)[number];
 export const SURFACES = ['other', 'denim', 'leather'] as const;
 export type Surface = (typeof SURFACES)[number];
 
-/** The network scores these in this order, and the rest of its output is the piece's likeness. */
+/** Both networks output a logit for each of these, in this order. */
 export const SCORED = { subtype: subtypeSchema.options, pattern: PATTERNS, surface: SURFACES };

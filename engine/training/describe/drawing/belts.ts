@@ -35,6 +35,27 @@ export const coiledBelt: Design = (brush, dice) => {
   buckle(brush, dice, dice.around(2) - 1, tilt - 0.2, width);
 };
 
+/** Several loose turns seen from above, with the buckle on a free end. */
+export const rolledBelt: Design = (brush, dice) => {
+  const [outerRadius, width] = [dice.within(6, 12), dice.within(2, 4)];
+  const [foreshortening, spacing] = [dice.within(0.3, 0.85), dice.within(0.5, 1.3)];
+  const drawTurns = (radius: number, turnCount: number) => {
+    if (turnCount === 0) return;
+    const tilt = radius * foreshortening;
+    ring(brush, radius, tilt, width, () => drawTurns(radius - spacing, turnCount - 1));
+    brush.line(oval(0, 0, radius, tilt), 0.25, brush.toned(0.2));
+  };
+  drawTurns(outerRadius, dice.whole(1, 4));
+  const endLength = dice.within(0.5, 1.5 * outerRadius);
+  brush.moved(
+    pen => pen.transform(1, dice.within(-0.35, 0.05), 0, 1, 0, outerRadius * foreshortening),
+    () => {
+      brush.solid(box(-endLength, 0, endLength + 2, width, 0.2));
+      buckle(brush, dice, -endLength, 0, width);
+    },
+  );
+};
+
 export const straightBelt: Design = (brush, dice) => {
   const [half, width] = [dice.within(16, 34), dice.within(2.8, 4)];
   brush.solid(box(-half, 0, 2 * half, width, width / 2));

@@ -1,3 +1,4 @@
+import { randomColour } from '../../garment/random/look';
 import { oval, type Brush, type Design } from './brush';
 
 // Each is seen from the side with its toe to the right, standing on y = 0.
@@ -30,6 +31,37 @@ export const trainer: Design = (brush, dice) => {
   brush.solid(base, dice.chance(0.8) ? '#f3f1ec' : brush.toned(-0.3), () =>
     brush.line('M-15 -.2H15', 0.9, '#b9a88f'),
   );
+};
+
+/** A running shoe or a high-top, with a wedge of foam and contrasting panels. */
+export const sportsShoe: Design = (brush, dice) => {
+  const heel = dice.within(3, 5.6);
+  const toeSpring = dice.within(0.6, 2.8);
+  const toe = toeSpring + dice.within(1.4, 2.6);
+  const collar = heel + dice.within(6.5, 8.5) + dice.sometimes(0.3, 2, 5);
+  const dip = collar - dice.within(1, 4.5);
+  const sampleAccent = () =>
+    dice.chance(0.5) ? randomColour(dice) : brush.toned(dice.around(0.9));
+  const opening = `C-10 ${-collar} -8 ${-dip} -4.6 ${-collar}L-3.4 ${-collar - 1.4}`;
+  const vamp = `Q2 ${-heel - 5} 9 ${-toe - 2.8}Q14.4 ${-toe - 2} 14 ${1 - toe}`;
+  const upper = `M-13.4 -2Q-14.6 ${-heel - 3} -12.6 ${-collar}${opening}${vamp}L6 -1Z`;
+  brush.solid(oval(-8, 0.8 - collar, 4.4, 1.3), brush.toned(-0.6));
+  brush.solid(upper, undefined, () => {
+    brush.solid(`M-15 ${-heel - 5}Q-9 ${-heel - 4} ${dice.within(-9, -4)} -1H-15Z`, sampleAccent());
+    brush.solid(`M${dice.within(8, 12)} -10Q6 -5 ${dice.within(3, 9)} -1H15V-10Z`, sampleAccent());
+    const [stripeColour, slant] = [sampleAccent(), dice.within(-6, 4)];
+    dice.several(0, 4, index =>
+      brush.line(`M${2 * index - 4} ${-heel}q1 -2 ${slant} -4.6`, 0.9, stripeColour),
+    );
+    brush.stitches(`M-5 ${1 - collar}Q-3 ${-heel - 4} 6 ${-toe - 2}`);
+  });
+  laces(brush, -1.6, -heel - 7, 6, dice.chance(0.5) ? '#f3f1ec' : brush.toned(-0.2));
+  const topEdge = `M-14 ${-heel}C-7 ${-heel - dice.within(0, 2)} 3 -1 14.4 ${-toe}`;
+  const tread = `Q15 ${-toeSpring} 6 0H-12Q${dice.within(-16.5, -14.5)} 0 -14 ${-heel}`;
+  brush.solid(`${topEdge}${tread}Z`, dice.chance(0.7) ? '#f3f1ec' : sampleAccent(), () => {
+    brush.line(`M-15 0H6Q12 0 15 ${-toe}`, 1.4, sampleAccent(), [dice.within(1, 6), 1.6]);
+    brush.seam(`M-14 ${-heel / 2}Q-6 ${-heel} 4 -1.4`);
+  });
 };
 
 export const derby: Design = (brush, dice) => {

@@ -4,27 +4,34 @@ import { Dice, type Fabric } from '../../garment/drawing';
 import { fillStyleOf } from '../../garment/drawing/fabrics';
 import { paintIn } from '../../garment/drawing/paint';
 import { backpack, clutch, hobo, satchel, tote } from './bags';
-import { coiledBelt, fastenedBelt, straightBelt } from './belts';
+import { coiledBelt, fastenedBelt, rolledBelt, straightBelt } from './belts';
 import { anyOf, Brush, type Design } from './brush';
-import { boot, court, derby, sandal, trainer } from './footwear';
+import { boot, court, derby, sandal, sportsShoe, trainer } from './footwear';
 import { brimmedHat, glasses } from './headwear';
-import { foldedScarf, foldedTie, knottedTie, loopedScarf, necklace } from './neckwear';
+import {
+  foldedScarf,
+  foldedTie,
+  knottedTie,
+  loopedScarf,
+  necklace,
+  statementNecklace,
+} from './neckwear';
 
 export type Accessory = (typeof SUBTYPES)['shoes' | 'accessory'][number];
 
 /** Each design stays within `reach` centimetres of the point `middle` below the origin. */
 const DESIGNS: Record<Accessory, { draw: Design; reach: number; middle?: number }> = {
   shoes: { draw: derby, reach: 20, middle: -5 },
-  trainers: { draw: trainer, reach: 20, middle: -6 },
+  trainers: { draw: anyOf(sportsShoe, sportsShoe, trainer), reach: 20, middle: -6 },
   boots: { draw: boot, reach: 28, middle: -18 },
   heels: { draw: court, reach: 18, middle: -8 },
   sandals: { draw: sandal, reach: 19, middle: -5 },
   bag: { draw: anyOf(tote, tote, satchel, satchel, clutch, hobo, backpack), reach: 38 },
   hat: { draw: brimmedHat, reach: 24, middle: -3 },
   glasses: { draw: glasses, reach: 9 },
-  necklace: { draw: necklace, reach: 18 },
+  necklace: { draw: anyOf(statementNecklace, necklace), reach: 18 },
   tie: { draw: anyOf(knottedTie, foldedTie), reach: 34 },
-  belt: { draw: anyOf(fastenedBelt, coiledBelt, straightBelt), reach: 38 },
+  belt: { draw: anyOf(fastenedBelt, straightBelt, coiledBelt, rolledBelt, rolledBelt), reach: 38 },
   scarf: { draw: anyOf(loopedScarf, foldedScarf), reach: 38 },
 };
 

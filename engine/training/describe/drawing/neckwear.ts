@@ -16,6 +16,26 @@ export const necklace: Design = (brush, dice) => {
   brush.cord(pendant, 0.3, brush.palette.metal);
 };
 
+/** Thick or layered chains with large charms, as a close-up shows them. */
+export const statementNecklace: Design = (brush, dice) => {
+  const { metal, colour } = brush.palette;
+  const [halfWidth, linkSize] = [dice.within(7, 12), dice.within(0.4, 1.6)];
+  const [curvature, isClosed] = [dice.within(0, 0.6) * halfWidth, dice.chance(0.4)];
+  dice.several(1, 2, layer => {
+    const bottom = dice.within(3, 6) + 4 * layer;
+    const shoulder = `${halfWidth * 0.6 + curvature * 0.7} 0 ${halfWidth} -7`;
+    const back = isClosed ? `Q${halfWidth - 1} -15 0 -15` : '';
+    const chain = `M0 ${bottom}C${curvature} ${bottom} ${shoulder}${back}`;
+    brush.mirrored(() => brush.cord(chain, linkSize, metal, [linkSize / 2, linkSize]));
+    dice.several(0, 3, () => {
+      const radius = dice.within(0.8, 3);
+      const charm = oval(dice.around(2), bottom + radius, radius * dice.within(0.5, 1.3), radius);
+      brush.solid(charm, dice.chance(0.5) ? metal : colour);
+      brush.cord(charm, 0.5, metal, [0.01, 0.5]);
+    });
+  });
+};
+
 function blade(brush: Brush, top: number, neck: number, half: number, tip: number): void {
   const outline = `M${-neck} ${top}H${neck}L${half} ${tip - half}L0 ${tip}L${-half} ${tip - half}Z`;
   brush.solid(outline, undefined, () => brush.gleam(`M0 ${top}v5`, 1.4, '#000000'));

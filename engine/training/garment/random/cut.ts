@@ -6,7 +6,7 @@ function randomWaist(dice: Dice) {
   return { waist: dice.within(14, 21), band: dice.within(2, 6), sag: dice.sometimes(0.55, 0.6, 4) };
 }
 
-function randomTrousers(isFlat: boolean, dice: Dice): TrousersCut {
+export function randomTrousers(isFlat: boolean, dice: Dice): TrousersCut {
   const top = randomWaist(dice);
   const isShort = dice.chance(0.38);
   const knee = isShort ? dice.within(0.65, 1.1) : dice.within(0.56, 1);
@@ -29,7 +29,7 @@ function randomTrousers(isFlat: boolean, dice: Dice): TrousersCut {
   };
 }
 
-function randomSkirt(dice: Dice): SkirtCut {
+export function randomSkirt(dice: Dice): SkirtCut {
   const top = randomWaist(dice);
   const length = dice.within(30, 92);
   const flare = dice.chance(0.35)

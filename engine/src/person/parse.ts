@@ -21,10 +21,8 @@ const BODY_CELLS = 334;
 const MAX_TORSO_CELLS = 142;
 const MARGIN_CELLS = { across: 32, down: 18 };
 const SIDE_MULTIPLE = 32;
-/** A logit this far behind the highest is not worth an exponential. */
-const NO_CHANCE = 7;
 
-const parser = onnxNetwork('person-parser.onnx');
+const parser = onnxNetwork('person-parser.onnx', ['mobilenet-weights.bin']);
 
 export async function parsePerson(photo: Picture, figure: Figure): Promise<Parse> {
   const extent = extentOf(figure, photo);
@@ -40,15 +38,8 @@ export async function parsePerson(photo: Picture, figure: Figure): Promise<Parse
   const scene = sceneOf(sampleView(photo, frame), frame, figure);
 
   const data = new Float32Array(featuresOf(scene));
-  for (let at = 0; at < data.length; at++) data[at] /= 255;
-  const logits = await parser({ data, dims: [1, FEATURE_PLANES, height, width] });
-  return {
-    view: scene.view,
-    matte: scene.matte,
-    pose: scene.pose,
-    frame,
-    chances: chancesOf(logits.data),
-  };
+  const { data: chances } = await parser({ data, dims: [1, FEATURE_PLANES, height, width] });
+  return { view: scene.view, matte: scene.matte, pose: scene.pose, frame, chances };
 }
 
 /** The mean of two samples a cell, which keeps fine stripes from turning into false edges. */
@@ -61,22 +52,4 @@ function sampleView(photo: Picture, frame: Frame): Picture {
     target[cell] = blendPixels(target[cell], source[cell], SUBPIXELS / 2);
   }
   return view;
-}
-
-function chancesOf(logits: Float32Array): Float32Array {
-  const area = logits.length / REGION_COUNT;
-  const chances = new Float32Array(logits.length);
-  for (let cell = 0, at = 0; cell < area; cell++, at += REGION_COUNT) {
-    let highest = logits[cell];
-    for (let from = cell + area; from < logits.length; from += area) {
-      if (logits[from] > highest) highest = logits[from];
-    }
-    let sum = 0;
-    for (let region = 0; region < REGION_COUNT; region++) {
-      const lag = highest - logits[region * area + cell];
-      if (lag < NO_CHANCE) sum += chances[at + region] = Math.exp(-lag);
-    }
-    for (let region = 0; region < REGION_COUNT; region++) chances[at + region] /= sum;
-  }
-  return chances;
 }

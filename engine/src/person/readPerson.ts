@@ -3,7 +3,6 @@ import { poseNetworks } from '../models/litert';
 import { findPeople } from '../pose';
 import type { Figure } from '../pose/locate';
 import type { Picture } from '../raster';
-import { agreeOnShades } from './agree';
 import { enlargeRegions } from './enlarge';
 import { parsePerson } from './parse';
 import type { PersonReading } from './reading';
@@ -19,7 +18,6 @@ export async function readPerson(photo: Picture): Promise<PersonReading> {
 
 export async function readFigure(photo: Picture, figure: Figure): Promise<PersonReading> {
   const parse = await parsePerson(photo, figure);
-  agreeOnShades(parse);
   const cells = settleByColour(parse, likeliestRegions(parse));
   removeStrays(cells, parse);
   return { photo, pose: figure.pose, ...enlargeRegions(photo, parse, cells) };

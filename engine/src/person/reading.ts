@@ -9,7 +9,6 @@ export const Region = {
   upper: 3,
   lower: 4,
   shoes: 5,
-  /** The parser does not yet tell hats from hair. */
   hat: 6,
   /** Bags and whatever else is held or slung on. */
   carried: 7,

@@ -38,15 +38,19 @@ class UNet(nn.Module):
         self.up = nn.ModuleList(convolution(2 * fine, fine) for fine, _ in reversed(levels))
         self.head = nn.Conv2d(widths[0], outputs, 1)
 
+    def compute_features(self, picture: Tensor, laterals: Sequence[Tensor] = ()) -> list[Tensor]:
+        """The decoder's features at each level. `laterals` are added to levels 1, 2 and so on."""
+        maps = [self.stem(picture)]
+        for index, down in enumerate(self.down):
+            features = down(maps[-1])
+            maps.append(features + laterals[index] if index < len(laterals) else features)
+        maps[-1] = maps[-1] + self.context(maps[-1])
+        levels = reversed(range(len(self.up)))
+        for level, narrow, up in zip(levels, self.narrow, self.up, strict=True):
+            enlarged = interpolate(narrow(maps[level + 1]), scale_factor=2, mode="nearest")
+            maps[level] = up(torch.cat([enlarged, maps[level]], dim=1))
+        return maps
+
     def forward(self, picture: Tensor) -> Tensor:
-        features = self.stem(picture)
-        skips = []
-        for down in self.down:
-            skips.append(features)
-            features = down(features)
-        features = features + self.context(features)
-        for narrow, up in zip(self.narrow, self.up, strict=True):
-            enlarged = interpolate(narrow(features), scale_factor=2, mode="nearest")
-            features = up(torch.cat([enlarged, skips.pop()], dim=1))
-        logits: Tensor = self.head(features)
+        logits: Tensor = self.head(self.compute_features(picture)[0])
         return logits

@@ -70,6 +70,8 @@ def replace_with_difference(
     name, trained = tensor.name, to_array(tensor)
     gains = fit_gains(trained, pretrained)
     graph.initializer.remove(tensor)
+    if np.allclose(trained, pretrained):
+        return [make_node("Identity", [f"{name}.pretrained"], [name])]
     graph.initializer.append(from_array(gains, f"{name}.gain"))
     graph.initializer.append(from_array(trained - gains * pretrained, f"{name}.difference"))
     return [

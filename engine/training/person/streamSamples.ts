@@ -8,6 +8,7 @@ import { boxBlur, fieldOf } from '../../src/raster';
 import { Dice } from '../common/dice';
 import { reshoot } from '../common/reshoot';
 import { streamOut } from '../common/streamOut';
+import { drawBareFeet } from './feet';
 import { openArmGaps } from './gaps';
 import { growAfro } from './hair';
 import { moveHem } from './hem';
@@ -57,6 +58,7 @@ function* samples(): Generator<Uint8Array> {
     recolour(stage, { matching, prints: dice.pick(sources).photo }, dice);
     if (!matching && dice.chance(0.22)) moveHem(stage, dice);
     if (dice.chance(0.1)) growAfro(stage, dice);
+    if (indoors && dice.chance(0.15)) drawBareFeet(stage, dice);
     if (indoors && dice.chance(0.75)) openArmGaps(stage, dice);
     if (indoors) moveIndoors(stage, wall, dice);
     reshoot(stage.view, dice);

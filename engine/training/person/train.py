@@ -9,20 +9,12 @@ from torch import Tensor, nn
 
 from common.loop import Recipe, train
 from common.losses import IGNORED, label_loss
-from common.unet import UNet
+from person.network import FEATURE_PLANES, REGIONS, PersonParser
 
-FEATURE_PLANES = 12
-REGIONS = ("background", "hair", "skin", "upper", "lower", "shoes", "hat", "carried")
 ANY_REGION = 254
 """The label of pixels that belong to the person but to no certain region."""
 BATCH = 4
 WATCHED_BATCHES = 10
-
-
-def build() -> nn.Module:
-    """Works at half size, and gives each cell's four pixels their own logits."""
-    body = UNet(FEATURE_PLANES, 4 * len(REGIONS), widths=(24, 40, 64, 104, 136), stride=2)
-    return nn.Sequential(body, nn.PixelShuffle(2))
 
 
 def read_batches(width: int, height: int) -> Iterator[tuple[Tensor, Tensor]]:
@@ -37,7 +29,7 @@ def loss_of(logits: Tensor, labels: Tensor) -> Tensor:
     """Where any region will do, the one that the network favours counts as right."""
     unsure = labels == ANY_REGION
     labels[unsure] = logits.detach().permute(0, 2, 3, 1)[unsure][:, 1:].argmax(dim=1) + 1
-    return label_loss(logits.contiguous(), labels)
+    return label_loss(logits.contiguous(), labels, skip_absent=True)
 
 
 def overlaps(network: nn.Module, batches: list[tuple[Tensor, Tensor]]) -> str:
@@ -61,7 +53,7 @@ def main() -> None:
     batches = read_batches(arguments.width, arguments.height)
     watched = [next(batches) for _ in range(WATCHED_BATCHES)]
     recipe = Recipe.from_arguments(arguments)
-    train(recipe, build, batches, loss_of, lambda network: overlaps(network, watched))
+    train(recipe, PersonParser, batches, loss_of, lambda network: overlaps(network, watched))
 
 
 if __name__ == "__main__":

@@ -86,7 +86,8 @@ function hasHead({ photo, regions, matte, pose }: PersonReading): boolean {
   if ((boundsOf(matte)?.height ?? 0) < MIN_FIGURE_HEIGHT * photo.height) return false;
   const cheeks = SIDES.map(side => between(pose.eye[side], pose.mouth[side], 0.5));
   const isSkin = ({ x, y }: Point) => valueAt(regions, x, y) === Region.skin;
-  if (![pose.nose, ...cheeks].every(isSkin) || !regions.data.includes(Region.hair)) return false;
+  const hasHairOrHat = [Region.hair, Region.hat].some(region => regions.data.includes(region));
+  if (![pose.nose, ...cheeks].every(isSkin) || !hasHairOrHat) return false;
   // A label inside a collar can pass for a face, but is much smaller than one.
   const skin = maskWhere(regions, pixel => regions.data[pixel] === Region.skin);
   if (areaOf(skin) < MIN_FACE_AREA * spanOf(pose.eye) ** 2) return false;
@@ -112,7 +113,7 @@ function isFlesh({ photo, regions, matte }: PersonReading): boolean {
     Number(colourGap(meanColour(photo, [cloth[i]]), [red, green, blue]) < 30),
   );
   // Tan cloth passes for skin, so with no hair in sight the two must differ in hue.
-  const hair = pixelsOf(regions, [Region.hair]);
+  const hair = pixelsOf(regions, [Region.hair, Region.hat]);
   const hasHair =
     hair.length > 0.01 * cloth.length &&
     colourGap(meanColour(photo, hair), meanColour(photo, cloth)) > 90;

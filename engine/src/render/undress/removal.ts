@@ -63,11 +63,10 @@ function isRemoved(removal: Removal, region: number, pixel: number, x: number, y
     case Region.shoes:
       return isShoeRemoved(removal, pixel, x, y);
     case Region.hair:
+    case Region.hat:
       // Where strands lie over the old top, they are drawn again over what replaces it.
       if (y > levels.chin) return plan.top === 'off' && wearer.head.hair.alpha.data[pixel] < INSIDE;
       return plan.hat === 'off' && y < middleOf(pose.eye).y - 4 * pixelsPerCm;
-    case Region.hat:
-      return y > levels.chin ? isTopRemoved(removal, pixel, x, y) : plan.hat === 'off';
     default:
       // Straps, scarves and belts go with the clothes they lie on; a bag in the hand stays.
       if (wearer.held.data[pixel] > 0) return false;

@@ -10,8 +10,8 @@ import { measureStrainedShare } from './strain';
 
 /** Beyond this, the garment was misread, or its chart is for something else. */
 const MOST_STRAINED = 0.45;
-/** Shops often fold trouser legs to half their width, so those tolerate more. */
-const MAX_STRETCH_RATIO = { torso: 2.1, skirt: 2.1, trousers: 3, solid: Infinity };
+/** Skirts lie flat in their photos, and trouser legs are often folded, so those tolerate more. */
+const MAX_STRETCH_RATIO = { torso: 2.1, skirt: 2.4, trousers: 3, solid: Infinity };
 const MIN_COVER = { closed: 0.7, open: 0.4 };
 const LEAST_VISIBLE_CM2 = 4;
 

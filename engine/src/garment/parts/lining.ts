@@ -11,6 +11,8 @@ const MIN_PROBABILITY = { strip: 0.4, patch: 0.28 };
 /** As fractions of the garment's area. */
 const MIN_AREA = { strip: 0.006, patch: 0.025 };
 const MIN_CONTRAST = { strip: 0.1, patch: 0.26 };
+/** As a fraction of the chest's width. A wider patch is a panel of the front itself. */
+const MAX_MEAN_WIDTH = 0.33;
 /** In grid cells. */
 const EDGE_SMOOTHING_RADIUS = 10;
 
@@ -62,5 +64,7 @@ export function findLining(grid: LabelGrid, shape: TorsoShape, opening: Opening)
     (mean(patch, cell => inside[cell]) ?? 0) > MIN_PROBABILITY.patch &&
     compareWithSurround(grid, patch).contrast > MIN_CONTRAST.patch;
   const lining = islandsOf(maskWhere(cover, cell => votes[cell] > 170)).find(isLining);
-  return lining ? keepMainRuns(grid, lining) : [];
+  const cells = lining ? keepMainRuns(grid, lining) : [];
+  const rowCount = new Set(cells.map(cell => Math.floor(cell / width))).size;
+  return cells.length > MAX_MEAN_WIDTH * spanOf(shape.armpit) * rowCount ? [] : cells;
 }

@@ -16,6 +16,13 @@ export function isSameFabric({ photo, regions }: PersonReading): boolean {
   return overlap > 0.66 && hueGap(meanColour(photo, upper), meanColour(photo, lower)) < maxHueGap;
 }
 
+/** A factor on the odds that the bottom is the product. Shops crop the face for those, and the legs for tops. */
+function weighFraming({ photo, pose }: PersonReading): number {
+  const isFaceCropped = middleOf(pose.eye).y < 0;
+  const areLegsCropped = middleOf(pose.knee).y > 0.95 * photo.height;
+  return (isFaceCropped ? 2.5 : 1) / (areLegsCropped ? 2.5 : 1);
+}
+
 export function listPieces(person: PersonReading, hasTrousers: boolean): WornPiece[] {
   const { photo, pose, regions } = person;
   const torso = torsoLength(pose);
@@ -35,7 +42,8 @@ export function listPieces(person: PersonReading, hasTrousers: boolean): WornPie
   // Stylists pair the product with something plain.
   const interest = (palette: Float32Array) => 1 / sum(palette, share => share ** 2);
   const isBottomShown = !runsOff && lower.length > 0.4 * upper.length;
-  const bottomLeads = isBottomShown && interest(bottom) * (skirted ? 1.3 : 0.8) > interest(top);
+  const bottomWeight = (skirted ? 1.3 : 0.8) * weighFraming(person);
+  const bottomLeads = isBottomShown && interest(bottom) * bottomWeight > interest(top);
 
   const pieces: WornPiece[] = ['top', 'jacket'];
   if (hasBottom) pieces.splice(bottomLeads ? 0 : 1, 0, 'bottom');

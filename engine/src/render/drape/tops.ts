@@ -1,7 +1,7 @@
 import type { SizeToDraw } from '@hemline/domain';
 import { Part, type GarmentReading, type TorsoShape } from '../../garment/reading';
-import { clamp, curveThrough, evenSteps, middleOf, mix, OUTWARD, pairOf } from '../../geometry';
-import { pointAt, SIDES, smoothstep, splineThrough, type Curve, type Side } from '../../geometry';
+import { clamp, curveThrough, evenSteps, mix, OUTWARD, pairOf } from '../../geometry';
+import { SIDES, smoothstep, splineThrough, type Curve, type Side } from '../../geometry';
 import type { Body } from '../body/body';
 import { shareAtLevel } from '../body/limbs';
 import { ARMPIT_SHARE, type Flanks } from '../body/trunk';
@@ -27,9 +27,15 @@ export function drapeTop(
   const { shape, parts } = garment;
   const { pixelsPerCm } = body;
   const pattern = readPattern(garment);
-  const cut = cutToSize(garment, pattern, size, body, findTopY(shape, body));
-  const outline = fallOutline(cut, body, beneath, 'torso');
-  const trunk: Trunk = { pattern, cut, outline, rowY: placeRows(garment, pattern, cut, body) };
+  const hangFrom = (top: number): Trunk => {
+    const cut = cutToSize(garment, pattern, size, body, top);
+    const outline = fallOutline(cut, body, beneath, 'torso');
+    return { pattern, cut, outline, rowY: placeRows(garment, pattern, cut, body) };
+  };
+  // A wide neck rests lower on the shoulders, and how wide it is depends on the cut.
+  const draft = hangFrom((body.shoulders.left[0].y + body.shoulders.right[0].y) / 2);
+  const trunk = hangFrom(pinYoke(garment, draft, body).topY);
+  const { cut, outline } = trunk;
 
   const yoke = pinYoke(garment, trunk, body);
   const rows = evenSteps(pattern.seamTop, pattern.hem, 10);
@@ -81,13 +87,6 @@ export function drapeTop(
     );
   }
   return { panels, cut, outline, hem: trunk.rowY(pattern.hem), sleeves };
-}
-
-/** The y of the garment's highest point, from which its chart's length is measured. */
-function findTopY({ hangsFrom }: TorsoShape, { levels, shoulders, pixelsPerCm }: Body): number {
-  if (hangsFrom === 'bust') return levels.armpit - pixelsPerCm;
-  const shareFromNeck = hangsFrom === 'straps' ? 0.35 : 0;
-  return middleOf(pairOf(side => pointAt(shoulders[side], shareFromNeck))).y;
 }
 
 function hideForearmBehindTrunk(sleeve: Panel, trunk: Trunk, body: Body, side: Side): Panel {

@@ -9,6 +9,8 @@ import { CLOTH_CM, type Trunk } from './trunk';
 
 export interface Yoke {
   pins: Pin[];
+  /** The y of the garment's highest point, from which its chart's length is measured. */
+  topY: number;
   /** Whether a hood or collar stands up, so that its inside shows beside the neck. */
   standsUp: boolean;
   /** What is left of each shoulder's outline beyond the garment's seam, for the sleeve to follow. */
@@ -32,7 +34,12 @@ export function pinYoke(
     })),
   );
   if (shape.hangsFrom === 'bust')
-    return { pins: [], standsUp: false, leads: pairOf(side => lines[side].slice(-2)) };
+    return {
+      pins: [],
+      topY: body.levels.armpit - pixelsPerCm,
+      standsUp: false,
+      leads: pairOf(side => lines[side].slice(-2)),
+    };
 
   const { pattern, cut, outline, rowY } = trunk;
   const trueScale = cut.cmPerPixel * pixelsPerCm;
@@ -77,6 +84,7 @@ export function pinYoke(
     to: { x: (middleOf(neck).x + middleAt(outline, body.levels.armpit)) / 2, y: rowY(row) },
   };
   return {
+    topY: middleOf(neck).y,
     standsUp: collar > 2.5 * pixelsPerCm && shape.hangsFrom === 'shoulders',
     pins: [
       ...onShoulders,

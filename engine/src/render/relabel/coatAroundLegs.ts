@@ -3,7 +3,7 @@ import { pairOf, pointAt, SIDES, type Pair } from '../../geometry';
 import { Region } from '../../person/reading';
 import { colourGap, valueAt, type Mask } from '../../raster';
 import type { Body } from '../body/body';
-import { findCoatHems } from '../body/coatHems';
+import { findCoatHems, measureTrouserEase } from '../body/coatHems';
 import { shareAtLevel } from '../body/limbs';
 import { MIN_LONG_SLEEVE } from '../body/sleeveEnd';
 import { computeMedianColour, sampleRegion } from '../regionColour';
@@ -25,10 +25,11 @@ export function relabelCoatAroundLegs(stage: Stage, body: Body): void {
   if (!isLabelled && !isCoatHem(stage, body, hemY)) return;
 
   const ease = EASE_CM * pixelsPerCm;
+  const outerEase = pairOf(side => measureTrouserEase(regions, body, side, hemY));
   for (let y = Math.round(levels.crotch); y < hemY + HEM_SLANT_CM * pixelsPerCm; y++) {
     const [outer, inner] = [getLegEdges(body, 'outer', y), getLegEdges(body, 'inner', y)];
     for (let x = 0, pixel = y * regions.width; x < regions.width; x++, pixel++) {
-      const isBeside = x < outer.left - ease || x > outer.right + ease;
+      const isBeside = x < outer.left - outerEase.left || x > outer.right + outerEase.right;
       const isBetween = x > inner.left + ease && x < inner.right - ease;
       if ((isBeside || isBetween) && regions.data[pixel] === Region.lower)
         regions.data[pixel] = Region.upper;

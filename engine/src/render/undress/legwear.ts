@@ -1,22 +1,25 @@
-import { median } from 'd3-array';
-import { clamp, evenSteps, mix, SIDES, smoothstep, type Side } from '../../geometry';
+import { mean } from 'd3-array';
+import { evenSteps, mix, SIDES, smoothstep, type Side } from '../../geometry';
 import { Region } from '../../person/reading';
 import { valueAt } from '../../raster';
 import type { Body } from '../body/body';
-import { probe } from '../body/probe';
+import { measureTrouserEase } from '../body/coatHems';
 import { computeLegsOutline, middleAt } from '../body/trunk';
 import { getSpanInset } from '../rowSpans';
 import type { Stage } from '../stage';
 import type { Wearer } from '../wearer';
 
-const EASE_CM = { min: 0.4, max: 2.5 };
+const EASE_CM = { min: 0.4, max: 4 };
 const GAP_SLOPE = 0.2;
 
 /** How many pixels a point lies inside the outline of the old trousers or skirt, hidden parts included. */
 export function modelLegwearOutline({ stage, body, figure, oldClothes }: Wearer) {
   const { levels, pixelsPerCm } = body;
   const legs = computeLegsOutline(body.legs);
-  const ease = measureEaseCm(stage, body) * pixelsPerCm;
+  const ease = Math.min(
+    EASE_CM.max * pixelsPerCm,
+    mean(SIDES, side => measureTrouserEase(stage.regions, body, side, 0)) ?? 0,
+  );
   const isSkirt =
     oldClothes.hem < levels.knee ||
     (!oldClothes.isTopLong && hasClothBetweenLegs(stage, body, oldClothes.hem));
@@ -35,20 +38,6 @@ export function modelLegwearOutline({ stage, body, figure, oldClothes }: Wearer)
     const inset = Math.max(insideLeg, Math.min(insideLeg + gapNarrowing, x - left, right - x));
     return Math.min(inset, getSpanInset(oldClothes.legwearLimits, x, y));
   };
-}
-
-/** How far the cloth stands off the outside of the legs, where that is visible. */
-function measureEaseCm({ regions }: Stage, { legs, pixelsPerCm }: Body): number {
-  const distances = SIDES.flatMap(side => {
-    const { outer, outward, covering } = legs[side];
-    const isPastCloth = (region: number) => region !== Region.lower;
-    return outer.flatMap((point, index) =>
-      covering[index] === Region.lower
-        ? (probe(regions, point, outward[index], 6 * pixelsPerCm, isPastCloth) ?? [])
-        : [],
-    );
-  });
-  return clamp((median(distances) ?? 0) / pixelsPerCm, EASE_CM.min, EASE_CM.max);
 }
 
 function hasClothBetweenLegs({ regions }: Stage, body: Body, hemY: number): boolean {

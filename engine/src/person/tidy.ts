@@ -2,7 +2,7 @@
 import { max, maxIndex, mean } from 'd3-array';
 import { distance, middleOf, SIDES } from '../geometry';
 import { torsoLength } from '../pose/pose';
-import { islandsOf, selectLabels, type Mask } from '../raster';
+import { addMasks, islandsOf, selectLabels, type Mask } from '../raster';
 import { REGION_COUNT, type Parse } from './parse';
 import { Region } from './reading';
 import { armOf, strokes } from './skeleton';
@@ -37,9 +37,25 @@ export function removeStrays(regions: Mask, parse: Parse): void {
       if (isStray) absorb(regions, island, parse);
     }
   }
+  absorbPrints(regions);
   for (const island of findIslands(1, REGION_COUNT).slice(1)) {
     const isInMatte = (mean(island, cell => parse.matte.data[cell]) ?? 0) > 0.5;
     if (!isInMatte) for (const cell of island) data[cell] = Region.background;
+  }
+}
+
+/** Hair or a bag that touches nothing but the top is a print on it. */
+export function absorbPrints(regions: Mask): void {
+  const { width, data } = regions;
+  const suspects = addMasks(
+    selectLabels(regions, Region.hair),
+    selectLabels(regions, Region.hat, Region.carried),
+  );
+  const offsets = [-1, 1, -width, width];
+  const isInsideTop = (cell: number) => suspects.data[cell] > 0 || data[cell] === Region.upper;
+  for (const island of islandsOf(suspects)) {
+    if (!island.every(cell => offsets.every(offset => isInsideTop(cell + offset)))) continue;
+    for (const cell of island) data[cell] = Region.upper;
   }
 }
 

@@ -1,6 +1,7 @@
 import { mean } from 'd3-array';
 import {
   add,
+  between,
   computeQuantile,
   direction,
   distanceToSegment,
@@ -68,7 +69,7 @@ export function findFootBase(
   return findBase(regions, pixelsPerCm, {
     labels: [Region.skin, Region.shoes],
     joint: pose.ankle[side],
-    axis: direction(pose.knee[side], pose.toe[side]),
+    axis: direction(between(pose.knee[side], pose.ankle[side], 0.85), pose.toe[side]),
     reachCm: FOOT_REACH_CM,
     minSize: MIN_EXTREMITY,
   });

@@ -6,6 +6,8 @@ import { likelyCmPerPixel, WIDTH_PER_GIRTH } from './scale';
 import { styleOf } from './styles';
 
 const SIZE_STEP_CM = 5;
+/** A dress is deepest at the bust, so the same width means less girth at its waist and hips. */
+const DEPTH_BELOW_BUST = 0.88;
 /** Relative to the chest. Sleeves hide its sides and perspective shrinks it, which fakes a greater flare. */
 const MAX_TOP_FLARE = 1.18;
 /** As a share of height. Shorter trousers are cropped by design. */
@@ -79,7 +81,11 @@ export function cutToSize(
         garment.shape.kind === 'trousers' && girth !== main
           ? least + 10 + Math.max(0, larger)
           : Infinity;
-      return [levelOf(girth), (size[girth] ?? clamp(mainGirth * share, least, most)) / share];
+      const depthRatio = garment.category === 'dress' && girth !== main ? DEPTH_BELOW_BUST : 1;
+      return [
+        levelOf(girth),
+        (size[girth] ?? clamp(mainGirth * share * depthRatio, least, most)) / share,
+      ];
     }),
   );
   const evenScale = lengthCm / pixels;

@@ -7,14 +7,18 @@ import {
   listRings,
   selectLabels,
 } from '../../raster';
-import type { Mask, Picture } from '../../raster';
+import { subtractMasks, type Mask, type Picture } from '../../raster';
 import type { Wearer } from '../wearer';
 import type { Erasure } from './erasure';
 
 /** Behind the old clothes there is the wall, or long hair where that is nearer. */
-export function fillBackdrop(patch: Picture, wearer: Wearer, { shown, halo }: Erasure): void {
+export function fillBackdrop(
+  patch: Picture,
+  wearer: Wearer,
+  { erased, shown, halo }: Erasure,
+): void {
   const { photo, regions, matte } = wearer.stage;
-  const known = selectLabels(regions, Region.background);
+  const known = subtractMasks(selectLabels(regions, Region.background), erased);
   for (const ring of listRings(matte, Math.ceil(halo) - 1)) {
     for (const pixel of ring) known.data[pixel] = 0;
   }

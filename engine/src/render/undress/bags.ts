@@ -1,21 +1,32 @@
 import { Region } from '../../person/reading';
-import { addMasks, islandsOf, selectLabels, type Mask } from '../../raster';
+import { addMasks, blankMask, islandsOf, listRings, selectLabels, type Mask } from '../../raster';
 import type { Wearer } from '../wearer';
+import type { Plan } from './plan';
 
+/** The parser often misses a bag's corners, tags and straps. */
+const MARGIN_CM = 3.5;
 const MAX_REMOVED_SHARE = 0.2;
 const MAX_CUT_LENGTH_CM = 14;
 /** Cloth further than this from the body may be a mislabelled part of a bag. */
 const MIN_CLEARANCE_CM = 4;
 
 /** Changes `removed` so that no bag is left half erased. */
-export function keepOrRemoveWholeBags(wearer: Wearer, removed: Mask): void {
+export function keepOrRemoveWholeBags(wearer: Wearer, plan: Plan, removed: Mask): void {
   const { stage, body, held } = wearer;
+  const erasedBags = blankMask(removed);
   for (const bag of islandsOf(addMasks(selectLabels(stage.regions, Region.carried), held))) {
     const { removedCount, cutLength } = measureDamage(wearer, bag, removed);
+    const isBesideKeptBottom =
+      plan.bottom === 'kept' && bag[0] / removed.width > body.levels.waistband;
     const isDamaged =
       removedCount > MAX_REMOVED_SHARE * bag.length ||
-      cutLength > MAX_CUT_LENGTH_CM * body.pixelsPerCm;
-    for (let index = 0; index < bag.length; index++) removed.data[bag[index]] = isDamaged ? 255 : 0;
+      (!isBesideKeptBottom && cutLength > MAX_CUT_LENGTH_CM * body.pixelsPerCm);
+    for (let index = 0; index < bag.length; index++) {
+      removed.data[bag[index]] = erasedBags.data[bag[index]] = isDamaged ? 255 : 0;
+    }
+  }
+  for (const pixel of listRings(erasedBags, MARGIN_CM * body.pixelsPerCm).flat()) {
+    if (stage.regions.data[pixel] === Region.background) removed.data[pixel] = 255;
   }
 }
 

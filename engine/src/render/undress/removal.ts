@@ -44,7 +44,7 @@ export function markRemoved(wearer: Wearer, plan: Plan): Mask {
       if (isRemoved(removal, region, pixel, x, y)) removed.data[pixel] = 255;
     }
   }
-  keepOrRemoveWholeBags(wearer, removed);
+  keepOrRemoveWholeBags(wearer, plan, removed);
   return removed;
 }
 
@@ -70,9 +70,7 @@ function isRemoved(removal: Removal, region: number, pixel: number, x: number, y
     default:
       // Straps, scarves and belts go with the clothes they lie on; a bag in the hand stays.
       if (wearer.held.data[pixel] > 0) return false;
-      return y < levels.waistband
-        ? isTopRemoved(removal, pixel, x, y)
-        : isBottomRemoved(removal, x, y);
+      return y < levels.waistband ? isTopRemoved(removal, pixel, x, y) : plan.bottom === 'off';
   }
 }
 

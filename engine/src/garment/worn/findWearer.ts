@@ -113,13 +113,18 @@ function isFlesh({ photo, regions, matte }: PersonReading): boolean {
     Number(colourGap(meanColour(photo, [cloth[i]]), [red, green, blue]) < 30),
   );
   // Tan cloth passes for skin, so with no hair in sight the two must differ in hue.
-  const hair = pixelsOf(regions, [Region.hair, Region.hat]);
+  const hair = pixelsOf(regions, [Region.hair]);
   const hasHair =
     hair.length > 0.01 * cloth.length &&
     colourGap(meanColour(photo, hair), meanColour(photo, cloth)) > 90;
   if (!hasHair && hueGap([red, green, blue], meanColour(photo, cloth)) < 0.06) return false;
+  // The inside of an empty top's collar can pass for a little skin.
+  const minSkinRatio = regions.data.includes(Region.lower) ? 0.012 : 0.08;
   return (
-    skin.length > 0.012 * cloth.length && red > green + 8 && red > blue + 12 && (alike ?? 1) < 0.4
+    skin.length > minSkinRatio * cloth.length &&
+    red > green + 8 &&
+    red > blue + 12 &&
+    (alike ?? 1) < 0.4
   );
 }
 

@@ -57,7 +57,7 @@ def read_stored_tensor(graph: onnx.GraphProto, source: PretrainedTensor, name: s
     graph.initializer.extend([stored, scale, minimum])
     return [
         make_node("Cast", [stored.name], [f"{name}.cast"], to=onnx.TensorProto.FLOAT),
-        make_node("Transpose", [f"{name}.cast"], [f"{name}.transposed"], perm=source.axes),
+        make_node("Transpose", [f"{name}.cast"], [f"{name}.transposed"], perm=source.axes or None),
         make_node("Mul", [f"{name}.transposed", scale.name], [f"{name}.scaled"]),
         make_node("Add", [f"{name}.scaled", minimum.name], [name]),
     ]

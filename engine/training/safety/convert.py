@@ -7,7 +7,6 @@ Usage: python -m safety.convert OUTPUT.onnx
 
 import base64
 import json
-import math
 import sys
 from typing import Any
 
@@ -16,7 +15,8 @@ import onnx
 from onnx.helper import make_graph, make_model, make_node, make_opsetid, make_tensor_value_info
 from onnx.numpy_helper import from_array
 
-from describe.pretrained import MODELS_DIRECTORY, PRETRAINED_FILE
+from describe.export import read_stored_tensor
+from describe.pretrained import MODELS_DIRECTORY, read_pretrained_tensors
 
 FLOAT = onnx.TensorProto.FLOAT
 INPUT_SHAPE = [1, 224, 224, 3]
@@ -52,27 +52,6 @@ def add_scalar(graph: onnx.GraphProto, value: float) -> str:
     return name
 
 
-def add_weight(graph: onnx.GraphProto, entry: Json, offset: int) -> str:
-    """Dequantises the bytes at `offset` of the fetched file, in ONNX's kernel layout."""
-    shape, quantisation = entry["shape"], entry["quantization"]
-    stored = graph.initializer.add(
-        name=f"w{offset}",
-        dims=shape,
-        data_type=onnx.TensorProto.UINT8,
-        data_location=onnx.TensorProto.EXTERNAL,
-    )
-    location = {"location": PRETRAINED_FILE, "offset": offset, "length": math.prod(shape)}
-    for key, value in location.items():
-        stored.external_data.add(key=key, value=str(value))
-    output = add_node(graph, "Cast", [stored.name], to=FLOAT)
-    output = add_node(graph, "Mul", [output, add_scalar(graph, quantisation["scale"])])
-    output = add_node(graph, "Add", [output, add_scalar(graph, quantisation["min"])])
-    if len(shape) < 4:
-        return output
-    axes = [2, 3, 0, 1] if "depthwise" in entry["name"] else [3, 2, 0, 1]
-    return add_node(graph, "Transpose", [output], perm=axes)
-
-
 def add_convolution(
     graph: onnx.GraphProto, node: Json, inputs: list[str], kernel_shape: list[int]
 ) -> str:
@@ -91,10 +70,9 @@ def main(output_path: str) -> None:
 
     planes = add_node(graph, "Transpose", ["rgb"], perm=[0, 3, 1, 2])
     outputs = {"input": add_node(graph, "Div", [planes, add_scalar(graph, 255)])}
-    offset = 0
-    for name, entry in weights.items():
-        outputs[name] = add_weight(graph, entry, offset)
-        offset += math.prod(entry["shape"])
+    for name, tensor in zip(weights, read_pretrained_tensors().values(), strict=True):
+        outputs[name] = f"w{tensor.offset}"
+        graph.node.extend(read_stored_tensor(graph, tensor, outputs[name]))
 
     for node in source["modelTopology"]["node"]:
         if node["name"] in outputs:

@@ -1,6 +1,7 @@
 // The parser's input. Training and inference share it, so a change here needs new weights.
 import { faceColour } from '../pose/face';
-import { blankField, blankMask, boxBlur, lumaAt, type Mask, type Picture } from '../raster';
+import { blankField, blankMask, boxBlur, getChannel, lumaAt, viewAsPacked } from '../raster';
+import type { Mask, Picture } from '../raster';
 import type { Scene } from './scene';
 import { SKELETON_PLANES, skeletonPlanes } from './skeleton';
 
@@ -9,7 +10,7 @@ export const FEATURE_PLANES = 7 + SKELETON_PLANES;
 /** One byte a pixel, plane after plane. All are 0 beyond the photo's edges. */
 export function featuresOf(scene: Scene): Uint8Array {
   const { view, matte, pose } = scene;
-  const area = view.width * view.height;
+  const area = (view.width * view.height) | 0;
   const features = new Uint8Array(FEATURE_PLANES * area);
   const planes = [
     detail(view),
@@ -18,15 +19,18 @@ export function featuresOf(scene: Scene): Uint8Array {
     ...skeletonPlanes(view, pose),
   ];
   planes.forEach(({ data }, index) => features.set(data, (4 + index) * area));
+  const colours = viewAsPacked(view).data;
+  const coverages = matte.data;
   for (let pixel = 0; pixel < area; pixel++) {
-    if (view.data[pixel * 4 + 3] === 0) {
-      for (let at = pixel; at < features.length; at += area) features[at] = 0;
+    const colour = colours[pixel];
+    if (getChannel(colour, 3) === 0) {
+      for (let at = 4 * area + pixel; at < features.length; at += area) features[at] = 0;
       continue;
     }
-    for (let channel = 0; channel < 3; channel++) {
-      features[channel * area + pixel] = view.data[pixel * 4 + channel];
-    }
-    features[3 * area + pixel] = matte.data[pixel] * 255;
+    features[pixel] = getChannel(colour, 0);
+    features[area + pixel] = getChannel(colour, 1);
+    features[2 * area + pixel] = getChannel(colour, 2);
+    features[3 * area + pixel] = coverages[pixel] * 255;
   }
   return features;
 }

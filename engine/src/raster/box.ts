@@ -1,16 +1,20 @@
 import { clamp, type Point } from '../geometry';
+import { findOccupiedBox } from './occupied';
 import { blankMask, blankPicture, INSIDE } from './raster';
 import type { Box, Mask, Picture, Size } from './raster';
 
 /** The smallest box around the inside of a mask, or null for an empty one. */
-export function boundsOf({ width, height, data }: Mask): Box | null {
+export function boundsOf(mask: Mask): Box | null {
+  const { width, height, data } = mask;
+  const occupied = findOccupiedBox(mask);
+  const end = (occupied.left + occupied.width) | 0;
   let [left, right, top, bottom] = [width, -1, height, -1];
-  for (let y = 0; y < height; y++) {
-    const rowOffset = y * width;
-    let first = 0;
-    while (first < width && data[rowOffset + first] < INSIDE) first++;
-    if (first === width) continue;
-    let last = width - 1;
+  for (let y = occupied.top; y < occupied.top + occupied.height; y++) {
+    const rowOffset = (y * width) | 0;
+    let first = occupied.left | 0;
+    while (first < end && data[rowOffset + first] < INSIDE) first++;
+    if (first === end) continue;
+    let last = end - 1;
     while (data[rowOffset + last] < INSIDE) last--;
     left = Math.min(left, first);
     right = Math.max(right, last);

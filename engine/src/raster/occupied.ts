@@ -4,6 +4,9 @@ import type { Box, Field, Mask } from './raster';
 
 const BLOCK_BYTES = 8;
 
+/** Reused, since large allocations trigger full garbage collections. */
+let scratch = new Int32Array();
+
 /** False for a last block that is incomplete. */
 function isZeroBlock(view: DataView, offset: number, byteLength: number): boolean {
   return (
@@ -13,21 +16,19 @@ function isZeroBlock(view: DataView, offset: number, byteLength: number): boolea
 
 /** The indices of a mask's nonzero pixels, in ascending order. */
 export function listPixels({ data }: Mask): Int32Array {
-  const { length } = data;
+  const length = data.length | 0;
   const view = new DataView(data.buffer, data.byteOffset, length);
-  const blockOffsets: number[] = [];
-  for (let offset = 0; offset < length; offset += BLOCK_BYTES) {
-    if (!isZeroBlock(view, offset, length)) blockOffsets.push(offset);
-  }
-  const pixels = new Int32Array(blockOffsets.length * BLOCK_BYTES);
+  if (scratch.length < length) scratch = new Int32Array(length);
+  const pixels = scratch;
   let count = 0;
-  for (let index = 0; index < blockOffsets.length; index++) {
-    const end = Math.min(length, blockOffsets[index] + BLOCK_BYTES);
-    for (let pixel = blockOffsets[index]; pixel < end; pixel++) {
+  for (let offset = 0; offset < length; offset += BLOCK_BYTES) {
+    if (isZeroBlock(view, offset, length)) continue;
+    const end = Math.min(length, offset + BLOCK_BYTES);
+    for (let pixel = offset; pixel < end; pixel++) {
       if (data[pixel] > 0) pixels[count++] = pixel;
     }
   }
-  return pixels.subarray(0, count);
+  return pixels.slice(0, count);
 }
 
 /** A box that holds every pixel within `padding` of a nonzero one. It may be larger, or empty. */

@@ -54,7 +54,7 @@ function createLevel(size: Size, cellSize: number): Level {
 function sumCells({ width, data }: Picture, known: Mask, box: Box, cellSize: number): Level {
   const level = createLevel(box, cellSize);
   const sums = level.data;
-  const stride = cellSize < 4 ? 1 : 2;
+  const stride = Math.ceil(cellSize / 3) | 0;
   const weight = 2 * (stride / cellSize) ** 2;
   for (let y = 0; y < box.height; y += stride) {
     const firstCell = ((y / cellSize) | 0) * level.width;

@@ -1,11 +1,12 @@
 import { computeQuantile, SIDES, smoothstep } from '../geometry';
 import { Region } from '../person/reading';
-import { blankField, boxBlur, lumaAt, sampleCoarse, valueAt, type CoarseField } from '../raster';
+import { blankField, boxBlur, lumaAt, sampleCoarse, valueAt } from '../raster';
+import type { CoarseField, Field } from '../raster';
 import type { Body } from './body/body';
 import type { Mesh } from './mesh';
 import type { Stage } from './stage';
 
-const CELL_CM = 0.7;
+const CELL_CM = 0.9;
 /** Shading between these radii is the body's form and the folds over it. Seams are finer. */
 const BAND_CM = { fine: 0.5, coarse: 9 };
 /** Folds in darker cloth are lost in the camera's noise. */
@@ -42,10 +43,9 @@ export function extractOldFolds({ photo, regions }: Stage, body: Body): CoarseFi
   )
     return null;
 
-  const [fine, coarse] = [BAND_CM.fine, BAND_CM.coarse].map(radiusCm => {
-    const totals = boxBlur(weights, radiusCm / CELL_CM).data;
-    return boxBlur(logLuma, radiusCm / CELL_CM).data.map((sum, cell) => sum / totals[cell]);
-  });
+  const [fine, coarse] = [BAND_CM.fine, BAND_CM.coarse].map(radiusCm =>
+    blurWeighted(logLuma, weights, radiusCm / CELL_CM),
+  );
   const contrast = computeQuantile(
     cells.map(cell => Math.abs(logLuma.data[cell] - coarse[cell])),
     0.85,
@@ -64,6 +64,12 @@ export function extractOldFolds({ photo, regions }: Stage, body: Body): CoarseFi
     relief.data[cell] = limited * smoothstep(0.7, 1, interior[cell]);
   }
   return { cells: relief, cellSize };
+}
+
+function blurWeighted(values: Field, weights: Field, radius: number): Float32Array {
+  const [sums, totals] = [boxBlur(values, radius).data, boxBlur(weights, radius).data];
+  for (let cell = 0; cell < sums.length; cell++) sums[cell] /= totals[cell];
+  return sums;
 }
 
 export function addOldFolds(mesh: Mesh, folds: CoarseField): void {

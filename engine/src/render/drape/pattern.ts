@@ -103,7 +103,7 @@ function lowestRow({ width, height, data }: Mask): number {
   return height - 1;
 }
 
-const OUTLINE_CELLS = 140;
+const OUTLINE_CELLS = 110;
 
 /** The two smooth edges of a sleeve or leg, each from its seam to its cuff. */
 export function traceEdges(

@@ -38,7 +38,7 @@ export function drapeTop(
   const { cut, outline } = trunk;
 
   const yoke = pinYoke(garment, trunk, body);
-  const rows = evenSteps(pattern.seamTop, pattern.hem, 10);
+  const rows = evenSteps(pattern.seamTop, pattern.hem, 9);
   const warp = splineThrough([...pinRows(trunk, body, rows), ...yoke.pins]);
   const sleeves = sleeveReach(garment, cut, body);
   const edges = pairOf(side => {

@@ -1,4 +1,4 @@
-import { mix } from '../../geometry';
+import { clamp, mix } from '../../geometry';
 import {
   blendPixels,
   blurCoarsely,
@@ -48,19 +48,25 @@ export function layDown(canvas: Canvas, layer: Layer, surroundings: Surroundings
   const context = { canvas, target, surroundings, shadows, left, top, fall: reach * 0.3 };
   const colours = viewAsPacked(layer.picture).data;
   const { cells, cellSize } = surroundings.overhang;
-  const cellsPerPixel = 1 / (zoom * cellSize);
+  const toCell = (position: number, count: number) =>
+    clamp(position / zoom / cellSize, 0, count - 1) | 0;
+  const cellColumns = new Int32Array(width).map((_, column) =>
+    toCell(left + column - offset.x, cells.width),
+  );
+  const [overhangs, clothData] = [cells.data, cloth.data];
 
   for (let y = top | 0, index = 0; y < top + height; y++) {
-    const cellRow = (y - offset.y) * cellsPerPixel - 0.5;
-    for (let x = left | 0; x < left + width; x++, index++) {
+    const firstCell = (toCell(y - offset.y, cells.height) * cells.width) | 0;
+    let pixel = (y * picture.width + left) | 0;
+    for (let column = 0; column < cellColumns.length; column++, index++, pixel++) {
       const colour = colours[index];
-      const pixel = (y * picture.width + x) | 0;
+      const x = (left + column) | 0;
       if (colour >>> 24 < 255) castShadow(context, x, y, pixel);
       if (colour === 0) continue;
-      const isClear = valueAt(cells, (x - offset.x) * cellsPerPixel - 0.5, cellRow) < 1;
+      const isClear = overhangs[firstCell + cellColumns[column]] < 1;
       if (isClear && colour >>> 24 === 255) {
         target[pixel] = colour;
-        cloth.data[pixel] = 255;
+        clothData[pixel] = 255;
       } else {
         blendCloth(context, x, y, pixel, colour);
       }

@@ -1,7 +1,8 @@
 import { Part } from '../../garment/reading';
 import { clamp, mix } from '../../geometry';
 import { blankMask, blankPicture, blendPixels, getChannel, RGB_BITS, valueAt } from '../../raster';
-import type { Box, Mask, Picture, Size } from '../../raster';
+import { viewAsPacked, type Box, type Mask, type PackedPicture } from '../../raster';
+import type { Picture, Size } from '../../raster';
 import { roundness, type Light } from '../light';
 import type { Mesh, Panel, Vertex } from '../mesh';
 import { speckle } from '../noise';
@@ -19,7 +20,9 @@ export interface Layer {
   casts: Mask;
 }
 
-interface ClothContext extends Pick<Layer, 'picture' | 'casts'> {
+interface ClothContext {
+  picture: PackedPicture;
+  casts: Mask;
   fabric: Fabric;
   light: Light;
   viewport: Viewport;
@@ -52,7 +55,7 @@ export function drawPanel(
   const casts = blankMask(box);
   const isLimb = part === Part.leftLimb || part === Part.rightLimb;
   rasterise(mesh, viewport, shadeCloth, {
-    picture,
+    picture: viewAsPacked(picture),
     casts,
     fabric,
     light,
@@ -77,16 +80,18 @@ function findMeshBounds(mesh: Mesh): Box {
   return { left, top, width: right - left, height: bottom - top };
 }
 
+const toByte = (value: number) => Math.max(0, Math.min(255, (value + 0.5) | 0));
+
 function shadeCloth(context: ClothContext, pixel: number, at: Vertex): void {
   const { fabric, light, picture } = context;
   const texel = sampleFabric(fabric, at.u, at.v);
   const texelAlpha = texel >>> 24;
   // A gap inside a sleeve or leg is a fault of the cut-out.
-  const minAlpha = context.isLimb ? 255 * clamp(at.inset - 0.5, 0, 1) : 0;
+  const minAlpha = context.isLimb ? toByte(255 * (at.inset - 0.5)) : 0;
   if (texelAlpha === 0 && minAlpha === 0) return;
-  const alpha = (computeCoverage(context, at) * Math.max(texelAlpha, minAlpha)) / 255;
+  const alpha = ((computeCoverage(context, at) * Math.max(texelAlpha, minAlpha)) / 255) | 0;
   const { data } = picture;
-  if (alpha <= data[pixel * 4 + 3]) return;
+  if (alpha <= data[pixel] >>> 24) return;
 
   const isHole = minAlpha > texelAlpha;
   const filler = isHole ? sampleHoleColour(fabric, at.u, at.v) : 0;
@@ -94,10 +99,11 @@ function shadeCloth(context: ClothContext, pixel: number, at: Vertex): void {
   const gain = (shade * (light.white - light.black)) / (isHole ? 255 : texelAlpha);
   const floor = light.black + (shade - 1) * SHEEN + light.grain * speckle(at.x, at.y);
   const colour = isHole ? (texel & RGB_BITS) + blendPixels(filler, 0, texelAlpha + 2) : texel;
-  data[pixel * 4] = getChannel(colour, 0) * gain + floor;
-  data[pixel * 4 + 1] = getChannel(colour, 1) * gain + floor;
-  data[pixel * 4 + 2] = getChannel(colour, 2) * gain + floor;
-  data[pixel * 4 + 3] = alpha;
+  data[pixel] =
+    toByte(getChannel(colour, 0) * gain + floor) |
+    (toByte(getChannel(colour, 1) * gain + floor) << 8) |
+    (toByte(getChannel(colour, 2) * gain + floor) << 16) |
+    (alpha << 24);
   context.casts.data[pixel] = alpha * at.lift;
 }
 
@@ -106,7 +112,7 @@ function computeCoverage(
   { fabric, viewport, part, isLimb, clip }: ClothContext,
   at: Vertex,
 ): number {
-  const label = valueAt(fabric.parts, at.u, at.v);
+  const label = at.inset > 0 ? part : valueAt(fabric.parts, at.u, at.v);
   let coverage = label === part ? 1 : at.inset + (label === Part.none ? 4 : 1);
   if (isLimb) {
     // Away from its seam, a sleeve or leg is trimmed to its smoothed edges.

@@ -19,11 +19,15 @@ export function fillBackdrop(
 ): void {
   const { photo, regions, matte } = wearer.stage;
   const known = subtractMasks(selectLabels(regions, Region.background), erased);
+  const wanted = dropBodyPixels(wearer, shown);
+  const grain = 1.6 * wearer.body.pixelsPerCm;
+  // Only the rows near the gap say anything about it.
+  const rows = findOccupiedBox(wanted, 4 * grain);
+  known.data.fill(0, 0, rows.top * known.width).fill(0, (rows.top + rows.height) * known.width);
   for (const ring of listRings(matte, Math.ceil(halo) - 1)) {
     for (const pixel of ring) known.data[pixel] = 0;
   }
-  const wanted = dropBodyPixels(wearer, shown);
-  fillFrom(photo, patch, { known, wanted, along: 'rows', grain: 1.6 * wearer.body.pixelsPerCm });
+  fillFrom(photo, patch, { known, wanted, along: 'rows', grain });
   extendHair(patch, wearer, shown);
 }
 

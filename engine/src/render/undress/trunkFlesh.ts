@@ -15,8 +15,8 @@ interface Yoke {
 }
 
 const MARGIN_CM = 4;
-const COLUMN_COUNT = 56;
-const ROW_SPACING_CM = { yoke: 0.7, belowYoke: 3 };
+const COLUMN_COUNT = 44;
+const ROW_SPACING_CM = { yoke: 0.7, belowYoke: 4 };
 
 export function drawTrunk(flesh: Flesh, body: Body): void {
   const { pose, levels, pixelsPerCm } = body;

@@ -1,5 +1,5 @@
 import { Region } from '../../person/reading';
-import { addMasks, blankMask, copyMask, copyPicture, intersectMasks } from '../../raster';
+import { addMasks, copyMask, copyPicture, intersectMasks } from '../../raster';
 import { selectLabels, subtractMasks, viewAsPacked, type Mask, type Picture } from '../../raster';
 import type { Wearer } from '../wearer';
 import { fillBackdrop } from './backdrop';
@@ -51,7 +51,7 @@ export function undress(wearer: Wearer, plan: Plan, covered: Mask): Undressed {
   if (plan.hat === 'kept') restoreFringe(patch, head.hair, erased, covered);
 
   const allArms = addMasks(realArms, newArms);
-  const foreground = [head.face, head.hair.alpha, subtractMasks(held, removed)];
+  const foreground = [head.hair.alpha, subtractMasks(held, removed)];
   if (plan.top === 'kept' && plan.lower) {
     foreground.push(subtractMasks(selectLabels(regions, Region.upper, Region.lower), erased));
   }
@@ -61,7 +61,7 @@ export function undress(wearer: Wearer, plan: Plan, covered: Mask): Undressed {
     changed: markChanged(photo, patch, shown),
     person: addMasks(subtractMasks(matte, erased), newSkin, allArms),
     arms: plan.top === 'off' ? allArms : addMasks(allArms, subtractMasks(arms.sleeves, erased)),
-    foreground: addMasks(blankMask(matte), ...foreground),
+    foreground: addMasks(head.face, ...foreground),
   };
 }
 

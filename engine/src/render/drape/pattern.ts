@@ -64,7 +64,12 @@ export function readPattern({ category, shape, parts }: Clothing): Pattern {
     for (let i = shape.kind === 'torso' ? 7 : -1; i >= 0; i--) {
       edges[i] = clamp(edges[i], edges[i + 1] - lean, edges[i + 1] + lean);
     }
-    const smooth = rolling(rolling(edges, 2, median), 2, mean);
+    // Smoothing must not bridge a nipped waist, or the cloth there falls short of the body.
+    const despiked = rolling(edges, 1, median);
+    const chooseInner = side === 'left' ? Math.max : Math.min;
+    const smooth = rolling(rolling(edges, 2, median), 2, mean).map((x, i) =>
+      chooseInner(x, despiked[i]),
+    );
     return curveThrough(rows.map((y, i) => [y, smooth[i]]));
   });
   const seamTop = middleOf(starts).y;

@@ -17,6 +17,8 @@ import { sewTrunk } from './trunkPanel';
 import { sewTube } from './tube';
 import { pinYoke } from './yoke';
 
+const PIN_SPACING_CM = 8;
+
 /** Hangs a top, dress or jacket. */
 export function drapeTop(
   garment: GarmentReading<TorsoShape>,
@@ -38,7 +40,11 @@ export function drapeTop(
   const { cut, outline } = trunk;
 
   const yoke = pinYoke(garment, trunk, body);
-  const rows = evenSteps(pattern.seamTop, pattern.hem, 9);
+  const rows = evenSteps(
+    pattern.seamTop,
+    pattern.hem,
+    Math.max(9, Math.round(cut.lengthCm / PIN_SPACING_CM)),
+  );
   const warp = splineThrough([...pinRows(trunk, body, rows), ...yoke.pins]);
   const sleeves = sleeveReach(garment, cut, body);
   const edges = pairOf(side => {

@@ -1,5 +1,6 @@
 // One call for each model or data file that the functions load, from an installed release.
 import { randomUUID } from 'node:crypto';
+import { drawFigure } from '@hemline/dev/samples/figure';
 import { drawChart } from '@hemline/dev/samples/shopPictures';
 import { sampleSweep } from '@hemline/dev/samples/sweeps';
 import { sampleShopUrl } from '@hemline/dev/stack';
@@ -17,7 +18,9 @@ import { admin, PERSON, readyShopper, stack } from '../functions/harness';
 const { shopper, tee } = await readyShopper();
 
 test('a try-on is rendered', async () => {
-  const { resultUrl } = await admin.ended(await shopper.submitTryOn(PERSON, [tee]));
+  const { resultUrl } = await admin.ended(
+    await shopper.submitTryOn(await drawFigure({ height: 1280 }), [tee]),
+  );
   expect((await sharp(await shopper.download(resultUrl)).metadata()).height).toBe(1280);
 });
 

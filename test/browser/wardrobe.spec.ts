@@ -68,10 +68,10 @@ test('photos added together outlast a bad file, a failed upload and a restart', 
     await photoOf('dress'),
   ];
   await signIn();
-  let firstUpload;
+  const uploadUrls = new Set();
   await page.route('**/media?uploadId=*', async route => {
-    firstUpload ??= route.request().url();
-    if (route.request().url() === firstUpload) await route.abort();
+    const [firstUrl] = uploadUrls.add(route.request().url());
+    if (route.request().url() === firstUrl) await route.abort();
   });
   await page.getByTestId('wardrobe-add').click();
   await chooseFiles(
@@ -81,6 +81,8 @@ test('photos added together outlast a bad file, a failed upload and a restart', 
   const grid = page.getByTestId('adding-grid');
   await expect(grid.getByTestId('addition-failed')).toHaveCount(2);
   await expect(grid.getByTestId('addition-waiting')).toHaveCount(2);
+  // Unlike a killed app, an unloading page lives to record an aborted decode as a failure.
+  await expect.poll(() => uploadUrls.size).toBe(3);
 
   await page.goto('/phone.css');
   await page.unrouteAll();

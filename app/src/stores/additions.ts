@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { currentProfileId } from '@/queries/cache/account';
 import { addGarment } from '@/queries/garments';
 import { Failure, failureOf } from '@/services/failure';
-import { discardCopy, readFile } from '@/services/pictures/files';
+import { discardCopy, isCopyOnDisk, readFile } from '@/services/pictures/files';
 import { type RawPicture, reencode, requireWithinLimits } from '@/services/pictures/prepare';
 import { adapters } from '@/services/settings';
 import { type Addition, changeDeviceRecord, useDeviceRecord } from './deviceRecord';
@@ -36,6 +36,15 @@ export function changeAddition(
 
 const failed = (error: unknown) => ({ status: 'failed', failure: failureOf(error).kind }) as const;
 
+async function movePhoto(raw: RawPicture, path: string): Promise<void> {
+  try {
+    requireWithinLimits(raw);
+    await adapters.mediaStore.put(path, await readFile(raw.uri));
+  } finally {
+    discardCopy(raw.uri);
+  }
+}
+
 /** Each photo is copied to the app's own storage, where it outlasts a restart, and then waits. */
 export async function queuePhotos(photos: RawPicture[]): Promise<void> {
   const profileId = currentProfileId();
@@ -43,28 +52,44 @@ export async function queuePhotos(photos: RawPicture[]): Promise<void> {
   useActivity.setState(Object.fromEntries(queued.map(({ id }) => [id, 'copying' as const])));
   changeAll(profileId, all => [
     ...all,
-    ...queued.map(({ id }): Addition => ({ id, status: 'waiting', alone: photos.length === 1 })),
+    ...queued.map(({ id, raw }): Addition => ({
+      id,
+      status: 'waiting',
+      alone: photos.length === 1,
+      pickedFile: isCopyOnDisk(raw.uri) ? raw : undefined,
+    })),
   ]);
 
   for (const { raw, id } of queued) {
     try {
-      requireWithinLimits(raw);
-      await adapters.mediaStore.put(photoPathOf(profileId, id), await readFile(raw.uri));
+      await movePhoto(raw, photoPathOf(profileId, id));
     } catch (error) {
       changeAddition(id, failed(error), profileId);
     }
     useActivity.setState({ [id]: undefined });
-    discardCopy(raw.uri);
   }
 }
 
+/** A closing app aborts its reads, decodes and requests, and can live to record them as failures. */
+function mayBeInterrupted({ status, failure = 'unknown' }: Addition): boolean {
+  return status === 'failed' && (failure === 'not_a_picture' || new Failure(failure).temporary);
+}
+
+/** Called once at each start. A file that really is no picture fails again, before any upload. */
+export function requeueInterruptedAdditions(): void {
+  changeAll(currentProfileId(), all =>
+    all.map(one => (mayBeInterrupted(one) ? { ...one, status: 'waiting' } : one)),
+  );
+}
+
 /** The addition's id becomes the garment's, so sending it again after a restart adds it once. */
-export async function sendAddition({ id }: Addition): Promise<void> {
+export async function sendAddition({ id, pickedFile }: Addition): Promise<void> {
   const profileId = currentProfileId();
   const path = photoPathOf(profileId, id);
   const onProgress = (sent?: number) => useActivity.setState({ [id]: sent });
   onProgress(0);
   try {
+    if (pickedFile && isCopyOnDisk(pickedFile.uri)) await movePhoto(pickedFile, path);
     const uri = await adapters.mediaStore.getUrl(path);
     if (!uri) throw new Failure('photo_lost');
     const photo = await reencode({ uri }, 'garment');

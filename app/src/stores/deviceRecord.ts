@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { useSession } from '@/queries/session';
 import type { FailureKind } from '@/services/failure';
+import type { RawPicture } from '@/services/pictures/prepare';
 
 /** Only a photo that passed its checks is recorded. Its file is found from its id. */
 interface ReferencePhoto {
@@ -17,6 +18,8 @@ export interface Addition {
   id: string;
   status: 'waiting' | 'failed' | 'added';
   failure?: FailureKind;
+  /** The picker's file, from which an interrupted copy is resumed. */
+  pickedFile?: RawPicture;
   /** Picked by itself, so it opens for editing and needs no review grid. */
   alone?: boolean;
   suggestedName?: string;

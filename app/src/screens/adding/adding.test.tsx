@@ -1,6 +1,9 @@
 import { analyseGarmentCall, garments, Refusal } from '@hemline/domain';
+import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibrary } from 'react-native-image-picker';
-import { aGarment, JPEG, openApp, phone, press, screen, server, wait } from '../../../jest';
+import { adapters } from '@/services/settings';
+import { useActivity } from '@/stores/additions';
+import { aGarment, JPEG, launch, openApp, phone, press, screen, server, wait } from '../../../jest';
 
 const addGarment = ({ garmentId }) => server.put(garments, aGarment({ id: garmentId }));
 
@@ -76,4 +79,60 @@ test('the review grid names an oversized photo’s limit, and corrects a kind wi
   await press('adding-done');
   await wait();
   expect(screen.queryByTestId('wardrobe-adding')).toBeNull();
+});
+
+function mockNextRender(renderAsync) {
+  jest.spyOn(ImageManipulator, 'manipulate').mockReturnValueOnce({ renderAsync });
+}
+
+test('a photo whose re-encoded copy cannot be written can be retried', async () => {
+  server.answer(analyseGarmentCall, addGarment);
+  mockNextRender(async () => ({ saveAsync: () => Promise.reject(new Error('Disk full')) }));
+  await openApp();
+  await addFrom('gallery');
+  await press('wardrobe-add-error-action');
+
+  expect(server.list(garments)).toHaveLength(1);
+});
+
+describe('after a restart', () => {
+  async function restartApp() {
+    screen.unmount();
+    useActivity.setState({}, true);
+    await launch();
+    await wait();
+  }
+
+  beforeEach(() => void server.answer(analyseGarmentCall, addGarment));
+
+  test('a photo whose decoding was aborted is added', async () => {
+    mockNextRender(() => Promise.reject(new Error('Aborted')));
+    await openApp();
+    await addFrom('gallery');
+    expect(server.list(garments)).toEqual([]);
+
+    await restartApp();
+    expect(server.list(garments)).toHaveLength(1);
+  });
+
+  test('photos that had not been copied from the picker yet are added', async () => {
+    jest.spyOn(adapters.mediaStore, 'put').mockReturnValueOnce(new Promise(() => undefined));
+    await openApp();
+    galleryHas({}, {});
+    await addFrom('gallery');
+    expect(server.list(garments)).toEqual([]);
+
+    await restartApp();
+    expect(server.list(garments)).toHaveLength(2);
+    expect(phone.temporaryFiles()).toEqual([]);
+  });
+
+  test('a photo that the server refused is not sent again', async () => {
+    server.answer(analyseGarmentCall, () => Promise.reject(new Refusal('no_garment', '')));
+    await openApp();
+    await addFrom('gallery');
+    await restartApp();
+
+    expect(server.uploads).toHaveLength(1);
+  });
 });

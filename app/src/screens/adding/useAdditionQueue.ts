@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components';
 import { navigator } from '@/navigation/routes';
 import { useOnline } from '@/services/connection';
-import { dropAdditions, sendAddition, useActivity, useAdditions } from '@/stores/additions';
+import {
+  dropAdditions,
+  requeueInterruptedAdditions,
+  sendAddition,
+  useActivity,
+  useAdditions,
+} from '@/stores/additions';
 import { toastFailure } from '../shared/FailureNotice';
 
 /** One photo uploads while another is analysed. */
@@ -20,6 +26,8 @@ export function useAdditionQueue(): void {
     return additions.find(({ id, status }) => status === 'waiting' && activity[id] === undefined);
   });
   const arrived = additions.find(({ status, alone }) => status === 'added' && alone);
+
+  useEffect(() => requeueInterruptedAdditions(), []);
 
   useEffect(() => {
     if (next) void sendAddition(next);

@@ -1,8 +1,12 @@
+import { Failure } from '../failure';
 import type * as native from './encode';
 
 // expo-image-manipulator resamples in JavaScript on the web, which takes seconds for a phone photo.
 export const encode: typeof native.encode = async (source, { format, longSide, quality }) => {
-  const image = await createImageBitmap(await (await fetch(source)).blob());
+  const file = await (await fetch(source)).blob();
+  const image = await createImageBitmap(file).catch((cause: unknown) => {
+    throw new Failure('not_a_picture', { cause });
+  });
   const scale = Math.min(1, longSide / Math.max(image.width, image.height));
   const width = Math.round(image.width * scale);
   const height = Math.round(image.height * scale);

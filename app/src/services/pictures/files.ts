@@ -5,12 +5,14 @@ export function readFile(uri: string): Promise<Uint8Array<ArrayBuffer>> {
   return new File(uri).bytes();
 }
 
-/** Removes a working copy that the camera, the picker or the encoder made for the app. */
-export function discardCopy(uri: string): void {
+/** True if `uri` is an existing file that the camera, the picker or the encoder made for the app. */
+export function isCopyOnDisk(uri: string): boolean {
   // Any other scheme names the user's own file in their gallery.
-  if (!uri.startsWith('file:')) return;
-  const file = new File(uri);
-  if (file.exists) file.delete();
+  return uri.startsWith('file:') && new File(uri).exists;
+}
+
+export function discardCopy(uri: string): void {
+  if (isCopyOnDisk(uri)) new File(uri).delete();
 }
 
 export function shareJpeg(uri: string): Promise<void> {

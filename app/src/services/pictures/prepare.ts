@@ -42,10 +42,8 @@ async function admit(raw: RawPicture) {
 export async function reencode(raw: RawPicture, subject: Subject): Promise<PreparedPicture> {
   const { transparent } = await admit(raw);
   const format = transparent ? 'png' : 'jpeg';
-  const encoding = encode(raw.uri, { format, longSide: LONG_SIDE[subject], quality: 0.92 });
-  const { uri, width, height } = await encoding.catch((cause: unknown) => {
-    throw new Failure('not_a_picture', { cause });
-  });
+  const longSide = LONG_SIDE[subject];
+  const { uri, width, height } = await encode(raw.uri, { format, longSide, quality: 0.92 });
   return { uri, width, height, format, bytes: await readFile(uri) };
 }
 

@@ -15,6 +15,7 @@ import { palettes } from '@/theme';
 import {
   aGarment,
   fill,
+  JPEG,
   openApp,
   phone,
   press,
@@ -55,6 +56,22 @@ test('signing out warns, then leaves nothing of the account on the phone', async
   expect(phone.documents()).toEqual([]);
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(JSON.stringify(stored)).not.toContain(PROFILE_ID);
+});
+
+test('a picture that finishes downloading after sign-out is not kept', async () => {
+  let finishDownload;
+  const download = new Promise(resolve => (finishDownload = resolve));
+  const transfer = jest.spyOn(server, 'transfer').mockReturnValue(download);
+  server.put(garments, aGarment());
+  await openApp({ at: ['Profile'] });
+  await press('profile-sign-out');
+  await press('dialog-confirm');
+  expect(transfer).toHaveBeenCalled();
+  transfer.mockRestore();
+
+  finishDownload(JPEG);
+  await wait();
+  expect(phone.documents()).toEqual([]);
 });
 
 test('a guest adds an e-mail and stays in the same account', async () => {

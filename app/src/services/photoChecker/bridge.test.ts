@@ -1,4 +1,4 @@
-import { createBridge, PATIENCE_MS } from './bridge';
+import { createBridge, CHECK_TIMEOUT_MS } from './bridge';
 
 const PASSED = { passed: true, failures: [], advice: [] };
 const DARK = { passed: false, failures: ['too_dark'], advice: [] };
@@ -33,7 +33,7 @@ test('photos wait for the page, and then for each other', async () => {
 test.each([
   ['crashes', ({ bridge }) => bridge.fail('out of memory')],
   ['throws', ({ say }) => say('failed', { reason: 'abort' })],
-  ['hangs', () => jest.advanceTimersByTimeAsync(PATIENCE_MS)],
+  ['hangs', () => jest.advanceTimersByTimeAsync(CHECK_TIMEOUT_MS)],
 ])('a page that %s is restarted and given the photo again', async (_, goWrong) => {
   const { page, bridge, say } = open();
   const verdict = bridge.check('photo');
@@ -50,7 +50,7 @@ test.each([
 test('two failures reject the check, and the next one starts afresh', async () => {
   const { page, bridge, say } = open();
   const refused = expect(bridge.check('photo')).rejects.toThrow('no answer');
-  await jest.advanceTimersByTimeAsync(10 * PATIENCE_MS);
+  await jest.advanceTimersByTimeAsync(10 * CHECK_TIMEOUT_MS);
   await refused;
   expect(page.restart).toHaveBeenCalledTimes(1);
 

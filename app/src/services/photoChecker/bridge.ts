@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { pageMessageSchema, type PhotoMessage } from './messages';
 
 /** Long enough for a slow phone to start the page and then check a photo. */
-export const PATIENCE_MS = 30_000;
+export const CHECK_TIMEOUT_MS = 30_000;
 
 export interface PageHandle {
   send: (photo: PhotoMessage) => void;
@@ -39,7 +39,7 @@ export function createBridge(restart: () => void) {
   }
 
   async function attempt(photo: PhotoMessage): Promise<PhotoVerdict> {
-    const timer = setTimeout(() => fail('it gave no answer'), PATIENCE_MS);
+    const timer = setTimeout(() => fail('it gave no answer'), CHECK_TIMEOUT_MS);
     try {
       return await new Promise((resolve, reject) => {
         job = { photo, resolve, reject };

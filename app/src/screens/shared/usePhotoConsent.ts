@@ -6,11 +6,13 @@ import { requireOnline } from '@/services/connection';
 /** Await the result before any upload of the owner's photo. It asks only until they agree. */
 export function usePhotoConsent(): () => Promise<boolean> {
   const { t } = useTranslation('photo');
-  const profile = useProfile().data;
+  const { data: cachedProfile, refetch } = useProfile();
   const setConsent = useSetPhotoConsent();
 
   return async () => {
     requireOnline();
+    // Until the profile has loaded, an earlier consent is unknown.
+    const profile = cachedProfile ?? (await refetch({ throwOnError: true })).data;
     if (profile?.photoConsentAt) return true;
     const agreed = await ask({
       title: t('consent.title'),

@@ -77,6 +77,11 @@ export function failureOf(error: unknown): Failure {
   return error instanceof Failure ? error : new Failure(kindOf(error), { cause: error });
 }
 
+export function isCameraFailure(error: unknown): boolean {
+  const { kind } = failureOf(error);
+  return kind === 'camera_denied' || kind === 'camera_unavailable';
+}
+
 function kindOf(error: unknown): FailureKind {
   if (error instanceof Refusal) return error.code;
   const refusal = refusedSchema.safeParse(error).data?.details.refusal;

@@ -30,6 +30,16 @@ test('a photographed garment opens for editing, and leaves no copy of its photo'
   ]).toEqual([]);
 });
 
+test('with the camera denied, the gallery is offered', async () => {
+  server.answer(analyseGarmentCall, addGarment);
+  phone.cameraAllowed = false;
+  await openApp();
+  await addFrom('camera');
+  await press('wardrobe-pick-error-action');
+
+  expect(server.list(garments)).toHaveLength(1);
+});
+
 test('a failed analysis is retried as the same garment', async () => {
   const analyse = server.answer(analyseGarmentCall, addGarment);
   analyse.mockRejectedValueOnce({ code: 'functions/unavailable' });

@@ -2,13 +2,14 @@ import type { Garment } from '@hemline/domain';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Sheet } from '@/components';
+import { Sheet, showToast } from '@/components';
 import { replaceGarmentPhoto } from '@/queries/garments';
 import { requireOnline } from '@/services/connection';
 import { discardCopy } from '@/services/pictures/files';
 import { pickPicture, type PictureSource } from '@/services/pictures/pick';
 import { preparePicture } from '@/services/pictures/prepare';
-import { toastFailure } from '../shared/FailureNotice';
+import { failureText } from '../shared/FailureNotice';
+import { getGalleryFallback } from '../shared/galleryFallback';
 import { PhotoSources } from '../shared/PhotoSources';
 
 /** Gives a garment another photo, and keeps its outfits, wear and the details that were edited. */
@@ -27,7 +28,10 @@ export function useNewPhoto({ id, needsFrontPhoto }: Garment) {
       discardCopy(uri);
       await replaceGarmentPhoto(id, { bytes });
     },
-    onError: toastFailure,
+    onError: error => {
+      const action = getGalleryFallback(error, () => replacement.mutate('gallery'));
+      showToast(failureText(error), action);
+    },
   });
   const label = t(needsFrontPhoto ? 'frontPhoto.action' : 'replacePhoto');
 

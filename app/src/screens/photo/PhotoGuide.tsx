@@ -9,7 +9,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdaptiveRow, Button, Footnote, Intro, Screen, Stack, Tip } from '@/components';
-import { failureOf } from '@/services/failure';
+import { isCameraFailure } from '@/services/failure';
 import { pickPicture, requireCamera } from '@/services/pictures/pick';
 import { type PreparedPicture, preparePicture, type RawPicture } from '@/services/pictures/prepare';
 import { FailureNotice } from '../shared/FailureNotice';
@@ -40,8 +40,7 @@ export function PhotoGuide({ header, onPhoto }: Props) {
     },
     onError: failure => setError(failure),
   });
-  const { kind } = failureOf(error);
-  const noCamera = kind === 'camera_denied' || kind === 'camera_unavailable';
+  const noCamera = isCameraFailure(error);
 
   const actions = (
     <>

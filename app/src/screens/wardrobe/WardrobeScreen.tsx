@@ -12,6 +12,7 @@ import { BatchNotice } from '../batch/BatchNotice';
 import { AwaitingVerdict } from '../purchase/AwaitingVerdict';
 import { ScanNotice } from '../scan/ScanNotice';
 import { FailureNotice } from '../shared/FailureNotice';
+import { getGalleryFallback } from '../shared/galleryFallback';
 import { TabHeader } from '../shared/TabHeader';
 import { AddGarmentSheet } from './AddGarmentSheet';
 import { type Browsing, EVERYTHING } from './browse';
@@ -59,7 +60,11 @@ export function WardrobeScreen() {
           style={styles.noticeList}
           contentContainerStyle={styles.notices}
         >
-          <FailureNotice error={picking.error} testID="wardrobe-pick-error" />
+          <FailureNotice
+            error={picking.error}
+            testID="wardrobe-pick-error"
+            action={getGalleryFallback(picking.error, () => picking.mutate('gallery'))}
+          />
           <AddingNotice />
           <ScanNotice />
           <BatchNotice />

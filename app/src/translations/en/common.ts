@@ -21,6 +21,7 @@ export const common = {
   profile: 'Profile',
   signIn: 'Sign in',
   settings: 'Settings',
+  gallery: 'Gallery',
   tabs: {
     Wardrobe: 'Wardrobe',
     Outfits: 'Outfits',

@@ -74,8 +74,7 @@ export const failures = {
   invalid_email: 'Enter an e-mail address, like name@example.com.',
   weak_password: 'That password is too easy to guess. Choose a longer one.',
   account_disabled: 'This account has been disabled.',
-  camera_denied:
-    'Hemline isn’t allowed to use the camera. Choose a photo from your gallery instead.',
-  camera_unavailable: 'The camera isn’t working. Choose a photo from your gallery instead.',
+  camera_denied: 'Hemline isn’t allowed to use the camera. Choose from your gallery instead.',
+  camera_unavailable: 'The camera isn’t working. Choose from your gallery instead.',
   unknown: 'Something went wrong. Try again.',
 } as const satisfies Record<FailureKind, string>;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { nobodyWrites, onlyTheOwnerReads } from './harness';
+import { nobodyWrites, onlyTheOwnerReads, testReadOnlyFields } from './harness';
 
 const make = profileId => ({
   id: randomUUID(),
@@ -11,3 +11,4 @@ const make = profileId => ({
 
 onlyTheOwnerReads('batches', make);
 nobodyWrites('batches', make, { drawn: 0 });
+testReadOnlyFields('batches', make);

@@ -8,7 +8,7 @@ import { adminOf } from '@hemline/dev/clients';
 import { currentStack } from '@hemline/dev/stack';
 import * as domain from '@hemline/domain';
 import { setLogLevel } from 'firebase/firestore';
-import { expect, test } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { HOST, PROJECT_ID } from '../emulators';
 
 export { assertSucceeds as allowed, assertFails as denied };
@@ -99,6 +99,14 @@ export function nobodyWrites(collection, make, change) {
 export function testServerOnlyFields(collection, editableFields, edit) {
   const fields = SCHEMA_FIELDS[collection].filter(field => !editableFields.includes(field));
   test.each(fields)('the owner cannot write %s', field => assertFails(edit({ [field]: 7 })));
+}
+
+/** The same for a collection in which the owner may edit nothing. */
+export function testReadOnlyFields(collection, make) {
+  const document = make(owner.profileId);
+  beforeAll(() => store(collection, document));
+  const reference = owner.db.doc(`${collection}/${document.id}`);
+  testServerOnlyFields(collection, [], changes => reference.update(changes));
 }
 
 /** For a collection whose owner writes whole documents. `make` gives a valid one, with its version. */

@@ -1,8 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { BODY_BOUNDS_CM, measurements } from '@hemline/domain';
+import { BODY_BOUNDS_CM, bodyMeasuresSchema, measurements } from '@hemline/domain';
 import { serverTimestamp } from 'firebase/firestore';
 import { expect, test } from 'vitest';
-import { allowed, denied, newAccount, onlyTheOwnerWrites, owner, STRANGERS } from './harness';
+import {
+  allowed,
+  closing,
+  denied,
+  newAccount,
+  onlyTheOwnerWrites,
+  owner,
+  STRANGERS,
+} from './harness';
 
 const make = profileId => ({
   id: profileId,
@@ -41,6 +49,14 @@ test.each(Object.entries(BODY_BOUNDS_CM))('%s is held to %j', async (field, { mi
   await denied(save({ [field]: max + 1 }));
   await denied(save({ [field]: String(min) }));
 });
+
+test.each(bodyMeasuresSchema.keyof().options)('the error of %s is at most 100', async field => {
+  await allowed(save({ errorCm: { [field]: 100 } }));
+  await denied(save({ errorCm: { [field]: 100.1 } }));
+});
+
+test('an account that is being deleted cannot read them', () =>
+  denied(closing.db.doc(`measurements/${closing.profileId}`).get()));
 
 test('height is optional', () => allowed(save({ heightCm: null, source: 'edited', errorCm: {} })));
 

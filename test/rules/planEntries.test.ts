@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { dayIn, shiftDay } from '@hemline/domain';
+import { dayIn, MAX_OUTFIT_PIECES, shiftDay } from '@hemline/domain';
 import { test } from 'vitest';
 import { allowed, denied, onlyTheOwnerReads, onlyTheOwnerWrites, other, owner } from './harness';
 
@@ -40,6 +40,17 @@ test('a day can be marked worn once it has begun somewhere, and only with its pi
   await allowed(save(worn('2020-09-08')));
   await denied(save(worn(shiftDay(latest, 2))));
   await denied(save({ ...worn(latest), wornItemIds: [] }));
+});
+
+test('a worn day lists no more pieces than an outfit holds', async () => {
+  const saveWorn = length =>
+    save({
+      ...make(owner.profileId, '2020-09-09'),
+      worn: true,
+      wornItemIds: Array.from({ length }, () => randomUUID()),
+    });
+  await allowed(saveWorn(MAX_OUTFIT_PIECES));
+  await denied(saveWorn(MAX_OUTFIT_PIECES + 1));
 });
 
 test("nobody can occupy another account's day", () =>

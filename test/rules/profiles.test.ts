@@ -26,6 +26,7 @@ test.each([
   ...lengthUnitSchema.options.map(units => ({ units })),
   { city: lyon },
   { city: { ...lyon, name: 'x'.repeat(120) } },
+  { city: { ...lyon, lat: -90, lon: 180 } },
   { city: null },
 ])('the owner sets %j', changes => allowed(own.update(changes)));
 
@@ -52,6 +53,7 @@ test.each([
   { units: 'ft' },
   { city: 'Lyon' },
   { city: { ...lyon, lat: 90.1 } },
+  { city: { ...lyon, lon: 180.1 } },
   { city: { ...lyon, lon: '4' } },
   { city: { ...lyon, name: 'x'.repeat(121) } },
   { city: { ...lyon, plan: 'premium' } },

@@ -53,10 +53,7 @@ test('a video sent in parts becomes garments, and what is owned already is marke
   await stranger.call(discardScanCall, { scanId: job.id });
   await expectRefusal(confirm(shopper, job, [tee]), 'not_found');
 
-  await Promise.all([
-    confirm(shopper, job, job.detected),
-    confirm(shopper, job, job.detected).catch(String),
-  ]);
+  await Promise.all([1, 2].map(() => confirm(shopper, job, job.detected)));
   await confirm(shopper, job, job.detected);
   expect(await wardrobeOf(shopper)).toHaveLength(3);
   expect(await admin.files(scanFolder(job))).toEqual([]);

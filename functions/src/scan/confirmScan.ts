@@ -38,9 +38,14 @@ async function addPiece(job: ScanJob, piece: DetectedPiece): Promise<void> {
   const { id, needsFrontPhoto } = piece;
   const given = { id, needsFrontPhoto, profileId: job.profileId, source: 'scan' } as const;
   if (await findAdded(given)) return;
-  const read = await takeUp(job, piece);
-  // The cut-out stands in for the original, so that nothing else of the video is kept.
-  await storeGarment(given, read, await read.encodeCutout());
+  try {
+    const read = await takeUp(job, piece);
+    // The cut-out stands in for the original, so that nothing else of the video is kept.
+    await storeGarment(given, read, await read.encodeCutout());
+  } catch (error) {
+    // A parallel confirmation may have added the piece and deleted the scan's files.
+    if (!(await findAdded(given))) throw error;
+  }
 }
 
 /** False where a parallel confirmation has chosen more, and so will be the one to finish. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  deleteGarmentCall,
   profiles,
   tryOnFolder,
   tryOns,
@@ -91,4 +92,12 @@ test('discarded and expired results go, while Looks and recent results stay', as
     expect(await admin.get(tryOns, tryOn.id)).toEqual(tryOn);
     expect(await admin.files(tryOnFolder(tryOn))).toEqual([tryOn.resultUrl]);
   }
+});
+
+test('a Look stays after its garment is deleted', async () => {
+  const look = await plant({ status: 'kept' });
+  await shopper.call(deleteGarmentCall, { garmentId: look.garmentId });
+
+  expect(await admin.get(tryOns, look.id)).toEqual(look);
+  expect(await admin.files(tryOnFolder(look))).toEqual([look.resultUrl]);
 });

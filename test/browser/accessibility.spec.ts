@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { plantDay, plantOutfit } from '@hemline/dev/clients';
 import { drawFigure } from '@hemline/dev/samples/figure';
 import { dayIn, profiles, stylistCall } from '@hemline/domain';
+import { avoidMidnight } from '../clock/midnight';
 import { expect, test } from './fixtures';
 
 /** The dark scheme changes only colours. */
@@ -18,6 +19,7 @@ test('the core screens meet WCAG AA, light and dark', async ({
   addGarment,
 }) => {
   test.slow();
+  await avoidMidnight();
   const audit = async (path, readyWhen) => {
     await page.goto(path);
     await expect(page.getByTestId(readyWhen)).toBeVisible();

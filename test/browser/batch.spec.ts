@@ -25,7 +25,8 @@ test('a whole night from queue to Looks, and acceptance 11: the next is locked',
   await expect(page.getByTestId('batch-short')).toContainText('1 credit short');
   await page.getByTestId('batch-confirm').click();
   await page.getByTestId('dialog-confirm').click();
-  await expect(page.getByTestId('batch-cancel')).toBeVisible();
+  // The snapshot can show this button before the call returns and the draft is cleared.
+  await expect(page.getByTestId('batch-cancel')).toBeEnabled();
   expect(await admin.files(`${profileId}/uploads`)).toHaveLength(1);
 
   await page.goto('about:blank');

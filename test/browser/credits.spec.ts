@@ -1,5 +1,6 @@
 import { drawFigure } from '@hemline/dev/samples/figure';
 import { profiles } from '@hemline/domain';
+import { avoidMidnight } from '../clock/midnight';
 import { expect, test } from './fixtures';
 
 test('acceptance 6: with no credits Try on opens Get credits, and a video earns one', async ({
@@ -9,6 +10,7 @@ test('acceptance 6: with no credits Try on opens Get credits, and a video earns 
   signIn,
   addGarment,
 }) => {
+  await avoidMidnight();
   const tee = await addGarment('tee');
   await admin.setCredits(shopper.profileId, 0);
   await signIn({ path: `/try-on/${tee.id}`, photo: await drawFigure() });

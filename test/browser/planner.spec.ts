@@ -10,11 +10,13 @@ import {
   shiftDay,
   snapshotIdFor,
 } from '@hemline/domain';
+import { avoidMidnight } from '../clock/midnight';
 import { test as base, expect } from './fixtures';
 
 const test = base.extend({
   /** The day so many days from now, where both the phone and the profile are. */
   dayAhead: async ({ timezoneId, admin, shopper }, provide) => {
+    await avoidMidnight(timezoneId);
     await admin.update(profiles, shopper.profileId, { timeZone: timezoneId });
     await provide(days => shiftDay(dayIn(timezoneId, Date.now()), days));
   },

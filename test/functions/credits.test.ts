@@ -9,9 +9,13 @@ import {
   rewardAdCall,
   startAdCall,
   tryOns,
+  uploadDocumentId,
+  uploadFolder,
+  uploads,
 } from '@hemline/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { avoidMidnight } from '../clock/midnight';
 import {
   admin,
   expectCredits,
@@ -104,6 +108,7 @@ test('a ticket pays its owner once, after the watch time and before its expiry',
 });
 
 test('five videos pay in a day, whatever the time zone, and none for Premium', async () => {
+  await avoidMidnight();
   const viewer = await newShopper();
   for (let video = 0; video < 5; video++) await viewer.call(rewardAdCall, await viewer.watchAd());
   for (const timeZone of ['UTC', 'Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
@@ -120,10 +125,25 @@ test('five videos pay in a day, whatever the time zone, and none for Premium', a
   await expectCredits(viewer, 8);
 });
 
+/** Uploads a reference photo, and copies it on the server until there are `count` uploads. */
+async function createPhotoUploads({ profileId, upload }, count) {
+  await upload('referencePhoto', PERSON);
+  const [original] = await admin.list(uploads, profileId);
+  const copies = Array.from({ length: count - 1 }, () => {
+    const key = { profileId, uploadId: randomUUID() };
+    return { ...original, ...key, id: uploadDocumentId(key) };
+  });
+  await Promise.all(
+    copies.map(copy => admin.copyFiles(uploadFolder(original), uploadFolder(copy))),
+  );
+  await admin.setAll(uploads, copies);
+  return [original, ...copies];
+}
+
 test('50 submissions at once, over two instances, on 3 credits charge exactly 3', async () => {
   const { shopper, tee } = await readyShopper();
-  const uploadId = await shopper.upload('referencePhoto', PERSON);
-  const requests = Array.from({ length: 50 }, () =>
+  // One upload each, since the first render to end would delete a shared one.
+  const requests = (await createPhotoUploads(shopper, 50)).map(({ uploadId }) =>
     requestFrom(shopper, { requestId: randomUUID(), garmentIds: [tee.id], uploadId, photoId: 'a' }),
   );
   const halves = [requests.slice(0, 25), requests.slice(25)];

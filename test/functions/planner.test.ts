@@ -14,6 +14,7 @@ import {
   snapshotIdFor,
 } from '@hemline/domain';
 import { expect, test } from 'vitest';
+import { avoidMidnight } from '../clock/midnight';
 import { admin, newShopper } from './harness';
 
 // Snapshots are shared between accounts, so each test needs a place of its own.
@@ -36,6 +37,7 @@ test('a city comes with its region and country', async () => {
 test.each(['Pacific/Auckland', 'America/Los_Angeles', 'Asia/Kolkata'])(
   "in %s the forecast starts today, and is compared with yesterday's",
   async timeZone => {
+    await avoidMidnight(timeZone);
     const [shopper, place] = [await newShopper(), somewhere()];
     await admin.update(profiles, shopper.profileId, { timeZone });
     const days = await shopper.call(forecastCall, place);
@@ -55,6 +57,7 @@ test.each(['Pacific/Auckland', 'America/Los_Angeles', 'Asia/Kolkata'])(
 );
 
 test('a city in use is snapshotted unasked, and the sweeper drops the snapshot when it is old', async () => {
+  await avoidMidnight();
   const [shopper, place] = [await newShopper(), somewhere()];
   await admin.update(profiles, shopper.profileId, { city: { name: 'Somewhere', ...place } });
   await admin.runSchedule('snapshotForecasts');

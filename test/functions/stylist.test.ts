@@ -11,6 +11,7 @@ import {
   stylistMessages,
 } from '@hemline/domain';
 import { expect, test } from 'vitest';
+import { avoidMidnight } from '../clock/midnight';
 import { admin, expectRefusal, newShopper, spendRate } from './harness';
 
 async function dressedShopper() {
@@ -23,6 +24,7 @@ async function dressedShopper() {
 }
 
 test("it dresses for the city's forecast, follows up, and keeps each exchange once until cleared", async () => {
+  await avoidMidnight();
   const { shopper, idOf, ask } = await dressedShopper();
   await admin.update(profiles, shopper.profileId, {
     city: { name: 'Leeds', lat: 53.8, lon: -1.55 },

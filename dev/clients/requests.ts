@@ -1,11 +1,20 @@
-import { Refusal, REFUSAL_HEADER, refusalCodeSchema } from '@hemline/domain';
+import {
+  RateRefusal,
+  rateSchema,
+  Refusal,
+  REFUSAL_HEADER,
+  refusalCodeSchema,
+} from '@hemline/domain';
 import { functionsUrl, NO_KEEP_ALIVE } from '@hemline/test/emulators';
 import type { User } from 'firebase/auth';
 import { z } from 'zod';
 import type { Stack } from '../stack';
 
 const refusedSchema = z.object({
-  error: z.object({ message: z.string(), details: z.object({ refusal: refusalCodeSchema }) }),
+  error: z.object({
+    message: z.string(),
+    details: z.object({ refusal: refusalCodeSchema, rate: rateSchema.optional() }),
+  }),
 });
 
 async function createHeaders(user: User | null): Promise<Record<string, string>> {
@@ -29,6 +38,7 @@ export async function callFunction(
   const answer: unknown = text.startsWith('{') ? JSON.parse(text) : null;
   if (response.ok) return z.object({ result: z.unknown() }).parse(answer).result;
   const refused = refusedSchema.safeParse(answer).data?.error;
+  if (refused?.details.rate) throw new RateRefusal(refused.details.rate);
   if (refused) throw new Refusal(refused.details.refusal, refused.message);
   throw new Error(`${name} answered ${response.status}: ${text}`);
 }

@@ -1,9 +1,14 @@
 import { z } from 'zod';
 import { defineCollection, idSchema, instantSchema } from './documents/collection';
+import { Refusal } from './refusal';
 
-export interface Rate {
-  calls: number;
-  minutes: number;
+export const rateSchema = z.object({ calls: z.number(), minutes: z.number() });
+export type Rate = z.infer<typeof rateSchema>;
+
+export class RateRefusal extends Refusal {
+  constructor(readonly rate: Rate) {
+    super('too_many_requests', `The limit is ${rate.calls} in ${rate.minutes} minutes.`);
+  }
 }
 
 /** Uncharged server work, for each account. Generous enough to add 250 garments in one sitting. */

@@ -69,7 +69,10 @@ test('the last call within a rate succeeds, and the next is refused with the rat
   await spendRate(profileId, 'shopReading', rate, rate.calls - 1);
   await readChart();
   await spendRate(profileId, 'shopReading', rate, rate.calls);
-  await expect(readChart()).rejects.toThrow(`${rate.calls} in ${rate.minutes} minutes`);
+  await expect(readChart()).rejects.toMatchObject({
+    rate,
+    message: expect.stringContaining(`${rate.calls} in ${rate.minutes} minutes`),
+  });
 });
 
 test('a wardrobe takes its 5,000th garment, and refuses the next', async () => {

@@ -1,4 +1,10 @@
-import { Refusal, type RefusalCode, refusalCodeSchema } from '@hemline/domain';
+import {
+  type Rate,
+  rateSchema,
+  Refusal,
+  type RefusalCode,
+  refusalCodeSchema,
+} from '@hemline/domain';
 import { z } from 'zod';
 
 /** Everything that can go wrong between a screen and the server. The app words each one. */
@@ -36,13 +42,16 @@ export class Failure extends Error {
 
   /** True where trying the same thing again may work. */
   readonly temporary: boolean;
+  /** The rate limit that was exceeded, if the server named it. */
+  readonly rate?: Rate;
 
   constructor(
     readonly kind: FailureKind,
-    options?: ErrorOptions,
+    options?: ErrorOptions & { rate?: Rate },
   ) {
     super(kind, options);
     this.temporary = TEMPORARY.includes(kind);
+    this.rate = options?.rate;
   }
 }
 
@@ -71,10 +80,13 @@ const FIREBASE_CODES: Record<string, FailureKind> = {
 };
 
 const refusedSchema = z.object({ details: z.object({ refusal: refusalCodeSchema }) });
+const rateLimitedSchema = z.object({ details: z.object({ rate: rateSchema }) });
 const codedSchema = z.object({ code: z.string() });
 
 export function failureOf(error: unknown): Failure {
-  return error instanceof Failure ? error : new Failure(kindOf(error), { cause: error });
+  if (error instanceof Failure) return error;
+  const rate = rateLimitedSchema.safeParse(error).data?.details.rate;
+  return new Failure(kindOf(error), { cause: error, rate });
 }
 
 export function isCameraFailure(error: unknown): boolean {

@@ -34,7 +34,10 @@ export function changeAddition(
   changeAll(profileId, all => all.map(one => (one.id === id ? { ...one, ...changes } : one)));
 }
 
-const failed = (error: unknown) => ({ status: 'failed', failure: failureOf(error).kind }) as const;
+function toFailedState(error: unknown): Partial<Addition> {
+  const { kind, rate } = failureOf(error);
+  return { status: 'failed', failure: kind, exceededRate: rate };
+}
 
 async function movePhoto(raw: RawPicture, path: string): Promise<void> {
   try {
@@ -64,7 +67,7 @@ export async function queuePhotos(photos: RawPicture[]): Promise<void> {
     try {
       await movePhoto(raw, photoPathOf(profileId, id));
     } catch (error) {
-      changeAddition(id, failed(error), profileId);
+      changeAddition(id, toFailedState(error), profileId);
     }
     useActivity.setState({ [id]: undefined });
   }
@@ -98,7 +101,7 @@ export async function sendAddition({ id, pickedFile }: Addition): Promise<void> 
     changeAddition(id, { status: 'added', suggestedName: name }, profileId);
     await adapters.mediaStore.delete(path);
   } catch (error) {
-    if (failureOf(error).kind !== 'offline') changeAddition(id, failed(error), profileId);
+    if (failureOf(error).kind !== 'offline') changeAddition(id, toFailedState(error), profileId);
   } finally {
     onProgress(undefined);
   }

@@ -1,4 +1,4 @@
-import type { Day, PlanEntry } from '@hemline/domain';
+import type { Day, PlanEntry, Rate } from '@hemline/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
@@ -18,6 +18,7 @@ export interface Addition {
   id: string;
   status: 'waiting' | 'failed' | 'added';
   failure?: FailureKind;
+  exceededRate?: Rate;
   /** The picker's file, from which an interrupted copy is resumed. */
   pickedFile?: RawPicture;
   /** Picked by itself, so it opens for editing and needs no review grid. */

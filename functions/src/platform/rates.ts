@@ -2,10 +2,10 @@ import { createHash } from 'node:crypto';
 import {
   type Rate,
   type RatedWork,
+  RateRefusal,
   RATES,
   rateWindowAt,
   rateWindows,
-  Refusal,
 } from '@hemline/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import type { Request } from 'firebase-functions/v2/https';
@@ -28,8 +28,5 @@ async function count(subject: string, work: string, rate: Rate, profileId: strin
   const counted = { ...window, profileId, count: FieldValue.increment(1) };
   await table(rateWindows).doc(window.id).set(counted, { merge: true });
   const calls = (await find(rateWindows, window.id))?.count ?? 0;
-  if (calls > rate.calls) {
-    const message = `The limit is ${rate.calls} in ${rate.minutes} minutes.`;
-    throw new Refusal('too_many_requests', message);
-  }
+  if (calls > rate.calls) throw new RateRefusal(rate);
 }

@@ -1,4 +1,4 @@
-import { Refusal, type RefusalCode } from '@hemline/domain';
+import { RateRefusal, Refusal, type RefusalCode } from '@hemline/domain';
 import * as logger from 'firebase-functions/logger';
 import { type FunctionsErrorCode, HttpsError } from 'firebase-functions/v2/https';
 import { z } from 'zod';
@@ -14,7 +14,8 @@ const STATUSES: Partial<Record<RefusalCode, FunctionsErrorCode>> = {
 export function toHttpsError(error: unknown): HttpsError {
   if (error instanceof Refusal) {
     const status = STATUSES[error.code] ?? 'failed-precondition';
-    return new HttpsError(status, error.message, { refusal: error.code });
+    const limit = error instanceof RateRefusal && { rate: error.rate };
+    return new HttpsError(status, error.message, { refusal: error.code, ...limit });
   }
   logger.error(error);
   return new HttpsError('internal', 'Something went wrong on the server.');

@@ -7,7 +7,7 @@ import { toastFailure } from '../shared/FailureNotice';
 
 /** Why a photo was not added, and what can be done with it. */
 export function remedyFor(addition: Addition) {
-  const failure = new Failure(addition.failure ?? 'unknown');
+  const failure = new Failure(addition.failure ?? 'unknown', { rate: addition.exceededRate });
   const remove: NoticeAction = {
     label: t('wardrobe:adding.remove'),
     onPress: () => void dropAdditions([addition]).catch(toastFailure),

@@ -1,4 +1,5 @@
 import { LIMITS } from '@hemline/domain';
+import { minutesInHour } from 'date-fns/constants';
 import { t as translate } from 'i18next';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,10 @@ import { useOnline } from '@/services/connection';
 import { failureOf } from '@/services/failure';
 
 export function failureText(error: unknown): string {
-  return translate(`failures:${failureOf(error).kind}`, LIMITS);
+  const { kind, rate } = failureOf(error);
+  return rate
+    ? translate('rateLimited', { calls: rate.calls, count: rate.minutes / minutesInHour })
+    : translate(`failures:${kind}`, LIMITS);
 }
 
 /** For a failure that has no place of its own on the screen. */

@@ -1,10 +1,12 @@
 import {
+  analyseGarmentCall,
   fetchProductCall,
   garments,
   LIMITS,
   MAX_PICTURE_BYTES,
   MAX_VIDEO_SECONDS,
   outfits,
+  RATES,
 } from '@hemline/domain';
 import { launchImageLibrary } from 'react-native-image-picker';
 import {
@@ -151,6 +153,16 @@ describe('a scan video', () => {
     expect(screen.getByTestId('scan-error')).toHaveTextContent(/over 20 seconds/);
     expect(server.uploads).toEqual([]);
   });
+});
+
+test('a garment above the hourly rate is refused with that rate', async () => {
+  const details = { refusal: 'too_many_requests', rate: RATES.garmentAnalysis };
+  server.answer(analyseGarmentCall, () => Promise.reject({ details }));
+  await openApp();
+  await press('wardrobe-add');
+  await press('add-gallery');
+
+  expect(screen.getByTestId('wardrobe-add-error')).toHaveTextContent(/600 an hour/);
 });
 
 test('quotes, markup, emoji, other scripts and translation syntax in a name stay text', async () => {

@@ -13,6 +13,9 @@ export const common = {
   credits_one: '{{count}} credit',
   credits_other: '{{count}} credits',
   tooLong: 'Use {{count}} characters or fewer.',
+  rateLimited_one: 'You’ve reached the limit of {{calls, number}} an hour. Try again later.',
+  rateLimited_other:
+    'You’ve reached the limit of {{calls, number}} in {{count}} hours. Try again later.',
   unit: { label: 'Units', cm: 'cm', in: 'in' },
   unitKey: { cm: 'cm', ft: 'feet', in: 'inches' },
   length: { cm: '{{value}}\u00a0cm', in: '{{value}}\u00a0in' },

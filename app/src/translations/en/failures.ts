@@ -49,7 +49,8 @@ export const failures = {
   garment_changed: 'The garment changed just now. Try again.',
   wardrobe_full: 'Your wardrobe holds its limit of {{garments}} garments. Delete one to make room.',
   no_link: 'There is no web link in that text. Copy the product’s link and paste it again.',
-  shop_unreachable: 'We couldn’t open that link. A screenshot of the product works as well.',
+  shop_unreachable:
+    'That link didn’t open, or redirected more than {{shopRedirects}} times. A screenshot of the product works as well.',
   shop_blocked:
     'This shop doesn’t let us read its pages. A screenshot of the product works as well.',
   shop_too_slow:
@@ -64,7 +65,7 @@ export const failures = {
   chart_too_long: 'A chart holds up to {{sizeChartRows}} sizes. Leave out those far from yours.',
   upload_missing: 'The upload didn’t arrive whole. Try again.',
   not_found: 'That no longer exists. It may have been deleted on another device.',
-  too_many_requests: 'That’s too many tries in a short time. Wait a few minutes.',
+  too_many_requests: 'That’s too many tries in a short time. Try again later.',
   invalid_request: 'The server wouldn’t accept that. Check what you entered, or update Hemline.',
   signed_out: 'You’ve been signed out. Sign in again to carry on.',
   offline: 'Needs connection. Go online and try again.',

@@ -8,6 +8,9 @@ test('each swatch goes by its own name', () => {
 test.each([
   ['#FFFFFF', 'white'],
   ['#101014', 'black'],
+  ['#0a070d', 'black'],
+  ['#0d0307', 'black'],
+  ['#000020', 'navy'],
   ['#1b2440', 'navy'],
   ['#5577a0', 'blue'],
   ['#ff0000', 'red'],

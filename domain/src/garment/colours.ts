@@ -44,11 +44,12 @@ const SHADES = {
   plum: 'purple',
 } as const satisfies Record<string, ColourName>;
 type Shade = keyof typeof SHADES;
+export type ColourWord = ColourName | Shade;
 
 const isShade = (word: string): word is Shade => word in SHADES;
 
 /** Names by lightness, each up to its limit. */
-type Ladder = [upTo: number, name: ColourName | Shade][];
+type Ladder = [upTo: number, name: ColourWord][];
 
 const NEUTRALS: Ladder = [[0.33, 'black'], [0.43, 'charcoal'], [0.8, 'grey'], [1, 'white']]; // prettier-ignore
 
@@ -71,6 +72,8 @@ const HUES: { upTo: number; vivid: Ladder; muted?: Ladder }[] = [
 
 /** Dark cloth shows its colour with less chroma than pale cloth needs. */
 const NEUTRAL_CHROMA = { dark: 0.011, pale: 0.021 };
+/** Near black, a colour cast of a few sRGB levels already has this much chroma. */
+const NEAR_BLACK = { lightness: 0.17, chroma: 0.03 };
 /** Browns and creams reach this chroma before they turn orange or yellow. */
 const EARTHY_CHROMA = 0.11;
 /** For the other hues, chroma over lightness. */
@@ -79,8 +82,9 @@ const MUTED_SATURATION = 0.135;
 const toOklch = converter('oklch');
 
 /** What a shop would call the colour. */
-export function colourWordOf(hex: string): ColourName | Shade {
+export function colourWordOf(hex: string): ColourWord {
   const { l = 0, c = 0, h = 0 } = toOklch(hex) ?? {};
+  if (l < NEAR_BLACK.lightness && c < NEAR_BLACK.chroma) return 'black';
   const hue = HUES.find(({ upTo }) => h <= upTo);
   const isVivid = c > (h > 36 && h < 112 ? EARTHY_CHROMA : l * MUTED_SATURATION);
   const isNeutral = c < NEUTRAL_CHROMA.dark * (1 - l) + NEUTRAL_CHROMA.pale * l;

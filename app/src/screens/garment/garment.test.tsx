@@ -79,3 +79,10 @@ test('deleting asks first, and returns to the wardrobe', async () => {
   expect(deletion).toHaveBeenCalledWith({ garmentId });
   expect(await screen.findByText('Add your first garment')).toBeOnTheScreen();
 });
+
+test('shades of one colour have their own names', async () => {
+  const { id } = server.put(garments, aGarment({ colours: ['#2c7a45', '#d5eed5'] }));
+  await openApp({ at: ['Garment', { id }] });
+
+  expect(screen.getByRole('img', { name: 'Green, Mint' })).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { colourNameOf, type Garment, OCCASIONS } from '@hemline/domain';
+import { colourWordOf, type Garment, OCCASIONS } from '@hemline/domain';
 import { t } from 'i18next';
 
 /** An occasion that the owner typed is shown as they typed it. */
@@ -8,7 +8,7 @@ export function occasionLabel(occasion: string): string {
 }
 
 export function colourLabel(hex: string): string {
-  return t(`garment:colour.${colourNameOf(hex)}`);
+  return t(`garment:colour.${colourWordOf(hex)}`);
 }
 
 /** Such as "Navy jumper". */

@@ -1,4 +1,4 @@
-import type { Category, ColourName, Occasion, Season, Subtype } from '@hemline/domain';
+import type { Category, ColourWord, Occasion, Season, Subtype } from '@hemline/domain';
 
 const category = {
   top: 'Top',
@@ -79,7 +79,22 @@ const colour = {
   blue: 'Blue',
   navy: 'Navy',
   purple: 'Purple',
-} as const satisfies Record<ColourName, string>;
+  charcoal: 'Charcoal',
+  cream: 'Cream',
+  khaki: 'Khaki',
+  tan: 'Tan',
+  coral: 'Coral',
+  rust: 'Rust',
+  mustard: 'Mustard',
+  lime: 'Lime',
+  mint: 'Mint',
+  sage: 'Sage',
+  teal: 'Teal',
+  turquoise: 'Turquoise',
+  lilac: 'Lilac',
+  plum: 'Plum',
+  'light blue': 'Light blue',
+} as const satisfies Record<ColourWord, string>;
 
 export const garment = {
   category,

@@ -52,7 +52,7 @@ test('one credit draws the recommended size first, then its neighbours, and leav
     results: ['M', 'S', 'L'].map(size => ({
       size,
       hdPath: null,
-      fits: [{ estimatedGirths: expect.arrayContaining(['waistCm']) }],
+      fits: [{ hasChart: true, estimatedGirths: expect.arrayContaining(['waistCm']) }],
     })),
   });
   expect(await heightOf(shopper, tryOn.resultUrl)).toBe(640);
@@ -112,7 +112,7 @@ test('an outfit costs one credit, and discarding deletes it without a refund', a
   const jeans = await shopper.addGarment((await sampleGarment('jeans')).photo);
   const tryOn = await admin.ended(await shopper.submitTryOn(PERSON, [tee, jeans]));
   expect(tryOn).toMatchObject({ status: 'done', garmentIds: [tee.id, jeans.id] });
-  expect(tryOn.results[0].fits).toHaveLength(2);
+  expect(tryOn.results[0].fits).toMatchObject([{ hasChart: false }, { hasChart: false }]);
 
   await shopper.call(discardTryOnCall, { tryOnId: tryOn.id });
   expect(await admin.get(tryOns, tryOn.id)).toMatchObject({ status: 'discarded', results: [] });

@@ -27,5 +27,7 @@ export const drawnFitSchema = z.object({
   approximate: z.boolean(),
   /** The girths in `ease` that the chart does not give. Absent in results stored by 1.0.0. */
   estimatedGirths: z.array(girthSchema).optional(),
+  /** False if the garment was drawn in its own proportions. Absent in results up to 1.1.0. */
+  hasChart: z.boolean().optional(),
 });
 export type DrawnFit = z.infer<typeof drawnFitSchema>;

@@ -24,9 +24,14 @@ async function openRoom(tryOn: TryOn, { body }: TryOnPlan) {
   return openFittingRoom(photo, body ? { ...body, heightCm: body.heightCm ?? undefined } : {});
 }
 
-function markEstimatedGirths(fit: DrawnFit, size: SizeToDraw = {}): DrawnFit {
+/** Records which of a fit's values the size chart supports. */
+function addChartCoverage(fit: DrawnFit, size: SizeToDraw = {}): DrawnFit {
   const girths = girthsOf(fit.ease).map(({ girth }) => girth);
-  return { ...fit, estimatedGirths: girths.filter(girth => size[girth] === undefined) };
+  return {
+    ...fit,
+    estimatedGirths: girths.filter(girth => size[girth] === undefined),
+    hasChart: Object.keys(size).length > 0,
+  };
 }
 
 /**
@@ -50,7 +55,7 @@ export async function openStudio(tryOn: TryOn, plan: TryOnPlan) {
       width,
       height,
       centreX,
-      fits: fits.map((fit, index) => fit && markEstimatedGirths(fit, draws[index])),
+      fits: fits.map((fit, index) => fit && addChartCoverage(fit, draws[index])),
     };
   };
 }

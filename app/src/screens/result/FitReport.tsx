@@ -15,8 +15,9 @@ export function FitReport({ tryOn, result }: { tryOn: TryOn; result: TryOnResult
     const girths = (drawn.estimatedGirths ?? [])
       .map(girth => t(`size:measure.${girth}`).toLowerCase())
       .join(', ');
+    const hasChart = drawn.hasChart ?? (index > 0 || tryOn.sizes.length > 0);
     const caveats = [
-      index === 0 && tryOn.sizes.length === 0 && t('size:advice.noChart'),
+      !hasChart && t('size:advice.noChart'),
       drawn.approximate ? t('approximate') : girths && t('approximateAt', { girths }),
     ];
     return (
@@ -27,7 +28,7 @@ export function FitReport({ tryOn, result }: { tryOn: TryOn; result: TryOnResult
             {[name, ...caveats].filter(Boolean).join(' · ')}
           </Text>
         </Stack>
-        <EaseRow drawn ease={drawn.ease} />
+        <EaseRow drawn hasChart={hasChart} ease={drawn.ease} />
         <Hem {...drawn.hem} />
       </Panel>
     );

@@ -92,3 +92,9 @@ test('girths that the chart does not give are named as approximate', async () =>
   await openResult({ results: [aResult('M', { estimatedGirths: ['waistCm', 'hipsCm'] })] });
   expect(await screen.findByTestId('result-basis')).toHaveTextContent(/Approximate: waist, hips/);
 });
+
+test('a garment without a chart is never called too tight', async () => {
+  const fit = { fit: 'fitted', ease: { chestCm: -1 }, hasChart: false };
+  await openResult({ sizes: [], results: [aResult(null, fit)] });
+  expect(await screen.findByTestId('ease-chest')).toHaveTextContent('Snug chestCut close');
+});

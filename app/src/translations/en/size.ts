@@ -9,6 +9,7 @@ export const size = {
     at: '{{feel}} {{girth}}',
     spare: '{{length}} to spare',
     short: 'Too tight by {{length}}',
+    close: 'Cut close',
   },
   advice: {
     recommended: 'Recommended size: {{size}}',

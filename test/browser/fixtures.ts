@@ -1,4 +1,6 @@
+import { mkdir, writeFile } from 'node:fs/promises';
 import { type Admin, adminOf, copySampleGarment, type Shopper, signUp } from '@hemline/dev/clients';
+import { drawFigure } from '@hemline/dev/samples/figure';
 import type { GarmentName } from '@hemline/dev/samples/garments';
 import { currentStack, LOCAL_PROJECT, type Stack } from '@hemline/dev/stack';
 import type { Garment } from '@hemline/domain';
@@ -44,6 +46,15 @@ export const test = base.extend<Fixtures>({
   shopper: async ({ stack }, provide) => provide(await signUp(stack)),
   addGarment: ({ stack, shopper }, provide) =>
     provide(name => copySampleGarment(stack, shopper.profileId, name)),
+
+  // The default fake camera shows an animation, whose frames do not all get the same verdict.
+  launchOptions: async ({ launchOptions }, provide, { project }) => {
+    const cameraFile = `${project.outputDir}/camera.mjpeg`;
+    await mkdir(project.outputDir, { recursive: true });
+    await writeFile(cameraFile, await drawFigure());
+    const args = [...launchOptions.args, `--use-file-for-fake-video-capture=${cameraFile}`];
+    await provide({ ...launchOptions, args });
+  },
 
   page: async ({ page }, provide) => {
     const errors: string[] = [];

@@ -79,8 +79,8 @@ function mayBeInterrupted({ status, failure = 'unknown' }: Addition): boolean {
 }
 
 /** Called once at each start. A file that really is no picture fails again, before any upload. */
-export function requeueInterruptedAdditions(): void {
-  changeAll(currentProfileId(), all =>
+export function requeueInterruptedAdditions(profileId: string): void {
+  changeAll(profileId, all =>
     all.map(one => (mayBeInterrupted(one) ? { ...one, status: 'waiting' } : one)),
   );
 }

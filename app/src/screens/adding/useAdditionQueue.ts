@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components';
 import { navigator } from '@/navigation/routes';
+import { useSession } from '@/queries/session';
 import { useOnline } from '@/services/connection';
 import {
   dropAdditions,
@@ -18,6 +19,7 @@ const AT_ONCE = 2;
 /** Sends waiting photos whenever there is a connection, and opens one that was added by itself. */
 export function useAdditionQueue(): void {
   const { t } = useTranslation('wardrobe');
+  const profileId = useSession().account?.profileId;
   const additions = useAdditions();
   const online = useOnline();
   const next = useActivity(activity => {
@@ -27,7 +29,9 @@ export function useAdditionQueue(): void {
   });
   const arrived = additions.find(({ status, alone }) => status === 'added' && alone);
 
-  useEffect(() => requeueInterruptedAdditions(), []);
+  useEffect(() => {
+    if (profileId) requeueInterruptedAdditions(profileId);
+  }, [profileId]);
 
   useEffect(() => {
     if (next) void sendAddition(next);

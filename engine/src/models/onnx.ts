@@ -23,8 +23,8 @@ async function createSession(file: string, externalFiles: string[]) {
   const session = await runtime.InferenceSession.create(modelPath(file), {
     externalData,
     intraOpNumThreads: Math.min(MAX_THREADS, availableParallelism()),
-    // Each session's arena would keep its peak for good, which doubles an analysis's memory.
-    enableCpuMemArena: false,
+    // A memory pattern would add a second copy of the activations to the session's arena.
+    enableMemPattern: false,
     // Idle threads would otherwise spin on the cores that the next stage needs.
     extra: { session: { intra_op: { allow_spinning: '0' } } },
   });

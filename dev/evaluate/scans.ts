@@ -1,15 +1,17 @@
 import { mkdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { categorySchema, Refusal, type Category } from '@hemline/domain';
+import { categorySchema, type Category } from '@hemline/domain';
 import { analyseGarment } from '@hemline/engine/garment';
-import { INSIDE, lumaAt, toPicture, toSharp } from '@hemline/engine/raster';
-import type { Picture, Size } from '@hemline/engine/raster';
-import { findDuplicate, scanRail, type ScannedPiece } from '@hemline/engine/scan';
-import { greatest, max, mean, range, shuffler } from 'd3-array';
+import { toPicture, type Picture } from '@hemline/engine/raster';
+import { findDuplicate } from '@hemline/engine/scan';
+import { shuffler } from 'd3-array';
 import { randomLcg } from 'd3-random';
 import sharp from 'sharp';
 import { z } from 'zod';
-import { filmSweep, hangOnRail, type Rail } from '../samples/sweeps';
+import { filmSweep, hangOnRail } from '../samples/sweeps';
+import { evaluatePackedRails } from './packedRails';
+import { matchUp, summariseMatches } from './scanMatching';
+import { scanVideo } from './scanVideo';
 import { percent, readTable } from './tables';
 
 const garmentRow = z.object({
@@ -28,73 +30,10 @@ const SETTINGS = [
   { frame: SIDEWAYS, wall: '#a9b4b8', overlapStep: 0.65 },
 ];
 const DIFFERENT_PIECES = 10;
-const CELL = { width: 130, height: 190, columns: 12 };
 
 interface Known {
   cutout: Picture;
   category: Category;
-}
-
-async function scan(video: Buffer, sheet: string): Promise<ScannedPiece[]> {
-  const pieces = [];
-  try {
-    for await (const { piece } of scanRail([video])) pieces.push(piece);
-  } catch (error) {
-    if (error instanceof Refusal && error.code === 'empty_rail') return [];
-    throw error;
-  }
-  const background = '#8fa6b8';
-  const cells = pieces.map(({ reading, needsFrontPhoto }) =>
-    toSharp(reading.cutout)
-      .resize(CELL.width - 8, CELL.height - 8, { fit: 'contain', background })
-      .flatten({ background })
-      .extend({ bottom: 4, background: needsFrontPhoto ? 'orange' : background })
-      .png()
-      .toBuffer(),
-  );
-  const grid = { join: { across: CELL.columns, shim: 8, background } };
-  if (cells.length > 1) await sharp(await Promise.all(cells), grid).toFile(`${sheet}.jpg`);
-  return pieces;
-}
-
-/** Every fourth pixel across and down for which a test holds, and their centre. */
-function spotsWhere({ width, height }: Size, holds: (pixel: number) => boolean) {
-  const spots = range(0, height, 4).flatMap(y =>
-    range(0, width, 4)
-      .filter(x => holds(y * width + x))
-      .map(x => ({ x, y })),
-  );
-  const middle = (axis: 'x' | 'y') => Math.round(mean(spots, spot => spot[axis]) ?? 0);
-  return { spots, centre: { x: middle('x'), y: middle('y') } };
-}
-
-/** Lays each cut-out on every true piece, centre on centre, and takes the one that looks most like it. */
-function matchUp(found: ScannedPiece[], { picture, pieces }: Rail, count: number) {
-  const truths = range(count).map(i => spotsWhere(pieces, pixel => pieces.data[pixel] === i + 1));
-  return found.flatMap((piece, order) => {
-    const { cutout } = piece.reading;
-    const { spots, centre } = spotsWhere(
-      cutout,
-      pixel => (cutout.data[pixel * 4 + 3] ?? 0) >= INSIDE,
-    );
-    const fits = truths.map((truth, index) => {
-      let [shared, alike] = [0, 0];
-      for (const { x, y } of spots) {
-        const place =
-          (y + truth.centre.y - centre.y) * pieces.width + x + truth.centre.x - centre.x;
-        if (pieces.data[place] !== index + 1) continue;
-        shared++;
-        alike += Math.exp(
-          -Math.abs(lumaAt(cutout, y * cutout.width + x) - lumaAt(picture, place)) / 30,
-        );
-      }
-      const union = spots.length + truth.spots.length - shared;
-      // Between two copies of one garment, the order along the rail decides.
-      const offPlace = Math.abs(index / count - order / found.length);
-      return { piece, index, iou: shared / union, fit: alike / union - offPlace };
-    });
-    return greatest(fits, ({ fit }) => fit) ?? [];
-  });
 }
 
 async function sweepRow(
@@ -109,7 +48,7 @@ async function sweepRow(
     { height, step, wall },
   );
   const video = await filmSweep(rail.picture, { frame, seconds: 6, unsteadiness: 2 });
-  const matches = matchUp(await scan(video, sheet), rail, row.length);
+  const matches = matchUp(await scanVideo(video, sheet), rail, row.length);
   return row.map((known, index) => ({
     known,
     finds: matches.filter(match => match.index === index),
@@ -162,10 +101,7 @@ async function evaluateRows(garments: Known[], folder: string, seed: number): Pr
   }
 
   const figuresOf = (outcomes: typeof apart) => ({
-    'found exactly once': percent(
-      outcomes.map(({ finds }) => finds.length === 1 && finds.every(({ iou }) => iou > 0.5)),
-    ),
-    'mean IoU': mean(outcomes, ({ finds }) => max(finds, ({ iou }) => iou) ?? 0)?.toFixed(3),
+    ...summariseMatches(outcomes),
     'right category': percent(
       outcomes.map(({ known, finds }) =>
         finds.some(({ piece }) => piece.description.category === known.category),
@@ -202,7 +138,7 @@ async function evaluateRails(dataFolder: string, folder: string): Promise<void> 
     const video = await (kind === 'video' ? readFile(path) : panAcross(path));
     counts[file] = {
       labelled: approx_items,
-      found: (await scan(video, join(folder, file))).length,
+      found: (await scanVideo(video, join(folder, file))).length,
     };
   }
   console.log('Pieces on real rails (target: within the labelled range)');
@@ -229,5 +165,10 @@ export async function evaluateScans(
     garments.push({ cutout: reading.cutout, category });
   }
   await evaluateRows(garments, folder, seed);
+  await evaluatePackedRails(
+    garments.map(({ cutout }) => cutout),
+    folder,
+    seed,
+  );
   await evaluateRails(dataFolder, folder);
 }

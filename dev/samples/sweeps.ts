@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -108,6 +109,21 @@ export async function filmSweep(scene: Picture, filming: Filming = {}): Promise<
   } finally {
     await rm(cwd, { recursive: true });
   }
+}
+
+/** An MP4 of `frames`, at 12 a second. */
+export async function encodeFrames(frames: Picture[]): Promise<Buffer> {
+  assert(frames[0], '`frames` is empty');
+  const { width, height } = frames[0];
+  const options = `-v error -f rawvideo -pixel_format rgba -video_size ${width}x${height} -framerate 12
+    -i - -vf gblur=sigma=0.6,format=yuv420p -c:v libx264 -preset superfast 
+    -movflags frag_keyframe -f mp4 -`;
+  const { stdout } = await execa('ffmpeg', options.split(/\s+/), {
+    input: Buffer.concat(frames.map(({ data }) => new Uint8Array(data))),
+    encoding: 'buffer',
+    stripFinalNewline: false,
+  });
+  return Buffer.from(stdout);
 }
 
 /** Writes a quarter turn into the track's header. ffmpeg's own option for it differs by version. */

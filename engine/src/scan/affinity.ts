@@ -1,13 +1,12 @@
-import { sigmoid } from '../geometry';
-import type { Size } from '../raster';
+// The rail network gives the cells of one piece the same centre and the same embedding.
+import type { Field, Size } from '../raster';
 import type { CellFeatures } from './railNetwork';
-import type { Region } from './region';
 
-/** The logit that two cells with equal features are one piece, as in `training/rail/train.py`. */
-const AFFINITY_BIAS = 4;
-const PAIR_COUNT = 24;
-/** Bounds the result to about ±6. */
-const MIN_PROBABILITY = 0.002;
+export interface MeanFeatures {
+  centre: number;
+  logPrecision: number;
+  embedding: number[];
+}
 
 function getCellIndex({ centre: grid }: CellFeatures, view: Size, pixel: number): number {
   const column = Math.floor(((pixel % view.width) * grid.width) / view.width);
@@ -15,32 +14,22 @@ function getCellIndex({ centre: grid }: CellFeatures, view: Size, pixel: number)
   return row * grid.width + column;
 }
 
-function computeCellDistance(
-  { centre, logPrecision, embedding }: CellFeatures,
-  first: number,
-  second: number,
-): number {
-  let squaredDistance = 0;
-  for (const { data } of embedding) squaredDistance += (data[first] - data[second]) ** 2;
-  const precision = Math.exp((logPrecision.data[first] + logPrecision.data[second]) / 2);
-  return (
-    precision * Math.abs(centre.data[first] - centre.data[second]) + Math.sqrt(squaredDistance)
-  );
+export function averageFeatures(cells: CellFeatures, view: Size, pixels: number[]): MeanFeatures {
+  const indices = pixels.map(pixel => getCellIndex(cells, view, pixel));
+  const getMean = ({ data }: Field) =>
+    indices.reduce((total, index) => total + data[index], 0) / indices.length;
+  return {
+    centre: getMean(cells.centre),
+    logPrecision: getMean(cells.logPrecision),
+    embedding: cells.embedding.map(getMean),
+  };
 }
 
-/** The network's logit that two regions of `view` lie on one piece. */
-export function computeAffinity(
-  cells: CellFeatures,
-  view: Size,
-  first: Region,
-  second: Region,
-): number {
-  let probability = 0;
-  for (let index = 0; index < PAIR_COUNT; index++) {
-    const firstCell = getCellIndex(cells, view, first.sample[index]);
-    const secondCell = getCellIndex(cells, view, second.sample[index]);
-    probability +=
-      sigmoid(AFFINITY_BIAS - computeCellDistance(cells, firstCell, secondCell)) / PAIR_COUNT;
-  }
-  return Math.log((probability + MIN_PROBABILITY) / (1 - probability + MIN_PROBABILITY));
+/** The two distances that `training/rail/train.py` minimises within a piece. */
+export function computeDistances(first: MeanFeatures, second: MeanFeatures): number[] {
+  const precision = Math.exp((first.logPrecision + second.logPrecision) / 2);
+  return [
+    precision * Math.abs(first.centre - second.centre),
+    Math.hypot(...first.embedding.map((value, index) => value - second.embedding[index])),
+  ];
 }

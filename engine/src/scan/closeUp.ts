@@ -42,9 +42,13 @@ function cutAt({ frame: { labels }, label, bounds }: Sighting, side: Side | 'top
 
 const isInFrame = (sighting: Sighting) => SIDES.every(side => cutAt(sighting, side) === 0);
 
+const isCloseUp = (sighting: Sighting) =>
+  cutAt(sighting, 'top') > 0 && cutAt(sighting, 'bottom') > 0;
+
 /** Of its usual size, so neither a fragment nor two pieces in one; then steady, sharp and near the middle. */
 function bestOf(track: Track): Sighting {
-  const usualArea = quantile(track, 0.8, ({ area }) => area) ?? 1;
+  const candidates = track.every(isCloseUp) ? track : track.filter(seen => !isCloseUp(seen));
+  const usualArea = quantile(candidates, 0.8, ({ area }) => area) ?? 1;
   const merit = (sighting: Sighting) => {
     const { area, bounds, frame, sharpness } = sighting;
     const offCentre = Math.abs((bounds.left + bounds.width / 2) / frame.view.width - 0.5);
@@ -57,7 +61,7 @@ function bestOf(track: Track): Sighting {
       (sharpness + 1) ** 0.3
     );
   };
-  return greatest(track, merit) ?? track[0];
+  return greatest(candidates, merit) ?? track[0];
 }
 
 /** Where a piece is wider than the picture, the nearest frames that show its ends complete it. */

@@ -1,14 +1,10 @@
-import { clamp, type Point } from '../geometry';
+import { clamp } from '../geometry';
 import { blankField, type Field, type Picture } from '../raster';
+import type { PlacedFrame } from './camera';
 import type { Survey } from './survey';
 
 /** One frame, with what the network made of it alone. */
-export interface Look {
-  view: Picture;
-  /** Where the view's top left corner lies along the rail, in the view's pixels. */
-  origin: Point;
-  /** With the frame before, once shifted. Where it is low, `origin` is unreliable. */
-  correlation: number;
+export interface Look extends PlacedFrame {
   seen: Survey;
 }
 

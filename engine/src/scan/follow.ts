@@ -6,6 +6,11 @@ import { getSteadiness, type Frame, type Sighting } from './sightings';
 export type Track = Sighting[];
 
 const LONGEST_GAP = 4;
+const MIN_LINK_COVERAGE = 0.55;
+const MIN_CERTAINTY = 0.8;
+/** How much of a track nearby frames must see as cloth, and may see as pieces already accepted. */
+const MIN_CLOTH_OVERLAP = 0.5;
+const MAX_PIECE_OVERLAP = 0.4;
 
 /** In levels of 255. Past this, another piece has been slid into the same place. */
 const OTHER_COLOUR = 45;
@@ -47,7 +52,7 @@ function link(frames: Frame[]): Track[] {
     const matches = cross(open, sightings, (track, sighting) => {
       const fit = Math.min(coverage(latest(track), sighting), coverage(sighting, latest(track)));
       return { track, sighting, fit };
-    }).filter(({ fit }) => fit > 0.62);
+    }).filter(({ fit }) => fit > MIN_LINK_COVERAGE);
 
     const unclaimed = new Set(sightings);
     for (const { track, sighting } of sort(matches, ({ fit }) => -fit)) {
@@ -73,18 +78,32 @@ function areOnePiece(one: Track, other: Track): boolean {
   return votes(one, other) + votes(other, one) > 0;
 }
 
-/** A shadow or a shelf passes for cloth now and then; a garment does for as long as it is in view. */
-function isSteady(track: Track, frames: Frame[]): boolean {
-  if (track.length < 2 || (mean(track, ({ certainty }) => certainty) ?? 0) < 0.8) return false;
+/** Over the nearby frames that show the track's position, the mean share of it that lies on `sightings`. */
+function measureOverlap(track: Track, frames: Frame[], sightings: Set<Sighting>): number {
   const nearby = frames.slice(
-    Math.max(0, track[0].frame.index - 3 * LONGEST_GAP),
-    latest(track).frame.index + 3 * LONGEST_GAP,
+    Math.max(0, track[0].frame.index - 2 * LONGEST_GAP),
+    latest(track).frame.index + 2 * LONGEST_GAP,
   );
-  const inView = nearby.filter(frame => {
+  const shares = nearby.flatMap(frame => {
     const sighting = nearestIn(track, frame);
-    return project(sighting, frame).length > sighting.sample.length / 2;
+    const inView = project(sighting, frame);
+    if (inView.length < sighting.sample.length / 2) return [];
+    const hits = inView.filter(([, pixel]) =>
+      sightings.has(frame.sightings[frame.labels.data[pixel] - 1]),
+    );
+    return hits.length / inView.length;
   });
-  return track.length > 0.25 * inView.length;
+  return mean(shares) ?? 0;
+}
+
+/** A shadow or a shelf passes for cloth now and then; a garment does for as long as it is in view. */
+function listSteadyTracks(frames: Frame[]): Track[] {
+  const allSightings = new Set(frames.flatMap(({ sightings }) => sightings));
+  return link(frames).filter(
+    track =>
+      (mean(track, ({ certainty }) => certainty) ?? 0) > MIN_CERTAINTY &&
+      measureOverlap(track, frames, allSightings) > MIN_CLOTH_OVERLAP,
+  );
 }
 
 const areaOf = (track: Track) => max(track, ({ area }) => area) ?? 0;
@@ -92,12 +111,14 @@ const heightOf = (track: Track) => max(track, ({ bounds }) => bounds.height) ?? 
 
 /** Follows each piece across the frames. The pieces come in the order that the camera met them. */
 export function followPieces(frames: Frame[]): Track[] {
-  const steady = link(frames).filter(track => isSteady(track, frames));
+  const steady = listSteadyTracks(frames);
   const weightOf = (track: Track) =>
     sum(track, ({ bounds, frame }) => bounds.height * getSteadiness(frame));
   const pieces: Track[] = [];
   for (const track of sort(steady, track => -weightOf(track))) {
-    if (!pieces.some(piece => areOnePiece(piece, track))) pieces.push(track);
+    if (pieces.some(piece => areOnePiece(piece, track))) continue;
+    if (measureOverlap(track, frames, new Set(pieces.flat())) < MAX_PIECE_OVERLAP)
+      pieces.push(track);
   }
 
   // A cuff that peeps out between others, or a shoe on the floor, is far smaller than what hangs.

@@ -7,15 +7,27 @@ import { createRegion, getSharedWidth, type Region } from './region';
 
 type SurveyedView = Pick<Look, 'view' | 'seen'>;
 
-/** As shares of the frame. The first also keeps a frame's pieces countable in a byte. */
-const MIN_PIECE_AREA = 1 / 250;
-const MIN_REGION_AREA = 1 / 2000;
+/** In the view's pixels. */
+const MIN_PIECE_AREA = 270;
+/** A piece's label must fit a byte. */
+const MAX_PIECE_COUNT = 255;
 
 /** The widest gap between two parts of one piece, as a share of the larger's width. */
 const MAX_GAP = 0.6;
 
 /** Added to the logit of a region that must belong to one of its neighbours. */
 const PART_BONUS = 2.5;
+/** Subtracted from the logit of edge-on regions side by side, where one wrong merge leads to more. */
+const EDGE_ON_PENALTY = 2;
+
+function getEdgeOnPenalty({ larger, smaller }: RegionPair): number {
+  const [first, second] = [larger.bounds, smaller.bounds];
+  const bottom = Math.min(first.top + first.height, second.top + second.height);
+  const sharedHeight = Math.max(0, bottom - Math.max(first.top, second.top));
+  return (
+    (EDGE_ON_PENALTY * (1 - larger.shown) * sharedHeight) / Math.max(first.height, second.height)
+  );
+}
 
 /** Merges the pair with the highest score, for as long as one is positive. */
 function mergeRegions(
@@ -37,7 +49,7 @@ function mergeRegions(
         region.pixels.length < other.pixels.length ? [region, other] : [other, region];
       if (-getSharedWidth(larger.bounds, smaller.bounds) > MAX_GAP * larger.bounds.width) continue;
       const pair = { larger, smaller, border: borders.of(label).get(otherLabel) };
-      const score = scorePair(pair, seen);
+      const score = scorePair(pair, seen) - getEdgeOnPenalty(pair);
       if (score > 0) queue.push({ ...pair, score });
     }
     labelByRegion.set(region, label);
@@ -62,15 +74,12 @@ export function gatherPieces(
   frame: SurveyedView,
   scorePair = scoreMerge,
 ): Region[] {
-  const frameArea = frame.view.width * frame.view.height;
-  const regions = patches
-    .filter(({ length }) => length > MIN_REGION_AREA * frameArea)
-    .map(pixels => createRegion(pixels, frame.view, frame.seen));
+  const regions = patches.map(pixels => createRegion(pixels, frame.view, frame.seen));
   const merged = mergeRegions(regions, frame, scorePair);
 
   const parts = new Set(merged.filter(region => isPart(region, merged, frame.view.width)));
   const pieces = mergeRegions(merged, frame, (pair, seen) =>
     pair.border && parts.has(pair.smaller) ? scoreMerge(pair, seen) + PART_BONUS : 0,
-  ).filter(({ pixels }) => pixels.length > MIN_PIECE_AREA * frameArea);
-  return pieces.filter(piece => !isFragment(piece, pieces));
+  ).filter(({ pixels }) => pixels.length > MIN_PIECE_AREA);
+  return pieces.filter(piece => !isFragment(piece, pieces)).slice(0, MAX_PIECE_COUNT);
 }

@@ -1,3 +1,4 @@
+import { createImageTensor } from '../models/imageTensor';
 import { onnxNetwork } from '../models/onnx';
 import { blankField, type Field, type Picture } from '../raster';
 import { HUNG_CATEGORIES } from './vocabulary';
@@ -44,19 +45,8 @@ function interleavePlanes(planes: Field[]): Field {
 }
 
 /** Both sides of the picture must be multiples of 32. */
-export async function runRailNetwork({
-  width,
-  height,
-  data: colours,
-}: Picture): Promise<RailOutput> {
-  const area = width * height;
-  const input = new Float32Array(3 * area);
-  for (let channel = 0; channel < 3; channel++) {
-    for (let pixel = 0; pixel < area; pixel++) {
-      input[channel * area + pixel] = colours[pixel * 4 + channel] / 255;
-    }
-  }
-  const { data, dims } = await network({ data: input, dims: [1, 3, height, width] });
+export async function runRailNetwork(picture: Picture): Promise<RailOutput> {
+  const { data, dims } = await network(createImageTensor(picture));
   const [, planeCount, rowCount, columnCount] = dims;
   const cellCount = rowCount * columnCount;
   const planes = Array.from({ length: planeCount }, (_, index) => ({

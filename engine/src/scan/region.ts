@@ -1,4 +1,5 @@
-import type { Box, Picture } from '../raster';
+import { lumaAt, type Box, type Picture } from '../raster';
+import { averageFeatures, type MeanFeatures } from './affinity';
 import type { Survey } from './survey';
 
 /** A stretch of cloth within one outline. */
@@ -10,6 +11,11 @@ export interface Region {
   /** How many of the sample have each of a few colours. */
   palette: Float32Array;
   shown: number;
+  luma: number;
+  /** The count of its pixels that have no cloth above them, as below a hanger. */
+  exposedWidth: number;
+  /** The network's mean features at each scale, finest first. */
+  features: MeanFeatures[];
 }
 
 const SAMPLE_SIZE = 200;
@@ -29,7 +35,9 @@ function paletteOf({ data }: Picture, sample: number[]): Float32Array {
 
 export function createRegion(pixels: number[], view: Picture, seen: Survey): Region {
   let [left, right, first, last] = [view.width, 0, Infinity, 0];
+  let exposedWidth = 0;
   for (const pixel of pixels) {
+    if (pixel < view.width || seen.cloth.data[pixel - view.width] < 0.5) exposedWidth++;
     left = Math.min(left, pixel % view.width);
     right = Math.max(right, pixel % view.width);
     first = Math.min(first, pixel);
@@ -40,12 +48,17 @@ export function createRegion(pixels: number[], view: Picture, seen: Survey): Reg
     { length: SAMPLE_SIZE },
     (_, i) => pixels[Math.floor(((i * GOLDEN) % 1) * pixels.length)],
   );
+  const getMean = (getValue: (pixel: number) => number) =>
+    sample.reduce((total, pixel) => total + getValue(pixel), 0) / SAMPLE_SIZE;
   return {
     pixels,
     sample,
+    exposedWidth,
     bounds: { left, top, width: right - left + 1, height: bottom - top + 1 },
     palette: paletteOf(view, sample),
-    shown: sample.reduce((total, pixel) => total + seen.shown(pixel), 0) / SAMPLE_SIZE,
+    shown: getMean(seen.shown),
+    luma: getMean(pixel => lumaAt(view, pixel)),
+    features: seen.scales.map(cells => averageFeatures(cells, view, sample)),
   };
 }
 

@@ -1,7 +1,8 @@
 import { MAX_VIDEO_BYTES } from '@hemline/domain';
 import { expect, test } from 'vitest';
 import { sampleGarment } from '../../../dev/samples/garments';
-import { sampleSweep } from '../../../dev/samples/sweeps';
+import { encodeFrames, sampleSweep } from '../../../dev/samples/sweeps';
+import { renderSweep } from '../../training/rail/render/renderSweep';
 import { findDuplicate, scanRail } from '.';
 
 async function scan(...parts) {
@@ -36,6 +37,21 @@ test('pieces that hide one another are parted, and ask for a front photo', async
   const pieces = await scan(await sampleSweep(['hoodie', 'shirt', 'tee'], { step: 0.45 }));
   expect(pieces.map(({ needsFrontPhoto }) => needsFrontPhoto)).toEqual([true, true, false]);
   expect(pieces[0].placement).toBe('undrawable');
+});
+
+test('the count on a packed rail is within a quarter of the true count', async () => {
+  const samples = await Promise.all(
+    ['tee', 'stripedTop', 'dress'].map(name => sampleGarment(name)),
+  );
+  const scenes = renderSweep(
+    samples.map(({ reading }) => reading.cutout),
+    { size: { width: 512, height: 288 }, frameCount: 4, seed: 0.5 },
+  );
+  const expectedCount = new Set(scenes[2].pieces.data).size - 1;
+
+  const pieces = await scan(await encodeFrames(scenes.map(({ view }) => view)));
+
+  expect(Math.abs(pieces.length / expectedCount - 1)).toBeLessThan(0.25);
 });
 
 test('a piece wider than the picture is joined from several frames', async () => {

@@ -3,11 +3,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { Refusal } from '@hemline/domain';
+import { trackCamera } from './camera';
 import { followPieces, type Track } from './follow';
 import { readPiece, type ScannedPiece } from './readPiece';
 import { removeRevisits } from './revisits';
 import { watchFrames } from './sightings';
 import { extractFrames, type VideoBytes } from './video';
+import { zoomToPieces } from './zoom';
 
 /** One piece's image operations run on the thread pool while another's use the main thread. */
 const PIECE_CONCURRENCY = 2;
@@ -32,7 +34,8 @@ export async function* scanRail(
 ): AsyncGenerator<{ piece: ScannedPiece; expected: number }> {
   const framesDirectory = await mkdtemp(join(tmpdir(), 'hemline-scan-'));
   try {
-    const frames = await watchFrames(await extractFrames(video, framesDirectory));
+    const placedFrames = await trackCamera(await extractFrames(video, framesDirectory));
+    const frames = await watchFrames(await zoomToPieces(placedFrames));
     const tracks = removeRevisits(followPieces(frames), frames);
     let expected = tracks.length;
     for await (const { piece } of readPieces(tracks)) {

@@ -1,4 +1,3 @@
-import { greatest } from 'd3-array';
 import TinyQueue from 'tinyqueue';
 import type { Field } from '../raster';
 import { measureBorders, type Border, type Borders } from './borders';
@@ -9,7 +8,9 @@ const LEAST_CLOTH = 0.5;
 const MAX_SEED_EDGE = 0.5;
 
 /** Two patches are one piece unless the line between them is, on average, this likely an outline. */
-const LEAST_OUTLINE = 0.2;
+const LEAST_OUTLINE = 0.15;
+/** In pixels. A smaller patch joins the neighbour with the faintest border, however strong. */
+const MIN_PATCH_AREA = 70;
 
 /** Floods from the calmest pixel of each tile, so that no patch reaches across an outline. */
 function floodPatches(cloth: Field, edge: Field): Int32Array {
@@ -46,14 +47,19 @@ function floodPatches(cloth: Field, edge: Field): Int32Array {
 }
 
 /** Faintest border first: by the time a gap in an outline has its turn, the rest outweighs it. */
-function joinPatches(borders: Borders): Map<number, number> {
+function joinPatches(patches: Int32Array, borders: Borders): Map<number, number> {
   const strength = ({ total, length }: Border) => total / length;
   const queue = new TinyQueue(borders.all(), (a, b) => strength(a) - strength(b));
+  const areas = new Int32Array(patches.length + 1);
+  for (const patch of patches) areas[patch]++;
   const joinedTo = new Map<number, number>();
-  for (let next = queue.pop(); next && strength(next) < LEAST_OUTLINE; next = queue.pop()) {
+  for (let next = queue.pop(); next; next = queue.pop()) {
     const [gone, kept] = next.patches.sort((a, b) => borders.of(a).size - borders.of(b).size);
     if (borders.of(gone).get(kept) !== next) continue;
+    const isSmall = Math.min(areas[gone], areas[kept]) < MIN_PATCH_AREA;
+    if (strength(next) >= LEAST_OUTLINE && !isSmall) continue;
     joinedTo.set(gone, kept);
+    areas[kept] += areas[gone];
     for (const border of borders.merge(gone, kept)) queue.push(border);
   }
   // Later joins are settled first, so each patch ends up naming the last that it became part of.
@@ -65,17 +71,11 @@ function joinPatches(borders: Borders): Map<number, number> {
 /** Splits the cloth along its outlines, which may have gaps, and gives each piece's pixels. */
 export function separatePieces(cloth: Field, edge: Field): number[][] {
   const patches = floodPatches(cloth, edge);
-  const borders = measureBorders(patches, edge);
-  const joinedTo = joinPatches(borders);
+  const joinedTo = joinPatches(patches, measureBorders(patches, edge));
   const pieces = new Map<number, number[]>();
   patches.forEach((patch, pixel) => {
     const piece = joinedTo.get(patch) ?? patch;
     if (piece !== 0 && !pieces.get(piece)?.push(pixel)) pieces.set(piece, [pixel]);
   });
-  // A patch caught beside a crease would leave a hole in its garment.
-  for (const [piece, pixels] of pieces) {
-    const [host = 0] = greatest(borders.of(piece), ([, { length }]) => length) ?? [];
-    if (pixels.length <= TILE ** 2 && pieces.get(host)?.push(...pixels)) pieces.delete(piece);
-  }
-  return [...pieces.values()];
+  return [...pieces.values()].filter(({ length }) => length >= MIN_PATCH_AREA);
 }

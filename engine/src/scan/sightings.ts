@@ -1,17 +1,14 @@
 import { mean } from 'd3-array';
-import { subtract } from '../geometry';
 import { blankMask, lumaAt, type Mask } from '../raster';
+import type { PlacedFrame } from './camera';
 import { consensusOf, type Look } from './consensus';
 import { gatherPieces } from './gather';
-import { brightnessOf, shiftBetween, type Brightness } from './motion';
 import type { Region } from './region';
 import { separatePieces } from './separate';
-import { survey, viewOf, type Survey } from './survey';
+import { survey, type Survey } from './survey';
 
-export interface Frame extends Omit<Look, 'seen'> {
+export interface Frame extends PlacedFrame {
   index: number;
-  /** The full-size JPEG. */
-  path: string;
   /** Each pixel's sighting, by its label; 0 for none. */
   labels: Mask;
   sightings: Sighting[];
@@ -54,36 +51,15 @@ function sightingOf(frame: Frame, region: Region, label: number, seen: Survey): 
   };
 }
 
-/** Surveys each frame, and works out how far along the rail the camera had moved by then. */
-async function lookThrough(paths: string[]): Promise<Look[]> {
-  const looks: Look[] = [];
-  let before: Brightness | undefined;
-  let origin = { x: 0, y: 0 };
-  let shift = { ...origin, correlation: 1 };
-  for (const view of await Promise.all(paths.map(viewOf))) {
-    const brightness = brightnessOf(view);
-    if (before) shift = shiftBetween(before, brightness, shift);
-    [before, origin] = [brightness, subtract(origin, shift)];
-    looks.push({ view, origin, correlation: shift.correlation, seen: await survey(view) });
-  }
-  return looks;
-}
-
 /** Finds the pieces in each frame. */
-export async function watchFrames(paths: string[]): Promise<Frame[]> {
-  const looks = await lookThrough(paths);
+export async function watchFrames(placedFrames: PlacedFrame[]): Promise<Frame[]> {
+  const looks: Look[] = [];
+  for (const placed of placedFrames) looks.push({ ...placed, seen: await survey(placed.view) });
   const surveyOf = consensusOf(looks);
-  return looks.map(({ view, origin, correlation }, index) => {
+  return placedFrames.map((placed, index) => {
+    const { view } = placed;
     const seen = surveyOf(index);
-    const frame: Frame = {
-      index,
-      path: paths[index],
-      view,
-      origin,
-      correlation,
-      labels: blankMask(view),
-      sightings: [],
-    };
+    const frame: Frame = { ...placed, index, labels: blankMask(view), sightings: [] };
     const pieces = gatherPieces(separatePieces(seen.cloth, seen.edge), { view, seen });
     frame.sightings = pieces.map((piece, place) => sightingOf(frame, piece, place + 1, seen));
     return frame;

@@ -29,8 +29,9 @@ function sizeWithArea({ width, height }: Size, area: number): Size {
   return { width: fitted(width), height: fitted(height) };
 }
 
-export async function viewOf(path: string): Promise<Picture> {
-  const size = sizeWithArea(await sharp(path).metadata(), VIEW_AREA);
+/** `zoom` multiplies both sides. */
+export async function loadView(path: string, zoom = 1): Promise<Picture> {
+  const size = sizeWithArea(await sharp(path).metadata(), VIEW_AREA * zoom ** 2);
   return toPicture(sharp(path).resize({ ...size, fit: 'fill' }));
 }
 
@@ -63,14 +64,14 @@ function blendCells(
 
 /** Looks twice: at half size, where a near garment is seen whole, and in full, for slim ones. */
 export async function survey(view: Picture): Promise<Survey> {
-  const halved = await resizePicture(view, sizeWithArea(view, VIEW_AREA / 4));
+  const halved = await resizePicture(view, sizeWithArea(view, (view.width * view.height) / 4));
   const [fine, coarse] = [await runRailNetwork(view), await runRailNetwork(halved)];
   return {
     cloth: fieldOf(view, pixel =>
       sigmoid(mix(fine.cloth.data[pixel], sampleScaled(coarse.cloth, view, pixel), 0.55)),
     ),
     edge: fieldOf(view, pixel =>
-      mix(sigmoid(fine.edge.data[pixel]), sigmoid(sampleScaled(coarse.edge, view, pixel)), 0.45),
+      mix(sigmoid(fine.edge.data[pixel]), sigmoid(sampleScaled(coarse.edge, view, pixel)), 0.3),
     ),
     ...blendCells(view, fine.cells, coarse.cells),
   };

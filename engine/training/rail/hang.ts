@@ -1,10 +1,11 @@
-import { clamp, mix, smoothstep, type Point } from '../../src/geometry';
-import { sampleAt, type Picture, type Size, type Rgb } from '../../src/raster';
+import type { Point } from '../../src/geometry';
+import { sampleAt, type Size, type Rgb } from '../../src/raster';
 import type { Dice } from '../common/dice';
 import { clouds } from '../garment/photograph';
 import { findBand, sampleTexture, type Band, type Texture } from './fabric';
 import { dab, darken, type Scene } from './scene';
 import type { Cloth } from './stock';
+import { readTexel } from './texel';
 
 /** One garment's place in a scene. */
 export interface Hanging extends Size {
@@ -26,21 +27,22 @@ export interface Hanging extends Size {
   shadow: number;
 }
 
+export const UNALTERED = {
+  lean: 0,
+  shear: 0,
+  droop: 0,
+  dye: null,
+  bands: [],
+  texture: null,
+  exposure: 1,
+  folds: 0,
+  shadow: 0,
+};
+
 /** Reads the colour and cover at `across` (-0.5 to 0.5) and `down` (0 to 1) into `texel`. */
 type Surface = (across: number, down: number, texel: Float32Array) => void;
 
 const FOLD_GRID = { width: 48, height: 12 };
-
-function readTexel({ width, height, data }: Picture, x: number, y: number, texel: Float32Array) {
-  const [column, row] = [clamp(x, 0, width - 1.01), clamp(y, 0, height - 1.01)];
-  const corner = (Math.floor(row) * width + Math.floor(column)) * 4;
-  const [right, lower] = [column - Math.floor(column), row - Math.floor(row)];
-  for (let channel = 0, above = corner; channel < 4; channel++, above++) {
-    const below = above + width * 4;
-    const upper = mix(data[above], data[above + 4], right);
-    texel[channel] = mix(upper, mix(data[below], data[below + 4], right), lower);
-  }
-}
 
 /** Aliasing would mark painted cloth in a way that no camera does. */
 function selectResolution({ cloth, height }: Hanging) {
@@ -129,39 +131,6 @@ export function hangFacing(scene: Scene, hanging: Hanging, dice: Dice): number {
       bounds.top + down * bounds.height,
       texel,
     );
-  return paint(scene, hanging, surface, dice);
-}
-
-/** Seen from the side, a garment spreads from the tip of its hanger, and its print is not squeezed. */
-export function hangEdgeOn(scene: Scene, hanging: Hanging, dice: Dice): number {
-  const { photo, bounds } = selectResolution(hanging);
-  const [neck, spread, hem] = [dice.within(0.1, 0.6), dice.within(0.1, 0.7), dice.within(0.6, 1.3)];
-  const [slant, strip] = [dice.around(0.08), dice.pick([0.33, 0.5, 0.67])];
-  const stripWidth = Math.min(
-    0.3 * bounds.width,
-    (1.4 * hanging.width * bounds.height) / hanging.height,
-  );
-  const middle = bounds.left + strip * bounds.width;
-  const surface: Surface = (across, down, texel) => {
-    const opening = Math.sin((Math.min(1, down / spread) * Math.PI) / 2);
-    const half = (0.48 * mix(neck, 1, opening) * mix(1, hem, down)) / Math.max(1, hem);
-    const inside = Math.min(
-      (half - Math.abs(across)) * hanging.width,
-      (0.96 + slant * across - down) * hanging.height,
-    );
-    texel[3] = 0;
-    if (inside < -0.5) return;
-    // Where the strip leaves the garment, as between trouser legs, it starts again higher up.
-    for (let depth = down; texel[3] < 250 && depth >= down / 8 - 0.01; depth = depth / 2 - 0.02) {
-      readTexel(
-        photo,
-        middle + across * stripWidth,
-        bounds.top + mix(0.17, 0.9, depth) * bounds.height,
-        texel,
-      );
-    }
-    texel[3] = 255 * smoothstep(-0.5, 0.7, inside);
-  };
   return paint(scene, hanging, surface, dice);
 }
 

@@ -53,13 +53,13 @@ export function paintRoom(scene: Scene, wall: Rgb, surroundings: Picture[], dice
 }
 
 function paintLeaf(scene: Scene, stem: Point, length: number, colour: Rgb, dice: Dice): void {
-  const angle = dice.around(2);
+  const [angle, breadth] = [dice.around(2), length * dice.within(0.25, 0.8)];
   const getPoint = (share: number) => ({
     x: stem.x + share * length * Math.sin(angle),
     y: stem.y - share * length * Math.cos(angle),
   });
   for (let share = 0; share < 0.95; share += 0.1) {
-    const thickness = 0.5 * length * Math.sin(Math.PI * (share + 0.05));
+    const thickness = breadth * Math.sin(Math.PI * (share + 0.05)) ** 0.7;
     bar(scene, [getPoint(share), getPoint(share + 0.1)], thickness, colour, 0.25);
   }
 }
@@ -72,10 +72,10 @@ export function paintForeground(scene: Scene, dice: Dice): void {
     const top = { x: base.x + dice.around(10), y: 0 };
     bar(scene, [base, top], dice.within(2, 9), furnitureTone(dice), dice.around(0.3));
   }
-  for (let count = dice.chance(0.04) ? dice.whole(3, 8) : 0; count > 0; count--) {
+  for (let count = dice.chance(0.06) ? dice.whole(3, 8) : 0; count > 0; count--) {
     const stem = { x: base.x + dice.around(40), y: height - dice.within(5, 70) };
     const colour = near([70, 95, 60], 0.3, dice);
     bar(scene, [base, stem], 1.2, colour);
-    paintLeaf(scene, stem, dice.within(14, 36), colour, dice);
+    paintLeaf(scene, stem, dice.within(4, 8) ** 2, colour, dice);
   }
 }

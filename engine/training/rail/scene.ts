@@ -7,6 +7,16 @@ export interface Scene {
   pieces: Mask;
 }
 
+export interface DrawnPiece {
+  piece: number;
+  /** An index into `HUNG_CATEGORIES`. */
+  category: number;
+  /** The share of its front that its angle lets the camera see. */
+  facing: number;
+  /** The pixels that it would cover if nothing hid it. */
+  area: number;
+}
+
 export function dab({ view, pieces }: Scene, pixel: number, colour: Rgb, cover: number, piece = 0) {
   for (let channel = 0, byte = pixel * 4; channel < 3; channel++, byte++) {
     view.data[byte] = mix(view.data[byte], colour[channel], cover);

@@ -27,6 +27,7 @@ import { paintIn } from '../garment/drawing/paint';
 import { randomCut } from '../garment/random/cut';
 import { randomColour, randomLook, randomPrint } from '../garment/random/look';
 import { randomTorso } from '../garment/random/torso';
+import { cutSwatch } from './render/material';
 
 interface Sprite {
   /** A whole home photo or a drawing, whose alpha marks the garment. */
@@ -42,9 +43,14 @@ export interface Cloth extends Sprite {
 }
 
 export interface Stock {
+  /** Every home photo with a reliable mask. */
+  photos: Cloth[];
+  /** Photos and drawings of garments that could hang on a rail. */
   cloths: Cloth[];
   /** Shoes and hats, which are no pieces. */
   props: Cloth[];
+  /** Rectangles of real and printed fabric. */
+  swatches: Picture[];
   /** Real walls, doors and clutter, with no garment in them. */
   surroundings: Picture[];
 }
@@ -85,7 +91,7 @@ async function loadCloth(path: string, maskPath: string, category: number): Prom
   const bounds = boundsOf(mask);
   const vague = mask.data.filter(chance => chance > 25 && chance < 230).length;
   const isReliable = vague < 0.22 * areaOf(mask) && areaOf(mask) < 0.75 * mask.data.length;
-  if (!bounds || !isReliable || bounds.width > 1.35 * bounds.height) return [];
+  if (!bounds || !isReliable) return [];
   // A rim of the old backdrop would give every edge away.
   const soft = boxBlur(mask, 1).data;
   soft.forEach((cover, pixel) => (photo.data[pixel * 4 + 3] = 255 * smoothstep(140, 235, cover)));
@@ -147,17 +153,26 @@ async function loadSurroundings(folder: string): Promise<Picture[]> {
 
 /** `masks` holds each home photo's salience, as the describer's prepare.ts leaves it. */
 export async function loadStock(dataFolder: string, masks: string, dice: Dice): Promise<Stock> {
-  const cloths: Cloth[] = [];
-  const props: Cloth[] = [];
+  const photos: Cloth[] = [];
   for (const { name, path, part, category } of await listHomePhotos(dataFolder)) {
     const maskPath = join(masks, `${name}.png`);
     if (part === 'test' || !existsSync(maskPath)) continue;
-    const index = HUNG_CATEGORIES.indexOf(category);
-    (index < 0 ? props : cloths).push(...(await loadCloth(path, maskPath, index)));
+    photos.push(...(await loadCloth(path, maskPath, HUNG_CATEGORIES.indexOf(category))));
   }
+  // A garment that lies with its sleeves spread has no shape that it could hang in.
+  const compact = photos.filter(({ bounds }) => bounds.width <= 1.35 * bounds.height);
+  const cloths = compact.filter(({ category }) => category >= 0);
+  const props = compact.filter(({ category }) => category < 0);
   for (const cloth of cloths.filter(() => dice.chance(0.3)))
     cloths.push(await reprinted(cloth, dice));
+  const swatches = cloths.flatMap(({ photo, bounds }) => cutSwatch(photo, bounds));
   for (let index = 0; index < DRAWING_COUNT; index++)
     cloths.push(await drawCloth(index % HUNG_CATEGORIES.length, dice));
-  return { cloths, props, surroundings: await loadSurroundings(join(dataFolder, 'parsing')) };
+  return {
+    photos,
+    cloths,
+    props,
+    swatches,
+    surroundings: await loadSurroundings(join(dataFolder, 'parsing')),
+  };
 }

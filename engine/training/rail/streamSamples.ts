@@ -8,7 +8,7 @@ import { filmScene } from './film';
 import { randomRail } from './randomRail';
 import { loadStock } from './stock';
 
-const SIZE = { width: 160, height: 160 };
+const SIZE = { width: 224, height: 224 };
 const AREA = SIZE.width * SIZE.height;
 
 const [dataFolder, masks, seed] = process.argv.slice(2);

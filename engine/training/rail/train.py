@@ -1,8 +1,9 @@
 """Trains the rail network on the samples that streamSamples.ts pipes in."""
 
+import math
+import random
 import sys
 from argparse import ArgumentParser
-from collections import deque
 from collections.abc import Iterator
 from functools import partial
 
@@ -13,9 +14,12 @@ from torch.nn.functional import binary_cross_entropy_with_logits, cross_entropy,
 from common.loop import Recipe, train
 from rail.network import CELL_CHANNELS, CELL_SIDE, PIXEL_CHANNELS, RailNetwork
 
-SIDE = 160
+SCENE_SHAPE = (6, 224, 224)
+CROP_SIZES = ((160, 160), (160, 160), (192, 128), (224, 128))
+"""Height and width. A tall crop shows an edge-on piece from its hanger to its hem."""
 BATCH = 8
-REPLAY_DELAY = 40
+INITIAL_SCENE_COUNT = 300
+BATCHES_PER_SCENE = 3
 WATCHED_BATCHES = 9
 SAMPLED_CELLS = 128
 CENTRE_UNIT = 8
@@ -24,16 +28,34 @@ AFFINITY_BIAS = 4.0
 """The logit that two cells at distance 0 are one piece. `src/scan/affinity.ts` shares it."""
 
 
-def read_batches() -> Iterator[tuple[Tensor, Tensor]]:
-    """Painting is slow, so each batch is replayed: mirrored, with red and blue swapped, or both."""
-    history: deque[Tensor] = deque(maxlen=3 * REPLAY_DELAY + 1)
+def read_scene() -> Tensor:
+    data = bytearray(sys.stdin.buffer.read(math.prod(SCENE_SHAPE)))
+    return torch.frombuffer(data, dtype=torch.uint8).view(SCENE_SHAPE)
+
+
+def crop_scene(scene: Tensor, height: int, width: int) -> Tensor:
+    """A random crop, which may be mirrored or have its colour channels permuted."""
+    top, left = random.randint(0, scene.size(1) - height), random.randint(0, scene.size(2) - width)
+    channels = random.sample(range(3), 3) if random.random() < 0.4 else range(3)
+    crop = scene[[*channels, 3, 4, 5], top : top + height, left : left + width]
+    return crop.flip(2) if random.random() < 0.5 else crop
+
+
+def sample_batch(scenes: list[Tensor]) -> tuple[Tensor, Tensor]:
+    size = random.choice(CROP_SIZES)
+    planes = torch.stack([crop_scene(scene, *size) for scene in random.sample(scenes, BATCH)])
+    colours = planes[:, :3] / 255
+    # Cameras apply an S-shaped tone curve of varying strength.
+    contrast = torch.rand(BATCH, 1, 1, 1) - 0.3
+    return colours.lerp(colours.square() * (3 - 2 * colours), contrast), planes[:, 3:]
+
+
+def generate_batches() -> Iterator[tuple[Tensor, Tensor]]:
+    """Rendering is slow, so every scene is kept and cropped many times."""
+    scenes = [read_scene() for _ in range(INITIAL_SCENE_COUNT)]
     while True:
-        data = bytearray(sys.stdin.buffer.read(BATCH * 6 * SIDE * SIDE))
-        history.appendleft(torch.frombuffer(data, dtype=torch.uint8).view(BATCH, -1, SIDE, SIDE))
-        for replay, stored in enumerate(list(history)[::REPLAY_DELAY]):
-            planes = stored.flip(3) if replay % 2 else stored
-            colours = planes[:, :3].flip(1) if replay > 1 else planes[:, :3]
-            yield colours.float().div_(255), planes[:, 3:]
+        scenes.append(read_scene())
+        yield from (sample_batch(scenes) for _ in range(BATCHES_PER_SCENE))
 
 
 def edges_of(pieces: Tensor) -> Tensor:
@@ -119,10 +141,11 @@ def main() -> None:
     parser = ArgumentParser(description=__doc__)
     Recipe.add_arguments(parser)
     torch.set_flush_denormal(True)
-    batches = read_batches()
-    watched = [next(batches) for _ in range(WATCHED_BATCHES)]
     recipe = Recipe.from_arguments(parser.parse_args())
-    train(recipe, RailNetwork, batches, compute_loss, partial(validate_network, batches=watched))
+    random.seed(recipe.seed)
+    watched = [sample_batch([read_scene() for _ in range(BATCH)]) for _ in range(WATCHED_BATCHES)]
+    validate = partial(validate_network, batches=watched)
+    train(recipe, RailNetwork, generate_batches(), compute_loss, validate)
 
 
 if __name__ == "__main__":

@@ -1,0 +1,1 @@
+"""Trains the network that finds a garment on a cluttered background."""

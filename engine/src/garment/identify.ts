@@ -1,5 +1,4 @@
 import { isSubtypeOf } from '@hemline/domain';
-import { mix } from '../geometry';
 import { turned, type Placed } from './cutout/placed';
 import { describeGarment, type GarmentDescription, type Hints } from './describe';
 import type { Glance } from './parts/glance';
@@ -16,11 +15,11 @@ export function kindOf({ subtype }: Pick<GarmentDescription, 'subtype'>): Shape[
   return subtype === 'skirt' ? 'skirt' : 'trousers';
 }
 
-/** A low `likeness` means shoes, an accessory or a crumpled garment of any kind. */
+/** A low `likeness` means shoes or an accessory, and only rarely a crumpled garment. */
 function getKindProbability({ likeness, kinds }: Glance, kind: Shape['kind']): number {
   if (kind === 'solid') return 1 - likeness;
   const closedLegs = kind === 'trousers' ? CLOSED_LEGS_PROBABILITY * kinds.skirt : 0;
-  return mix((1 - likeness) / 3, kinds[kind] + closedLegs, likeness);
+  return likeness * (kinds[kind] + closedLegs);
 }
 
 /** The square root halves the parts network's evidence, since both networks see one outline. */

@@ -19,7 +19,7 @@ const SIZE = { width: 256, height: 256 };
 // prettier-ignore
 const ACCESSORIES: Record<Accessory, number> = {
   bag: 240, belt: 200, scarf: 90, tie: 80, glasses: 60, necklace: 150, hat: 40,
-  shoes: 30, trainers: 110, boots: 40, heels: 30, sandals: 30,
+  shoes: 30, trainers: 110, boots: 110, heels: 60, sandals: 30,
 };
 
 const LOOPED_ACCESSORIES: Accessory[] = ['belt', 'necklace'];

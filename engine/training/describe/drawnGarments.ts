@@ -45,6 +45,12 @@ const sampleTop: GarmentSampler = dice => {
   return { cut, look: randomLook(dice), subtype: listTopSubtypes(cut) };
 };
 
+/** Without more tops of `subtype`, most drawn collars and hoods would belong to jackets. */
+function sampleTopOfSubtype(subtype: Subtype, dice: Dice): DrawnGarment {
+  const top = sampleTop(dice);
+  return top.subtype[0] === subtype ? top : sampleTopOfSubtype(subtype, dice);
+}
+
 const sampleLongTank: GarmentSampler = dice => {
   const top = randomTorso('top', false, dice);
   if (top.sleeve || top.hangsFrom === 'bust' || top.neck.finish !== 'band')
@@ -160,6 +166,8 @@ const sampleSkirt: GarmentSampler = dice => ({
 
 export const GARMENT_STYLES: Record<string, { count: number; sample: GarmentSampler }> = {
   top: { count: 400, sample: sampleTop },
+  shirt: { count: 110, sample: dice => sampleTopOfSubtype('shirt', dice) },
+  hoodie: { count: 80, sample: dice => sampleTopOfSubtype('hoodie', dice) },
   longTank: { count: 60, sample: sampleLongTank },
   dress: { count: 220, sample: sampleDress },
   jacket: { count: 230, sample: sampleJacket },

@@ -29,8 +29,8 @@ const SAMPLING_WEIGHTS: Record<Category, number> = {
   dress: 2.1,
   jacket: 2.5,
   bottom: 0.55,
-  shoes: 0.45,
-  accessory: 0.5,
+  shoes: 0.7,
+  accessory: 0.9,
 };
 /** Skirts are a sixth of the bottoms, and are confused with shorts. */
 const SKIRT_WEIGHT = 1.5;

@@ -54,6 +54,8 @@ const RESTYLINGS: Partial<Record<Subtype, Restyling[]>> = {
   leggings: [{ ...LONG_SHORTS, samplingWeight: 0.6 }],
   jeans: [LONG_SHORTS],
   trainers: [ROTATED_SHOES],
+  sandals: [ROTATED_SHOES],
+  heels: [ROTATED_SHOES],
   skirt: [{ transform: createStretch(0.2, [1.2, 2]), samplingWeight: 0.3 }],
   sleeveless: [{ transform: createStretch(0.45, [0.5, 1.1]), samplingWeight: 0.6 }],
   cardigan: [{ transform: createStretch(0.4, [0.8, 1.2]), samplingWeight: 0.4 }],

@@ -21,7 +21,7 @@ const describer = onnxNetwork('garment-describer.onnx', ['mobilenet-weights.bin'
 /** Outputs logits only. */
 const classifier = onnxNetwork('garment-classifier.onnx', ['mobilenet-small-weights.bin']);
 
-const CLASSIFIER_WEIGHT = 0.6;
+const CLASSIFIER_WEIGHT = 0.5;
 /** Corrects for the classifier's drawings, which hold 110 trainers but only 30 formal shoes. */
 const SAMPLING_CORRECTIONS: Partial<Record<Subtype, number>> = {
   trainers: (30 / 110) ** CLASSIFIER_WEIGHT,

@@ -45,7 +45,7 @@ test('the count on a packed rail is within a quarter of the true count', async (
   );
   const scenes = renderSweep(
     samples.map(({ reading }) => reading.cutout),
-    { size: { width: 512, height: 288 }, frameCount: 4, seed: 0.5 },
+    { size: { width: 512, height: 288 }, frameCount: 4, seed: 0.4 },
   );
   const expectedCount = new Set(scenes[2].pieces.data).size - 1;
 

@@ -27,6 +27,8 @@ export interface CloseUp {
 
 /** In the view's pixels. */
 const MARGIN = 14;
+/** A sighting that fills more of its frame than this shows only part of the piece. */
+const CLOSE_UP_SHARE = 0.6;
 
 /** How much of a side of the frame a piece runs into, as a share of the piece's own extent. */
 function cutAt({ frame: { labels }, label, bounds }: Sighting, side: Side | 'top' | 'bottom') {
@@ -42,8 +44,7 @@ function cutAt({ frame: { labels }, label, bounds }: Sighting, side: Side | 'top
 
 const isInFrame = (sighting: Sighting) => SIDES.every(side => cutAt(sighting, side) === 0);
 
-const isCloseUp = (sighting: Sighting) =>
-  cutAt(sighting, 'top') > 0 && cutAt(sighting, 'bottom') > 0;
+const isCloseUp = ({ area, frame }: Sighting) => area > CLOSE_UP_SHARE * frame.labels.data.length;
 
 /** Of its usual size, so neither a fragment nor two pieces in one; then steady, sharp and near the middle. */
 function bestOf(track: Track): Sighting {
